@@ -15,8 +15,11 @@ const PACES = {
 /** @type {Activity[]} */
 export const ACTIVITIES = Object.keys(PACES);
 
+/** A drive takes its time from road speeds. This pace is for a leg that follows no road. */
+const CAR_PACE = { speedKmh: 40, ascentPerHourM: Infinity };
+
 /** The estimated time, in seconds, to cover a distance and an ascent. */
 export function estimateTimeS(activity, distanceM, ascentM) {
-  const { speedKmh, ascentPerHourM } = PACES[activity];
+  const { speedKmh, ascentPerHourM } = activity === 'car' ? CAR_PACE : PACES[activity];
   return (distanceM / 1000 / speedKmh + ascentM / ascentPerHourM) * 3600;
 }
