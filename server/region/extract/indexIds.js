@@ -1,0 +1,27 @@
+/** The index of an element that the extract refers to but does not hold. */
+export const MISSING = -1;
+
+// 2³² divided by the golden ratio, which scatters runs of ids evenly (Fibonacci hashing).
+const SCATTER = 0x9e3779b1;
+
+/**
+ * A hash table in one typed array, since a Map holds at most 2²⁴ entries and takes five times the
+ * memory. The ids may come in any order.
+ *
+ * @param {Float64Array} ids
+ * @returns {(id: number) => number} The position of an id, or MISSING.
+ */
+export function indexIds(ids) {
+  const bits = Math.ceil(Math.log2(ids.length * 1.5 + 2));
+  const slots = new Int32Array(2 ** bits).fill(MISSING);
+  const lastSlot = slots.length - 1;
+
+  function slotOf(id) {
+    let slot = Math.imul(id, SCATTER) >>> (32 - bits);
+    while (slots[slot] !== MISSING && ids[slots[slot]] !== id) slot = (slot + 1) & lastSlot;
+    return slot;
+  }
+
+  for (let index = 0; index < ids.length; index++) slots[slotOf(ids[index])] = index;
+  return (id) => slots[slotOf(id)];
+}

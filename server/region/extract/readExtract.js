@@ -1,0 +1,90 @@
+import { RegionError } from '../RegionError.js';
+import { Nodes, Relations, UNITS_PER_DEGREE, Ways } from './elements.js';
+import { indexIds, MISSING } from './indexIds.js';
+import { readBlocks } from './readBlocks.js';
+import { createColumns, readElements } from './readElements.js';
+import { readHeader } from './readHeader.js';
+
+/**
+ * An OpenStreetMap extract, held in typed arrays. elements.js says how to read each type.
+ *
+ * @typedef {object} Extract
+ * @property {[number, number, number, number]} bbox The header's box, or else the one around all
+ *   nodes. Ways that cross the border can reach far beyond it.
+ * @property {Nodes} nodes
+ * @property {Ways} ways
+ * @property {Relations} relations
+ * @property {(wayIndex: number) => Record<string, string>[]} routesOf The tags of each route
+ *   relation that holds a way. They are shared between ways: don't change them.
+ */
+
+const NO_ROUTES = Object.freeze([]);
+const FILE_FAULTS = {
+  ENOENT: 'there is no such file.',
+  EISDIR: 'it is a folder, not a file.',
+  EACCES: 'there is no permission to read it.',
+};
+
+function indexRoutes(relations) {
+  const routesByWay = new Map();
+  for (let relation = 0; relation < relations.count; relation++) {
+    if (relations.tag(relation, 'type') !== 'route') continue;
+    const tags = relations.tagsOf(relation);
+    for (const { type, index } of relations.membersOf(relation)) {
+      if (type !== 'way' || index === MISSING) continue;
+      const routes = routesByWay.get(index) ?? [];
+      // A route that goes out and back lists a way twice.
+      if (routes.at(-1) !== tags) routes.push(tags);
+      routesByWay.set(index, routes);
+    }
+  }
+  return (wayIndex) => routesByWay.get(wayIndex) ?? NO_ROUTES;
+}
+
+function bboxOfNodes({ lons, lats }) {
+  const least = (values) => values.reduce((a, b) => Math.min(a, b)) / UNITS_PER_DEGREE;
+  const most = (values) => values.reduce((a, b) => Math.max(a, b)) / UNITS_PER_DEGREE;
+  return [least(lons), least(lats), most(lons), most(lats)];
+}
+
+function assemble(columns, header) {
+  const { textNumbers } = columns;
+  const dictionary = { textNumbers, texts: [...textNumbers.keys()] };
+  const indexOf = {
+    node: indexIds(columns.nodes.ids.finish()),
+    way: indexIds(columns.ways.ids.finish()),
+    relation: indexIds(columns.relations.ids.finish()),
+  };
+  const nodes = new Nodes(columns.nodes, dictionary);
+  const ways = new Ways(columns.ways, dictionary, indexOf);
+  const relations = new Relations(columns.relations, dictionary, indexOf);
+  if (nodes.count === 0) throw new RegionError('it holds no map data.');
+  const bbox = header.bbox ?? bboxOfNodes(nodes);
+  return { bbox, nodes, ways, relations, routesOf: indexRoutes(relations) };
+}
+
+function reasonFor(error) {
+  if (error instanceof RegionError) return error.message;
+  return FILE_FAULTS[error.code] ?? `it is damaged (${error.message}). Download it again.`;
+}
+
+/**
+ * @param {string} file An .osm.pbf file, with its elements in any order.
+ * @param {{onProgress?: (share: number) => void}} [options] `share` runs from 0 to 1.
+ * @returns {Promise<Extract>}
+ */
+export async function readExtract(file, { onProgress } = {}) {
+  const columns = createColumns();
+  let header;
+  try {
+    for await (const { type, bytes, shareRead } of readBlocks(file)) {
+      if (type === 'OSMHeader') header = readHeader(bytes);
+      else if (type === 'OSMData') readElements(bytes, columns);
+      else throw new Error('a block is of an unknown type');
+      onProgress?.(shareRead);
+    }
+    return assemble(columns, header);
+  } catch (error) {
+    throw new RegionError(`Cannot read the extract: ${reasonFor(error)}`, { cause: error });
+  }
+}
