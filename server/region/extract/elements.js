@@ -2,6 +2,7 @@
 export const UNITS_PER_DEGREE = 1e7;
 
 const MEMBER_TYPES = ['node', 'way', 'relation'];
+const TRIANGLE_SIDES = 3;
 
 /** All elements of one type. An element is known by its index, from 0 up to `count`. */
 class Elements {
@@ -63,6 +64,16 @@ export class Ways extends Elements {
     this.refStarts = columns.refStarts.finish();
     this.refs = new Int32Array(refIds.length);
     for (let at = 0; at < refIds.length; at++) this.refs[at] = indexOf.node(refIds[at]);
+    this.closed = new Uint8Array(this.count).map((_, way) => {
+      const first = this.refStarts[way];
+      const last = this.refStarts[way + 1] - 1;
+      return last - first >= TRIANGLE_SIDES && refIds[first] === refIds[last];
+    });
+  }
+
+  /** Whether the way ends where it starts, even if that node is missing. */
+  isClosed(index) {
+    return this.closed[index] === 1;
   }
 
   /** @returns {Int32Array} The way's node indexes, with MISSING for a node outside the extract. */

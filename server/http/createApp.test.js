@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import pino from 'pino';
+import { serveTestRegion } from '../../tests/support/testRegion.mjs';
+
+const bbox = [9.4, 47.4, 9.6, 47.6];
+const logLines = [];
+let server;
+
+before(async () => {
+  server = await serveTestRegion({
+    bbox,
+    draw: (sketch) => sketch.node([9.5, 47.5], { place: 'village', name: 'Oberau' }),
+    heightAt: (lon) => (lon - 9) * 1200,
+    logger: pino({ level: 'debug' }, { write: (line) => logLines.push(line) }),
+  });
+});
+after(() => server.close());
+
+async function refusal(answer) {
+  const response = await answer;
+  return { status: response.status, ...(await response.json()).error };
+}
+
+const postText = (body, type = 'application/json') =>
+  fetch(`${server.url}/elevation`, { method: 'POST', headers: { 'Content-Type': type }, body });
+
+test('/health answers 204', async () => {
+  assert.equal((await server.get('/health')).status, 204);
+});
+
+test('/region describes the import', async () => {
+  const { version, ...info } = await (await server.get('/region')).json();
+  assert.match(version, /^\w+$/);
+  assert.deepEqual(info, {
+    name: 'Test Region',
+    bbox,
+    center: { lat: 47.5, lon: 9.5 },
+    attribution: '© OpenStreetMap contributors',
+    terrainResolutionM: 90,
+  });
+});
+
+test('/elevation interpolates, and answers null beyond the terrain', async () => {
+  const points = [
+    [9.5, 47.5],
+    [9.50025, 47.5, 12],
+    [20, 20],
+  ];
+  const answer = await (await server.post('/elevation', { points })).json();
+  assert.deepEqual(answer, { heights: [600, 600.3, null] });
+});
+
+test('/elevation takes 10,000 points and no more', async () => {
+  const points = Array(10_001).fill([9.512345678901234, 47.512345678901234]);
+  assert.equal((await server.post('/elevation', { points: points.slice(1) })).status, 200);
+  assert.match((await refusal(server.post('/elevation', { points }))).message, /at most 10000/);
+});
+
+test('a refusal names the field at fault', async () => {
+  const { status, code, message } = await refusal(postText('{"points": [[9, 47], [9, 91]]}'));
+  assert.deepEqual([status, code], [400, 'invalidRequest']);
+  assert.match(message, /^points\[1\]\[1\]: /);
+});
+
+for (const [fault, send, status, code] of [
+  ['an unknown path', () => server.get('/nothing'), 404, 'notFound'],
+  ['broken JSON', () => postText('{"points": ['), 400, 'invalidJson'],
+  ['a body that is not JSON', () => postText('points', 'text/plain'), 400, 'invalidRequest'],
+  ['a body over the limit', () => postText(`["${'x'.repeat(2 ** 20)}"]`), 413, 'tooLarge'],
+]) {
+  test(`${fault} is refused as JSON`, async () => {
+    const answer = await refusal(send());
+    assert.deepEqual([answer.status, answer.code], [status, code]);
+  });
+}
+
+test('a page on another origin may read answers and send JSON', async () => {
+  const { headers } = await server.get('/region');
+  assert.equal(headers.get('access-control-allow-origin'), '*');
+  assert.equal(headers.get('cross-origin-resource-policy'), 'cross-origin');
+  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  const preflight = await fetch(`${server.url}/elevation`, {
+    method: 'OPTIONS',
+    headers: { 'Access-Control-Request-Headers': 'content-type' },
+  });
+  assert.equal(preflight.headers.get('access-control-allow-headers'), 'content-type');
+});
+
+test('the log names routes, but no position or query', async () => {
+  await server.get('/search?q=secret&near=9.54321,47.54321');
+  await server.get('/secret/47.54321');
+  await postText('{"secret": 47.54321');
+  await server.get('/region');
+  await server.get('/health');
+  const log = logLines.join('');
+  assert.match(log, /"route":"\/region","status":200/);
+  assert.doesNotMatch(log, /secret|\.54321/);
+});

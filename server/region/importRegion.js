@@ -1,0 +1,118 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { unescape } from 'node:querystring';
+import { bboxCenter } from '@tarnway/core/geo/bbox';
+import { createTerrain, gridSpacingM } from '@tarnway/core/terrain/terrain';
+import { download, isUrl } from './download.js';
+import { readExtract } from './extract/readExtract.js';
+import { RegionError } from './RegionError.js';
+import { createRegionFile, regionFileIn } from './regionFile.js';
+import { importTerrain } from './terrain/importTerrain.js';
+
+/** Each step takes `{db, extract, terrain}`, adds its own tables, and returns counts by name. */
+const STEPS = {};
+
+const WORK_DIR_PREFIX = 'importing-';
+const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+const NO_TERRAIN =
+  'There is no terrain, so there are no heights, ascents, contours, hillshade, slope angles or ' +
+  'terrain sun times, and time estimates leave out climbing. Add it with --terrain.';
+
+/** `baden-wuerttemberg-latest.osm.pbf` gives `Baden Wuerttemberg`. */
+function nameFromSource(source) {
+  const fileName = path.basename(isUrl(source) ? unescape(new URL(source).pathname) : source);
+  const words = fileName.replace(/(-latest|-\d{6})?(\.osm)?\.pbf$/i, '').split(/[-_ ]+/);
+  return words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
+}
+
+/** Makes a folder to build in, and removes those that killed imports left behind. */
+async function makeWorkDir(dataDir) {
+  await mkdir(dataDir, { recursive: true });
+  const leftovers = (await readdir(dataDir)).filter((name) => name.startsWith(WORK_DIR_PREFIX));
+  for (const name of leftovers) await rm(path.join(dataDir, name), { recursive: true });
+  return mkdtemp(path.join(dataDir, WORK_DIR_PREFIX));
+}
+
+async function loadExtract(source, workDir, beginStage) {
+  const file = isUrl(source) ? path.join(workDir, 'extract.osm.pbf') : source;
+  if (isUrl(source) && !(await download(source, file, beginStage('Downloading the extract')))) {
+    throw new RegionError(`Cannot download ${source}: the server has no such file.`);
+  }
+  return readExtract(file, { onProgress: beginStage('Reading the extract') });
+}
+
+async function loadTerrain(source, bbox, workDir, beginStage) {
+  if (!source) return { terrain: createTerrain(null), counts: {}, warnings: [NO_TERRAIN] };
+  const onProgress = beginStage('Reading the terrain');
+  const { terrain, missingTiles, ...counts } = await importTerrain({
+    source,
+    bbox,
+    workDir,
+    onProgress,
+  });
+  const gaps = `Heights are unknown in the missing terrain tiles: ${missingTiles.join(', ')}.`;
+  return { terrain, counts, warnings: missingTiles.length > 0 ? [gaps] : [] };
+}
+
+function describeRegion({ name, attribution }, { bbox }, { grid }) {
+  return {
+    name,
+    bbox,
+    center: bboxCenter(bbox),
+    attribution,
+    version: randomBytes(6).toString('hex'),
+    // SRTM's two spacings are known as 30 m and 90 m.
+    terrainResolutionM: grid && Math.round(gridSpacingM(grid) / 10) * 10,
+  };
+}
+
+/** The file reaches the disk before it gets its name, so a power cut leaves one whole region. */
+async function moveIntoPlace(draft, file) {
+  const handle = await open(draft, 'r+');
+  await handle.sync().finally(() => handle.close());
+  await rename(draft, file);
+}
+
+/**
+ * Builds the region beside the one in use, and replaces that one only when all went well.
+ *
+ * @param {object} options
+ * @param {string} options.extract The path or address of an .osm.pbf file.
+ * @param {string} [options.terrain] A folder of SRTM tiles, or an address with `{tile}` in it.
+ * @param {string} options.dataDir
+ * @param {string} [options.name] Taken from the extract's file name if left out.
+ * @param {string} [options.attribution]
+ * @param {(progress: {stage: string, share: number}) => void} [options.onProgress]
+ * @returns {Promise<{info: object, counts: Record<string, number>, warnings: string[]}>}
+ */
+export async function importRegion(options) {
+  const { dataDir, attribution = OSM_ATTRIBUTION, onProgress } = options;
+  function beginStage(stage) {
+    onProgress?.({ stage, share: 0 });
+    return (share) => onProgress?.({ stage, share });
+  }
+
+  const workDir = await makeWorkDir(dataDir);
+  let db;
+  try {
+    const extract = await loadExtract(options.extract, workDir, beginStage);
+    const { bbox, nodes, ways, relations } = extract;
+    const { terrain, ...found } = await loadTerrain(options.terrain, bbox, workDir, beginStage);
+    const name = options.name ?? nameFromSource(options.extract);
+    const info = describeRegion({ name, attribution }, extract, terrain);
+    const counts = { nodes: nodes.count, ways: ways.count, relations: relations.count };
+
+    db = createRegionFile(regionFileIn(workDir), { info, terrain });
+    for (const [stage, store] of Object.entries(STEPS)) {
+      beginStage(stage);
+      Object.assign(counts, await store({ db, extract, terrain }));
+    }
+    db.close();
+    await moveIntoPlace(regionFileIn(workDir), regionFileIn(dataDir));
+    return { info, counts: { ...counts, ...found.counts }, warnings: found.warnings };
+  } finally {
+    db?.close();
+    await rm(workDir, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,52 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { RegionError } from './RegionError.js';
+import { FORMAT_VERSION, hasRegion, readRegionFile, regionFileIn } from './regionFile.js';
+
+/**
+ * @typedef {object} RegionInfo What `GET /region` answers.
+ * @property {string} name
+ * @property {[number, number, number, number]} bbox
+ * @property {{lat: number, lon: number}} center
+ * @property {string} attribution
+ * @property {string} version Changes with each import. Safe in a URL and as a file name.
+ * @property {number | null} terrainResolutionM
+ *
+ * @typedef {object} Region
+ * @property {string} file
+ * @property {import('better-sqlite3').Database} db Read-only.
+ * @property {RegionInfo} info
+ * @property {import('@tarnway/core/terrain/terrain').Terrain} terrain
+ * @property {() => void} close
+ */
+
+const IMPORT_COMMAND = 'npm run region -- EXTRACT.osm.pbf --terrain FOLDER';
+
+function checkFormat(db) {
+  const format = db.pragma('user_version', { simple: true });
+  if (format !== FORMAT_VERSION) {
+    throw new Error(`it has format ${format}, and this Tarnway reads format ${FORMAT_VERSION}`);
+  }
+}
+
+/** @type {(dataDir: string) => Region} Throws a RegionError that says what to do. */
+export function openRegion(dataDir) {
+  if (!hasRegion(dataDir)) {
+    throw new RegionError(
+      `There is no region in ${path.resolve(dataDir)} yet. Import one:\n  ${IMPORT_COMMAND}`,
+    );
+  }
+  const file = regionFileIn(dataDir);
+  let db;
+  try {
+    db = new Database(file, { readonly: true });
+    checkFormat(db);
+    return { file, db, ...readRegionFile(db), close: () => db.close() };
+  } catch (error) {
+    db?.close();
+    throw new RegionError(
+      `Cannot open ${file}: ${error.message}. Import the region again:\n  ${IMPORT_COMMAND}`,
+      { cause: error },
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+/**
+ * @typedef {object} Settings .env.example says what each one means.
+ * @property {number} port
+ * @property {string} host
+ * @property {string} dataDir
+ * @property {string} logLevel
+ * @property {string} [overpassUrl]
+ */
+
+export class SettingsError extends Error {
+  name = 'SettingsError';
+}
+
+const wholeNumber = z.coerce.number('Expected a number').int().min(0);
+
+const environment = z.object({
+  PORT: wholeNumber.max(65535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  OVERPASS_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+/** @type {(env: Record<string, string | undefined>) => Settings} An empty value counts as unset. */
+export function readSettings(env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const { success, data, error } = environment.safeParse(given);
+  if (!success) {
+    const faults = error.issues.map(({ path, message }) => `Setting ${path[0]}: ${message}`);
+    throw new SettingsError(faults.join('\n'));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: data.DATA_DIR,
+    logLevel: data.LOG_LEVEL,
+    overpassUrl: data.OVERPASS_URL,
+  };
+}
