@@ -1,47 +1,75 @@
-const SMOOTHING_REACH = 2;
+import { createSpikeJudge } from './spikes.js';
+
 const MIN_CHANGE_M = 3;
 const MAX_SPACING_M = 100;
 const FILLED_SPACING_M = 25;
+const MAX_FILLED_STEPS = 200;
 
-/** The known heights, with more filled in where they are so sparse that averaging would flatten hills. */
-function denseHeights(line, distances) {
-  const heights = [];
-  let previous = -1;
-  for (let i = 0; i < line.length; i++) {
-    const height = line[i][2];
-    if (height == null) continue;
-    const spacing = previous < 0 ? 0 : distances[i] - distances[previous];
-    const steps =
-      spacing > MAX_SPACING_M ? Math.min(Math.ceil(spacing / FILLED_SPACING_M), 200) : 1;
+/** A change counts once it is 3 m or more from the last counted height. */
+function count(tally, heightM) {
+  const changeM = heightM - tally.countedM;
+  if (changeM >= MIN_CHANGE_M) tally.ascentM += changeM;
+  else if (changeM <= -MIN_CHANGE_M) tally.descentM -= changeM;
+  else return;
+  tally.countedM = heightM;
+}
+
+/** Counts along a centred 5-point average, whose window narrows at both ends to stay centred. */
+function createAveragedTally() {
+  const tally = { ascentM: 0, descentM: 0, countedM: 0 };
+  let size = 0;
+  let [last, secondLast, thirdLast, fourthLast] = [0, 0, 0, 0];
+
+  return {
+    add(heightM) {
+      size++;
+      if (size >= 5) count(tally, (heightM + last + secondLast + thirdLast + fourthLast) / 5);
+      else if (size === 3) count(tally, (heightM + last + secondLast) / 3);
+      else if (size === 1) tally.countedM = heightM;
+      fourthLast = thirdLast;
+      thirdLast = secondLast;
+      secondLast = last;
+      last = heightM;
+    },
+    /** The tally as it would stand if the line ended here. */
+    read() {
+      const ended = { ...tally };
+      if (size > 3) count(ended, (last + secondLast + thirdLast) / 3);
+      count(ended, last);
+      return { ascentM: ended.ascentM, descentM: ended.descentM };
+    },
+  };
+}
+
+/** Ascent and descent of one unbroken line, fed a height at a time. See docs/figures.md. */
+export function createClimbCounter() {
+  const judge = createSpikeJudge();
+  let tally = createAveragedTally();
+  let lastHeightM = null;
+  let lastAlongM = 0;
+
+  /** Without more heights between sparse points, averaging would flatten whole hills. */
+  function fillUpTo(heightM, spacingM) {
+    const steps = Math.min(Math.ceil(spacingM / FILLED_SPACING_M), MAX_FILLED_STEPS);
     for (let step = 1; step < steps; step++) {
-      heights.push(line[previous][2] + ((height - line[previous][2]) * step) / steps);
+      tally.add(lastHeightM + ((heightM - lastHeightM) * step) / steps);
     }
-    heights.push(height);
-    previous = i;
   }
-  return heights;
-}
 
-/** A centred average, whose window narrows at both ends so that it stays centred. */
-function averageAt(heights, index) {
-  const reach = Math.min(SMOOTHING_REACH, index, heights.length - 1 - index);
-  let sum = 0;
-  for (let i = index - reach; i <= index + reach; i++) sum += heights[i];
-  return sum / (2 * reach + 1);
-}
-
-/** Ascent and descent: a change counts once it is 3 m from the last counted, averaged height. */
-export function measureClimb(line, distances) {
-  const heights = denseHeights(line, distances);
-  let ascentM = 0;
-  let descentM = 0;
-  let counted = heights[0];
-  for (let i = 1; i < heights.length; i++) {
-    const change = averageAt(heights, i) - counted;
-    if (Math.abs(change) < MIN_CHANGE_M) continue;
-    if (change > 0) ascentM += change;
-    else descentM -= change;
-    counted += change;
-  }
-  return { ascentM, descentM };
+  return {
+    /** `alongM` is the distance from the start of the line. An unknown height is passed over. */
+    add(heightM, alongM) {
+      if (heightM == null) return;
+      const verdict = judge(heightM, alongM);
+      if (verdict === 'spike') return;
+      const spacingM = alongM - lastAlongM;
+      if (verdict === 'falseStart') tally = createAveragedTally();
+      else if (lastHeightM !== null && spacingM > MAX_SPACING_M) fillUpTo(heightM, spacingM);
+      tally.add(heightM);
+      lastHeightM = heightM;
+      lastAlongM = alongM;
+    },
+    /** @returns {{ascentM: number, descentM: number}} */
+    read: () => tally.read(),
+  };
 }

@@ -1,0 +1,21 @@
+import { measureRouteJob } from '../figures/routeFigures.js';
+import { asStage } from '../jobs/runInSlices.js';
+import { asLinePoint, visitPoints } from './trackPoints.js';
+
+/** A line of `[lon, lat, ele]` for each segment that has points. */
+export function trackLines(segments) {
+  return segments.filter((points) => points.length > 0).map((points) => points.map(asLinePoint));
+}
+
+/**
+ * A job that makes a route of a track with at least one point: `{activity, waypoints, geometry}`
+ * and a route's figures. A route is unbroken, so it crosses each pause in a straight line.
+ */
+export function* trackAsRoute(activity, segments) {
+  const geometry = [];
+  const joining = visitPoints(segments, (point) => geometry.push(asLinePoint(point)));
+  yield* asStage(joining, 0, 0.2);
+  const figures = yield* asStage(measureRouteJob(activity, geometry), 0.2, 1);
+  const waypoints = [geometry[0], geometry.at(-1)].map(([lon, lat]) => ({ lat, lon }));
+  return { activity, waypoints, geometry, ...figures };
+}

@@ -1,0 +1,53 @@
+import { randomLcg, randomNormal } from 'd3-random';
+import { longitudeScale, METRES_PER_DEGREE } from '../../core/geo/distance.js';
+
+export const START_MS = Date.parse('2026-06-01T08:00:00Z');
+
+/** The place so many metres east and north of 47° N, 9.5° E. */
+export function placeAt(eastM, northM) {
+  return {
+    lat: 47 + northM / METRES_PER_DEGREE,
+    lon: 9.5 + eastM / METRES_PER_DEGREE / longitudeScale(47),
+  };
+}
+
+export const timeAt = (seconds) => new Date(START_MS + seconds * 1000).toISOString();
+
+/** Noise on one axis that forgets its past over `memoryS` seconds; with 0, it has no past. */
+export function noise(seed, spreadM, memoryS) {
+  const normal = randomNormal.source(randomLcg(seed))(0, spreadM);
+  const kept = Math.exp(-1 / memoryS);
+  let offsetM = normal();
+  return () => (offsetM = kept * offsetM + Math.sqrt(1 - kept * kept) * normal());
+}
+
+/** A fix each second, from second 0 to `seconds`, at the `[eastM, northM]` that `path` gives. */
+export function fixesAlong(seconds, path, fields = {}) {
+  return Array.from({ length: seconds + 1 }, (_, second) => ({
+    ...placeAt(...path(second)),
+    ele: null,
+    timeMs: START_MS + second * 1000,
+    speedMs: null,
+    accuracyM: 5,
+    ...fields,
+  }));
+}
+
+/** The same path as a noisy receiver sees it. */
+export function withNoise(path, seed, spreadM, memoryS) {
+  const [east, north] = [noise(2 * seed, spreadM, memoryS), noise(2 * seed + 1, spreadM, memoryS)];
+  return (second) => {
+    const [eastM, northM] = path(second);
+    return [eastM + east(), northM + north()];
+  };
+}
+
+/** Zigzags northwards, on legs that lie 15° off east and west. */
+export function switchbacks(speedMs, legM) {
+  const angle = Math.PI / 12;
+  return (second) => {
+    const alongM = second * speedMs;
+    const acrossM = legM - Math.abs((alongM % (2 * legM)) - legM);
+    return [acrossM * Math.cos(angle), alongM * Math.sin(angle)];
+  };
+}
