@@ -51,3 +51,8 @@ export function switchbacks(speedMs, legM) {
     return [acrossM * Math.cos(angle), alongM * Math.sin(angle)];
   };
 }
+
+/** A stored track point each second, from second 0 to `seconds`. */
+export function pointsAlong(seconds, path) {
+  return fixesAlong(seconds, path).map(({ lat, lon }, second) => ({ lat, lon, t: timeAt(second) }));
+}

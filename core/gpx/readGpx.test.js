@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { finishJob } from '../jobs/runInSlices.js';
+import { checkGpxSize, MAX_GPX_BYTES } from './limits.js';
+import { readGpx } from './readGpx.js';
+
+const read = (content) => finishJob(readGpx(Buffer.from(content), 'Sunday.gpx'));
+const gpx = (body) => `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
+const trk = (points, head = '') => `<trk>${head}<trkseg>${points}</trkseg></trk>`;
+const trkpt = (body = '', lat = 47) => `<trkpt lat="${lat}" lon="9.5">${body}</trkpt>`;
+const pointOf = (body) => read(gpx(trk(trkpt(body)))).tracks[0].segments[0][0];
+const repeat = (count, text) => Array.from({ length: count }, (_, index) => text(index)).join('');
+
+const CLEAN = gpx(
+  trk(
+    trkpt('<ele>500.5</ele><time>2022-06-25T14:58:37Z</time>') +
+      trkpt('<ele>510</ele><time>2022-06-25T14:59:37Z</time>', 47.001),
+    '<name>Hütte &amp; See</name>',
+  ),
+);
+const utf16 = Buffer.from(`\uFEFF${CLEAN}`, 'utf16le');
+const SPELLINGS = {
+  'a byte-order mark': `\uFEFF${CLEAN}`,
+  'UTF-16, little-endian': utf16,
+  'UTF-16, big-endian': Buffer.from(utf16).swap16(),
+  'ISO-8859-1': Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN}`, 'latin1'),
+  'white space before the declaration': `\r\n <?xml version="1.0"?>${CLEAN}`,
+  'prefixed elements': CLEAN.replace(/<(\/?)/g, '<$1g:').replace('xmlns', 'xmlns:g'),
+  CDATA: CLEAN.replace('&amp;', '<![CDATA[&]]>').replace('510', '<![CDATA[510]]>'),
+  'numbered characters': CLEAN.replace('ü', '&#252;').replace('&amp;', '&#x26;'),
+  'GPX 1.0': CLEAN.replace('1.1', '1.0').replace('1/1', '1/0'),
+  'an odd version and an https namespace': CLEAN.replace('1.1', 'x').replace('http', 'https'),
+  'line breaks and single quotes': CLEAN.replaceAll('>', '\t>\r\n').replaceAll('"', "'"),
+  'decimal commas': CLEAN.replace(/(\d)\.(\d)/g, '$1,$2'),
+  'a document type': `<!DOCTYPE gpx [<!ENTITY unused "x">]>${CLEAN}`,
+  'points in a comment': CLEAN.replace('<trkseg>', `<trkseg><!-- ${trkpt()} </trk> -->`),
+  'tags in a description': CLEAN.replace('<name>', '<desc><![CDATA[<br></trk>]]></desc><name>'),
+  'extensions that reuse names': CLEAN.replaceAll(
+    '</time>',
+    '</time><extensions note="a > b"><ele>1</ele><time>60</time></extensions>',
+  ),
+};
+
+for (const [spelling, content] of Object.entries(SPELLINGS)) {
+  test(`a file with ${spelling} reads as the clean one`, () => {
+    assert.deepEqual(read(content), read(CLEAN));
+    assert.equal(read(content).tracks[0].name, 'Hütte & See');
+  });
+}
+
+test('a time is one instant in any spelling, whatever the zone of the phone', () => {
+  process.env.TZ = 'America/Denver';
+  const clocks = ['T14:58:37', 'T14:58:37Z', 'T16:58:37+02:00', 'T11:28:37-0330', ' 14:58:37.0000'];
+  for (const clock of clocks) {
+    assert.equal(pointOf(`<time>2022-06-25${clock}</time>`).t, '2022-06-25T14:58:37.000Z');
+  }
+});
+
+test('an empty or unreadable height or time is absent, and the point is kept', () => {
+  for (const body of ['<ele/><time/>', '<ele> </ele>', '<ele>NaN</ele><time>soon</time>']) {
+    assert.deepEqual(pointOf(body), { lat: 47, lon: 9.5 });
+  }
+  assert.equal(pointOf('<ele>0</ele>').ele, 0);
+  assert.equal(pointOf('<ele>-6.5537536E-4</ele>').ele, -0.00065537536);
+});
+
+test('a track with only some times keeps every point and has no duration', () => {
+  const more = repeat(8, (index) => trkpt('', 47.002 + index / 1000));
+  const [track] = read(CLEAN.replace('</trkseg>', `${more}</trkseg>`)).tracks;
+  assert.deepEqual([track.pointCount, track.durationS, track.movingS], [10, null, null]);
+});
+
+test('a file that is cut off anywhere, or is not GPX, is refused', () => {
+  const cuts = [...CLEAN].map((_, length) => CLEAN.slice(0, length));
+  const others = ['<kml><trk/></kml>', `<html>${CLEAN}</html>`, '{}', CLEAN.replace('</ele>', '')];
+  for (const content of [...cuts, ...others]) {
+    assert.throws(() => read(content), { name: 'GpxError', message: 'Not a valid GPX file' });
+  }
+});
+
+test('a refusal names its cause where there is one', () => {
+  assert.throws(() => read(gpx(trk(trkpt('', 91)))), /a point has the latitude "91"/);
+  assert.throws(() => read(gpx('<wpt lat="47"/>')), /a point has no longitude/);
+  assert.throws(() => read(gpx(`<trk>${trkpt()}</trk>`)), /outside a track segment/);
+  assert.throws(() => read(gpx('<rte/><trk><trkseg/></trk>')), /holds no tracks/);
+});
+
+test('files over 20 MB or 200,000 points are refused', () => {
+  checkGpxSize(MAX_GPX_BYTES);
+  assert.throws(() => read(new Uint8Array(MAX_GPX_BYTES + 1)), /larger than 20 MB/);
+  assert.throws(() => read(gpx(trk(trkpt().repeat(200_001)))), /more than 200,000 points/);
+});
+
+test('a long rte is one route, with its two ends as waypoints and the name of the file', () => {
+  const points = repeat(3000, (index) => `<rtept lat="${(470_000 + index) / 1e4}" lon="9"/>`);
+  const [route, ...others] = read(gpx(`<rte><type>cycling</type>${points}</rte>`)).routes;
+  assert.deepEqual([route.name, route.geometry.length, others], ['Sunday', 3000, []]);
+  assert.deepEqual(route.waypoints, [
+    { lat: 47, lon: 9 },
+    { lat: 47.2999, lon: 9 },
+  ]);
+  assert.equal(Math.round(route.estTimeS), 6669);
+});
+
+test('thousands of waypoints, tracks and segments stay apart wherever a slice ends', () => {
+  const waypoints = repeat(9000, (index) => `<wpt lat="1" lon="2"><name>${index}</name></wpt>`);
+  const twoSegments = (index) => repeat(2, () => `<trkseg>${trkpt().repeat(index + 1)}</trkseg>`);
+  const tracks = repeat(150, (index) => `<trk>${twoSegments(index)}<name>${index}</name></trk>`);
+  const found = read(gpx(waypoints + tracks));
+  assert.deepEqual(found.bookmarks.slice(8999), [{ lat: 1, lon: 2, name: '8999' }]);
+  assert.deepEqual(
+    found.tracks.map(({ name, segments }) => [name, ...segments.map(({ length }) => length)]),
+    Array.from({ length: 150 }, (_, index) => [String(index), index + 1, index + 1]),
+  );
+});
+
+test('the activity comes from the type', () => {
+  const types = { mtb_easy: 'mtb', trail_running: 'run', Ride: 'cycle', BackcountrySki: 'ski' };
+  for (const [type, activity] of Object.entries({ ...types, Canoeing: 'kayak', jkl: 'hike' })) {
+    assert.equal(read(gpx(trk(trkpt(), `<type>${type}</type>`))).tracks[0].activity, activity);
+  }
+});
