@@ -2,7 +2,9 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import pino from 'pino';
+import { createPlacesRouter } from '../places/placesRouter.js';
 import { createRegionRouter } from '../region/regionRouter.js';
+import { createSearchRouter } from '../search/searchRouter.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
 import { logRequests } from './logRequests.js';
 
@@ -29,6 +31,8 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
 
   app.get('/health', (_request, response) => response.sendStatus(204));
   for (const { router } of services) app.use(router);
+  app.use(createSearchRouter(region));
+  app.use(createPlacesRouter({ region, settings, logger }));
   app.use(createRegionRouter(region));
 
   app.use(refuseUnknownPath);

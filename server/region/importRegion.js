@@ -4,6 +4,7 @@ import path from 'node:path';
 import { unescape } from 'node:querystring';
 import { bboxCenter } from '@tarnway/core/geo/bbox';
 import { createTerrain, gridSpacingM } from '@tarnway/core/terrain/terrain';
+import { storePlaces } from '../places/storePlaces.js';
 import { download, isUrl } from './download.js';
 import { readExtract } from './extract/readExtract.js';
 import { RegionError } from './RegionError.js';
@@ -11,7 +12,9 @@ import { createRegionFile, regionFileIn } from './regionFile.js';
 import { importTerrain } from './terrain/importTerrain.js';
 
 /** Each step takes `{db, extract, terrain}`, adds its own tables, and returns counts by name. */
-const STEPS = {};
+const STEPS = {
+  'Indexing places': storePlaces,
+};
 
 const WORK_DIR_PREFIX = 'importing-';
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';

@@ -1,6 +1,5 @@
 import { bboxContains, bboxOfLine } from '@tarnway/core/geo/bbox';
 import { ringAreaM2, ringContains } from '@tarnway/core/geo/polygon';
-import { MISSING } from '../extract/indexIds.js';
 import { wayLines } from '../extract/wayLines.js';
 import { closeAlongBox, closeStraight } from './closeGaps.js';
 import { isClosed, joinLines } from './joinLines.js';
@@ -10,11 +9,14 @@ import { isClosed, joinLines } from './joinLines.js';
  * @property {string} osmId Such as `way/12` or `relation/34`.
  * @property {Record<string, string>} tags
  * @property {import('@tarnway/core/geo/polygon').Polygon[]} polygons Largest first, rings closed.
+ * @property {boolean} isCut Whether the extract lacks part of the outline.
  */
 
 const AREA_RELATIONS = new Set(['multipolygon', 'boundary']);
 const RING_ROLES = new Set(['outer', 'inner', '']);
 const TRIANGLE_POINTS = 4;
+
+export const isAreaWay = (ways, way) => ways.isClosed(way) && ways.tag(way, 'area') !== 'no';
 
 function ringsOf(lines, bbox, tags) {
   const joined = joinLines(lines);
@@ -24,7 +26,8 @@ function ringsOf(lines, bbox, tags) {
     const closers = closeAlongBox(pieces, bbox) ?? (tags.boundary ? null : closeStraight(pieces));
     if (closers) joined.push(...joinLines([...pieces, ...closers]));
   }
-  return joined.filter((ring) => ring.length >= TRIANGLE_POINTS && isClosed(ring));
+  const rings = joined.filter((ring) => ring.length >= TRIANGLE_POINTS && isClosed(ring));
+  return { rings, isCut: pieces.length > 0 };
 }
 
 /** A hole may touch its outline, so three of its corners vote. */
@@ -47,23 +50,25 @@ function nest(outlines, holes) {
   return parts.map(({ rings }) => rings);
 }
 
-function wayPolygons(extract, way, tags) {
+function shapeOfWay(extract, way, tags) {
   const lines = wayLines(extract, way);
-  const isWhole = lines.length === 1 && isClosed(lines[0]);
-  return (isWhole ? lines : ringsOf(lines, extract.bbox, tags)).map((ring) => [ring]);
+  if (lines.length === 1 && isClosed(lines[0])) return { polygons: [lines], isCut: false };
+  const { rings, isCut } = ringsOf(lines, extract.bbox, tags);
+  return { polygons: nest(rings, []), isCut };
 }
 
-function relationPolygons(extract, relation, tags) {
+function shapeOfRelation(extract, relation, tags) {
   const roleByWay = new Map();
-  for (const { type, index, role } of extract.relations.membersOf(relation)) {
-    if (type === 'way' && index !== MISSING && RING_ROLES.has(role)) roleByWay.set(index, role);
+  for (const { index, role } of extract.relations.waysOf(relation)) {
+    if (RING_ROLES.has(role)) roleByWay.set(index, role);
   }
   const outer = [];
   const inner = [];
   for (const [way, role] of roleByWay) {
     (role === 'inner' ? inner : outer).push(...wayLines(extract, way));
   }
-  return nest(ringsOf(outer, extract.bbox, tags), ringsOf(inner, extract.bbox, tags));
+  const { rings, isCut } = ringsOf(outer, extract.bbox, tags);
+  return { polygons: nest(rings, ringsOf(inner, extract.bbox, tags).rings), isCut };
 }
 
 /**
@@ -77,18 +82,17 @@ function relationPolygons(extract, relation, tags) {
 export function* readAreas(extract, isWanted) {
   const { ways, relations } = extract;
 
-  function* areasOf(type, elements, isArea, polygonsOf) {
+  function* areasOf(elements, isArea, shapeOf) {
     for (let index = 0; index < elements.count; index++) {
       if (!elements.hasTags(index) || !isArea(index)) continue;
       const tags = elements.tagsOf(index);
       if (!isWanted(tags)) continue;
-      const polygons = polygonsOf(extract, index, tags);
-      if (polygons.length > 0) yield { osmId: `${type}/${elements.ids[index]}`, tags, polygons };
+      const shape = shapeOf(extract, index, tags);
+      if (shape.polygons.length > 0) yield { osmId: elements.osmIdOf(index), tags, ...shape };
     }
   }
 
-  const isAreaWay = (way) => ways.isClosed(way) && ways.tag(way, 'area') !== 'no';
   const isAreaRelation = (relation) => AREA_RELATIONS.has(relations.tag(relation, 'type'));
-  yield* areasOf('way', ways, isAreaWay, wayPolygons);
-  yield* areasOf('relation', relations, isAreaRelation, relationPolygons);
+  yield* areasOf(ways, (way) => isAreaWay(ways, way), shapeOfWay);
+  yield* areasOf(relations, isAreaRelation, shapeOfRelation);
 }

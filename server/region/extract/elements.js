@@ -1,3 +1,5 @@
+import { MISSING } from './indexIds.js';
+
 /** Coordinates are whole numbers of this many to a degree, as in OpenStreetMap's own database. */
 export const UNITS_PER_DEGREE = 1e7;
 
@@ -6,7 +8,8 @@ const TRIANGLE_SIDES = 3;
 
 /** All elements of one type. An element is known by its index, from 0 up to `count`. */
 class Elements {
-  constructor(columns, { texts, textNumbers }) {
+  constructor(type, columns, { texts, textNumbers }) {
+    this.type = type;
     /** @type {Float64Array} OpenStreetMap's ids. */
     this.ids = columns.ids.finish();
     this.count = this.ids.length;
@@ -14,6 +17,11 @@ class Elements {
     this.tagPairs = columns.tagPairs.finish();
     this.texts = texts;
     this.textNumbers = textNumbers;
+  }
+
+  /** Such as `node/123`. */
+  osmIdOf(index) {
+    return `${this.type}/${this.ids[index]}`;
   }
 
   hasTags(index) {
@@ -41,7 +49,7 @@ class Elements {
 
 export class Nodes extends Elements {
   constructor(columns, dictionary) {
-    super(columns, dictionary);
+    super('node', columns, dictionary);
     /** @type {Int32Array} In UNITS_PER_DEGREE, like `lats`. */
     this.lons = columns.lons.finish();
     this.lats = columns.lats.finish();
@@ -58,7 +66,7 @@ export class Nodes extends Elements {
 
 export class Ways extends Elements {
   constructor(columns, dictionary, indexOf) {
-    super(columns, dictionary);
+    super('way', columns, dictionary);
     const refIds = columns.refIds.finish();
     /** @type {Uint32Array} Way `i` has the refs from `refStarts[i]` up to `refStarts[i + 1]`. */
     this.refStarts = columns.refStarts.finish();
@@ -84,7 +92,7 @@ export class Ways extends Elements {
 
 export class Relations extends Elements {
   constructor(columns, dictionary, indexOf) {
-    super(columns, dictionary);
+    super('relation', columns, dictionary);
     this.memberStarts = columns.memberStarts.finish();
     this.memberTypes = columns.memberTypes.finish();
     this.memberRoles = columns.memberRoles.finish();
@@ -107,5 +115,12 @@ export class Relations extends Elements {
       });
     }
     return members;
+  }
+
+  /** The members that are ways within the extract. */
+  waysOf(index) {
+    return this.membersOf(index).filter(
+      (member) => member.type === 'way' && member.index !== MISSING,
+    );
   }
 }

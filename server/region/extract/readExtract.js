@@ -1,6 +1,6 @@
 import { RegionError } from '../RegionError.js';
 import { Nodes, Relations, UNITS_PER_DEGREE, Ways } from './elements.js';
-import { indexIds, MISSING } from './indexIds.js';
+import { indexIds } from './indexIds.js';
 import { readBlocks } from './readBlocks.js';
 import { createColumns, readElements } from './readElements.js';
 import { readHeader } from './readHeader.js';
@@ -30,8 +30,7 @@ function indexRoutes(relations) {
   for (let relation = 0; relation < relations.count; relation++) {
     if (relations.tag(relation, 'type') !== 'route') continue;
     const tags = relations.tagsOf(relation);
-    for (const { type, index } of relations.membersOf(relation)) {
-      if (type !== 'way' || index === MISSING) continue;
+    for (const { index } of relations.waysOf(relation)) {
       const routes = routesByWay.get(index) ?? [];
       // A route that goes out and back lists a way twice.
       if (routes.at(-1) !== tags) routes.push(tags);

@@ -1,0 +1,87 @@
+import { placeGapM } from '@tarnway/core/geo/distance';
+import { matchQuality, queryReadings, searchableText } from '@tarnway/core/places/nameMatch';
+import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
+import { openPois } from '../places/poiTable.js';
+import { openAddresses } from './addressTable.js';
+import { openNames } from './nameIndex.js';
+
+const MAX_HITS = 20;
+const HOUSE_NUMBER = /(?<=^|[\s,.])\d{1,5}( ?[a-z])?(?=$|[\s,])/i;
+
+// A score is a place's importance (0 to 100), plus points for how well its name fits, less points
+// for each doubling of its distance.
+const FULL_MATCH_POINTS = 100;
+const POINTS_PER_DOUBLING = 5;
+const CLOSE_BY_M = 500;
+/** An old name or a translation counts a little less than the name on the map. */
+const OTHER_NAME_SHARE = 0.9;
+
+function nameQuality(words, { names, otherNames, towns, kind }) {
+  const own = matchQuality(words, { names, towns, kind });
+  // Among a city's many translations, any three letters turn up inside some word.
+  if (!words.some((word) => otherNames.includes(` ${word}`))) return own;
+  const other = matchQuality(words, { names: otherNames, towns, kind });
+  return Math.max(own, other * OTHER_NAME_SHARE);
+}
+
+function scoreOf({ place, quality }, near) {
+  const doublings = near ? Math.log2(1 + placeGapM(near, place) / CLOSE_BY_M) : 0;
+  return place.importance + quality * FULL_MATCH_POINTS - doublings * POINTS_PER_DOUBLING;
+}
+
+/**
+ * @returns {(query: string, near?: {lat: number, lon: number}) =>
+ *   import('@tarnway/core/places/kinds').SearchHit[]} The best hit comes first.
+ */
+export function createSearch(db) {
+  const names = openNames(db);
+  const addresses = openAddresses(db);
+  const pois = openPois(db);
+
+  function matchNames(query, near) {
+    const matches = new Map();
+    for (const words of queryReadings(query)) {
+      for (const place of names.candidates(words, near)) {
+        const quality = nameQuality(words, place);
+        const bestSoFar = matches.get(place.number)?.quality ?? 0;
+        if (quality > bestSoFar) matches.set(place.number, { place, quality, words });
+      }
+    }
+    return [...matches.values()];
+  }
+
+  function matchAddresses(query, near) {
+    const [houseNumber] = HOUSE_NUMBER.exec(query) ?? [];
+    if (!houseNumber) return [];
+    return matchNames(query.replace(HOUSE_NUMBER, ''), near).flatMap(({ place: street, words }) =>
+      addresses.onStreet(street.number, houseNumber).flatMap((house) => {
+        const place = { ...street, ...house, towns: searchableText([house.locality]) };
+        const quality = nameQuality(words, place);
+        return quality > 0 ? { place, quality, house } : [];
+      }),
+    );
+  }
+
+  function hitOf({ place, house }) {
+    const hit = names.hitOf(place.number);
+    if (!house) return { ...hit, poi: pois.byOsmId(hit.osmId) };
+    const { label, locality, ...position } = house;
+    const name = `${hit.name} ${label}`;
+    return { name, ...position, kind: 'address', locality: locality || undefined };
+  }
+
+  function findHits(query, near) {
+    const typed = parseCoordinates(query);
+    if (typed) return [{ name: query, ...typed, kind: 'coordinates' }];
+    return [...matchNames(query, near), ...matchAddresses(query, near)]
+      .map((match) => ({ ...match, score: scoreOf(match, near) }))
+      .sort((a, b) => b.score - a.score)
+      .slice(0, MAX_HITS)
+      .map(hitOf);
+  }
+
+  return (query, near) =>
+    findHits(query, near).map((hit) =>
+      near ? { ...hit, distanceM: Math.round(placeGapM(near, hit)) } : hit,
+    );
+}
