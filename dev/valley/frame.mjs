@@ -17,9 +17,16 @@ export const lonToEastM = (lon) => (lon - MIDDLE.lon) * METRES_PER_LON;
 
 export const latToNorthM = (lat) => (lat - MIDDLE.lat) * METRES_PER_DEGREE;
 
+/** The inverse of `at`. */
 export const pointOf = ({ lat, lon }) => [lonToEastM(lon), latToNorthM(lat)];
 
 export const toLonLat = ([x, y]) => [
   MIDDLE.lon + x / METRES_PER_LON,
   MIDDLE.lat + y / METRES_PER_DEGREE,
 ];
+
+/** The `{lat, lon}` of a point, to about a metre. */
+export function at(eastM, northM) {
+  const [lon, lat] = toLonLat([eastM, northM]).map((degrees) => Number(degrees.toFixed(5)));
+  return { lat, lon };
+}

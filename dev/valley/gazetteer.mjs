@@ -1,11 +1,6 @@
 // The practice valley's named places, each `{name, lat, lon}`. The land and its ways are built
 // around them, so they stay put when the generator changes. Browser code may import this file.
-import { MAP_REACH_M, toLonLat } from './frame.mjs';
-
-function at(eastM, northM) {
-  const [lon, lat] = toLonLat([eastM, northM]).map((degrees) => Number(degrees.toFixed(5)));
-  return { lat, lon };
-}
+import { at, MAP_REACH_M, toLonLat } from './frame.mjs';
 
 export const VALLEY = {
   name: 'Practice valley',
