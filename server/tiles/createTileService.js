@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import { createTileRouter } from './createTileRouter.js';
+import { STYLES } from './styles/styles.js';
+
+const MOST_THREADS = 4;
+const CACHE_MB = 256;
+
+/**
+ * Serves map tiles, drawn in worker threads.
+ *
+ * @param {object} parts
+ * @param {import('../region/openRegion.js').Region} parts.region
+ * @param {Record<string, import('./paint/createPainter.js').Style>} [parts.styles] By layer.
+ * @param {string} [parts.prefix] What comes before the layer in a tile's path.
+ * @returns {{router: import('express').Router, close: () => Promise<void>}}
+ */
+export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
+  const threads = Math.min(availableParallelism(), MOST_THREADS);
+  // All threads start now and stay: one that started later could open a newer import's file.
+  const pool = new Piscina({
+    filename: new URL('./tileWorker.js', import.meta.url).href,
+    workerData: { file: region.file, info: region.info, grid: region.terrain.grid, styles },
+    minThreads: threads,
+    maxThreads: threads,
+  });
+  const router = createTileRouter({
+    prefix,
+    layers: Object.keys(styles),
+    bbox: region.info.bbox,
+    cacheMb: CACHE_MB,
+    draw: (tile) => pool.run(tile),
+  });
+  return { router, close: () => pool.destroy() };
+}

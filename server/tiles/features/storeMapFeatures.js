@@ -1,0 +1,117 @@
+import polylabel from 'polylabel';
+import { joinLines } from '../../region/areas/joinLines.js';
+import { readAreas } from '../../region/areas/readAreas.js';
+import { MISSING } from '../../region/extract/indexIds.js';
+import { wayLines } from '../../region/extract/wayLines.js';
+import { projectBbox, WORLD_UNITS } from '../tileView.js';
+import { classifyArea, isReserve, SEA } from './classifyArea.js';
+import { areaNameKindOf, classifyAreaName, classifySpot, landmarkOf } from './classifySpot.js';
+import { classifyWay } from './classifyWay.js';
+import { createFeatureWriter } from './createFeatureWriter.js';
+import { seaRings } from './seaRings.js';
+import { projectLine, reversed, signedArea } from './shapes.js';
+
+const BORDER = { kind: 'border', zoom: 6, level: 0 };
+const RESERVE = { kind: 'reserve', zoom: 11, level: 0 };
+/** Joining may turn a way round, which would put these on the wrong side or the wrong way. */
+const DIRECTED_KINDS = new Set(['cliff', 'cycleLane', 'oneWay']);
+/** How exactly a label is centred, as a share of its area's width. */
+const CENTRING = 0.05;
+
+/** Outlines turn clockwise and holes against them, as the painter needs. */
+function ringsOf(polygon) {
+  return polygon.map((ring, index) => {
+    const xy = projectLine(ring);
+    const isOutline = index === 0;
+    return signedArea(xy) > 0 === isOutline ? xy : reversed(xy);
+  });
+}
+
+const spanOf = (rings) => Math.sqrt(Math.abs(signedArea(rings[0])));
+
+function addAreaLabel(writer, tags, polygon, span) {
+  const label = landmarkOf(tags) ? classifySpot(tags, null) : classifyAreaName(tags, span);
+  if (!label || span < 1) return;
+  const middle = polylabel(polygon, (CENTRING * span * 360) / WORLD_UNITS);
+  writer.add('labels', { ...label, parts: [projectLine([middle])] });
+}
+
+function addAreas(writer, extract) {
+  const isWanted = (tags) => classifyArea(tags) || landmarkOf(tags) || areaNameKindOf(tags);
+  for (const { tags, polygons } of readAreas(extract, isWanted)) {
+    const traits = classifyArea(tags);
+    const shapes = polygons.map(ringsOf);
+    for (const parts of shapes) {
+      if (traits) writer.add('areas', { traits, parts, rank: Math.round(spanOf(parts)) });
+      if (isReserve(tags)) writer.add('lines', { traits: RESERVE, parts: parts.slice(0, 1) });
+    }
+    addAreaLabel(writer, tags, polygons[0], spanOf(shapes[0]));
+  }
+}
+
+function addSpots(writer, { nodes }, terrain) {
+  for (let node = 0; node < nodes.count; node++) {
+    if (!nodes.hasTags(node)) continue;
+    const place = [nodes.lonOf(node), nodes.latOf(node)];
+    const label = classifySpot(nodes.tagsOf(node), terrain.heightAt(...place));
+    if (label) writer.add('labels', { ...label, parts: [projectLine([place])] });
+  }
+}
+
+function borderWays({ relations }) {
+  const found = new Set();
+  for (let relation = 0; relation < relations.count; relation++) {
+    const { boundary, admin_level: level } = relations.tagsOf(relation);
+    if (boundary !== 'administrative' || level !== '2') continue;
+    for (const { type, index } of relations.membersOf(relation)) {
+      if (type === 'way' && index !== MISSING) found.add(index);
+    }
+  }
+  return [...found];
+}
+
+/** Sorts the ways by what is drawn or written along them. */
+function groupWays({ ways, routesOf }) {
+  const groups = new Map();
+  const coast = [];
+  for (let way = 0; way < ways.count; way++) {
+    if (!ways.hasTags(way) || ways.tag(way, 'building')) continue;
+    const tags = ways.tagsOf(way);
+    if (tags.natural === 'coastline') coast.push(way);
+    for (const mark of classifyWay(tags, routesOf(way))) {
+      const key = JSON.stringify(mark);
+      if (!groups.has(key)) groups.set(key, { mark, members: [] });
+      groups.get(key).members.push(way);
+    }
+  }
+  return { groups: groups.values(), coast };
+}
+
+const linesOf = (extract, members) => members.flatMap((way) => wayLines(extract, way));
+
+/** Ways that meet are joined, so that dashes and names run on. */
+function addGroup(writer, extract, { mark, members }) {
+  const lines = linesOf(extract, members);
+  for (const line of DIRECTED_KINDS.has(mark.traits.kind) ? lines : joinLines(lines)) {
+    writer.add('text' in mark ? 'labels' : 'lines', { ...mark, parts: [projectLine(line)] });
+  }
+}
+
+/** The import step that stores what tiles are drawn from. */
+export function storeMapFeatures({ db, extract, terrain }) {
+  const regionBox = projectBbox(extract.bbox, WORLD_UNITS);
+  const writer = createFeatureWriter(regionBox);
+  addAreas(writer, extract);
+  addSpots(writer, extract, terrain);
+
+  const { groups, coast } = groupWays(extract);
+  for (const group of groups) addGroup(writer, extract, group);
+  addGroup(writer, extract, { mark: { traits: BORDER }, members: borderWays(extract) });
+  if (coast.length > 0) {
+    const coastlines = joinLines(linesOf(extract, coast)).map(projectLine);
+    writer.add('areas', { traits: SEA, parts: seaRings(coastlines, regionBox), rank: WORLD_UNITS });
+  }
+
+  const { areas, lines, labels } = writer.store(db);
+  return { mapAreas: areas, mapLines: lines, mapLabels: labels };
+}

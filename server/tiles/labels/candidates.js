@@ -1,0 +1,115 @@
+import { scatter } from '../scatter.js';
+import { layOutAlong, layOutPointer, MeasuredLine } from './alongLine.js';
+import {
+  layOutBesideSymbol,
+  layOutBlock,
+  layOutShield,
+  layOutSymbol,
+  setBlock,
+} from './layouts.js';
+
+/** Where a name is tried beside its symbol, as steps right and down. */
+const SIDES = [
+  [0, -1],
+  [0, 1],
+  [1, 0],
+  [-1, 0],
+];
+/** Where a name without a symbol is tried, in halves of its own width and height. */
+const NUDGES = [[0, 0], ...SIDES];
+/** Where a name is tried within its stretch of a line, as shares of the room to spare. */
+const SHIFTS = [0, -0.2, 0.2, -0.4, 0.4];
+/** A shorter line than this many shields is a stub at a junction. */
+const LEAST_SHIELD_LENGTHS = 2;
+
+/** One place where a label could go. Of a label's candidates, the first that fits bars the rest. */
+export class Candidate {
+  /** @type {boolean | undefined} */
+  isShown = undefined;
+  #layout;
+  #layOut;
+
+  /**
+   * @param {{look: object, text: string, rank: number}} label
+   * @param {{x: number, y: number}} anchor In world pixels.
+   * @param {number} reach How far the layout can lie from the anchor.
+   * @param {number} choice 0 for the label's best place, and higher for those it would settle for.
+   * @param {() => import('./layouts.js').Layout | null} layOut
+   */
+  constructor({ look, text, rank }, { x, y }, reach, choice, layOut) {
+    this.look = look;
+    this.text = text;
+    this.rank = rank;
+    this.x = x;
+    this.y = y;
+    this.reach = reach + look.padding;
+    // Lots are drawn among equals: an order by position would chain labels across the whole map.
+    this.turn = choice + scatter(Math.round(x), Math.round(y));
+    this.#layOut = layOut;
+  }
+
+  get layout() {
+    if (this.#layout === undefined) this.#layout = this.#layOut();
+    return this.#layout;
+  }
+}
+
+/** Sorts the candidate that wins first. */
+export function byPrecedence(a, b) {
+  const byText = () => Number(a.text > b.text) - Number(a.text < b.text);
+  return a.look.order - b.look.order || b.rank - a.rank || a.turn - b.turn || byText();
+}
+
+export function pointCandidates(label, [x, y]) {
+  const { look, text } = label;
+  const anchor = { x, y };
+  if (!look.set || !text) {
+    return [new Candidate(label, anchor, look.symbol.size, 0, () => layOutSymbol(look, x, y))];
+  }
+  const block = setBlock(text, look);
+  const reach = Math.max(block.width, block.height) + 2 * (look.symbol?.clearance ?? 0);
+  const layOut = ([right, down]) =>
+    look.symbol
+      ? layOutBesideSymbol(block, look, x, y, [right, down])
+      : layOutBlock(block, look, x + (right * block.width) / 2, y + (down * block.height) / 2);
+  return (look.symbol ? SIDES : NUDGES).map(
+    (side, choice) => new Candidate(label, anchor, reach, choice, () => layOut(side)),
+  );
+}
+
+/** How much of a line a label needs, and how it is laid out at some distance along it. */
+function fitToLine({ look, text }, line) {
+  if (!look.set) {
+    const { size } = look.symbol;
+    return { length: 3 * size, reach: size, layOut: (at) => layOutPointer(look, line, at) };
+  }
+  const row = look.set(text);
+  const reach = row.width / 2 + row.size + look.lift;
+  return look.shield
+    ? {
+        length: LEAST_SHIELD_LENGTHS * (row.width + row.size),
+        reach,
+        layOut: (_at, { x, y }) => layOutShield(row, look, x, y),
+      }
+    : { length: row.width, reach, layOut: (at) => layOutAlong(row, look, line, at) };
+}
+
+/** Cuts a line into stretches about `look.every` long, and tries a few places in each. */
+export function lineCandidates(label, xy, isWanted) {
+  const line = new MeasuredLine(xy);
+  if (line.length < label.text.length * label.look.narrowestLetter) return [];
+  const { length, reach, layOut } = fitToLine(label, line);
+  if (line.length < length) return [];
+  const count = Math.max(Math.floor(line.length / Math.max(label.look.every, length)), 1);
+  const stretch = line.length / count;
+  const candidates = [];
+  for (let index = 0; index < count; index++) {
+    SHIFTS.forEach((shift, choice) => {
+      const at = (index + 0.5) * stretch + shift * (stretch - length);
+      const anchor = line.pointAt(at);
+      if (isWanted(anchor))
+        candidates.push(new Candidate(label, anchor, reach, choice, () => layOut(at, anchor)));
+    });
+  }
+  return candidates;
+}

@@ -1,0 +1,56 @@
+import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import { ruleApplies, stepAtZoom } from '../paint/rules.js';
+import { pressStamp } from '../raster/stamps.js';
+import { lineCandidates, pointCandidates } from './candidates.js';
+import { contourCandidates } from './contourCandidates.js';
+import { createPlacer } from './createPlacer.js';
+import { lookOf } from './lookOf.js';
+
+/** Halos go down first, or one letter's would eat into the letter before it. */
+function printLayout(pixels, view, { prints }) {
+  for (const part of ['halo', 'body']) {
+    for (const { sign, inks, x, y, cos, sin } of prints) {
+      if (!inks[part]) continue;
+      pressStamp(pixels, sign(part), inks[part], { x: x - view.left, y: y - view.top, cos, sin });
+    }
+  }
+}
+
+/**
+ * @param {object} coat
+ * @param {import('./lookOf.js').LabelRule[]} coat.rules Earlier ones win where labels would clash.
+ * @param {{color: string, width: number, opacity: number}} coat.halo
+ * @param {import('./lookOf.js').LabelRule & {steps: object}} [coat.contours] Heights along the
+ *   index contours, in whatever room is left.
+ */
+export function labelCoat({ rules, halo, contours }, scene) {
+  const { zoom, features, surface } = scene;
+  const looks = rules.map((rule, order) => lookOf(rule, order, halo, zoom));
+  const looksOf = (traits) => looks.filter(({ order }) => ruleApplies(rules[order], traits, zoom));
+  const looksByTraits = new Map(features.allTraits.map((traits) => [traits, looksOf(traits)]));
+  const labelsIn = features.select('labels', (traits) => looksByTraits.get(traits).length > 0);
+  const contourStep = surface && contours && stepAtZoom(contours.steps, zoom);
+  const contourLook = contourStep && lookOf(contours, rules.length, halo, zoom);
+
+  function candidatesIn(view) {
+    const corner = [view.left, view.top];
+    const isInTile = ({ x, y }) =>
+      x >= view.left && x < view.left + TILE_PIXELS && y >= view.top && y < view.top + TILE_PIXELS;
+    const candidates = contourStep
+      ? contourCandidates(contourLook, contourStep, surface, view)
+      : [];
+    for (const { traits, text, rank, parts } of labelsIn(view, 0)) {
+      const xy = parts[0].map((value, at) => value + corner[at % 2]);
+      const candidatesOf = xy.length === 2 ? pointCandidates : lineCandidates;
+      for (const look of looksByTraits.get(traits)) {
+        candidates.push(...candidatesOf({ look, text, rank }, xy, isInTile));
+      }
+    }
+    return candidates.filter(isInTile);
+  }
+
+  const layoutsIn = createPlacer(scene, candidatesIn);
+  return ({ pixels, view }) => {
+    for (const layout of layoutsIn(view)) printLayout(pixels, view, layout);
+  };
+}

@@ -1,0 +1,120 @@
+// Lines are drawn by each pixel's distance from their middle. That gives round joins for nothing,
+// lets a road and its casing share one pass, and makes a pixel the same whichever tile it is in.
+import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import { blend, FULL, FULL_BITS } from './pixels.js';
+
+/**
+ * @typedef {object} Trace The pixels that some lines cover.
+ * @property {Int32Array} places Each one's index in the tile.
+ * @property {Uint16Array} depths How far inside the lines' edge it lies, `FULL` to a pixel.
+ */
+
+const SIZE = TILE_PIXELS;
+const DASH_STEPS_PER_PIXEL = 4;
+
+const depthAt = new Uint16Array(SIZE * SIZE);
+const touched = new Int32Array(SIZE * SIZE);
+let touchedCount = 0;
+
+/** Turns `[dash, gap, …]` in pixels into how far inside a dash each step of the pattern lies. */
+export function compileDashes(lengths) {
+  const depths = lengths.flatMap((length, index) => {
+    const steps = Math.round(length * DASH_STEPS_PER_PIXEL);
+    const side = index % 2 === 0 ? 1 : -1;
+    return Array.from({ length: steps }, (_, step) => {
+      const toEnd = Math.min(step + 0.5, steps - step - 0.5) / DASH_STEPS_PER_PIXEL;
+      return (0.5 + side * toEnd) * FULL;
+    });
+  });
+  return Int32Array.from(depths);
+}
+
+function deepen(place, depth) {
+  const before = depthAt[place];
+  if (depth <= before) return;
+  if (before === 0) touched[touchedCount++] = place;
+  depthAt[place] = depth;
+}
+
+function traceSegment(xy, at, reach, dashes, travelled) {
+  // Half a pixel is taken off, so that whole numbers are the middles of pixels.
+  const startX = xy[at] - 0.5;
+  const startY = xy[at + 1] - 0.5;
+  const dx = xy[at + 2] - xy[at];
+  const dy = xy[at + 3] - xy[at + 1];
+  const length = Math.sqrt(dx * dx + dy * dy);
+  const cos = dx / length;
+  const sin = dy / length;
+  const left = Math.max(startX + Math.min(dx, 0) - reach, 0);
+  const right = Math.min(startX + Math.max(dx, 0) + reach, SIZE - 1);
+  const top = Math.ceil(Math.max(startY + Math.min(dy, 0) - reach, 0)) | 0;
+  const bottom = Math.min(startY + Math.max(dy, 0) + reach, SIZE - 1) | 0;
+  const shiftPerRow = dy === 0 ? 0 : dx / dy;
+  const halfSpan = reach / Math.abs(sin);
+
+  for (let y = top; y <= bottom; y++) {
+    const down = y - startY;
+    const middle = startX + down * shiftPerRow;
+    const last = Math.floor(Math.min(middle + halfSpan, right)) | 0;
+    for (let x = Math.ceil(Math.max(middle - halfSpan, left)) | 0; x <= last; x++) {
+      const along = (x - startX) * cos + down * sin;
+      const across = (x - startX) * sin - down * cos;
+      let gap = Math.abs(across);
+      if (along < 0) gap = Math.sqrt(across * across + along * along);
+      else if (along > length)
+        gap = Math.sqrt(across * across + (along - length) * (along - length));
+      let depth = ((reach - gap) * FULL) | 0;
+      if (dashes !== null) {
+        const step = (Math.abs(travelled + along) * DASH_STEPS_PER_PIXEL) | 0;
+        depth = Math.min(depth, dashes[step % dashes.length]);
+      }
+      deepen(y * SIZE + x, depth);
+    }
+  }
+}
+
+const missesTile = (from, to, reach) =>
+  (from < -reach && to < -reach) || (from > SIZE + reach && to > SIZE + reach);
+
+function traceLine(xy, reach, dashes) {
+  let travelled = 0;
+  for (let at = 0; at + 2 < xy.length; at += 2) {
+    const dx = xy[at + 2] - xy[at];
+    const dy = xy[at + 3] - xy[at + 1];
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const misses =
+      missesTile(xy[at], xy[at + 2], reach) || missesTile(xy[at + 1], xy[at + 3], reach);
+    if (length > 0 && !misses) traceSegment(xy, at, reach, dashes, travelled);
+    travelled += length;
+  }
+}
+
+/**
+ * @param {number[][]} lines Each is `[x0, y0, x1, y1, …]` in the tile's pixels.
+ * @param {number} width
+ * @param {Int32Array | null} [dashes] From `compileDashes`.
+ * @returns {Trace}
+ */
+export function traceLines(lines, width, dashes = null) {
+  touchedCount = 0;
+  for (const xy of lines) traceLine(xy, width / 2 + 0.5, dashes);
+  const places = touched.slice(0, touchedCount);
+  const depths = new Uint16Array(touchedCount);
+  for (let i = 0; i < places.length; i++) {
+    depths[i] = depthAt[places[i]];
+    depthAt[places[i]] = 0;
+  }
+  return { places, depths };
+}
+
+/** Colours a trace, but for `inset` pixels along each of its edges. */
+export function inkTrace(pixels, { places, depths }, { color, strength }, inset = 0) {
+  const insetDepth = Math.round(inset * FULL) | 0;
+  for (let i = 0; i < places.length; i++) {
+    const depth = depths[i] - insetDepth;
+    if (depth <= 0) continue;
+    const share = depth >= FULL ? strength : (depth * strength) >> FULL_BITS;
+    const place = places[i];
+    pixels[place] = share === FULL ? color : blend(pixels[place], color, share);
+  }
+}

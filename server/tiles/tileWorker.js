@@ -1,0 +1,13 @@
+import { workerData } from 'piscina';
+import Database from 'better-sqlite3';
+import { createTerrain } from '@tarnway/core/terrain/terrain';
+import { encodeTile } from './encodeTile.js';
+import { createPainter } from './paint/createPainter.js';
+
+const { file, info, grid, styles } = workerData;
+const db = new Database(file, { readonly: true });
+const paint = createPainter({ db, info, terrain: createTerrain(grid) });
+
+export default function drawTile({ layer, ...address }) {
+  return encodeTile(paint(styles[layer], address));
+}
