@@ -6,6 +6,8 @@ import { z } from 'zod';
  * @property {string} host
  * @property {string} dataDir
  * @property {string} logLevel
+ * @property {number} rateLimitPerMinute
+ * @property {number} trustedProxies
  * @property {string} [overpassUrl]
  */
 
@@ -20,6 +22,8 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_PER_MINUTE: wholeNumber.default(1200),
+  TRUSTED_PROXIES: wholeNumber.default(0),
   OVERPASS_URL: z.url({ protocol: /^https?$/ }).optional(),
 });
 
@@ -36,6 +40,8 @@ export function readSettings(env) {
     host: data.HOST,
     dataDir: data.DATA_DIR,
     logLevel: data.LOG_LEVEL,
+    rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
+    trustedProxies: data.TRUSTED_PROXIES,
     overpassUrl: data.OVERPASS_URL,
   };
 }

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import pino from 'pino';
+import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 
-const bbox = [9.4, 47.4, 9.6, 47.6];
 const logLines = [];
 let server;
 
 before(async () => {
   server = await serveTestRegion({
-    bbox,
-    draw: (sketch) => sketch.node([9.5, 47.5], { place: 'village', name: 'Oberau' }),
+    ...VILLAGE,
     heightAt: (lon) => (lon - 9) * 1200,
     logger: pino({ level: 'debug' }, { write: (line) => logLines.push(line) }),
   });
@@ -34,7 +33,7 @@ test('/region describes the import', async () => {
   assert.match(version, /^\w+$/);
   assert.deepEqual(info, {
     name: 'Test Region',
-    bbox,
+    bbox: VILLAGE.bbox,
     center: { lat: 47.5, lon: 9.5 },
     attribution: '© OpenStreetMap contributors',
     terrainResolutionM: 90,

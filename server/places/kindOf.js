@@ -98,8 +98,25 @@ export const POI_TAGS = [
 const FACILITIES = new Set(['parking', 'toilets', 'drinkingWater', 'shelter', 'picnicSite']);
 const MUNICIPAL_LEVEL = 8;
 
-const fits = (tags, { key, values }) =>
-  tags[key] !== undefined && (values[0] === '*' || values.includes(tags[key]));
+/** Key, then value, to the rule's position. An element has far fewer tags than there are rules. */
+const RULE_NUMBERS = new Map(RULES.map(({ key }) => [key, new Map()]));
+RULES.forEach(({ key, values }, number) => {
+  for (const value of values) RULE_NUMBERS.get(key).set(value, number);
+});
+
+function kindByRules(tags) {
+  let first = RULES.length;
+  for (const key in tags) {
+    const numbers = RULE_NUMBERS.get(key);
+    if (numbers) first = Math.min(first, numbers.get(tags[key]) ?? numbers.get('*') ?? first);
+  }
+  return RULES[first]?.kind;
+}
+
+function isDrinkingTap(tags) {
+  if (tags.drinking_water !== 'yes') return false;
+  return WATER_SOURCES.some(({ key, values }) => values.includes(tags[key]));
+}
 
 function administrativeKind(tags) {
   const level = Number(tags.admin_level);
@@ -120,7 +137,6 @@ function isLeftOut(kind, tags) {
 /** The key of PLACE_KINDS for an element's tags, or undefined if it is no place. */
 export function kindOf(tags) {
   if (tags.boundary === 'administrative') return administrativeKind(tags);
-  const isTap = tags.drinking_water === 'yes' && WATER_SOURCES.some((rule) => fits(tags, rule));
-  const kind = isTap ? 'drinkingWater' : RULES.find((rule) => fits(tags, rule))?.kind;
+  const kind = isDrinkingTap(tags) ? 'drinkingWater' : kindByRules(tags);
   return isLeftOut(kind, tags) ? undefined : kind;
 }

@@ -36,10 +36,8 @@ function simplifyPolygons(polygons, toleranceM) {
 }
 
 /** @returns {LayerShape | undefined} */
-export function layerShapeOf({ osmId, tags, polygons, isCut }, kind) {
+export function layerShapeOf({ osmId, tags, polygons }, kind) {
   if (!polygons || !tags.name || !SHAPE_KINDS.has(kind)) return undefined;
-  // A piece of a state's border does not tell on which side of it the state lies.
-  if (isCut && kind === 'region') return undefined;
   const simplified = simplifyPolygons(polygons, FINEST_TOLERANCE_M);
   if (simplified.length === 0) return undefined;
   return {

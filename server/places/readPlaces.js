@@ -1,9 +1,10 @@
 import polylabel from 'polylabel';
-import { bboxCenter, bboxContains, bboxOfLine } from '@tarnway/core/geo/bbox';
+import { bboxCenter, bboxContains, bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { PLACE_KINDS } from '@tarnway/core/places/kinds';
 import { isAreaWay, readAreas } from '../region/areas/readAreas.js';
 import { wayLines } from '../region/extract/wayLines.js';
+import { indexBoxes } from './boxIndex.js';
 import { describePlace } from './describePlace.js';
 import { kindOf } from './kindOf.js';
 import { layerShapeOf } from './layerShape.js';
@@ -29,6 +30,7 @@ const NAME_KEY =
   /^((alt|old|official|short|loc|int|reg)_name(:[a-z]{2,3})?|name:[a-z]{2,3}(-\w+)?)$/;
 /** The middle of an area is found to within this share of its width. */
 const MIDDLE_PRECISION = 0.02;
+const BESIDE_STOP_M = 15;
 
 const isPlace = (kind, tags) => kind && (tags.name || PLACE_KINDS[kind].category);
 const toCentimetre = (degrees) => Number(degrees.toFixed(7));
@@ -97,14 +99,37 @@ function otherNamesOf(tags) {
   return keys.flatMap((key) => tags[key].split(';')).filter((name) => name !== tags.name);
 }
 
+/**
+ * A piece of a county's border does not tell on which side the county lies, unless the town that
+ * it is named after bears out the guess.
+ */
+function isDoubtful({ isCut, tags, polygons }, kind, places) {
+  if (!isCut || kind !== 'region') return false;
+  const isItsTown = (place) => place.name === tags.name && ['city', 'town'].includes(place.kind);
+  return !places.some((place) => isItsTown(place) && polygonsContain(polygons, place));
+}
+
+/** Many bus shelters are tagged as a bare shelter, and only the stop beside them gives them away. */
+function createBusShelterTest({ nodes }) {
+  const stops = [];
+  for (let node = 0; node < nodes.count; node++) {
+    if (nodes.hasTags(node) && nodes.tag(node, 'highway') === 'bus_stop') stops.push(node);
+  }
+  const stopsIn = indexBoxes(stops, (node) => bboxOfLine([[nodes.lonOf(node), nodes.latOf(node)]]));
+  return ({ tags, bbox }, kind) =>
+    kind === 'shelter' && !tags.shelter_type && stopsIn(growBbox(bbox, BESIDE_STOP_M)).length > 0;
+}
+
 /** @returns {MappedPlace[]} The places within the region's box. */
 export function readPlaces(extract, terrain) {
   const places = [];
+  const isAtBusStop = createBusShelterTest(extract);
   for (const read of [nodeElements, lineElements, areaElements]) {
     for (const element of read(extract)) {
       const { osmId, tags, lat, lon, bbox } = element;
       const kind = kindOf(tags);
       if (!isPlace(kind, tags) || !bboxContains(extract.bbox, element)) continue;
+      if (isDoubtful(element, kind, places) || isAtBusStop(element, kind)) continue;
       const { ele, rank, poi } = describePlace({ osmId, kind, tags, lat, lon }, terrain);
       const shape = layerShapeOf(element, kind);
       const otherNames = otherNamesOf(tags);

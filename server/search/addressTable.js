@@ -1,6 +1,7 @@
 import { bboxCenter, bboxOfLine } from '@tarnway/core/geo/bbox';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { foldText } from '@tarnway/core/places/fold';
+import { searchableText } from '@tarnway/core/places/nameMatch';
 import { wayLines } from '../region/extract/wayLines.js';
 
 /** What a house can be numbered along or within. */
@@ -55,8 +56,8 @@ function createStreetFinder(entries) {
 export function storeAddresses(db, { extract, entries, townFinder }) {
   db.exec(`
     CREATE TABLE addresses (
-      street INTEGER, house TEXT, label TEXT, osm_id TEXT, lat REAL, lon REAL, locality TEXT,
-      PRIMARY KEY (street, house, locality)
+      street INTEGER, house TEXT, label TEXT, osm_id TEXT, lat REAL, lon REAL, towns TEXT,
+      PRIMARY KEY (street, house, towns)
     ) WITHOUT ROWID
   `);
   const insert = db.prepare('INSERT OR IGNORE INTO addresses VALUES (?, ?, ?, ?, ?, ?, ?)');
@@ -66,10 +67,11 @@ export function storeAddresses(db, { extract, entries, townFinder }) {
     const street = streetOf(house);
     if (street === undefined) continue;
     const { label, osmId, lat, lon } = house;
-    const [locality = ''] = townFinder.townsOf(house);
+    const streetTowns = entries[street].towns;
+    const towns = JSON.stringify(streetTowns.length > 1 ? townFinder.townsOf(house) : streetTowns);
     // One door can bear several numbers, as in "12-14".
     for (const number of label.split(/[-,;]/)) {
-      count += insert.run(street, foldNumber(number), label, osmId, lat, lon, locality).changes;
+      count += insert.run(street, foldNumber(number), label, osmId, lat, lon, towns).changes;
     }
   }
   return count;
@@ -77,9 +79,15 @@ export function storeAddresses(db, { extract, entries, townFinder }) {
 
 export function openAddresses(db) {
   const select = db.prepare(`
-    SELECT label, round(lat, 7) AS lat, round(lon, 7) AS lon, osm_id AS osmId, locality
+    SELECT label, round(lat, 7) AS lat, round(lon, 7) AS lon, osm_id AS osmId, towns
     FROM addresses WHERE street = ? AND house = ?
   `);
   /** A road through several villages can have the same number in each. */
-  return { onStreet: (street, houseNumber) => select.all(street, foldNumber(houseNumber)) };
+  function onStreet(street, houseNumber) {
+    return select.all(street, foldNumber(houseNumber)).map((house) => {
+      const towns = JSON.parse(house.towns);
+      return { ...house, locality: towns[0], towns: searchableText(towns) };
+    });
+  }
+  return { onStreet };
 }

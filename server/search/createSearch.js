@@ -1,5 +1,5 @@
 import { placeGapM } from '@tarnway/core/geo/distance';
-import { matchQuality, queryReadings, searchableText } from '@tarnway/core/places/nameMatch';
+import { matchQuality, queryReadings } from '@tarnway/core/places/nameMatch';
 import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
 import { openPois } from '../places/poiTable.js';
 import { openAddresses } from './addressTable.js';
@@ -7,6 +7,7 @@ import { openNames } from './nameIndex.js';
 
 const MAX_HITS = 20;
 const HOUSE_NUMBER = /(?<=^|[\s,.])\d{1,5}( ?[a-z])?(?=$|[\s,])/i;
+const POSTCODE = /\b\d{4,5}\b/;
 
 // A score is a place's importance (0 to 100), plus points for how well its name fits, less points
 // for each doubling of its distance.
@@ -15,11 +16,13 @@ const POINTS_PER_DOUBLING = 5;
 const CLOSE_BY_M = 500;
 /** An old name or a translation counts a little less than the name on the map. */
 const OTHER_NAME_SHARE = 0.9;
+/** Among a city's many translations, any fewer letters than this begin some word. */
+const MIN_OTHER_NAME_PREFIX = 4;
 
 function nameQuality(words, { names, otherNames, towns, kind }) {
   const own = matchQuality(words, { names, towns, kind });
-  // Among a city's many translations, any three letters turn up inside some word.
-  if (!words.some((word) => otherNames.includes(` ${word}`))) return own;
+  const opening = (word) => (word.length < MIN_OTHER_NAME_PREFIX ? ` ${word} ` : ` ${word}`);
+  if (!words.some((word) => otherNames.includes(opening(word)))) return own;
   const other = matchQuality(words, { names: otherNames, towns, kind });
   return Math.max(own, other * OTHER_NAME_SHARE);
 }
@@ -50,30 +53,36 @@ export function createSearch(db) {
     return [...matches.values()];
   }
 
-  function matchAddresses(query, near) {
+  function housesOn({ place: street, words }, houseNumber) {
+    return addresses.onStreet(street.number, houseNumber).flatMap((house) => {
+      const place = { ...street, ...house };
+      const quality = nameQuality(words, place);
+      return quality > 0 ? { place, quality, house } : [];
+    });
+  }
+
+  /** A number may be part of a name or a house's. An unmapped house gives its street. */
+  function matchPlaces(query, near) {
+    const named = matchNames(query, near);
     const [houseNumber] = HOUSE_NUMBER.exec(query) ?? [];
-    if (!houseNumber) return [];
-    return matchNames(query.replace(HOUSE_NUMBER, ''), near).flatMap(({ place: street, words }) =>
-      addresses.onStreet(street.number, houseNumber).flatMap((house) => {
-        const place = { ...street, ...house, towns: searchableText([house.locality]) };
-        const quality = nameQuality(words, place);
-        return quality > 0 ? { place, quality, house } : [];
-      }),
-    );
+    if (!houseNumber) return named;
+    const streets = matchNames(query.replace(HOUSE_NUMBER, '').replace(POSTCODE, ''), near);
+    const matches = named.concat(streets.flatMap((street) => housesOn(street, houseNumber)));
+    return matches.length > 0 ? matches : streets;
   }
 
   function hitOf({ place, house }) {
     const hit = names.hitOf(place.number);
     if (!house) return { ...hit, poi: pois.byOsmId(hit.osmId) };
-    const { label, locality, ...position } = house;
+    const { label, lat, lon, osmId, locality } = house;
     const name = `${hit.name} ${label}`;
-    return { name, ...position, kind: 'address', locality: locality || undefined };
+    return { name, lat, lon, kind: 'address', osmId, locality };
   }
 
   function findHits(query, near) {
     const typed = parseCoordinates(query);
     if (typed) return [{ name: query, ...typed, kind: 'coordinates' }];
-    return [...matchNames(query, near), ...matchAddresses(query, near)]
+    return matchPlaces(query, near)
       .map((match) => ({ ...match, score: scoreOf(match, near) }))
       .sort((a, b) => b.score - a.score)
       .slice(0, MAX_HITS)

@@ -1,6 +1,6 @@
 import { growBbox } from '@tarnway/core/geo/bbox';
 import { foldText } from '@tarnway/core/places/fold';
-import { indexBoxes } from './boxIndex.js';
+import { indexBoxes } from '../places/boxIndex.js';
 
 /** Kinds that continue one another under one name, as a street does in its pavements. */
 const FAMILIES = { trail: 'street', stream: 'river', neighbourhood: 'district' };
@@ -13,6 +13,8 @@ const MAX_GAP_M = {
   piste: 500,
   district: 500,
   busStop: 400,
+  station: 400,
+  lift: 200,
 };
 const DEFAULT_MAX_GAP_M = 80;
 

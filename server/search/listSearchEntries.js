@@ -13,6 +13,8 @@ import { groupPieces } from './groupPieces.js';
  * @property {string} [shapeId]
  */
 
+const LARGER_THAN_TOWNS = new Set(['region', 'municipality']);
+
 /** Of the most important pieces: the largest shape, or else the one nearest to the middle. */
 function mainPiece(pieces) {
   const middle = bboxCenter(bboxOfLine(pieces.map(({ lat, lon }) => [lon, lat])));
@@ -31,7 +33,7 @@ export function listSearchEntries(places, { townsOf, borderOf }) {
     const border = borderOf(place);
     if (border) townBorders.add(border);
     const townsByPiece = pieces.map(townsOf);
-    const ownTowns = place.kind === 'region' ? [] : townsByPiece[pieces.indexOf(place)];
+    const ownTowns = LARGER_THAN_TOWNS.has(place.kind) ? [] : townsByPiece[pieces.indexOf(place)];
     return {
       place,
       pieces,

@@ -1,7 +1,7 @@
 import { growBbox } from '@tarnway/core/geo/bbox';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
-import { indexBoxes } from './boxIndex.js';
+import { indexBoxes } from '../places/boxIndex.js';
 
 /** How far from its centre a settlement still gives a place its address. */
 const REACH_M = { city: 12_000, town: 6000, village: 4000, hamlet: 800 };

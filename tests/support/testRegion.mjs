@@ -22,6 +22,8 @@ import { samplePath } from './sampleData.mjs';
  * @property {(lon: number, lat: number) => number | null} [heightAt] Leave it out for no terrain.
  */
 
+const QUIET_AND_UNLIMITED = { LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '0' };
+
 let tempRoot;
 
 /** An empty folder that is removed when the process ends. */
@@ -75,7 +77,7 @@ export async function listenOnLoopback(handler) {
  */
 export async function serveTestRegion({ env, logger, ...plan }) {
   const { region, dataDir } = await importTestRegion(plan);
-  const settings = readSettings({ DATA_DIR: dataDir, LOG_LEVEL: 'error', ...env });
+  const settings = readSettings({ ...QUIET_AND_UNLIMITED, DATA_DIR: dataDir, ...env });
   const api = createApp({ region, settings, logger });
   const { url, close } = await listenOnLoopback(api.app);
   const headers = { 'Content-Type': 'application/json' };

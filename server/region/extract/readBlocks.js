@@ -52,9 +52,9 @@ async function openCursor(file) {
 function checkOpening(bytes) {
   const opening = bytes.toString('latin1');
   if (opening === '') throw new RegionError('it is empty.');
-  if (opening.includes('OSMHeader')) return;
-  const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(opening));
-  throw new RegionError(lookalike?.[1] ?? 'it is not an OpenStreetMap PBF file.');
+  const [, reason] = LOOKALIKES.find(([pattern]) => pattern.test(opening)) ?? [];
+  if (reason) throw new RegionError(reason);
+  if (!opening.includes('OSMHeader')) throw new RegionError('it is not an OpenStreetMap PBF file.');
 }
 
 function readLabel(field, label, pbf) {

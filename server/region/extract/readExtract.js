@@ -46,7 +46,24 @@ function bboxOfNodes({ lons, lats }) {
   return [least(lons), least(lats), most(lons), most(lats)];
 }
 
-function assemble(columns, header) {
+/** A block without compression has no checksum, so damage to it shows only here. */
+function checkNodes({ count, lons, lats, tagStarts }) {
+  if (count === 0) throw new RegionError('it holds no map data.');
+  if ([lons.length, lats.length, tagStarts.length - 1].some((length) => length !== count)) {
+    throw new Error('a node lacks its id or position');
+  }
+}
+
+function checkBbox([west, south, east, north]) {
+  if (west < -180 || east > 180 || south < -90 || north > 90) {
+    throw new Error('its box lies off the earth');
+  }
+}
+
+function assemble(columns, [header, ...moreHeaders]) {
+  if (moreHeaders.length > 0) {
+    throw new RegionError('it is several extracts in a row. Join them with: osmium merge');
+  }
   const { textNumbers } = columns;
   const dictionary = { textNumbers, texts: [...textNumbers.keys()] };
   const indexOf = {
@@ -57,8 +74,9 @@ function assemble(columns, header) {
   const nodes = new Nodes(columns.nodes, dictionary);
   const ways = new Ways(columns.ways, dictionary, indexOf);
   const relations = new Relations(columns.relations, dictionary, indexOf);
-  if (nodes.count === 0) throw new RegionError('it holds no map data.');
+  checkNodes(nodes);
   const bbox = header.bbox ?? bboxOfNodes(nodes);
+  checkBbox(bbox);
   return { bbox, nodes, ways, relations, routesOf: indexRoutes(relations) };
 }
 
@@ -74,15 +92,15 @@ function reasonFor(error) {
  */
 export async function readExtract(file, { onProgress } = {}) {
   const columns = createColumns();
-  let header;
+  const headers = [];
   try {
     for await (const { type, bytes, shareRead } of readBlocks(file)) {
-      if (type === 'OSMHeader') header = readHeader(bytes);
+      if (type === 'OSMHeader') headers.push(readHeader(bytes));
       else if (type === 'OSMData') readElements(bytes, columns);
       else throw new Error('a block is of an unknown type');
       onProgress?.(shareRead);
     }
-    return assemble(columns, header);
+    return assemble(columns, headers);
   } catch (error) {
     throw new RegionError(`Cannot read the extract: ${reasonFor(error)}`, { cause: error });
   }
