@@ -33,5 +33,8 @@ export async function stitchMap(region, { layers, center, zoom, width, height })
       }
     }
   }
-  return blankPicture(width, height).composite(tiles).png().toBuffer();
+  // sharp lays nothing over a picture that is smaller than it.
+  const sheet = blankPicture(Math.max(width, TILE_PIXELS), Math.max(height, TILE_PIXELS));
+  const stitched = await sheet.composite(tiles).png().toBuffer();
+  return sharp(stitched).extract({ left: 0, top: 0, width, height }).toBuffer();
 }
