@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import pino from 'pino';
 import { createPlacesRouter } from '../places/placesRouter.js';
 import { createRegionRouter } from '../region/regionRouter.js';
+import { createRoutingService } from '../routing/createRoutingService.js';
 import { createSearchRouter } from '../search/searchRouter.js';
 import { createTileService } from '../tiles/createTileService.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
@@ -21,7 +22,7 @@ const PREFLIGHT_LIFETIME_S = 24 * 60 * 60;
  * @returns {{app: import('express').Express, close: () => Promise<void>}} `close` ends the workers.
  */
 export function createApp({ region, settings, logger = pino({ level: settings.logLevel }) }) {
-  const services = [createTileService({ region })];
+  const services = [createTileService({ region }), createRoutingService({ region })];
 
   const app = express();
   app.use(logRequests(logger));

@@ -5,6 +5,7 @@ import { unescape } from 'node:querystring';
 import { bboxCenter } from '@tarnway/core/geo/bbox';
 import { createTerrain, gridSpacingM } from '@tarnway/core/terrain/terrain';
 import { storePlaces } from '../places/storePlaces.js';
+import { storeRoutingGraph } from '../routing/storedGraph.js';
 import { storeMapFeatures } from '../tiles/features/storeMapFeatures.js';
 import { download, isUrl } from './download.js';
 import { readExtract } from './extract/readExtract.js';
@@ -15,7 +16,7 @@ import { importTerrain } from './terrain/importTerrain.js';
 /** Each step takes `{db, extract, terrain}`, adds its own tables, and returns counts by name. */
 const STEPS = {
   'Preparing the map': storeMapFeatures,
-
+  'Building the routing graph': storeRoutingGraph,
   'Indexing places': storePlaces,
 };
 

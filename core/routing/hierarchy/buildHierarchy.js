@@ -1,0 +1,126 @@
+import { NONE } from '../graph.js';
+import { groupByKey } from '../groupByKey.js';
+
+/**
+ * A customizable contraction hierarchy (Dibbelt, Strasser and Wagner, 2016). Vertices are taken out
+ * from the lowest up, and the neighbours that each leaves behind are linked to one another. After
+ * that, every cheapest path has a twin of the same cost that only climbs and then only descends.
+ *
+ * @typedef {object} Hierarchy
+ * @property {Uint32Array} linkStarts Where each vertex's links to higher vertices start.
+ * @property {Int32Array} linkTops The higher vertex of each link, ascending within a vertex.
+ * @property {Int32Array} upCosts From the lower vertex to the higher one, or CLOSED.
+ * @property {Int32Array} downCosts The other way.
+ * @property {Int32Array} upVias The vertex that the link skips, or `~lane` if it is a plain lane.
+ * @property {Int32Array} downVias
+ */
+
+/** Costs are whole numbers below this one, which is small enough to add twice in 31 bits. */
+export const CLOSED = 2 ** 29 - 1;
+
+/** The lowest of a vertex's higher neighbours. All the others are further up this chain. */
+export function parentOf({ linkStarts, linkTops }, vertex) {
+  return linkStarts[vertex] < linkStarts[vertex + 1] ? linkTops[linkStarts[vertex]] : NONE;
+}
+
+/** The link between two vertices that are known to have one. */
+export function linkBetween({ linkStarts, linkTops }, lower, higher) {
+  let link = linkStarts[lower];
+  while (linkTops[link] !== higher) link++;
+  return link;
+}
+
+/** Adds a value to the sorted end of a list, which begins at `start`. */
+function insertSorted(list, start, value) {
+  let at = list.length;
+  for (; at > start && list[at - 1] > value; at--) list[at] = list[at - 1];
+  list[at] = value;
+}
+
+/** A vertex links to its own higher neighbours, and to those of each vertex whose parent it is. */
+function findLinks({ vertexCount, tails, heads }) {
+  const lowerEnds = tails.map((tail, arc) => Math.min(tail, heads[arc]));
+  const { starts, items: arcs } = groupByKey(lowerEnds, vertexCount);
+  const linkStarts = new Uint32Array(vertexCount + 1);
+  const linkTops = [];
+  const lastLinkedFrom = new Int32Array(vertexCount).fill(NONE);
+  const firstChildren = lastLinkedFrom.slice();
+  const nextSiblings = lastLinkedFrom.slice();
+
+  function addLink(vertex, top) {
+    if (top === vertex || lastLinkedFrom[top] === vertex) return;
+    lastLinkedFrom[top] = vertex;
+    insertSorted(linkTops, linkStarts[vertex], top);
+  }
+
+  for (let vertex = 0; vertex < vertexCount; vertex++) {
+    for (let child = firstChildren[vertex]; child !== NONE; child = nextSiblings[child]) {
+      const end = linkStarts[child + 1];
+      for (let link = linkStarts[child] + 1; link < end; link++) addLink(vertex, linkTops[link]);
+    }
+    for (let at = starts[vertex]; at < starts[vertex + 1]; at++) {
+      addLink(vertex, Math.max(tails[arcs[at]], heads[arcs[at]]));
+    }
+    linkStarts[vertex + 1] = linkTops.length;
+    if (linkTops.length === linkStarts[vertex]) continue;
+    const parent = linkTops[linkStarts[vertex]];
+    nextSiblings[vertex] = firstChildren[parent];
+    firstChildren[parent] = vertex;
+  }
+  return { linkStarts, linkTops: new Int32Array(linkTops) };
+}
+
+function priceArcs(hierarchy, { tails, heads, costs, lanes }) {
+  const { upCosts, downCosts, upVias, downVias } = hierarchy;
+  for (let arc = 0; arc < tails.length; arc++) {
+    const tail = tails[arc];
+    const head = heads[arc];
+    if (tail === head) continue;
+    const isUp = tail < head;
+    const link = isUp ? linkBetween(hierarchy, tail, head) : linkBetween(hierarchy, head, tail);
+    const linkCosts = isUp ? upCosts : downCosts;
+    if (costs[arc] >= linkCosts[link]) continue;
+    linkCosts[link] = costs[arc];
+    (isUp ? upVias : downVias)[link] = ~lanes[arc];
+  }
+}
+
+/** Offers each pair of a vertex's higher neighbours the path through it. */
+function priceShortcutsOver(hierarchy, vertex) {
+  const { linkStarts, linkTops, upCosts, downCosts, upVias, downVias } = hierarchy;
+  const end = linkStarts[vertex + 1];
+  for (let toLower = linkStarts[vertex]; toLower < end - 1; toLower++) {
+    const costToLower = upCosts[toLower];
+    const costFromLower = downCosts[toLower];
+    let shortcut = linkStarts[linkTops[toLower]];
+    for (let toHigher = toLower + 1; toHigher < end; toHigher++) {
+      while (linkTops[shortcut] !== linkTops[toHigher]) shortcut++;
+      const upCost = costFromLower + upCosts[toHigher];
+      if (upCost < upCosts[shortcut]) {
+        upCosts[shortcut] = upCost;
+        upVias[shortcut] = vertex;
+      }
+      const downCost = downCosts[toHigher] + costToLower;
+      if (downCost < downCosts[shortcut]) {
+        downCosts[shortcut] = downCost;
+        downVias[shortcut] = vertex;
+      }
+    }
+  }
+}
+
+/** @type {(arcs: import('../network/arcs.js').Arcs) => Hierarchy} */
+export function buildHierarchy(arcs) {
+  const links = findLinks(arcs);
+  const linkCount = links.linkTops.length;
+  const hierarchy = {
+    ...links,
+    upCosts: new Int32Array(linkCount).fill(CLOSED),
+    downCosts: new Int32Array(linkCount).fill(CLOSED),
+    upVias: new Int32Array(linkCount),
+    downVias: new Int32Array(linkCount),
+  };
+  priceArcs(hierarchy, arcs);
+  for (let vertex = 0; vertex < arcs.vertexCount; vertex++) priceShortcutsOver(hierarchy, vertex);
+  return hierarchy;
+}

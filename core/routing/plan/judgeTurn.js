@@ -1,0 +1,83 @@
+import { edgeOf, oppositeLane, turnDeg, wayOfLane } from '../graph.js';
+
+const STRAIGHT_DEG = 25;
+const SLIGHT_DEG = 55;
+const SHARP_DEG = 135;
+
+/** Another way looks like the way ahead unless it turns off this much more than the route does. */
+const CLEAR_MARGIN_DEG = 25;
+
+/** How much of a thoroughfare each type of way is. Nobody mistakes a far lesser one for theirs. */
+const STATURES = { motorway: 7, mainRoad: 6, road: 5, street: 3, cycleway: 2, track: 2 };
+const LEAST_STATURE = 1;
+const CLEAR_STATURE_GAP = 2;
+
+const statureOf = (way) => (way.isDriveway ? 0 : (STATURES[way.type] ?? LEAST_STATURE));
+
+/** The step for a change of direction, or null if it is straight on. */
+export function turnType(deg) {
+  const size = Math.abs(deg);
+  if (size <= STRAIGHT_DEG) return null;
+  if (size <= SLIGHT_DEG) return deg < 0 ? 'slightLeft' : 'slightRight';
+  if (size <= SHARP_DEG) return deg < 0 ? 'left' : 'right';
+  return deg < 0 ? 'sharpLeft' : 'sharpRight';
+}
+
+function shareName({ edgeNames }, lane, otherLane) {
+  const name = edgeNames[edgeOf(lane)];
+  return name !== 0 && name === edgeNames[edgeOf(otherLane)];
+}
+
+/** The turn onto the straightest other way that one might take by mistake, or null for none. */
+function rivalTurnDeg({ graph, ratingOf }, before, after) {
+  const junction = graph.laneOrigins[after.lane];
+  const stature = Math.min(statureOf(before.way), statureOf(after.way));
+  let rivalDeg = null;
+  for (let at = graph.exitStarts[junction]; at < graph.exitStarts[junction + 1]; at++) {
+    const lane = graph.exits[at];
+    if (lane === after.lane || lane === oppositeLane(before.lane)) continue;
+    if (!ratingOf(lane).isTempting) continue;
+    const way = wayOfLane(graph, lane);
+    if (statureOf(way) <= stature - CLEAR_STATURE_GAP || isExitPassed(way, after.way)) continue;
+    const deg = turnDeg(graph, before.lane, lane);
+    if (rivalDeg === null || Math.abs(deg) < Math.abs(rivalDeg)) rivalDeg = deg;
+  }
+  return rivalDeg;
+}
+
+function isExitPassed(rival, taken) {
+  return rival.isSlipRoad && !taken.isSlipRoad;
+}
+
+/** Among ways that all lead roughly ahead, the route is told by its side of the fork. */
+function forkType(deg, rivalDeg) {
+  if (Math.abs(rivalDeg) > Math.abs(deg) + CLEAR_MARGIN_DEG) return null;
+  if (Math.abs(rivalDeg) > SLIGHT_DEG) return turnType(deg);
+  return deg < rivalDeg ? 'keepLeft' : 'keepRight';
+}
+
+/**
+ * @param {import('../createRouter.js').Setting} setting
+ * @param {import('./traceCourse.js').Stretch} before
+ * @param {import('./traceCourse.js').Stretch} after
+ * @returns {string | null} The step at the junction between them, or null with nothing to decide.
+ */
+export function judgeTurn(setting, before, after) {
+  const { graph } = setting;
+  if (after.lane === oppositeLane(before.lane)) return 'uTurn';
+  const deg = turnDeg(graph, before.lane, after.lane);
+  const rivalDeg = rivalTurnDeg(setting, before, after);
+  const isCorner = Math.abs(deg) > SLIGHT_DEG;
+  if (!isCorner) return rivalDeg === null ? null : forkType(deg, rivalDeg);
+
+  const isSameWay = shareName(graph, before.lane, after.lane);
+  if (rivalDeg === null) return isSameWay || !isCrossroads(graph, after) ? null : turnType(deg);
+  const isMereBend = isSameWay && Math.abs(rivalDeg) > Math.abs(deg);
+  return isMereBend ? null : turnType(deg);
+}
+
+/** A corner is announced where other ways meet, even if they are all closed to this activity. */
+function isCrossroads({ laneOrigins, exitStarts }, { lane }) {
+  const junction = laneOrigins[lane];
+  return exitStarts[junction + 1] - exitStarts[junction] > 2;
+}

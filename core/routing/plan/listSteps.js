@@ -1,0 +1,95 @@
+import { edgeOf, exitsOf, turnDeg, wayOfLane } from '../graph.js';
+import { judgeTurn, turnType } from './judgeTurn.js';
+
+/** Turns closer together than this are one manoeuvre, such as crossing a street with a jog. */
+const ONE_MANOEUVRE_M = 15;
+const U_TURN_DEG = 160;
+
+/** There are no ways to tell apart on open snow, or on a carry that the map does not show. */
+const PATHLESS_KINDS = new Set(['pisteArea', 'skiLink', 'unmappedPortage', 'lake']);
+
+/** The step for a change in how one travels. */
+function changeType(before, after) {
+  if (after.type === before.type) return null;
+  if (after.type === 'lift' || after.type === 'ferry') return after.type;
+  if (after.type === 'portage') return 'takeOut';
+  return before.type === 'portage' ? 'putIn' : null;
+}
+
+function hasRoundaboutExit({ graph, ratingOf }, junction) {
+  return exitsOf(graph, junction).some((lane) => {
+    const way = wayOfLane(graph, lane);
+    return ratingOf(lane).isTempting && way.car && !way.isRoundabout && !way.isDriveway;
+  });
+}
+
+/**
+ * @param {import('../createRouter.js').Setting} setting
+ * @param {import('./traceCourse.js').Stretch[]} stretches Those of one leg.
+ * @returns {{index: number, type: string, onto: number, exit?: number}[]} `onto` is a lane.
+ */
+function listManoeuvres(setting, stretches, distances) {
+  const { graph, profile } = setting;
+  const manoeuvres = [];
+
+  /** @returns {number} Which stretch leaves the roundabout. */
+  function addRoundabout(first) {
+    let exit = 1;
+    let i = first + 1;
+    for (; i < stretches.length && stretches[i].way.isRoundabout; i++) {
+      if (hasRoundaboutExit(setting, graph.laneOrigins[stretches[i].lane])) exit++;
+    }
+    const { startIndex: index } = stretches[first];
+    if (stretches[i]) manoeuvres.push({ index, type: 'roundabout', onto: stretches[i].lane, exit });
+    return i;
+  }
+
+  function addTurn(before, after) {
+    const type = judgeTurn(setting, before, after);
+    if (!type) return;
+    const turn = { index: after.startIndex, type, from: before.lane, onto: after.lane };
+    const last = manoeuvres[manoeuvres.length - 1];
+    const isSameManoeuvre =
+      last?.from !== undefined && distances[turn.index] - distances[last.index] < ONE_MANOEUVRE_M;
+    if (!isSameManoeuvre) {
+      manoeuvres.push(turn);
+      return;
+    }
+    const deg = turnDeg(graph, last.from, after.lane);
+    last.type = Math.abs(deg) > U_TURN_DEG ? 'uTurn' : (turnType(deg) ?? 'straight');
+    last.onto = after.lane;
+  }
+
+  for (let i = 1; i < stretches.length; i++) {
+    const before = stretches[i - 1];
+    const after = stretches[i];
+    const change = changeType(before.way, after.way);
+    if (change) manoeuvres.push({ index: after.startIndex, type: change, onto: after.lane });
+    // Walkers go round either way, so counting exits would not help them.
+    else if (after.way.isRoundabout && profile.mode !== 'foot') i = addRoundabout(i);
+    else if (!PATHLESS_KINDS.has(after.way.kind)) addTurn(before, after);
+  }
+  return manoeuvres;
+}
+
+/** @returns {import('../routeAnswer.js').RouteStep[]} */
+export function listSteps(setting, { legs, distances }) {
+  const { names, edgeNames } = setting.graph;
+  const steps = [];
+
+  function add({ index, type, onto, exit }) {
+    const step = { index, atM: distances[index], type };
+    const name = onto !== undefined && names[edgeNames[edgeOf(onto)]];
+    if (name) step.name = name;
+    if (exit) step.exit = exit;
+    steps.push(step);
+  }
+
+  for (const { startIndex, stretches } of legs) {
+    const type = steps.length === 0 ? 'depart' : 'waypoint';
+    add({ index: startIndex, type, onto: stretches[0]?.lane });
+    listManoeuvres(setting, stretches, distances).forEach(add);
+  }
+  add({ index: distances.length - 1, type: 'arrive' });
+  return steps;
+}

@@ -1,0 +1,56 @@
+import { hurdleAt } from '../graph.js';
+
+/** Warnings of one kind with no more than this between them are one warning. */
+const JOIN_GAP_M = 60;
+
+/** Shorter stretches of these kinds are not worth a word. Hazards are flagged however short. */
+const MIN_LENGTHS_M = { busyRoad: 100, climb: 100, upstream: 50, walk: 30 };
+
+const CLIMB_GRADIENT = 0.04;
+
+/** @returns {import('../routeAnswer.js').Grade | null} On the activity's scale, or else a hiker's. */
+function gradeOf(way, { scale }) {
+  if (way[scale] !== undefined) return { scale, level: way[scale] };
+  return way.sac === undefined ? null : { scale: 'sac', level: way.sac };
+}
+
+/** The little rises that coarse terrain shows on a downhill piste are not climbs. */
+export const isSelfPropelled = ({ way }) => way.type !== 'lift' && way.type !== 'piste';
+
+/** @returns {import('../routeAnswer.js').RouteWarning[]} */
+export function listWarnings(setting, { stretches, geometry, distances }) {
+  const { graph, activity, profile, ratingOf } = setting;
+  const warnings = [];
+  const latest = new Map();
+
+  function warn(kind, index, endIndex, grade) {
+    const atM = distances[index];
+    const last = latest.get(kind);
+    if (last && atM - last.atM - last.lengthM <= JOIN_GAP_M && last.grade?.level === grade?.level) {
+      last.lengthM = distances[endIndex] - last.atM;
+      return;
+    }
+    const warning = { kind, index, atM, lengthM: distances[endIndex] - atM };
+    if (grade) warning.grade = grade;
+    latest.set(kind, warning);
+    warnings.push(warning);
+  }
+
+  function isSkiClimb(stretch) {
+    if (activity !== 'ski' || !isSelfPropelled(stretch)) return false;
+    const { startIndex, endIndex } = stretch;
+    const riseM = geometry[endIndex][2] - (geometry[startIndex][2] ?? Infinity);
+    return riseM > (distances[endIndex] - distances[startIndex]) * CLIMB_GRADIENT;
+  }
+
+  stretches.forEach((stretch) => {
+    const { lane, way, startIndex, endIndex, isFromJunction } = stretch;
+    const hurdle = hurdleAt(graph, graph.laneOrigins[lane]).kind;
+    if (isFromJunction && hurdle && profile.hurdlesM[hurdle]) warn(hurdle, startIndex, startIndex);
+    for (const kind of ratingOf(lane).warnings) {
+      warn(kind, startIndex, endIndex, kind === 'difficult' ? gradeOf(way, profile) : null);
+    }
+    if (isSkiClimb(stretch)) warn('climb', startIndex, endIndex);
+  });
+  return warnings.filter(({ kind, lengthM }) => lengthM >= (MIN_LENGTHS_M[kind] ?? 0));
+}

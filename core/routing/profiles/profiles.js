@@ -1,0 +1,41 @@
+import { cycle, mtb } from './bike.js';
+import { car } from './car.js';
+import { hike, run } from './foot.js';
+import { kayak } from './kayak.js';
+import { ski } from './ski.js';
+
+/**
+ * What an activity may use and what it prefers. Costs are in metres of an ideal, flat way.
+ *
+ * @typedef {object} Profile
+ * @property {import('./way.js').Mode} mode Which barriers stop it.
+ * @property {Record<string, number>} effort The cost of a metre, by the way's kind. Kinds that are
+ *   not listed are closed.
+ * @property {Rule[]} rules Every rule that matches applies.
+ * @property {Slope} slope
+ * @property {Record<string, number>} hurdlesM The cost of each kind of hurdle that matters to it.
+ * @property {string} [scale] The one of GRADE_NAMES on which it is graded.
+ * @property {number} [reachM] How far a waypoint may be from a way, if not the usual distance.
+ * @property {boolean} [flowsOneWay] It is normal that no way leads back.
+ * @property {(way: import('./way.js').Way) => number} [speedKmh] Makes cost and time follow speed.
+ * @property {Record<string, number>} [turnsS] Makes turns cost time, and turn restrictions apply.
+ *
+ * @typedef {object} Rule
+ * @property {(way: import('./way.js').Way, trip: object) => unknown} when `trip` holds the
+ *   request's options, and `direction`: 1 as the way is drawn, -1 against it.
+ * @property {boolean} [closed]
+ * @property {boolean} [tooHard] Closed, but another choice of options would open it.
+ * @property {number} [times] Multiplies the cost of the distance.
+ * @property {number} [climbTimes] Multiplies the cost of the ascent.
+ * @property {number} [snapHandicapM] Waypoints treat the way as this much further off.
+ * @property {string} [warn] One of WARNING_KINDS.
+ *
+ * @typedef {object} Slope
+ * @property {number} ascent The cost of each metre climbed.
+ * @property {number} steepGradient
+ * @property {number} steepAscent The further cost of each metre climbed beyond that gradient.
+ * @property {number} steepDescent The cost of each metre descended beyond it.
+ */
+
+/** @type {Record<import('../routeRequest.js').RoutingActivity, Profile>} */
+export const PROFILES = { hike, run, cycle, mtb, ski, kayak, car };

@@ -1,0 +1,50 @@
+import { isType } from './way.js';
+
+const isLift = isType('lift');
+const isBackcountry = isType('skiTour', 'path', 'track');
+const isOnFoot = (way) => way.surface !== 'snow' && !isLift(way);
+
+/** @type {import('./profiles.js').Profile} */
+export const ski = {
+  mode: 'foot',
+  scale: 'piste',
+  flowsOneWay: true,
+  effort: {
+    downhill: 1,
+    connection: 1.2,
+    nordic: 1.3,
+    pisteArea: 1.5,
+    skitour: 2,
+    lift: 1.2,
+    // The few steps between a lift and a piste that the map leaves unjoined.
+    skiLink: 4,
+    track: 6,
+    footway: 7,
+    pedestrian: 7,
+    cycleway: 7,
+    living_street: 7,
+    residential: 7,
+    service: 7,
+    unclassified: 7,
+    path: 9,
+    steps: 10,
+    tertiary: 10,
+    secondary: 12,
+    primary: 15,
+  },
+  rules: [
+    { when: (way) => !way.foot, closed: true },
+    { when: (way, trip) => !isOnFoot(way) && way.oneway === -trip.direction, closed: true },
+    { when: (way) => way.sac >= 3, closed: true },
+    { when: isLift, climbTimes: 0, snapHandicapM: 15 },
+    { when: (way, trip) => isLift(way) && trip.direction === -1, times: 5 },
+    { when: (way) => way.kind === 'pisteArea' || way.kind === 'skiLink', snapHandicapM: 30 },
+    { when: isOnFoot, snapHandicapM: 60 },
+    { when: isBackcountry, warn: 'offPiste' },
+    { when: (way) => isOnFoot(way) && !isBackcountry(way), warn: 'walk' },
+    { when: (way) => way.piste >= 4, times: 1.5, warn: 'difficult' },
+    { when: (way) => way.piste >= 6, times: 2, warn: 'offPiste' },
+  ],
+  slope: { ascent: 40, steepGradient: 0.4, steepAscent: 40, steepDescent: 0 },
+  hurdlesM: { ford: 200 },
+};

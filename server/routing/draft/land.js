@@ -1,0 +1,25 @@
+import { readHurdle } from '../tags/hurdle.js';
+import { readLandWay } from '../tags/landWay.js';
+import { runsOf } from './Draft.js';
+
+/** Adds the roads, paths and ferries. */
+export function draftLand(draft, { ways, routesOf }) {
+  for (let index = 0; index < ways.count; index++) {
+    if (!ways.tag(index, 'highway') && ways.tag(index, 'route') !== 'ferry') continue;
+    const tags = ways.tagsOf(index);
+    const way = readLandWay(tags, routesOf(index));
+    if (!way) continue;
+    for (const run of runsOf(ways.refsOf(index))) {
+      draft.addLine(run, way, tags.name ?? tags.ref, index);
+    }
+  }
+}
+
+/** Adds the barriers and fords. */
+export function draftHurdles(draft, { nodes }) {
+  for (let node = 0; node < nodes.count; node++) {
+    if (!nodes.hasTags(node) || !(nodes.tag(node, 'barrier') ?? nodes.tag(node, 'ford'))) continue;
+    const hurdle = readHurdle(nodes.tagsOf(node));
+    if (hurdle) draft.hurdles.set(node, hurdle);
+  }
+}

@@ -1,0 +1,29 @@
+import { readAccess } from './access.js';
+import { isSet, wordTable } from './values.js';
+
+/** The largest thing that gets past each barrier. Any other, such as a bare gate, passes a car. */
+const LARGEST_PASSING = wordTable({
+  nothing: 'fence wall hedge retaining_wall ditch',
+  foot: 'full-height_turnstile',
+  pushedBike: 'stile kissing_gate turnstile log tree debris',
+  bike: `bollard block chain rope planter stone jersey_barrier cycle_barrier motorcycle_barrier
+    bus_trap sump_buster wicket_gate`,
+});
+
+function readModes(tags) {
+  const largest = LARGEST_PASSING.get(tags.barrier) ?? 'car';
+  const isOpen = largest !== 'nothing' && tags.locked !== 'yes';
+  const foot = readAccess(tags, 'foot', isOpen);
+  const riding = readAccess(tags, 'bike', isOpen && ['bike', 'car'].includes(largest));
+  const car = readAccess(tags, 'car', isOpen && largest === 'car');
+  return { foot, car, riding, bike: riding || (foot && largest !== 'foot') };
+}
+
+/** @returns {import('@tarnway/core/routing/profiles/way').Hurdle | null} */
+export function readHurdle(tags) {
+  if (!isSet(tags.barrier)) return isSet(tags.ford) ? { closedTo: [], kind: 'ford' } : null;
+  const passes = readModes(tags);
+  const closedTo = ['foot', 'bike', 'car'].filter((mode) => !passes[mode]);
+  if (passes.bike && !passes.riding) return { closedTo, kind: 'push' };
+  return closedTo.length > 0 ? { closedTo } : null;
+}

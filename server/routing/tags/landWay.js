@@ -1,0 +1,143 @@
+import { readAccess } from './access.js';
+import { readSurface } from './surface.js';
+import { flag, isSet, readLevel, readOneway, wordTable } from './values.js';
+
+const TYPES = wordTable({
+  motorway: 'motorway',
+  mainRoad: 'trunk primary secondary',
+  road: 'tertiary unclassified',
+  street: 'residential living_street service',
+  track: 'track',
+  cycleway: 'cycleway',
+  path: 'path bridleway',
+  footway: 'footway pedestrian',
+  steps: 'steps',
+  viaFerrata: 'via_ferrata',
+  ferry: 'ferry',
+});
+const SAME_KINDS = wordTable({
+  unclassified: 'road',
+  footway: 'platform corridor elevator',
+  path: 'ladder',
+});
+
+const NOT_FOR_BIKES = new Set(['footway', 'pedestrian', 'steps', 'bridleway', 'via_ferrata']);
+const TYPES_FOR_CARS = new Set(['motorway', 'mainRoad', 'road', 'street']);
+
+const SAC_LEVELS = wordTable(
+  {
+    1: 'strolling hiking',
+    2: 'mountain_hiking',
+    3: 'demanding_mountain_hiking',
+    4: 'alpine_hiking',
+    5: 'demanding_alpine_hiking',
+    6: 'difficult_alpine_hiking',
+  },
+  Number,
+);
+const FAINT_VISIBILITY = new Set(['bad', 'horrible', 'no']);
+const DRIVEWAYS = new Set(['driveway', 'parking_aisle', 'drive-through']);
+
+const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
+const SIDEWALKS = new Set(['yes', 'both', 'left', 'right', 'separate']);
+const CYCLEWAY_KEYS = ['cycleway', 'cycleway:both', 'cycleway:left', 'cycleway:right'];
+const CYCLE_LANES = new Set(['lane', 'track', 'share_busway']);
+const CONTRAFLOWS = new Set(['opposite', 'opposite_lane', 'opposite_track']);
+const LANE_ONEWAY_KEYS = ['cycleway:left:oneway', 'cycleway:right:oneway'];
+const AGAINST_THE_TRAFFIC = new Set(['-1', 'no']);
+
+const KMH_PER_MPH = 1.609;
+const ZONE_SPEEDS_KMH = wordTable({ 7: 'walk', 50: 'urban', 90: 'rural', 140: 'none' }, Number);
+
+const hasAny = (tags, keys, values) => flag(keys.some((key) => values.has(tags[key])));
+
+function readKind(tags) {
+  if (tags.route === 'ferry') return 'ferry';
+  if (readLevel(tags.via_ferrata_scale) > 0) return 'via_ferrata';
+  return SAME_KINDS.get(tags.highway) ?? tags.highway.replace('_link', '');
+}
+
+/** A way with two grades, or with `T4` in place of the proper word, is as hard as its hardest. */
+function readSacLevel(value) {
+  if (!value) return undefined;
+  const levels = value.split(';').map((one) => SAC_LEVELS.get(one.trim()) ?? readLevel(one) ?? 0);
+  return Math.max(...levels) || undefined;
+}
+
+/** Reads `50`, `30 mph` and `DE:urban`. */
+function readSpeedKmh(value) {
+  if (!value) return undefined;
+  const number = parseFloat(value) * (value.includes('mph') ? KMH_PER_MPH : 1);
+  return number >= 1 ? Math.round(number) : ZONE_SPEEDS_KMH.get(value.split(':').pop());
+}
+
+function readModes(tags, kind, type, { surface, isSignposted }) {
+  const isForCarsOnly = kind === 'motorway' || tags.motorroad === 'yes';
+  const isForBikes = !NOT_FOR_BIKES.has(kind) || (isSignposted && type === 'footway');
+  const isForCars = TYPES_FOR_CARS.has(type) || (type === 'track' && surface === 'paved');
+  return {
+    foot: readAccess(tags, 'foot', !isForCarsOnly),
+    bike: readAccess(tags, 'bike', !isForCarsOnly && isForBikes),
+    car: readAccess(tags, 'car', isForCars && tags.service !== 'emergency_access'),
+  };
+}
+
+function readBikeOneway(tags, oneway) {
+  const hasContraflow =
+    hasAny(tags, CYCLEWAY_KEYS, CONTRAFLOWS) || hasAny(tags, LANE_ONEWAY_KEYS, AGAINST_THE_TRAFFIC);
+  return readOneway(tags['oneway:bicycle']) ?? (hasContraflow ? 0 : oneway);
+}
+
+function readDirections(tags) {
+  const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
+  const oneway = readOneway(tags.oneway) ?? Number(isRoundabout || tags.highway === 'motorway');
+  return {
+    isRoundabout: flag(isRoundabout),
+    oneway: oneway || undefined,
+    bikeOneway: readBikeOneway(tags, oneway) || undefined,
+    footOneway: readOneway(tags['oneway:foot']) || undefined,
+  };
+}
+
+function readWaymarks(routes) {
+  const isOn = (pattern) =>
+    flag(routes.some(({ route, state }) => pattern.test(route) && state !== 'proposed'));
+  return {
+    isHikingRoute: isOn(/hiking|foot|walking|running/),
+    isCycleRoute: isOn(/bicycle/),
+    isMtbRoute: isOn(/mtb/),
+  };
+}
+
+/**
+ * @param {Record<string, string>} tags Those of a highway or a ferry.
+ * @param {Record<string, string>[]} routes The tags of the routes that it is part of.
+ * @returns {import('@tarnway/core/routing/profiles/way').Way | null}
+ */
+export function readLandWay(tags, routes) {
+  const kind = readKind(tags);
+  const type = TYPES.get(kind);
+  if (!type) return null;
+  const { surface, isRough } = readSurface(tags, type);
+  const waymarks = readWaymarks(routes);
+  return {
+    kind,
+    type,
+    surface,
+    isRough,
+    ...waymarks,
+    ...readModes(tags, kind, type, { surface, isSignposted: waymarks.isCycleRoute }),
+    ...readDirections(tags),
+    sac: readSacLevel(tags.sac_scale),
+    mtb: readLevel(tags['mtb:scale']),
+    maxSpeedKmh: readSpeedKmh(tags.maxspeed),
+    hasSidewalk: hasAny(tags, SIDEWALK_KEYS, SIDEWALKS),
+    hasCycleLane: hasAny(tags, CYCLEWAY_KEYS, CYCLE_LANES),
+    isFaint: flag(FAINT_VISIBILITY.has(tags.trail_visibility) || tags.informal === 'yes'),
+    isDriveway: flag(DRIVEWAYS.has(tags.service)),
+    isSlipRoad: flag(tags.highway?.endsWith('_link')),
+    isFord: isSet(tags.ford),
+    isTunnel: isSet(tags.tunnel),
+    isBridge: isSet(tags.bridge),
+  };
+}
