@@ -1,102 +1,103 @@
-import { MOVING_SPEED_MS } from '../figures/paceMeter.js';
-import { longitudeScale, METRES_PER_DEGREE, placeGapM } from '../geo/distance.js';
-import { squaredGapToSegment } from '../geo/segment.js';
+import { longitudeScale, placeGapM } from '../geo/distance.js';
+import { createWobbleGauge } from './wobble.js';
 
 /** No usable fix is wrong by more than this, so a longer step is taken as it is. */
 const SURE_STEP_M = 30;
+/** Noise can add this many wobbles to a gap. */
+const DOUBT_PER_WOBBLE = 3;
 
-/** Rest begins after this long within this distance: slower than the steepest walking. */
-const REST_AFTER_MS = 20_000;
-const PROGRESS_M = 4;
-/** It also begins when calm fixes suddenly scatter, as they do when a receiver stands still. */
-const SCATTER_M = 2;
-const SCATTER_PER_WOBBLE = 6;
-/** It ends when several fixes in a row lie outside this radius, widened by their wobble. */
-const REST_RADIUS_M = 10;
-const REST_RADIUS_PER_WOBBLE = 3;
-const FIXES_TO_LEAVE = 4;
+/**
+ * Rest begins after 20 s within 4 m, which is slower than the steepest walking, or when the fixes
+ * scatter. It ends when four fixes in a row lie over 10 m away.
+ */
+const REST = { afterMs: 20_000, withinM: 4, fixesToLeave: 4, radiusM: 10 };
 
-const WOBBLE_SAMPLES = 21;
-const SLACK_PER_WOBBLE = 9;
-const MAX_SLACK_M = 10;
-/** Above this speed noise adds next to nothing, and wobble is real: bends and ski turns. */
-const FAST_SPEED_MS = 4;
+/** How far the stored position trails the fixes. Wobble at speed is real: bends and ski turns. */
+const LAG = { perWobble: 12, longestM: 11, noneAboveMs: 4 };
 
-/** How far a fix lies from the straight line between its neighbours. */
-function wobbleM(before, fix, after) {
-  const scale = longitudeScale(fix.lat);
-  const flat = ({ lon, lat }) => [lon * scale, lat];
-  const squared = squaredGapToSegment(...flat(fix), ...flat(before), ...flat(after));
-  return Math.sqrt(squared) * METRES_PER_DEGREE;
-}
+/** The speed by which a lag in metres becomes one in seconds. */
+const PACE = { firstMs: 1, slowestMs: 0.3, memoryFixes: 20 };
+/** The share of its speed that the weight keeps when it has swung past the fix. */
+const BRAKING = 0.5;
+/** Longitudes leap from 180 to -180 here, so they cannot be averaged. */
+const BY_THE_DATE_LINE_DEG = 179.99;
 
-/** Measures the noise in the fixes. The usual wobble is a median, so corners are not noise. */
-function createWobbleGauge() {
-  let fixes = [];
-  let samples = [];
-  return function gauge(fix) {
-    const usualM = [...samples].sort((a, b) => a - b)[(samples.length - 1) >> 1] ?? 0;
-    fixes = [...fixes.slice(-2), fix];
-    const latestM = fixes.length === 3 ? wobbleM(...fixes) : 0;
-    samples = [...samples.slice(1 - WOBBLE_SAMPLES), latestM];
-    return { usualM, isScattering: latestM > Math.max(SCATTER_M, SCATTER_PER_WOBBLE * usualM) };
-  };
-}
+/**
+ * Follows fixes like a weight on a damped spring. A plain average would cut every bend short; the
+ * weight swings through it, so switchbacks keep their length.
+ */
+function createFollower(start) {
+  let place = start;
+  let lastFix = start;
+  let paceMs = PACE.firstMs;
+  let step = { lat: 0, lon: 0 };
 
-/** Where a place ends up when it is towed towards a fix on a rope. */
-function towed(place, fix, slackM) {
-  const gapM = placeGapM(place, fix);
-  if (gapM <= slackM) return place;
-  const behind = slackM / gapM;
-  const crossesDateLine = Math.abs(place.lon - fix.lon) > 180;
-  return {
-    lat: fix.lat + (place.lat - fix.lat) * behind,
-    lon: crossesDateLine ? fix.lon : fix.lon + (place.lon - fix.lon) * behind,
+  function swingTowards(fix, pull) {
+    const ahead = { lat: fix.lat - place.lat, lon: fix.lon - place.lon };
+    const isLeaving =
+      ahead.lat * step.lat + ahead.lon * step.lon * longitudeScale(fix.lat) ** 2 < 0;
+    const kept = (1 - pull) * (isLeaving ? BRAKING : 1);
+    step = {
+      lat: step.lat * kept + ahead.lat * pull * pull,
+      lon: step.lon * kept + ahead.lon * pull * pull,
+    };
+    return pull === 1 ? fix : { lat: place.lat + step.lat, lon: place.lon + step.lon };
+  }
+
+  return function follow(fix, wobbleM) {
+    const stepS = (fix.timeMs - lastFix.timeMs) / 1000;
+    const sureSpeedMs = (placeGapM(lastFix, fix) - 2 * DOUBT_PER_WOBBLE * wobbleM) / stepS;
+    const isFast = Math.max(fix.speedMs ?? 0, sureSpeedMs) > LAG.noneAboveMs;
+    const lagM = isFast ? 0 : Math.min(LAG.perWobble * wobbleM, LAG.longestM);
+    const pull = Math.min((stepS * Math.max(paceMs, PACE.slowestMs)) / lagM, 1);
+    const next = swingTowards(fix, Math.abs(fix.lon) > BY_THE_DATE_LINE_DEG ? 1 : pull);
+    paceMs += (placeGapM(place, next) / stepS - paceMs) / PACE.memoryFixes;
+    place = next;
+    lastFix = fix;
+    return place;
   };
 }
 
 /**
- * Keeps receiver noise out of a track's distance. On the move, the stored position trails the
- * fixes on a rope as long as their noise, so clean fixes pass unchanged. At rest it is held.
+ * Keeps receiver noise out of a track's distance. On the move, fixes are smoothed as much as they
+ * wobble, so clean ones pass unchanged. At rest, the position is held.
  *
  * @param {import('./fixCleaner.js').Fix} start
  * @returns {(fix: import('./fixCleaner.js').Fix) => {lat: number, lon: number}} Where to store it.
  */
 export function createSteadier(start) {
-  const gauge = createWobbleGauge();
-  let place = start;
-  let progress = { place, timeMs: start.timeMs };
-  let isResting = false;
-  let fixesOutside = 0;
-  gauge(start);
+  const gauge = createWobbleGauge(start);
+  let place, follow, lastProgress, isResting, fixesOutside;
 
-  function moveOn(to, timeMs) {
-    place = to;
-    progress = { place, timeMs };
+  function setOffFrom(fix) {
+    place = fix;
+    follow = createFollower(fix);
+    lastProgress = { place, timeMs: fix.timeMs };
     isResting = false;
     fixesOutside = 0;
   }
 
-  function rest(fix, wobble, slackM) {
-    const radiusM = REST_RADIUS_M + REST_RADIUS_PER_WOBBLE * wobble.usualM;
-    fixesOutside = placeGapM(place, fix) > radiusM && !wobble.isScattering ? fixesOutside + 1 : 0;
-    if (fixesOutside === FIXES_TO_LEAVE) moveOn(towed(place, fix, slackM), fix.timeMs);
+  function rest(fix, isOutside) {
+    fixesOutside = isOutside ? fixesOutside + 1 : 0;
+    if (fixesOutside === REST.fixesToLeave) setOffFrom(fix);
   }
 
-  function follow(fix, slackM) {
-    place = towed(place, fix, slackM);
-    if (placeGapM(progress.place, place) > PROGRESS_M) moveOn(place, fix.timeMs);
-    else isResting = fix.timeMs - progress.timeMs >= REST_AFTER_MS;
+  function move(fix, wobbleM) {
+    place = follow(fix, wobbleM);
+    if (placeGapM(lastProgress.place, place) > REST.withinM) {
+      lastProgress = { place, timeMs: fix.timeMs };
+    }
+    isResting = fix.timeMs - lastProgress.timeMs >= REST.afterMs;
   }
 
+  setOffFrom(start);
   return function steady(fix) {
-    const wobble = gauge(fix);
-    const isFast = fix.speedMs > FAST_SPEED_MS;
-    const slackM = isFast ? 0 : Math.min(SLACK_PER_WOBBLE * wobble.usualM, MAX_SLACK_M);
-    if (placeGapM(place, fix) > SURE_STEP_M) moveOn(fix, fix.timeMs);
-    else if (isResting) rest(fix, wobble, slackM);
-    else if (wobble.isScattering && !(fix.speedMs > MOVING_SPEED_MS)) isResting = true;
-    else follow(fix, slackM);
+    const { usualM, isScattering } = gauge(fix);
+    const sureGapM = placeGapM(place, fix) - Math.min(DOUBT_PER_WOBBLE * usualM, SURE_STEP_M);
+    if (sureGapM > SURE_STEP_M) setOffFrom(fix);
+    else if (isResting) rest(fix, sureGapM > REST.radiusM && !isScattering);
+    else if (isScattering) isResting = true;
+    else move(fix, usualM);
     return place;
   };
 }

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertNear } from '../../tests/support/assertNear.mjs';
+import {
+  fixesAlong,
+  placeAt,
+  START_MS,
+  switchbacks,
+  timeAt,
+  withNoise,
+} from '../../tests/support/simulatedFixes.mjs';
+import { measureTrack } from '../figures/trackFigures.js';
+import { readGpx } from '../gpx/readGpx.js';
+import { writeTrackGpx } from '../gpx/writeGpx.js';
+import { finishJob } from '../jobs/runInSlices.js';
+import { createFixCleaner } from './fixCleaner.js';
+
+const SEEDS = Array.from({ length: 40 }, (_, index) => 7919 * (index + 1));
+
+const north = (speedMs) => (second) => [0, second * speedMs];
+const measure = (points) => finishJob(measureTrack([points]));
+const record = (fixes) => measure(createFixCleaner().accept(fixes));
+const times = (points) => points.map(({ t }) => t);
+
+test('clean fixes are stored unchanged, and only the first waits for another', () => {
+  const fixes = fixesAlong(499, north(1.4), { ele: 900, speedMs: 1.4 });
+  const cleaner = createFixCleaner();
+  const answers = fixes.map((fix) => cleaner.accept([fix]));
+  assert.equal(answers.map(({ length }) => length).join(''), `02${'1'.repeat(498)}`);
+  const expected = fixes.map(({ timeMs, ...fix }) => ({ ...fix, t: new Date(timeMs).toJSON() }));
+  assert.deepEqual(answers.flat(), expected);
+});
+
+test('a lone fix is handed over when its segment ends', () => {
+  const cleaner = createFixCleaner();
+  cleaner.accept(fixesAlong(0, north(0), { speedMs: -1, accuracyM: null }));
+  assert.deepEqual(cleaner.flush(), [{ lat: 47, lon: 9.5, t: timeAt(0) }]);
+  assert.deepEqual(cleaner.flush(), []);
+});
+
+test('fixes worse than 30 m, and fixes from before the start, are dropped', () => {
+  const fixes = fixesAlong(4, north(1), { accuracyM: 30 });
+  fixes[3].accuracyM = 30.1;
+  const points = createFixCleaner({ startMs: START_MS + 1000 }).accept(fixes);
+  assert.deepEqual(times(points), [1, 2, 4].map(timeAt));
+});
+
+test('a stale first fix adds no distance or speed', () => {
+  const fixes = fixesAlong(11, north(1.4));
+  Object.assign(fixes[0], placeAt(300, 0));
+  assertNear(record(fixes).distanceM, 14, 0.01);
+  assertNear(record(fixes).maxSpeedMs, 1.4, 0.01);
+});
+
+test('batches that arrive twice, shuffled or overtaken give each fix once', () => {
+  const fixes = fixesAlong(39, north(1.4));
+  const cleaner = createFixCleaner();
+  const batch = (start) => cleaner.accept(fixes.slice(start, start + 10).reverse());
+  const points = [10, 10, 0, 30, 25, 20].flatMap(batch).sort((a, b) => a.t.localeCompare(b.t));
+  assert.deepEqual(points, createFixCleaner().accept(fixes));
+});
+
+test('after a restart, recording goes on at once from the last stored point', () => {
+  const fixes = fixesAlong(10, north(1.4));
+  const lastPoint = createFixCleaner().accept(fixes.slice(0, 10)).at(-1);
+  assert.deepEqual(times(createFixCleaner({ lastPoint }).accept(fixes)), [timeAt(10)]);
+});
+
+test('an hour of walking is an hour of moving, however an unknown speed is given', () => {
+  for (const speedMs of [null, -1, 0]) {
+    assert.equal(record(fixesAlong(3600, north(1.4), { speedMs })).movingS, 3600);
+  }
+});
+
+test('1 km with 3 m of drifting noise measures 0.95 to 1.05 km', () => {
+  for (const memoryS of [15, 30, 120]) {
+    for (const seed of SEEDS) {
+      const fixes = fixesAlong(714, withNoise(north(1.4), seed, 3, memoryS));
+      assertNear(record(fixes).distanceM, 1000, 50);
+    }
+  }
+});
+
+test('slow steep walking and tight switchbacks keep their length', () => {
+  assertNear(record(fixesAlong(4000, north(0.25))).distanceM, 1000, 1);
+  assertNear(record(fixesAlong(10_000, north(0.1))).distanceM, 1000, 15);
+  assertNear(record(fixesAlong(2500, switchbacks(0.4, 10))).distanceM, 1000, 10);
+  for (const seed of SEEDS.slice(0, 10)) {
+    const fixes = fixesAlong(1250, withNoise(switchbacks(0.8, 40), seed, 3, 120));
+    assertNear(record(fixes).distanceM, 1000, 70);
+  }
+});
+
+test('ten minutes of rest with 5 m of jitter add under 20 m, also after export and import', () => {
+  for (const seed of SEEDS) {
+    const fixes = fixesAlong(600, withNoise(north(0), seed, 5 / Math.SQRT2, 0), { speedMs: 0 });
+    const segments = [createFixCleaner().accept(fixes)];
+    let text = '';
+    finishJob(writeTrackGpx({ name: 'Rest', segments }, (chunk) => (text += chunk)));
+    const [imported] = finishJob(readGpx(Buffer.from(text), 'rest.gpx')).tracks;
+    assert.equal(imported.pointCount, 601);
+    assertNear(Math.max(measure(segments[0]).distanceM, imported.distanceM), 0, 20);
+  }
+});
+
+test('walking on after a rest loses no distance', () => {
+  const resting = withNoise(() => [0, 140], 5, 3, 0);
+  const path = (second) => {
+    if (second > 100 && second < 700) return resting(second);
+    return north(1.4)(second <= 100 ? second : second - 600);
+  };
+  assertNear(record(fixesAlong(800, path, { speedMs: 0 })).distanceM, 290, 10.1);
+});
+
+test('a noisy ride without reported speeds keeps its length and its speed', () => {
+  const ride = record(fixesAlong(200, withNoise(switchbacks(7, 200), 1, 3, 60)));
+  assertNear(ride.distanceM, 1400, 40);
+  assertNear(ride.maxSpeedMs, 7, 1);
+});
