@@ -4,7 +4,7 @@ import { asStage, inBatches } from '../jobs/runInSlices.js';
 import { countPoints, visitPoints } from '../tracks/trackPoints.js';
 import {
   createSpots,
-  gapToChord,
+  gapBetween,
   overGroundM,
   setSpot,
   spotAt,
@@ -29,13 +29,15 @@ export function* pathOfTrack(segments) {
   const alongM = new Float64Array(spots.count);
   const movedS = new Float64Array(spots.count);
   const pace = createPaceMeter();
+  let lastSpot;
   yield* visitPoints(segments, (point, previous, index) => {
     const spot = spotOf(point.lon, point.lat);
-    const stepM = previous ? overGroundM(gapToChord(spot, spots, index - 1, index - 1)) : 0;
+    const stepM = previous ? overGroundM(gapBetween(lastSpot, spot)) : 0;
     if (!previous) pace.startSegment();
     setSpot(spots, index, spot);
     alongM[index] = index === 0 ? 0 : alongM[index - 1] + stepM;
     movedS[index] = pace.add(point, stepM);
+    lastSpot = spot;
   });
   const lengthM = alongM[spots.count - 1];
   return { spots, alongM, lengthM, movedS, movingS: pace.read(lengthM).movingS };

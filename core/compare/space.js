@@ -45,6 +45,13 @@ export function spotBetween(from, to, alongM, lengthM) {
   };
 }
 
+export function gapBetween(a, b) {
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
 /** The straight distance from a spot to the chord between two others, which may be the same. */
 export function gapToChord(spot, { xs, ys, zs }, first, last) {
   const chordX = xs[last] - xs[first];

@@ -1,5 +1,5 @@
 import { inBatches } from '../jobs/runInSlices.js';
-import { gapToChord, spotAt } from './space.js';
+import { gapBetween, gapToChord, spotAt } from './space.js';
 
 const LEAF_STEPS = 4;
 const NODES_PER_BATCH = 500;
@@ -45,10 +45,27 @@ function* buildStrips(spots) {
 function* buildSearch(spots, span) {
   const { firstLeaf, firsts, lasts, widths } = yield* buildStrips(spots);
   const best = { gapM: Infinity, index: 0 };
+  // Spots are asked for along a line, and a node comes no nearer than by the distance travelled.
+  // So each node notes how far the travel must go before it can be reached.
+  const reachedAtM = new Float64Array(widths.length);
+  let travelledM = 0;
+  let lastSpot = spotAt(spots, 0);
+
+  /** Nothing in the node is nearer than this. */
+  function leastGapM(spot, node) {
+    const knownM = reachedAtM[node] - travelledM;
+    if (knownM >= best.gapM) return knownM;
+    if (best.index >= firsts[node] && best.index < lasts[node]) return 0;
+    const gapM = gapToChord(spot, spots, firsts[node], lasts[node]) - widths[node];
+    reachedAtM[node] = travelledM + gapM;
+    return gapM;
+  }
 
   function searchLeaf(spot, node) {
+    reachedAtM[node] = Infinity;
     for (let index = firsts[node]; index + span <= lasts[node]; index++) {
       const gapM = gapToChord(spot, spots, index, index + span);
+      if (travelledM + gapM < reachedAtM[node]) reachedAtM[node] = travelledM + gapM;
       if (gapM >= best.gapM) continue;
       best.gapM = gapM;
       best.index = index;
@@ -59,16 +76,18 @@ function* buildSearch(spots, span) {
     if (node >= firstLeaf) return searchLeaf(spot, node);
     const left = 2 * node;
     const right = left + 1;
-    const leftM = gapToChord(spot, spots, firsts[left], lasts[left]) - widths[left];
-    const rightM = gapToChord(spot, spots, firsts[right], lasts[right]) - widths[right];
+    const leftM = leastGapM(spot, left);
+    const rightM = leastGapM(spot, right);
     const isLeftNearer = leftM <= rightM;
     if (isLeftNearer && leftM < best.gapM) search(spot, left);
     if (rightM < best.gapM) search(spot, right);
     if (!isLeftNearer && leftM < best.gapM) search(spot, left);
+    reachedAtM[node] = Math.min(reachedAtM[left], reachedAtM[right]);
   }
 
   return function nearestGapM(spot) {
-    // Spots are asked for along a line, so the last answer rules out most of the tree.
+    travelledM += gapBetween(lastSpot, spot);
+    lastSpot = spot;
     best.gapM = gapToChord(spot, spots, best.index, best.index + span);
     search(spot, 1);
     return best.gapM;

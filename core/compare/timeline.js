@@ -2,7 +2,7 @@ import { estimateTimeS } from '../activities.js';
 import { createClimbCounter } from '../figures/climb.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
 import { walkAlong } from './paths.js';
-import { gapToChord } from './space.js';
+import { gapBetween, spotAt } from './space.js';
 
 /** @typedef {{spot: import('./space.js').Spot, planS: number}} Station */
 
@@ -47,10 +47,8 @@ function placeStations(routePath, vertexS, totalS) {
 }
 
 /** A loop can be joined anywhere, so its stations go round twice. */
-function unrolled(stations, { spots }) {
-  const lastSpot = spots.count - 1;
-  const ends = [0, lastSpot].map((end) => gapToChord(stations[0].spot, spots, end, end));
-  if (Math.max(...ends) > ON_THE_WAY_M) return stations;
+function unrolled(stations) {
+  if (gapBetween(stations[0].spot, stations.at(-1).spot) > ON_THE_WAY_M) return stations;
   const lapS = stations.at(-1).planS - stations[0].planS;
   return [...stations, ...stations.map(({ spot, planS }) => ({ spot, planS: planS + lapS }))];
 }
@@ -75,7 +73,7 @@ function* matchInOrder(samples, trackSpots, stations, spacingM) {
   const costs = new Float64Array(stations.length);
   const cameFrom = samples.map(() => new Uint16Array(stations.length));
   yield* inBatches(samples.length, 1, (row) => {
-    const index = samples[row];
+    const spot = spotAt(trackSpots, samples[row]);
     let [leastCost, leastStation] = [Infinity, 0];
     for (let station = 0; station < stations.length; station++) {
       leastCost += COST_PER_METRE * spacingM;
@@ -84,7 +82,7 @@ function* matchInOrder(samples, trackSpots, stations, spacingM) {
         leastStation = station;
       }
       cameFrom[row][station] = leastStation;
-      costs[station] = leastCost + gapToChord(stations[station].spot, trackSpots, index, index);
+      costs[station] = leastCost + gapBetween(stations[station].spot, spot);
     }
   });
   const cost = Math.min(...costs);
@@ -105,7 +103,7 @@ export function* traceTimeline(trackPath, routePath, route) {
   const { spots, alongM, movedS } = trackPath;
   const samples = sampleTrack(trackPath);
   const spacingM = routePath.lengthM / ROUTE_STATIONS;
-  const match = (stations) => matchInOrder(samples, spots, unrolled(stations, routePath), spacingM);
+  const match = (stations) => matchInOrder(samples, spots, unrolled(stations), spacingM);
 
   const times = yield* asStage(estimateVertices(route, routePath.vertexAlongM), 0, 0.2);
   const onward = placeStations(routePath, times.forwardS, route.estTimeS);
@@ -115,7 +113,7 @@ export function* traceTimeline(trackPath, routePath, route) {
 
   const { matches } = backward.cost < BACKWARDS_COST_SHARE * forward.cost ? backward : forward;
   const onTheWay = matches.filter(
-    ({ index, spot }) => gapToChord(spot, spots, index, index) <= ON_THE_WAY_M + spacingM,
+    ({ index, spot }) => gapBetween(spot, spotAt(spots, index)) <= ON_THE_WAY_M + spacingM,
   );
   const [joined] = onTheWay;
   if (onTheWay.length < 2) return [];

@@ -16,7 +16,6 @@ const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   parseTagValue: false,
   trimValues: false,
   htmlEntities: true,
@@ -42,15 +41,17 @@ function parseSlice(slice) {
   }
 }
 
-function readPoint(children, attributes) {
-  const point = readPlace(attributes);
+function readPoint(children, values = {}) {
   for (const child of children) {
-    const ele = child.ele && readHeight(textOf(child.ele));
-    const t = child.time && readTime(textOf(child.time));
-    if (ele !== undefined) point.ele = ele;
-    if (t) point.t = t;
-    if (child.name) point.name = textOf(child.name).trim();
+    const [[name, content]] = Object.entries(child);
+    values[name] = textOf(content);
   }
+  const point = readPlace(values);
+  const ele = readHeight(values.ele);
+  const t = values.time && readTime(values.time);
+  if (ele !== undefined) point.ele = ele;
+  if (t) point.t = t;
+  if (values.name) point.name = values.name.trim();
   return point;
 }
 
@@ -120,6 +121,7 @@ function* slicesOf(bytes) {
  */
 export function* readGpx(bytes, fileName) {
   checkGpxSize(bytes.length);
+  if (bytes.length === 0) throw notGpx('it is empty');
   const found = yield* asStage(gather(yield* asStage(slicesOf(bytes), 0, 0.2)), 0.2, 0.92);
   const fallbackName = fileName.replace(/\.gpx(\.\w+)?$/i, '').trim() || 'Imported';
   const tracks = yield* asStage(completeLines(found.tracks, fallbackName, asTrack), 0.92, 0.97);

@@ -71,7 +71,7 @@ test('a track with only some times keeps every point and has no duration', () =>
 });
 
 test('a file that is cut off anywhere, or is not GPX, is refused', () => {
-  const cuts = [...CLEAN].map((_, length) => CLEAN.slice(0, length));
+  const cuts = [...CLEAN].map((_, length) => CLEAN.slice(0, length)).slice(1);
   const others = ['<kml><trk/></kml>', `<html>${CLEAN}</html>`, '{}', CLEAN.replace('</ele>', '')];
   for (const content of [...cuts, ...others]) {
     assert.throws(() => read(content), { name: 'GpxError', message: 'Not a valid GPX file' });
@@ -80,6 +80,8 @@ test('a file that is cut off anywhere, or is not GPX, is refused', () => {
 
 test('a refusal names its cause where there is one', () => {
   assert.throws(() => read(gpx(trk(trkpt('', 91)))), /a point has the latitude "91"/);
+  assert.throws(() => read(''), /Not a valid GPX file: it is empty/);
+  assert.throws(() => read(CLEAN.replace('See', 'e'.repeat(200_000))), /<name> is far too long/);
   assert.throws(() => read(gpx('<wpt lat="47"/>')), /a point has no longitude/);
   assert.throws(() => read(gpx(`<trk>${trkpt()}</trk>`)), /outside a track segment/);
   assert.throws(() => read(gpx('<rte/><trk><trkseg/></trk>')), /holds no tracks/);

@@ -1,10 +1,11 @@
 import { checkPointCount, notGpx } from './limits.js';
 
-const SLICE_CHARS = 16_000;
+const PIECES_PER_SLICE = 800;
 const TAGS_PER_BATCH = 2000;
+const LONGEST_VALUE_CHARS = 100_000;
 
 const element = (children) => ({ children: new Map(Object.entries(children)) });
-const VALUE = { ...element({}), isValue: true };
+const VALUE = element({});
 const UNREAD = element({});
 const point = (children) => ({ ...element(children), isPoint: true });
 
@@ -21,7 +22,9 @@ const DOCUMENT = element({
   }),
 });
 
-const TAG = /<\/?(?:[\w.-]+:)?([^\s<>/!?"']+)(?=[\s/>])[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*>/y;
+/** Any tag. It captures the name without its prefix, and the attributes. */
+const TAG =
+  /<\/?(?:[\w.-]+:)?([^\s<>/!?"']+)(?=[\s/>])([^<>/"']*(?:(?:"[^"]*"|'[^']*')[^<>/"']*)*)\/?>/y;
 
 /** Markup that is no tag, and may hold text that looks like one. */
 const ASIDES = [
@@ -41,45 +44,53 @@ function endOfAside(text, start) {
 /** Copies the elements that are read into slices, as their tags are met. */
 function createSlicer(text) {
   const slices = [];
-  const root = { name: '', kind: DOCUMENT, start: 0, parent: null };
+  const root = { name: '', kind: DOCUMENT, contentStart: 0, parent: null };
   let current = root;
   let pieces = [];
-  let sliceChars = 0;
+  let pointChildren = '';
   let pointCount = 0;
 
-  function copy(start, end) {
-    pieces.push(text.slice(start, end));
-    sliceChars += end - start;
-  }
-
   function cut() {
-    const reopened = [];
+    let reopened = '';
     for (let open = current; open !== root; open = open.parent) {
       pieces.push(`</${open.name}>`);
-      reopened.unshift(`<${open.name} continued="true">`);
+      reopened = `<${open.name} continued="true">${reopened}`;
     }
     slices.push(pieces.join(''));
-    pieces = reopened;
-    sliceChars = 0;
+    pieces = [reopened];
+  }
+
+  function copyValue(name, content) {
+    if (content.length > LONGEST_VALUE_CHARS) throw notGpx(`one <${name}> is far too long`);
+    if (!current.kind.isPoint) pieces.push(`<${name}>${content}</${name}>`);
+    else if (/[<"]/.test(content)) pointChildren += `<${name}>${content}</${name}>`;
+    else pieces.push(` ${name}="${content}"`);
+  }
+
+  function copyEnd({ name, kind }) {
+    if (!kind.isPoint) pieces.push(`</${name}>`);
+    else pieces.push(pointChildren ? `>${pointChildren}</${name}>` : '/>');
+    pointChildren = '';
+    if (current === root || pieces.length > PIECES_PER_SLICE) cut();
   }
 
   return {
-    open(name, start, end) {
+    open(name, attributes, contentStart) {
       const kind = current.kind.children.get(name) ?? UNREAD;
-      if (kind.isPoint) checkPointCount(++pointCount);
-      if (kind !== UNREAD && !kind.isValue) copy(start, end);
-      else if (name === 'trkpt' && current.kind !== UNREAD) {
+      if (kind.isPoint) {
+        checkPointCount(++pointCount);
+        pieces.push(`<${name}${attributes}`);
+      } else if (name === 'trkpt' && current.kind !== UNREAD) {
         throw notGpx('a track point lies outside a track segment');
-      }
-      current = { name, kind, start, parent: current };
+      } else if (kind !== UNREAD && kind !== VALUE) pieces.push(`<${name}>`);
+      current = { name, kind, contentStart, parent: current };
     },
-    close(name, start, end) {
+    close(name, contentEnd) {
       const closed = current;
       if (name !== closed.name) throw notGpx();
       current = closed.parent;
-      if (closed.kind === UNREAD) return;
-      copy(closed.kind.isValue ? closed.start : start, end);
-      if (current === root || (sliceChars > SLICE_CHARS && !current.kind.isPoint)) cut();
+      if (closed.kind === VALUE) copyValue(name, text.slice(closed.contentStart, contentEnd));
+      else if (closed.kind !== UNREAD) copyEnd(closed);
     },
     finish() {
       if (current !== root || slices.length === 0) throw notGpx();
@@ -91,19 +102,21 @@ function createSlicer(text) {
 /**
  * A job that cuts a GPX document into small, whole ones. The parser can neither pause nor notice
  * that a file is cut off, so the nesting of the tags is checked here. An element that goes on from
- * the slice before has the attribute `continued`.
+ * the slice before has the attribute `continued`. A point's plain values become its attributes,
+ * which the parser reads twice as fast as elements.
  */
 export function* sliceGpx(text) {
   const slicer = createSlicer(text);
 
   function passMarkup(start) {
     TAG.lastIndex = start;
-    const name = TAG.exec(text)?.[1];
-    if (!name) return endOfAside(text, start);
+    const tag = TAG.exec(text);
+    if (!tag) return endOfAside(text, start);
+    const name = tag[1];
     const end = TAG.lastIndex;
-    if (text[start + 1] === '/') slicer.close(name, start, end);
-    else slicer.open(name, start, end);
-    if (text[end - 2] === '/') slicer.close(name, end, end);
+    if (text[start + 1] === '/') slicer.close(name, start);
+    else slicer.open(name, tag[2], end);
+    if (text[end - 2] === '/') slicer.close(name, end);
     return end;
   }
 

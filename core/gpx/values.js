@@ -18,7 +18,7 @@ function readDegrees(text, limit, label) {
   throw notGpx(`a point has ${found}`);
 }
 
-export function readPlace({ lat, lon } = {}) {
+export function readPlace({ lat, lon }) {
   return { lat: readDegrees(lat, 90, 'latitude'), lon: readDegrees(lon, 180, 'longitude') };
 }
 
