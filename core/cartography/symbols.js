@@ -3,7 +3,7 @@
 
 const TRAIL = '#9A2A12';
 const ALPINE_TRAIL = '#1F2A6B';
-const TRACK = '#70502A';
+const TRACK = '#80633F';
 const TOPO_INK = '#2B2723';
 
 export const WAYMARK_COLORS = {
@@ -45,9 +45,9 @@ const trailsIn = (walking, alpine, weight) => ({
 });
 
 const tracksIn = (color) => ({
-  firmTrack: { color, width: 1.4 },
-  roughTrack: { color, width: 1.4, dash: [9, 2] },
-  faintTrack: { color, width: 1.1, dash: [7, 2, 2, 2] },
+  firmTrack: { color, width: 1.25 },
+  roughTrack: { color, width: 1.25, dash: [9, 2] },
+  faintTrack: { color, width: 1, dash: [7, 2, 2, 2] },
 });
 
 const ROAD_WIDTHS = {
@@ -89,7 +89,7 @@ export const OUTDOOR = {
     street: ['#FFFFFF', '#918B80'],
     service: ['#FFFFFF', '#9C968B'],
   }),
-  waymark: { width: 1.7, opacity: 0.8 },
+  waymark: { width: 1.5, opacity: 0.8 },
   stream: { color: '#4F9FD1', width: 1 },
   contour: { color: '#94703C', width: 0.8 },
   land: {
@@ -109,7 +109,7 @@ export const OUTDOOR = {
     residential: '#EBE4DA',
     industrial: '#E3DEE0',
     water: '#A8D2EC',
-    building: '#B0A498',
+    building: '#C2B7AB',
   },
 };
 
@@ -120,7 +120,7 @@ export const PISTES = {
   advanced: { color: '#1C1C24', width: 7, opacity: 0.24 },
   ungraded: { color: '#8A7FA8', width: 7, opacity: 0.24 },
   tour: { color: '#F07C00', width: 4, opacity: 0.45, dash: [8, 4] },
-  nordic: { color: '#00A5B0', width: 4, opacity: 0.35, dash: [8, 4] },
+  nordic: { color: '#00A5B0', width: 2, opacity: 0.4 },
 };
 
 export const TOPOGRAPHIC = {

@@ -2,11 +2,12 @@ import { hash } from 'node:crypto';
 import { Router } from 'express';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@tarnway/core/cartography/layers';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { HttpError } from '../http/HttpError.js';
 import { validate } from '../http/validate.js';
-import { encodeTile } from './encodeTile.js';
+import { encodeTile } from './encode/encodeTile.js';
+import { clearPixels } from './raster/pixels.js';
 import { boxOfView, projectBbox, viewOfTile, worldPixels } from './tileView.js';
 
 /** About as many tiles as can be drawn before the app stops waiting for them. */
@@ -47,7 +48,7 @@ function sendTile(request, response, { png, etag }) {
  * @param {(tile: {layer: string, z: number, x: number, y: number}) => Promise<Uint8Array>} options.draw
  */
 export function createTileRouter({ prefix, layers, bbox, cacheMb, draw }) {
-  const blank = encodeTile(new Uint8ClampedArray(4 * TILE_PIXELS ** 2)).then(withEtag);
+  const blank = withEtag(encodeTile(clearPixels()));
   const drawn = new LRUCache({
     maxSize: cacheMb * 2 ** 20,
     sizeCalculation: ({ png }) => png.length,

@@ -1,7 +1,7 @@
 import { workerData } from 'piscina';
 import Database from 'better-sqlite3';
 import { createTerrain } from '@tarnway/core/terrain/terrain';
-import { encodeTile } from './encodeTile.js';
+import { encodeTile } from './encode/encodeTile.js';
 import { createPainter } from './paint/createPainter.js';
 
 const { file, info, grid, styles } = workerData;

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { latToWorldY, lonToWorldX } from '@tarnway/core/geo/mercator';
-import { encodeTile } from '@tarnway/server/tiles/encodeTile';
+import { encodeTile } from '@tarnway/server/tiles/encode/encodeTile';
 import { createPainter } from '@tarnway/server/tiles/paint/createPainter';
 import { STYLES } from '@tarnway/server/tiles/styles/styles';
 import { worldPixels } from '@tarnway/server/tiles/tileView';
@@ -28,7 +28,7 @@ export async function stitchMap(region, { layers, center, zoom, width, height })
   for (const layer of layers) {
     for (let y = Math.floor(top / TILE_PIXELS); y * TILE_PIXELS < top + height; y++) {
       for (let x = Math.floor(left / TILE_PIXELS); x * TILE_PIXELS < left + width; x++) {
-        const input = await encodeTile(paint(PICTURE_STYLES[layer], { z: zoom, x, y }));
+        const input = encodeTile(paint(PICTURE_STYLES[layer], { z: zoom, x, y }));
         tiles.push({ input, left: x * TILE_PIXELS - left, top: y * TILE_PIXELS - top });
       }
     }

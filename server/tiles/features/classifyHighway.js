@@ -11,6 +11,7 @@ const way = (kind, size, zoom, nameZoom, numberZoom) => ({
 
 const PATH = way('path', 'trail', 13, 15);
 const FOOTWAY = way('footway', 'trail', 15, 17);
+const PROMENADE = way('footway', 'trail', 14, 16);
 const SIDEWALK = way('footway', 'trail', 17);
 const CYCLEWAY = way('cycleway', 'trail', 13, 17);
 const DRIVEWAY = way('service', 'trail', 16);
@@ -63,9 +64,14 @@ function trailOf(tags, tagged) {
   if (sacGradeOf(tags) > 1) return PATH;
   if (tags.bicycle === 'designated' && !tags['mtb:scale']) return CYCLEWAY;
   if (['sidewalk', 'crossing', 'traffic_island'].includes(tags.footway)) return SIDEWALK;
+  return walkwayOf(tags, tagged);
+}
+
+function walkwayOf(tags, tagged) {
   const paved = isPaved(tags);
   if (paved === undefined) return sacGradeOf(tags) ? PATH : tagged;
-  return paved ? { ...FOOTWAY, zoom: tagged.zoom } : PATH;
+  if (paved) return tagged === PATH ? PROMENADE : FOOTWAY;
+  return tagged === FOOTWAY && /gravel|compacted|sand/.test(tags.surface) ? PROMENADE : PATH;
 }
 
 function refinedHighwayOf(tags) {

@@ -32,7 +32,7 @@ const lineOf = tagTable([
   ['barrier', 'wall retaining_wall', line('wall', 17)],
   ['man_made', 'pier breakwater groyne', line('pier', 14)],
   ['power', 'line', line('power', 14)],
-  ['route', 'ferry', line('ferry', 12)],
+  ['route', 'ferry', line('ferry', 13)],
 ]);
 
 const pisteOf = tagTable([

@@ -1,10 +1,13 @@
 import { layoutOf, squareAround } from './layouts.js';
 
-/** The cosines of the sharpest turn from one letter to the next (20°), and away from the whole (50°). */
-const LEAST_LETTER_AGREEMENT = 0.94;
+/** The cosines of the sharpest turn from one letter to the next (14°), and away from the whole (50°). */
+const LEAST_LETTER_AGREEMENT = 0.97;
 const LEAST_WHOLE_AGREEMENT = 0.64;
 /** A letter follows the line's course over this share of its size each way, which evens out corners. */
-const STEADYING = 0.8;
+const STEADYING = 1.3;
+/** On a line that wriggles more than this, the letters would run into each other. */
+const LEAST_STRAIGHTNESS = 0.9;
+const AVERAGED_AT = [-0.75, -0.25, 0.25, 0.75];
 
 /** A line `[x0, y0, x1, y1, …]` that can be walked by distance. */
 export class MeasuredLine {
@@ -35,17 +38,24 @@ export class MeasuredLine {
     };
   }
 
-  /** The place at `distance`, and the line's direction from `reach` before it to `reach` after. */
+  /** The line's mean place and its direction, from `reach` before `distance` to `reach` after. */
   courseAt(distance, reach) {
     const behind = this.pointAt(distance - reach);
-    const here = this.pointAt(distance);
     const ahead = this.pointAt(distance + reach);
     const chord = Math.sqrt((ahead.x - behind.x) ** 2 + (ahead.y - behind.y) ** 2) || 1;
+    let x = 0;
+    let y = 0;
+    for (const share of AVERAGED_AT) {
+      const point = this.pointAt(distance + share * reach);
+      x += point.x / AVERAGED_AT.length;
+      y += point.y / AVERAGED_AT.length;
+    }
     return {
-      x: (behind.x + here.x + ahead.x) / 3,
-      y: (behind.y + here.y + ahead.y) / 3,
+      x,
+      y,
       cos: (ahead.x - behind.x) / chord,
       sin: (ahead.y - behind.y) / chord,
+      straightness: chord / Math.abs(2 * reach),
     };
   }
 }
@@ -67,6 +77,7 @@ export function layOutAlong({ letters, width, size }, look, line, distance) {
     );
     const turnsSharply = agreement(course, prints.at(-1) ?? course) < LEAST_LETTER_AGREEMENT;
     if (turnsSharply || agreement(course, whole) < LEAST_WHOLE_AGREEMENT) return null;
+    if (course.straightness < LEAST_STRAIGHTNESS) return null;
     const x = course.x + whole.sin * look.lift;
     const y = course.y - whole.cos * look.lift;
     prints.push({ sign, inks: look.inks, x, y, cos: course.cos, sin: course.sin });

@@ -1,7 +1,7 @@
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { createFeatureReader } from '../features/createFeatureReader.js';
 import { labelCoat } from '../labels/labelCoat.js';
-import { inkOf, toStraightRgba } from '../raster/pixels.js';
+import { clearPixels, inkOf } from '../raster/pixels.js';
 import { createSurface } from '../relief/createSurface.js';
 import { remember } from '../remember.js';
 import { projectBbox, viewOfTile, worldPixels } from '../tileView.js';
@@ -39,8 +39,8 @@ function clearOutside(pixels, view, regionBox) {
 
 /**
  * @param {Pick<import('../../region/openRegion.js').Region, 'db' | 'info' | 'terrain'>} region
- * @returns {(style: Style, tile: {z: number, x: number, y: number}) => Uint8ClampedArray} The
- *   tile's RGBA bytes.
+ * @returns {(style: Style, tile: {z: number, x: number, y: number}) =>
+ *   import('../raster/pixels.js').Pixels}
  */
 export function createPainter({ db, info, terrain }) {
   const features = createFeatureReader(db);
@@ -55,10 +55,10 @@ export function createPainter({ db, info, terrain }) {
   );
 
   return (style, address) => {
-    const tile = { pixels: new Int32Array(TILE_PIXELS * TILE_PIXELS), view: viewOfTile(address) };
+    const tile = { pixels: clearPixels(), view: viewOfTile(address) };
     if (style.ground) tile.pixels.fill(inkOf(style.ground).color);
     for (const layCoat of coatsOf(style)(address.z)) layCoat(tile);
     clearOutside(tile.pixels, tile.view, sceneAt(address.z).regionBox);
-    return toStraightRgba(tile.pixels);
+    return tile.pixels;
   };
 }

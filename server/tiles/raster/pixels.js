@@ -1,3 +1,5 @@
+import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+
 /**
  * @typedef {Int32Array} Pixels A tile, row by row. A pixel's bytes are red, green, blue and alpha,
  *   with the colours premultiplied by alpha.
@@ -10,7 +12,9 @@ export const FULL = 256;
 export const FULL_BITS = 8;
 
 const RED_AND_BLUE = 0x00ff00ff;
-const OPAQUE = 255;
+
+/** @returns {Pixels} */
+export const clearPixels = () => new Int32Array(TILE_PIXELS * TILE_PIXELS);
 
 /** @returns {Ink} From `#RRGGBB` and an opacity from 0 to 1. */
 export function inkOf(hex, opacity = 1) {
@@ -25,18 +29,4 @@ export function blend(under, color, share) {
   const greenAlpha =
     Math.imul((color >>> 8) & RED_AND_BLUE, share) + Math.imul((under >>> 8) & RED_AND_BLUE, rest);
   return ((redBlue >>> FULL_BITS) & RED_AND_BLUE) | (greenAlpha & ~RED_AND_BLUE);
-}
-
-/** Undoes the premultiplication in place, and returns the same memory as image files want it. */
-export function toStraightRgba(pixels) {
-  const bytes = new Uint8ClampedArray(pixels.buffer);
-  for (let at = 0; at < bytes.length; at += 4) {
-    const alpha = bytes[at + 3];
-    if (alpha === 0 || alpha === OPAQUE) continue;
-    const gain = OPAQUE / alpha;
-    bytes[at] *= gain;
-    bytes[at + 1] *= gain;
-    bytes[at + 2] *= gain;
-  }
-  return bytes;
 }

@@ -63,13 +63,15 @@ export function waters({ land, stream }) {
     growth: WATER_GROWTH,
     ...more,
   });
+  const broad = { color: land.water, casing: stream.color };
   const rules = [
     flowing({ kind: 'ditch' }, 0.65),
     flowing({ kind: 'stream', seasonal: false }, 1),
     flowing({ kind: 'stream', seasonal: true }, 0.85, { dash: [5, 2], minZoom: 13 }),
-    flowing({ kind: 'canal' }, 1.8),
-    flowing({ kind: 'river' }, 3, { maxZoom: 12 }),
-    flowing({ kind: 'river' }, 3, { minZoom: 13, color: land.water, casing: stream.color }),
+    flowing({ kind: 'canal' }, 1.3, { maxZoom: 14 }),
+    flowing({ kind: 'canal' }, 1.8, { minZoom: 15, ...broad }),
+    flowing({ kind: 'river' }, 2.2, { maxZoom: 12 }),
+    flowing({ kind: 'river' }, 3, { minZoom: 13, ...broad }),
   ];
   return [
     { type: 'lines', rules },

@@ -4,15 +4,15 @@ import { COMMON } from '@tarnway/core/cartography/symbols';
 export const ROAD_GROWTH = {
   6: 0.16,
   10: 0.28,
-  12: 0.4,
-  13: 0.5,
-  14: 0.7,
+  12: 0.36,
+  13: 0.45,
+  14: 0.64,
   15: 1,
   16: 1.4,
   17: 2.1,
   18: 3.2,
 };
-const TRAIL_GROWTH = { 10: 0.5, 13: 0.7, 15: 1, 18: 1.6 };
+const TRAIL_GROWTH = { 10: 0.5, 13: 0.62, 15: 1, 18: 1.6 };
 
 const PARAPET = '#55504A';
 
@@ -107,8 +107,8 @@ export const LANDSCAPE_LINES = [
 
 export const RAILWAYS = [
   thin({ kind: 'siding' }, { color: '#8E8E96', width: 0.7 }),
-  thin({ kind: 'rail' }, { color: '#85858C', width: 1.2 }, { maxZoom: 13 }),
-  thin({ kind: 'rail' }, COMMON.rail, { minZoom: 14 }),
+  thin({ kind: 'rail' }, { color: '#85858C', width: 1.3 }, { maxZoom: 14 }),
+  thin({ kind: 'rail' }, COMMON.rail, { minZoom: 15 }),
 ];
 
 /** A coat of their own, since they pass over every bridge. */

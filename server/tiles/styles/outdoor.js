@@ -13,7 +13,7 @@ import {
 
 /** How far the first waymark runs from the middle of its way. Roads widen faster than trails. */
 const WAYMARK_OFFSETS = {
-  trail: { 13: 2 },
+  trail: { 13: 2.1 },
   minor: { 13: 2.8, 15: 3.3, 18: 4.8 },
   major: { 13: 3.6, 15: 4.3, 18: 7 },
 };
@@ -25,7 +25,7 @@ function waymark(color, beside, lane) {
   ]);
   return thin({ kind: 'waymark', color, beside, lane }, OUTDOOR.waymark, {
     color: WAYMARK_COLORS[color],
-    minZoom: 13,
+    minZoom: 13 + lane,
     offset: Object.fromEntries(offsets),
   });
 }
@@ -55,7 +55,7 @@ export const outdoor = {
     shading(1),
     contours(OUTDOOR, 0.55),
     ...waters(OUTDOOR),
-    ...structures(OUTDOOR, { minZoom: 14, outline: '#94887C' }),
+    ...structures(OUTDOOR, { minZoom: 14, outline: '#A3978A' }),
     {
       type: 'lines',
       rules: [
@@ -88,7 +88,7 @@ export const outdoor = {
             '#FFFFFF',
             '#A31D2B',
           ),
-          minZoom: 13,
+          minZoom: 14,
         },
         { match: { kind: 'liftName' }, color: '#2E2E38', size: 9, lift: 8, every: 400, apart: 200 },
         ...labels.SIGHTS,
