@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
@@ -8,9 +9,12 @@ import { createRoutingService } from '../routing/createRoutingService.js';
 import { createSearchRouter } from '../search/searchRouter.js';
 import { createTileService } from '../tiles/createTileService.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
+import { limitRate } from './limitRate.js';
 import { logRequests } from './logRequests.js';
 
 const PREFLIGHT_LIFETIME_S = 24 * 60 * 60;
+/** TCP sends this much at once, so packing a smaller answer would only delay it. */
+const ONE_ROUND_TRIP_BYTES = 14_000;
 
 /**
  * The whole API, to listen with or to mount last in another Express app.
@@ -22,17 +26,23 @@ const PREFLIGHT_LIFETIME_S = 24 * 60 * 60;
  * @returns {{app: import('express').Express, close: () => Promise<void>}} `close` ends the workers.
  */
 export function createApp({ region, settings, logger = pino({ level: settings.logLevel }) }) {
-  const services = [createTileService({ region }), createRoutingService({ region })];
+  const tiles = createTileService({ region });
+  const routing = createRoutingService({ region });
 
   const app = express();
+  app.set('trust proxy', settings.trustedProxies);
   app.use(logRequests(logger));
   // The API is public and takes no cookies, so pages on any origin may load its tiles and JSON.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ maxAge: PREFLIGHT_LIFETIME_S }));
-  app.use(express.json({ limit: `${MAX_BODY_MB}mb` }));
-
   app.get('/health', (_request, response) => response.sendStatus(204));
-  for (const { router } of services) app.use(router);
+  // Tiles come by the hundred and are compressed already, so they skip what follows.
+  app.use(tiles.router);
+
+  app.use(limitRate(settings.rateLimitPerMinute));
+  app.use(compression({ threshold: ONE_ROUND_TRIP_BYTES }));
+  app.use(express.json({ limit: `${MAX_BODY_MB}mb` }));
+  app.use(routing.router);
   app.use(createSearchRouter(region));
   app.use(createPlacesRouter({ region, settings, logger }));
   app.use(createRegionRouter(region));
@@ -41,7 +51,7 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
   app.use(answerErrors(logger));
 
   async function close() {
-    await Promise.all(services.map((service) => service.close()));
+    await Promise.all([tiles.close(), routing.close()]);
   }
   return { app, close };
 }

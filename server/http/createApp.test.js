@@ -52,7 +52,9 @@ test('/elevation interpolates, and answers null beyond the terrain', async () =>
 
 test('/elevation takes 10,000 points and no more', async () => {
   const points = Array(10_001).fill([9.512345678901234, 47.512345678901234]);
-  assert.equal((await server.post('/elevation', { points: points.slice(1) })).status, 200);
+  const response = await server.post('/elevation', { points: points.slice(1) });
+  assert.equal((await response.json()).heights.length, 10_000);
+  assert.equal(response.headers.get('content-encoding'), 'gzip');
   assert.match((await refusal(server.post('/elevation', { points }))).message, /at most 10000/);
 });
 
@@ -95,4 +97,30 @@ test('the log names routes, but no position or query', async () => {
   const log = logLines.join('');
   assert.match(log, /"route":"\/region","status":200/);
   assert.doesNotMatch(log, /secret|\.54321/);
+});
+
+test('each client behind a proxy has its own rate limit, which spares /health', async (t) => {
+  const env = { RATE_LIMIT_PER_MINUTE: '2', TRUSTED_PROXIES: '1' };
+  const { url, close } = await serveTestRegion({ ...VILLAGE, env });
+  t.after(close);
+  const get = (route, client) => fetch(url + route, { headers: { 'X-Forwarded-For': client } });
+  await get('/region', '192.0.2.1');
+  await get('/region', '192.0.2.1');
+  const third = await get('/region', '192.0.2.1');
+  assert.ok(third.headers.get('retry-after') > 0);
+  assert.equal((await refusal(third)).code, 'rateLimited');
+  assert.equal((await get('/health', '192.0.2.1')).status, 204);
+  assert.equal((await get('/region', '192.0.2.2')).status, 200);
+});
+
+test('an unexpected fault is logged, and answered without its cause', async (t) => {
+  const lines = [];
+  const logger = pino({}, { write: (line) => lines.push(line) });
+  const broken = await serveTestRegion({ ...VILLAGE, logger });
+  t.after(broken.close);
+  broken.region.close();
+  const { status, code, message } = await refusal(broken.get('/search?q=oberau'));
+  assert.deepEqual([status, code], [500, 'internal']);
+  assert.doesNotMatch(message, /database/);
+  assert.match(lines.join(''), /database connection is not open/);
 });

@@ -13,7 +13,7 @@ const FULL_BONUS_POPULATION = 1e6;
 const UNSHOWN_TAG = /^(source|note|fixme|created_by|check_date|name:)/i;
 
 /** Reads `2108`, `2108.5 m`, `2108,5`, `2,108` and `6916 ft`. */
-function taggedHeightM({ ele = '' }) {
+export function taggedHeightM({ ele = '' }) {
   const plain = ele
     .trim()
     .replace(/[,' ](?=\d{3}(\D|$))/, '')
