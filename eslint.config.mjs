@@ -81,7 +81,10 @@ export default [
     },
   },
   { files: ['core/**'], languageOptions: { globals: globals['shared-node-browser'] } },
-  { files: ['dev/**/*.js', 'tests/browser/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/**/*.js', 'tests/browser/**'],
+    languageOptions: { globals: { ...globals.browser, process: 'readonly' } },
+  },
   {
     files: ['server/**', '**/*.mjs', '*.config.js', 'dev/*.config.js', 'tests/**', ...TESTS],
     languageOptions: { globals: globals.node },

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from './distance.js';
+import { longitudeScale, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance.js';
 
 // Web Mercator on the unit square, with (0, 0) in the north-west. Multiply by 2^zoom for tiles.
 
@@ -13,4 +13,12 @@ export function latToWorldY(lat) {
 
 export function worldYToLat(y) {
   return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+}
+
+/** How many screen points wide the world is at a zoom. */
+export const worldSize = (zoom) => 256 * 2 ** zoom;
+
+/** The ground that one screen point covers. */
+export function metresPerPoint(lat, zoom) {
+  return (360 * METRES_PER_DEGREE * longitudeScale(lat)) / worldSize(zoom);
 }

@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/**
+ * The app's own files. A path such as `routes/a.jsonl` is relative to its private folder.
+ * A write is not atomic: a kill or a full disk can leave part of it.
+ *
+ * @typedef {object} FilesDriver
+ * @property {(path: string) => Promise<string>} readText Rejects if there is no such file.
+ * @property {(path: string, text: string) => Promise<void>} write Makes missing folders.
+ * @property {(path: string, text: string) => Promise<void>} append Makes a missing file.
+ * @property {(folder: string) => Promise<string[]>} list File names; none for a missing folder.
+ * @property {(path: string) => Promise<void>} remove Does nothing if there is no such file.
+ */
+
+const fileAt = (path) => new File(Paths.document, path);
+
+function created(file) {
+  if (!file.exists) file.create({ intermediates: true });
+  return file;
+}
+
+/** @type {FilesDriver} */
+export const files = {
+  readText: async (path) => fileAt(path).text(),
+  write: async (path, text) => created(fileAt(path)).write(text),
+  append: async (path, text) => created(fileAt(path)).write(text, { append: true }),
+
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  async remove(path) {
+    const file = fileAt(path);
+    if (file.exists) file.delete();
+  },
+};

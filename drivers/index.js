@@ -1,0 +1,18 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { files } from './files';
+import { keyValue } from './keyValue';
+import { location } from './location';
+import { map } from './map';
+import { network } from './network';
+
+/** Everything that the app needs from the phone. Each driver's file states its contract. */
+export const phoneDrivers = {
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  newId: randomUUID,
+  files,
+  keyValue,
+  location,
+  map,
+  network,
+};

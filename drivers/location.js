@@ -1,0 +1,45 @@
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+
+/**
+ * @typedef {'unasked' | 'precise' | 'approximate' | 'denied'} LocationPermission
+ *
+ * @typedef {{lat: number, lon: number, accuracyM: number | null, timeMs: number}} Position
+ *
+ * @typedef {object} LocationDriver
+ * @property {() => Promise<LocationPermission>} readPermission Never prompts.
+ * @property {() => Promise<LocationPermission>} askPermission Prompts, if the system still allows.
+ * @property {() => Promise<void>} openSettings Opens the system's settings for this app.
+ * @property {(onFix: (fix: Position) => void, onFail: () => void) => () => void} watch
+ *   Positions while the app is on screen. Returns its stop.
+ */
+
+function toPermission({ status, ios, android }) {
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+  if (status === Location.PermissionStatus.DENIED) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'precise';
+}
+
+function toPosition({ coords, timestamp }) {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
+    timeMs: timestamp,
+  };
+}
+
+const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 2 };
+
+/** @type {LocationDriver} */
+export const location = {
+  readPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  askPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
+
+  watch(onFix, onFail) {
+    const report = (reading) => onFix(toPosition(reading));
+    const started = Location.watchPositionAsync(WATCH_OPTIONS, report).catch(onFail);
+    return () => started.then((subscription) => subscription?.remove());
+  },
+};

@@ -1,0 +1,35 @@
+import GoogleArea from './GoogleArea';
+import GoogleLine from './GoogleLine';
+import GooglePin from './GooglePin';
+import GoogleSurface from './GoogleSurface';
+import GoogleTiles from './GoogleTiles';
+
+/**
+ * The map view, as components. Places are `{lat, lon}`, lines are `[lon, lat]` points, and sizes
+ * are screen points. Tiles, lines and areas stack by `zIndex`; pins lie above them all.
+ *
+ * @typedef {{center: {lat: number, lon: number}, zoom: number, headingDeg?: number}} Camera
+ *   At zoom 0 the world is 256 points wide. `center` is the middle of what `padding` leaves.
+ *
+ * @typedef {object} MapDriver
+ * @property {Function} Surface The map, whose children are the other four. Props: `initialCamera`,
+ *   `padding` (`{top, right, bottom, left}`), `minZoom`, `maxZoom`, `isSatellite`, `isInteractive`,
+ *   `onReady()`, `onPress(place)`, `onLongPress(place)`, `onPan()` while the user drags, and
+ *   `onSettle(camera)`. Its ref has `moveCamera(camera, durationMs)`, where `zoom` may be left out.
+ * @property {Function} Tiles Props: `urlTemplate`, `zIndex`.
+ * @property {Function} Line Props: `points` (two or more), `color`, `width`, `isDashed`, `zIndex`.
+ * @property {Function} Area Props: `outline`, `holes`, `fillColor`, `strokeColor`, `strokeWidth`,
+ *   `zIndex`.
+ * @property {Function} Pin Draws its children at a place. Props: `place`, `anchor` (`{x, y}`, from
+ *   0 to 1), `label` for screen readers, `zIndex`, `onPress()`, `onMove(place)` to make it
+ *   draggable, and `look`, which must change whenever the children look different.
+ */
+
+/** @type {MapDriver} */
+export const map = {
+  Surface: GoogleSurface,
+  Tiles: GoogleTiles,
+  Line: GoogleLine,
+  Area: GoogleArea,
+  Pin: GooglePin,
+};

@@ -1,0 +1,41 @@
+/** Packages that ship ES modules or JSX, which Jest must compile. */
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@exodus',
+  'encoding-sniffer',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'supercluster',
+];
+
+function project(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    modulePathIgnorePatterns: ['<rootDir>/bench/', '/\\.cache/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(core|server)/'],
+    transform: {
+      '\\.m?js$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    // Its CommonJS build does not load under Jest.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/support/setup.js'],
+  };
+}
+
+// Drivers and the whole app are tested as each phone. For the rest, one is enough.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    project('ios', ['<rootDir>/**/*.test.js']),
+    project('android', ['<rootDir>/{drivers,tests/phone}/**/*.test.js']),
+  ],
+};

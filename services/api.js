@@ -1,0 +1,41 @@
+import axios from 'axios';
+
+const TIMEOUT_MS = 10_000;
+
+/** A failed call. Its `code` is the server's own, or `offline` when no usable answer came. */
+export class ApiError extends Error {
+  constructor({ code, message }) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}
+
+/** The one client of the Tarnway server. Every call tells `connection` how it went. */
+export function createApi({ baseUrl, connection }) {
+  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
+
+  async function call(request) {
+    try {
+      const { data } = await http.request({
+        ...request,
+        // A Wi-Fi sign-in page answers 200 with HTML: that must fail, not pass as data.
+        responseType: 'text',
+        transformResponse: (text) => (text ? JSON.parse(text) : null),
+      });
+      connection.setState({ serverAnswers: true });
+      return data;
+    } catch (error) {
+      if (axios.isCancel(error)) throw error;
+      const refusal = error.response?.status < 500 && error.response.data?.error;
+      connection.setState({ serverAnswers: Boolean(refusal) });
+      throw new ApiError(refusal || { code: 'offline', message: 'The server can’t be reached.' });
+    }
+  }
+
+  return {
+    get: (url, { params, signal } = {}) => call({ url, params, signal }),
+    post: (url, data, { signal } = {}) => call({ method: 'post', url, data, signal }),
+    urlOf: (url) => http.getUri({ url }),
+  };
+}

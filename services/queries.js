@@ -1,0 +1,22 @@
+import { QueryClient } from '@tanstack/react-query';
+import { isOffline } from './connection';
+
+/** The cache of server answers. What failed while offline is asked again on reconnection. */
+export function createQueries(connection) {
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: 5 * 60_000 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  connection.subscribe((now, before) => {
+    if (isOffline(before) && !isOffline(now)) {
+      queries.refetchQueries({
+        type: 'active',
+        fetchStatus: 'idle',
+        predicate: (query) => query.state.status === 'error',
+      });
+    }
+  });
+  return queries;
+}

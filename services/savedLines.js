@@ -1,0 +1,39 @@
+/**
+ * @typedef {import('@tarnway/core/routing/routeAnswer').RouteAnswer & RouteFields} Route
+ *   Of the answer, a route that was imported has only the geometry and the four figures.
+ *
+ * @typedef {object} RouteFields
+ * @property {string} id
+ * @property {string} name
+ * @property {import('@tarnway/core/activities').Activity} activity
+ * @property {{lat: number, lon: number, label?: string, straight?: boolean}[]} waypoints
+ * @property {import('@tarnway/core/routing/routeRequest').RouteOptions} [options]
+ * @property {import('./useSupplies').Supply[]} [supplies] Water and shelter along the way.
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ *
+ * @typedef {object} Track Also holds the figures of `measureTrack`.
+ * @property {string} id
+ * @property {string} name
+ * @property {import('@tarnway/core/activities').Activity} activity
+ * @property {object[][]} segments Track points. A pause ends a segment.
+ * @property {'recorded' | 'imported'} source
+ * @property {string} createdAt
+ */
+
+export const routeLayout = {
+  split({ geometry, waypoints, legs, steps, warnings, surfaces, wayTypes, supplies, ...summary }) {
+    const details = { waypoints, legs, steps, warnings, surfaces, wayTypes, supplies };
+    const hasUnroutedLeg = Boolean(legs?.some((leg) => leg.unrouted));
+    return { summary: { ...summary, hasUnroutedLeg }, details, parts: [geometry], line: geometry };
+  },
+  join: ({ details, parts }) => ({ ...details, geometry: parts[0] }),
+};
+
+export const trackLayout = {
+  split({ segments, ...summary }) {
+    const line = segments.flat().map((point) => [point.lon, point.lat]);
+    return { summary, details: {}, parts: segments, line };
+  },
+  join: ({ parts }) => ({ segments: parts }),
+};

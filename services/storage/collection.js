@@ -1,0 +1,68 @@
+import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { createStore } from 'zustand';
+import { pack, storageKey, unpack } from './storedValue';
+
+const RECORDS_PER_BATCH = 100;
+
+/**
+ * Small records with an `id`, under one key each, so that a damaged one hides no other.
+ *
+ * @typedef {object} CollectionState
+ * @property {'loading' | 'ready' | 'failed'} status
+ * @property {Map<string, object>} records By id. It changes only once a write has succeeded.
+ * @property {number} unreadableCount Records that are stored, can't be read, and are left alone.
+ */
+export function createCollection({ keyValue, name, schema }) {
+  const keyOf = (id) => storageKey(name, id);
+  const store = createStore(() => ({ status: 'loading', records: new Map(), unreadableCount: 0 }));
+  let loading = null;
+
+  async function readAll() {
+    const keys = (await keyValue.keys()).filter((key) => key.startsWith(keyOf('')));
+    const texts = await keyValue.readMany(keys);
+    const records = new Map();
+    let unreadableCount = 0;
+    const readBatch = (start, end) => {
+      for (const text of texts.slice(start, end)) {
+        try {
+          const record = unpack(text, schema);
+          records.set(record.id, record);
+        } catch {
+          unreadableCount += 1;
+        }
+      }
+    };
+    await runInSlices(inBatches(texts.length, RECORDS_PER_BATCH, readBatch));
+    return { status: 'ready', records, unreadableCount };
+  }
+
+  function change(edit) {
+    const records = new Map(store.getState().records);
+    edit(records);
+    store.setState({ records });
+  }
+
+  return {
+    store,
+
+    load() {
+      loading = readAll().then(store.setState, () => store.setState({ status: 'failed' }));
+      return loading;
+    },
+
+    /** Adds or replaces records: all of them, or none. */
+    async put(list) {
+      // What wouldn't pass the schema on the next start must not count as saved.
+      const checked = list.map((record) => schema.parse(record));
+      await loading;
+      await keyValue.write(checked.map((record) => [keyOf(record.id), pack(record)]));
+      change((records) => checked.forEach((record) => records.set(record.id, record)));
+    },
+
+    async remove(ids) {
+      await loading;
+      await keyValue.remove(ids.map(keyOf));
+      change((records) => ids.forEach((id) => records.delete(id)));
+    },
+  };
+}

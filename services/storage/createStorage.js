@@ -1,0 +1,31 @@
+import { createCollection } from './collection';
+import { createLineCollection } from './lineCollection';
+import { createSavedState } from './savedState';
+
+/** Opens the stores of saved data on the storage drivers. Each starts loading at once. */
+export function createStorage({ keyValue, files, newId }, notices) {
+  const stateLoads = [];
+  const onWriteError = () => notices.warn('A change could not be saved. Is the phone full?');
+  const onReadError = () => notices.warn('Saved data could not be read. Restart Tarnway.');
+
+  function loaded(collection) {
+    collection.load();
+    return collection;
+  }
+
+  return {
+    state(name, schema) {
+      const { load, ...store } = createSavedState({ keyValue, name, schema, onWriteError });
+      stateLoads.push(load().catch(onReadError));
+      return store;
+    },
+
+    collection: (name, schema) => loaded(createCollection({ keyValue, name, schema })),
+
+    lines: (name, { split, join }) =>
+      loaded(createLineCollection({ keyValue, files, newId, name, split, join })),
+
+    /** Resolves once every saved state is in. Collections report their own `status`. */
+    statesLoaded: () => Promise.all(stateLoads),
+  };
+}

@@ -1,0 +1,22 @@
+const modules = new Map();
+
+/** What a native module answers before a test says otherwise, where jest-expo's mock is silent. */
+const DEFAULTS = {
+  ExpoLocation(location) {
+    location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  },
+};
+
+/** jest-expo makes a new mock at each look-up. This keeps the first, so that tests can reach it. */
+export function remembering(lookUp) {
+  return (name) => {
+    if (!modules.has(name)) {
+      modules.set(name, lookUp(name));
+      DEFAULTS[name]?.(modules.get(name));
+    }
+    return modules.get(name);
+  };
+}
+
+/** The mock behind an Expo library that has been imported, such as `ExpoLocation`. */
+export const nativeModule = (name) => modules.get(name);
