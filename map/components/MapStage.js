@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import styled, { ThemeProvider } from 'styled-components/native';
+import { color, mapTheme } from '../../ui/theme';
+
+/** A screen that a map fills. All that is in it takes the white look. */
+export default function MapStage({ children }) {
+  return (
+    <ThemeProvider theme={mapTheme}>
+      <Stage>
+        {useIsFocused() && <StatusBar style="dark" />}
+        {children}
+      </Stage>
+    </ThemeProvider>
+  );
+}
+
+const Stage = styled.View`
+  flex: 1;
+  overflow: hidden;
+  background-color: ${color('row')};
+`;

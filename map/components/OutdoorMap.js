@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
+import { mapTheme } from '../../ui/theme';
+import { cameraFitting, drawnBbox, MAX_ZOOM, MIN_ZOOM } from '../camera';
+import useMapDriver from '../hooks/useMapDriver';
+import useMapHandle from '../hooks/useMapHandle';
+import { ViewportContext } from '../hooks/useViewport';
+import TileLayers from '../layers/TileLayers';
+import Attribution from './Attribution';
+
+/**
+ * The map, filling its parent. Its children are layers, and its ref is a MapHandle.
+ * It opens on `initialBbox` or `initialCamera`. `covered` says how many points of its `top` and
+ * `bottom` lie under chrome: keep that steady, since a change shifts the map.
+ */
+export default function OutdoorMap(props) {
+  const { ref, initialBbox, initialCamera, covered, onSettle, children, ...surfaceProps } = props;
+  const { top = 0, bottom = 0 } = covered ?? {};
+  const { Surface } = useMapDriver();
+  const [layout, setLayout] = useState(null);
+  const [camera, setCamera] = useState(null);
+  const padding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+  const frame = useMemo(() => layout && { ...layout, padding }, [layout, padding]);
+  const viewport = useMemo(
+    () => camera && { camera, bbox: drawnBbox(camera, frame) },
+    [camera, frame],
+  );
+  const handleProps = useMapHandle(ref, frame, camera);
+
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (width === 0 || height === 0) return;
+    setLayout({ width, height });
+    const fitted = initialBbox && cameraFitting(initialBbox, { width, height, padding });
+    setCamera((current) => current ?? fitted ?? initialCamera);
+  }
+
+  function handleSettle(settled) {
+    setCamera(settled);
+    onSettle?.(settled);
+  }
+
+  return (
+    <View testID="map" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      <ThemeProvider theme={mapTheme}>
+        {viewport && (
+          <Surface
+            isInteractive
+            initialCamera={camera}
+            padding={padding}
+            minZoom={MIN_ZOOM}
+            maxZoom={MAX_ZOOM}
+            onSettle={handleSettle}
+            {...handleProps}
+            {...surfaceProps}
+          >
+            <ViewportContext value={viewport}>
+              <TileLayers />
+              {children}
+            </ViewportContext>
+          </Surface>
+        )}
+        <Attribution bottom={bottom} />
+      </ThemeProvider>
+    </View>
+  );
+}

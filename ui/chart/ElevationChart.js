@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import Label from '../components/Label';
+import { Column, Grow, Row } from '../components/layout';
+import useQuantities from '../hooks/useQuantities';
+import { space } from '../theme';
+import GradientLegend from './GradientLegend';
+import { profileOf, sampleNearest } from './profile';
+import ProfilePlot, { ceilingOf } from './ProfilePlot';
+
+/**
+ * Heights along `lines`, coloured by gradient. Dragging along it calls `onScrub` with the place
+ * under the finger, and with null when the finger lifts. `markedM` marks a distance from the start.
+ */
+export default function ElevationChart({ lines, height = 80, markedM, onScrub }) {
+  const quantities = useQuantities();
+  const profile = useMemo(() => profileOf(lines), [lines]);
+  const [width, setWidth] = useState(0);
+  const [scrubbed, setScrubbed] = useState(null);
+
+  if (!profile) {
+    return (
+      <Label variant="secondary" tone="muted">
+        No heights are known along this line.
+      </Label>
+    );
+  }
+
+  function scrubTo(sample) {
+    setScrubbed(sample);
+    onScrub?.(sample?.place ?? null);
+  }
+
+  const followFinger = ({ x }) => scrubTo(sampleNearest(profile, (x / width) * profile.lengthM));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-4, 4])
+    .onBegin(followFinger)
+    .onUpdate(followFinger)
+    .onFinalize(() => scrubTo(null));
+  const marked = scrubbed ?? (markedM != null && sampleNearest(profile, markedM));
+  const range = `${quantities.height(profile.lowM)} to ${quantities.height(profile.highM)}`;
+
+  return (
+    <Frame role="img" accessible aria-label={`Elevation profile, ${range}`}>
+      <HeightAxis $height={height}>
+        <Tick>{quantities.height(ceilingOf(profile))}</Tick>
+        <Tick>{quantities.height(profile.lowM)}</Tick>
+      </HeightAxis>
+      <Grow>
+        <GestureDetector gesture={drag} touchAction="pan-y">
+          <Plot
+            $height={height}
+            collapsable={false}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          >
+            {width > 0 && (
+              <ProfilePlot profile={profile} marked={marked} width={width} height={height} />
+            )}
+          </Plot>
+        </GestureDetector>
+        {scrubbed ? (
+          <DistanceAxis>
+            <Tick tone="text">at {quantities.distance(scrubbed.atM)}</Tick>
+            <Tick tone="text">{quantities.height(scrubbed.ele)} high</Tick>
+            <Tick tone="text">{Math.round(scrubbed.gradientPct) || 0}% gradient</Tick>
+          </DistanceAxis>
+        ) : (
+          <DistanceAxis>
+            <Tick>0</Tick>
+            <GradientLegend />
+            <Tick>{quantities.distance(profile.lengthM)}</Tick>
+          </DistanceAxis>
+        )}
+      </Grow>
+    </Frame>
+  );
+}
+
+function Tick(props) {
+  return (
+    <Label
+      variant="caption"
+      tone="muted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      {...props}
+    />
+  );
+}
+
+const Frame = styled(Row)`
+  align-items: flex-start;
+`;
+
+const HeightAxis = styled(Column)`
+  height: ${({ $height }) => $height}px;
+  align-items: flex-end;
+  justify-content: space-between;
+`;
+
+const Plot = styled.View`
+  height: ${({ $height }) => $height}px;
+`;
+
+const DistanceAxis = styled(Row)`
+  justify-content: space-between;
+  margin-top: ${space.hair}px;
+`;

@@ -1,0 +1,84 @@
+import { distancesAlong } from '@tarnway/core/geo/distance';
+
+const SAMPLE_COUNT = 120;
+/** Heights are too rough to say how steep anything shorter is. */
+const GRADIENT_SPAN_M = 100;
+
+/** The gradient, up or down, at which each class after the first begins. */
+export const GRADIENT_LIMITS_PCT = [5, 12, 20, 30];
+
+/**
+ * @typedef {{atM: number, ele: number, place: {lat: number, lon: number}}} ProfileSample
+ * @typedef {{samples: (ProfileSample & {gradientPct: number})[], lengthM: number, lowM: number,
+ *   highM: number}} Profile
+ */
+
+/** The points that have a height, with their distance from the start. Pauses add no distance. */
+function knownHeights(lines) {
+  const points = [];
+  const positions = [];
+  let lengthM = 0;
+  for (const line of lines) {
+    const distances = distancesAlong(line);
+    for (let i = 0; i < line.length; i++) {
+      if (line[i][2] == null) continue;
+      points.push(line[i]);
+      positions.push(lengthM + distances[i]);
+    }
+    lengthM += distances[line.length - 1] ?? 0;
+  }
+  return { points, positions, lengthM };
+}
+
+function evenSamples({ points, positions }) {
+  const stepM = (positions.at(-1) - positions[0]) / (SAMPLE_COUNT - 1);
+  let next = 1;
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+    const atM = positions[0] + index * stepM;
+    while (next < positions.length - 1 && positions[next] < atM) next++;
+    const share = (atM - positions[next - 1]) / (positions[next] - positions[next - 1] || 1);
+    const blend = (axis) => points[next - 1][axis] * (1 - share) + points[next][axis] * share;
+    return { atM, ele: blend(2), place: { lat: blend(1), lon: blend(0) } };
+  });
+}
+
+function withGradients(samples) {
+  const reach = Math.ceil(GRADIENT_SPAN_M / 2 / (samples[1].atM - samples[0].atM));
+  return samples.map((sample, index) => {
+    const from = samples[Math.max(index - reach, 0)];
+    const to = samples[Math.min(index + reach, samples.length - 1)];
+    return { ...sample, gradientPct: (100 * (to.ele - from.ele)) / (to.atM - from.atM) };
+  });
+}
+
+/** @returns {Profile | null} Heights at even steps along lines, or null if they have none. */
+export function profileOf(lines) {
+  const known = knownHeights(lines);
+  if (!(known.positions.at(-1) > known.positions[0])) return null;
+  const samples = withGradients(evenSamples(known));
+  const heights = samples.map((sample) => sample.ele);
+  return {
+    samples,
+    lengthM: known.lengthM,
+    lowM: Math.min(...heights),
+    highM: Math.max(...heights),
+  };
+}
+
+/** The samples cut into runs of one gradient class. Neighbours share their joining sample. */
+export function gradientRuns(samples) {
+  const runs = [];
+  for (const sample of samples) {
+    const level = GRADIENT_LIMITS_PCT.filter(
+      (limit) => Math.abs(sample.gradientPct) >= limit,
+    ).length;
+    runs.at(-1)?.samples.push(sample);
+    if (level !== runs.at(-1)?.level) runs.push({ level, samples: [sample] });
+  }
+  return runs;
+}
+
+export function sampleNearest({ samples }, atM) {
+  const share = (atM - samples[0].atM) / (samples.at(-1).atM - samples[0].atM);
+  return samples[Math.round(Math.min(Math.max(share, 0), 1) * (samples.length - 1))];
+}

@@ -1,0 +1,61 @@
+const METRES_PER_FOOT = 0.3048;
+const METRES_PER_MILE = 1609.344;
+
+/** Shown in place of a figure that is not known. */
+export const UNKNOWN = '–';
+
+const SYSTEMS = {
+  metric: { short: 'm', shortM: 1, long: 'km', longM: 1000, longFrom: 1000, speed: 'km/h' },
+  imperial: {
+    short: 'ft',
+    shortM: METRES_PER_FOOT,
+    long: 'mi',
+    longM: METRES_PER_MILE,
+    longFrom: 1000,
+    speed: 'mph',
+  },
+};
+
+const wholeNumbers = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+const days = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+
+// `|| 0` turns −0 into 0.
+const whole = (value) => wholeNumbers.format(Math.round(value) || 0);
+const orUnknown = (write) => (value) => (value == null ? UNKNOWN : write(value));
+
+/** Writers of metres and metres per second, in `metric` or `imperial` units. */
+export function quantitiesIn(units) {
+  const system = SYSTEMS[units];
+  const height = (metres) => `${whole(metres / system.shortM)} ${system.short}`;
+
+  function distance(metres) {
+    if (Math.round(metres / system.shortM) < system.longFrom) return height(metres);
+    const long = metres / system.longM;
+    const digits = long < 99.95 ? long.toFixed(long < 9.995 ? 2 : 1) : whole(long);
+    return `${digits} ${system.long}`;
+  }
+
+  return {
+    system,
+    distance: orUnknown(distance),
+    height: orUnknown(height),
+    speed: orUnknown(
+      (speedMs) => `${((speedMs * 3600) / system.longM).toFixed(1)} ${system.speed}`,
+    ),
+  };
+}
+
+/** Such as `45 min` or `2 h 05 min`. */
+export const durationText = orUnknown((seconds) => {
+  if (Math.round(seconds) < 60) return `${Math.round(seconds)} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${minutes} min`;
+  return `${whole(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
+});
+
+export const dayText = orUnknown((isoTime) => days.format(new Date(isoTime)));
+
+export const coordinateText = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+/** Such as `1 route` or `2,000 routes`. */
+export const countText = (count, noun) => `${whole(count)} ${noun}${count === 1 ? '' : 's'}`;

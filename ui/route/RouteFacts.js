@@ -1,0 +1,54 @@
+import FactRow from '../components/FactRow';
+import Icon from '../components/Icon';
+import Label from '../components/Label';
+import Section from '../components/Section';
+import ShortList from '../components/ShortList';
+import useQuantities from '../hooks/useQuantities';
+import { placeIcon } from '../placeLooks';
+import { gradeText, warningText } from './routeWords';
+import WaysSection from './WaysSection';
+
+/** What to expect on a route. Each section shows only if the route knows it. */
+export default function RouteFacts({ route }) {
+  const { hardestGrade, warnings, supplies, surfaces, wayTypes } = route;
+  const { distance } = useQuantities();
+
+  const renderWarning = (warning, index) => (
+    <FactRow
+      key={index}
+      mark={<Icon name="warning-outline" size={18} tone="warning" />}
+      label={warningText(warning)}
+      value={`at ${distance(warning.atM)}${warning.lengthM >= 1 ? `, for ${distance(warning.lengthM)}` : ''}`}
+    />
+  );
+  const renderSupply = (supply, index) => (
+    <FactRow
+      key={index}
+      mark={<Icon name={placeIcon(supply)} size={18} tone="accent" />}
+      label={supply.name}
+      value={`at ${distance(supply.atM)}`}
+    />
+  );
+
+  return (
+    <>
+      {hardestGrade && (
+        <Section title="Difficulty">
+          <Label>{gradeText(hardestGrade)}</Label>
+        </Section>
+      )}
+      {warnings?.length > 0 && (
+        <Section title="Warnings">
+          <ShortList items={warnings} renderItem={renderWarning} />
+        </Section>
+      )}
+      {supplies && (
+        <Section title="Water and shelter">
+          {supplies.length === 0 && <Label tone="muted">None is mapped along this route.</Label>}
+          <ShortList items={supplies} renderItem={renderSupply} />
+        </Section>
+      )}
+      {surfaces && <WaysSection surfaces={surfaces} wayTypes={wayTypes} />}
+    </>
+  );
+}

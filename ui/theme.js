@@ -1,0 +1,97 @@
+/**
+ * Every colour and size of the app. Lists and forms use `darkTheme`, and what floats over the map
+ * uses `mapTheme`. Both have the same roles, so one component serves on either.
+ */
+
+export const darkTheme = {
+  page: '#101014',
+  bar: '#0D0F14',
+  card: '#1A1C22',
+  row: '#1A1C22',
+  border: '#23262F',
+  outline: '#5C6170',
+  text: '#FFFFFF',
+  muted: '#A8A8B3',
+  primary: '#2563EB',
+  onPrimary: '#FFFFFF',
+  accent: '#60A5FA',
+  accentFill: '#0B2640',
+  success: '#34D399',
+  successFill: '#0F2D1B',
+  danger: '#EF4444',
+  dangerFill: '#260F11',
+  warning: '#FF9800',
+  warningFill: '#2A1C05',
+  warningBorder: '#FF9800',
+};
+
+export const mapTheme = {
+  page: '#FFFFFF',
+  bar: '#FFFFFF',
+  card: '#FFFFFF',
+  row: '#FAFAFA',
+  border: '#DDDDDD',
+  outline: '#949494',
+  text: '#111111',
+  muted: '#666666',
+  primary: '#2563EB',
+  onPrimary: '#FFFFFF',
+  accent: '#2563EB',
+  accentFill: '#E8F1FF',
+  success: '#1E7E34',
+  successFill: '#E6F4EA',
+  danger: '#B42318',
+  dangerFill: '#FDECEC',
+  warning: '#8A4B00',
+  warningFill: '#FFF8E1',
+  warningBorder: '#FF9800',
+};
+
+/** What is drawn on the map and in charts, the same on both grounds. */
+export const ink = {
+  route: '#1E88E5',
+  unrouted: '#777777',
+  track: '#FF5A5F',
+  casing: '#FFFFFF',
+  waypoint: '#FFC107',
+  waypointHalo: 'rgba(255, 193, 7, 0.3)',
+  position: '#2563EB',
+  positionHalo: 'rgba(37, 99, 235, 0.2)',
+  caption: 'rgba(255, 255, 255, 0.85)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  /** From gentle to steepest. */
+  gradients: ['#43A047', '#F2C230', '#FB8C00', '#E53935', '#8E24AA'],
+  surfaces: {
+    paved: '#607D8B',
+    cobbles: '#9575CD',
+    gravel: '#E0B04A',
+    ground: '#8D6E4B',
+    rock: '#D9694F',
+    snow: '#81D4FA',
+    water: '#1E88E5',
+    unknown: '#BDBDBD',
+  },
+};
+
+export const space = { hair: 4, gap: 8, edge: 12, gutter: 16, section: 24 };
+export const radius = { field: 8, button: 10, row: 12, card: 16, chip: 20 };
+export const size = { target: 44, mapButton: 52, tabBar: 56, mapPreview: 220 };
+
+/** Font size and weight. */
+export const type = {
+  badge: [11, 700],
+  caption: [12, 400],
+  secondary: [13, 400],
+  body: [15, 400],
+  label: [15, 600],
+  title: [16, 700],
+  section: [18, 800],
+  sheet: [20, 800],
+  screen: [22, 800],
+  live: [34, 800],
+};
+
+export const floating = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.22)' };
+
+/** A colour of the surrounding theme, for styled-components: `color: ${color('muted')}`. */
+export const color = (role) => (props) => props.theme[role];
