@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import LocateButton from '../map/components/LocateButton';
+import MapChrome from '../map/components/MapChrome';
+import MapStage from '../map/components/MapStage';
+import OutdoorMap from '../map/components/OutdoorMap';
+import useRememberedView from '../map/hooks/useRememberedView';
+import useScrubbedPlace from '../map/hooks/useScrubbedPlace';
+import PlannedLineLayer from '../map/layers/PlannedLineLayer';
+import PositionLayer from '../map/layers/PositionLayer';
+import ScrubLayer from '../map/layers/ScrubLayer';
+import WaypointLayer from '../map/layers/WaypointLayer';
+import SearchButton from '../places/components/SearchButton';
+import SearchPanel from '../places/components/SearchPanel';
+import { useServices } from '../services/ServicesContext';
+import ActivityBar from '../ui/components/ActivityBar';
+import { Row } from '../ui/components/layout';
+import OfflineBanner from '../ui/components/OfflineBanner';
+import RoundButton from '../ui/components/RoundButton';
+import { floating } from '../ui/theme';
+import HistoryButtons from './components/HistoryButtons';
+import IntentBanner from './components/IntentBanner';
+import PlanSheet, { PEEK_HEIGHT } from './components/PlanSheet';
+import usePlacing from './hooks/usePlacing';
+import usePlan from './hooks/usePlan';
+import useRevealPlan from './hooks/useRevealPlan';
+
+const TOP_CHROME_HEIGHT = 124;
+const SEARCH_LABEL = 'Search for a waypoint';
+
+export default function PlannerScreen({ navigation }) {
+  const { planner } = useServices();
+  const draft = useStore(planner.draft);
+  const plan = usePlan(draft);
+  const placing = usePlacing(draft, plan);
+  const mapRef = useRef(null);
+  const view = useRememberedView(mapRef);
+  const revealPlan = useRevealPlan(mapRef, draft, plan);
+  const scrubbed = useScrubbedPlace();
+  const insets = useSafeAreaInsets();
+  const [isSearching, setIsSearching] = useState(false);
+
+  function handlePick(place) {
+    revealPlan();
+    placing.place(place);
+  }
+
+  return (
+    <MapStage>
+      <OutdoorMap
+        {...view}
+        covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: PEEK_HEIGHT }}
+        onPress={(place) => placing.tap(place, mapRef.current.camera().zoom)}
+      >
+        {plan.route && <PlannedLineLayer route={plan.route} />}
+        <WaypointLayer
+          waypoints={draft.waypoints}
+          onPress={placing.startMove}
+          onMove={planner.move}
+        />
+        <PositionLayer />
+        <ScrubLayer scrubbed={scrubbed} />
+      </OutdoorMap>
+      <MapChrome bottom={PEEK_HEIGHT}>
+        <HistoryButtons />
+        <LocateButton onLocate={(place) => mapRef.current.show(place)} />
+      </MapChrome>
+      <MapChrome>
+        <Row>
+          <RoundButton icon="arrow-back" label="Leave the planner" onPress={navigation.goBack} />
+          <SearchButton label={SEARCH_LABEL} onPress={() => setIsSearching(true)} />
+        </Row>
+        <ActivityBar value={draft.activity} style={floating} onChange={planner.setActivity} />
+        <OfflineBanner text="Routing needs a connection." />
+        {placing.intent && (
+          <IntentBanner
+            intent={placing.intent}
+            onRemove={planner.remove}
+            onCancel={placing.cancel}
+          />
+        )}
+      </MapChrome>
+      <PlanSheet
+        draft={draft}
+        plan={plan}
+        onPick={handlePick}
+        onInsert={placing.startInsert}
+        onScrub={scrubbed.set}
+        onSaved={navigation.goBack}
+      />
+      {isSearching && (
+        <SearchPanel
+          label={SEARCH_LABEL}
+          onPick={handlePick}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </MapStage>
+  );
+}

@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
+import Button from '../../ui/components/Button';
+import Sheet from '../../ui/components/Sheet';
+import { countText } from '../../ui/quantities';
+import RouteFacts from '../../ui/route/RouteFacts';
+import { gradeName } from '../../ui/route/routeWords';
+import { needsStart } from '../draft';
+import OptionsSection from './OptionsSection';
+import PlanSummary from './PlanSummary';
+import SaveDialog from './SaveDialog';
+import StartHint from './StartHint';
+import WaypointSection from './WaypointSection';
+
+export const PEEK_HEIGHT = 234;
+
+function statusText(draft, { route, isRouting }) {
+  if (isRouting) return 'Finding the way…';
+  if (!route) return needsStart(draft) ? 'Where do you start?' : 'Now choose the next waypoint';
+  const { hardestGrade, warnings = [] } = route;
+  return [
+    countText(draft.waypoints.length, 'waypoint'),
+    hardestGrade && gradeName(hardestGrade),
+    warnings.length > 0 && countText(warnings.length, 'warning'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSaved }) {
+  const sheet = useRef(null);
+  const scrollRef = useAnimatedRef();
+  const [isSaving, setIsSaving] = useState(false);
+  const { route } = plan;
+
+  function handleInsert(index) {
+    sheet.current.collapse();
+    onInsert(index);
+  }
+
+  return (
+    <>
+      <Sheet
+        ref={sheet}
+        scrollRef={scrollRef}
+        peekHeight={PEEK_HEIGHT}
+        title={route ? ACTIVITY_LOOKS[draft.activity].label : 'Plan a route'}
+        subtitle={statusText(draft, plan)}
+        action={
+          draft.waypoints.length > 1 && (
+            <Button label="Save" isBusy={!plan.isSettled} onPress={() => setIsSaving(true)} />
+          )
+        }
+      >
+        {route && <PlanSummary plan={plan} onScrub={onScrub} />}
+        {needsStart(draft) && <StartHint onPick={onPick} />}
+        {draft.waypoints.length > 0 && (
+          <WaypointSection
+            draft={draft}
+            plan={plan}
+            scrollRef={scrollRef}
+            onInsert={handleInsert}
+          />
+        )}
+        <OptionsSection activity={draft.activity} options={draft.options} />
+        {route && <RouteFacts route={route} />}
+      </Sheet>
+      {isSaving && (
+        <SaveDialog
+          draft={draft}
+          plan={plan}
+          onSaved={onSaved}
+          onClose={() => setIsSaving(false)}
+        />
+      )}
+    </>
+  );
+}

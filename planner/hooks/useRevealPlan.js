@@ -1,0 +1,16 @@
+import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { useEffect, useRef } from 'react';
+import { size } from '../../ui/theme';
+
+/** Brings the whole plan into view at first, and after each call of the returned function. */
+export default function useRevealPlan(mapRef, { waypoints }, { route, isRouting }) {
+  const isDue = useRef(true);
+  useEffect(() => {
+    if (!isDue.current || isRouting) return;
+    const points = [...waypoints.map(({ lon, lat }) => [lon, lat]), ...(route?.geometry ?? [])];
+    if (points.length === 1) mapRef.current.move({ center: waypoints[0] });
+    if (points.length > 1) mapRef.current.reveal(bboxOfLine(points), { right: size.mapButton });
+    isDue.current = waypoints.length > 1 && !route;
+  }, [mapRef, waypoints, route, isRouting]);
+  return () => (isDue.current = true);
+}

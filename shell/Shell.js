@@ -1,0 +1,57 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import styled, { ThemeProvider } from 'styled-components/native';
+import { ServicesContext } from '../services/ServicesContext';
+import NoticeToast from '../ui/components/NoticeToast';
+import { darkTheme } from '../ui/theme';
+import MainTabs from './MainTabs';
+
+const { accent, page, bar, text, border } = darkTheme;
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: accent, background: page, card: bar, text, border },
+};
+
+/** The whole app, on the services of an entry point. */
+export default function Shell({ services }) {
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    services.storage.statesLoaded().then(() => setIsLoaded(true));
+    // The user may be back from changing the permission in the system's settings.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') services.position.checkPermission();
+    });
+    return () => subscription.remove();
+  }, [services]);
+
+  return (
+    <Root>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={services.queries}>
+            <ThemeProvider theme={darkTheme}>
+              <StatusBar style="light" />
+              {isLoaded && (
+                <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                  <MainTabs />
+                </NavigationContainer>
+              )}
+              <NoticeToast />
+            </ThemeProvider>
+          </QueryClientProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </Root>
+  );
+}
+
+const Root = styled(GestureHandlerRootView)`
+  flex: 1;
+  background-color: ${page};
+`;

@@ -1,0 +1,40 @@
+import { lastViewSchema } from '../map/camera';
+import { createPlanner } from '../planner/createPlanner';
+import { activeLineSchema } from '../services/activeLine';
+import { createApi } from '../services/api';
+import { bookmarkSchema } from '../services/bookmarks';
+import { createConnection } from '../services/connection';
+import { createNotices } from '../services/notices';
+import { createPosition } from '../services/position';
+import { createQueries } from '../services/queries';
+import { routeLayout, trackLayout } from '../services/savedLines';
+import { settingsSchema } from '../services/settings';
+import { createStorage } from '../services/storage/createStorage';
+import { knownRegionSchema } from '../services/useRegion';
+
+/**
+ * Builds the stores and long-lived objects from an entry point's drivers. They exist before any
+ * screen does, and screens reach them through `useServices`.
+ */
+export function createServices(drivers) {
+  const notices = createNotices();
+  const storage = createStorage(drivers, notices);
+  const connection = createConnection(drivers.network);
+  return {
+    drivers,
+    notices,
+    storage,
+    connection,
+    api: createApi({ baseUrl: drivers.apiUrl, connection }),
+    queries: createQueries(connection),
+    position: createPosition(drivers.location),
+    settings: storage.state('settings', settingsSchema),
+    knownRegion: storage.state('region', knownRegionSchema),
+    lastView: storage.state('view', lastViewSchema),
+    activeLine: storage.state('activeLine', activeLineSchema),
+    routes: storage.lines('routes', routeLayout),
+    tracks: storage.lines('tracks', trackLayout),
+    bookmarks: storage.collection('bookmarks', bookmarkSchema),
+    planner: createPlanner({ storage, notices, newId: drivers.newId }),
+  };
+}
