@@ -1,0 +1,7 @@
+import { createSimulatedGps } from './simulatedGps';
+
+/**
+ * The simulated hardware. It lives in the top window, so that the workbench's panel and the app in
+ * its frame share it, and it outlasts a restart of the app.
+ */
+export const devices = (window.top.tarnwayDevices ??= { gps: createSimulatedGps() });

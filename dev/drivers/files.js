@@ -1,0 +1,42 @@
+import { openDB } from 'idb';
+
+// A file is the run of chunks that were written to its path, so an append costs the same at any size.
+const CHUNKS = 'chunks';
+const opening = openDB('tarnway-files', 1, {
+  upgrade: (db) => db.createObjectStore(CHUNKS, { keyPath: ['path', 'order'] }),
+});
+
+const chunksOf = (path) => IDBKeyRange.bound([path, 0], [path, Infinity]);
+
+async function change(edit) {
+  const { store, done } = (await opening).transaction(CHUNKS, 'readwrite');
+  await Promise.all([edit(store), done]);
+}
+
+/** @type {import('../../drivers/files').FilesDriver} */
+export const files = {
+  async readText(path) {
+    const chunks = await (await opening).getAll(CHUNKS, chunksOf(path));
+    if (chunks.length === 0) throw new Error(`There is no file ${path}.`);
+    return chunks.map((chunk) => chunk.text).join('');
+  },
+
+  write: (path, text) =>
+    change((store) =>
+      Promise.all([store.delete(chunksOf(path)), store.add({ path, order: 0, text })]),
+    ),
+
+  append: (path, text) =>
+    change(async (store) => {
+      const last = await store.openKeyCursor(chunksOf(path), 'prev');
+      await store.add({ path, order: last ? last.key[1] + 1 : 0, text });
+    }),
+
+  async list(folder) {
+    const inFolder = IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
+    const keys = await (await opening).getAllKeys(CHUNKS, inFolder);
+    return [...new Set(keys.map(([path]) => path.slice(folder.length + 1)))];
+  },
+
+  remove: (path) => change((store) => store.delete(chunksOf(path))),
+};

@@ -1,0 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+import { keyValue } from '../../drivers/keyValue';
+import { network } from '../../drivers/network';
+import { apiUrl } from '../apiUrl';
+import { files } from './files';
+import { location } from './location';
+import { map } from './map';
+
+/** The phone's own drivers where they work in a browser, and stand-ins for the rest. */
+export const browserDrivers = {
+  apiUrl,
+  newId: randomUUID,
+  files,
+  keyValue,
+  location,
+  map,
+  network,
+};

@@ -1,0 +1,93 @@
+import { expect } from '@playwright/test';
+
+/** The app as a user handles it. Screens that lie under the one in front are never matched. */
+export class AppPage {
+  constructor(page) {
+    this.page = page;
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name) {
+    return this.role('button', name);
+  }
+
+  #inFront(locator) {
+    return locator.and(this.page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
+  }
+
+  text(text) {
+    return this.#inFront(this.page.getByText(text));
+  }
+
+  /** The text of a figure such as Distance. */
+  figure(label) {
+    return this.role('group', new RegExp(`^${label}: `)).locator('> :first-child');
+  }
+
+  get map() {
+    return this.#inFront(this.page.getByTestId('map'));
+  }
+
+  /** The lines of one colour on the map. */
+  lines(color) {
+    return this.map.locator(`.leaflet-pane > svg path[stroke="${color}"]`);
+  }
+
+  /** Where on the screen the middle of a pin is, once the map has come to rest. */
+  async pinPoint(label) {
+    const pin = this.map.getByLabel(label, { exact: true });
+    await (await pin.elementHandle()).waitForElementState('stable');
+    const { x, y, width, height } = await pin.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  async drag(from, to) {
+    await this.page.mouse.move(from.x, from.y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(to.x, to.y, { steps: 15 });
+    await this.page.mouse.up();
+  }
+
+  async openTab(name) {
+    await this.role('tab', name).click();
+  }
+
+  /** Searches on the screen in front, and picks the first place whose name starts with `name`. */
+  async pickPlace(name) {
+    await this.button(/^Search /).click();
+    await this.page.getByRole('searchbox').fill(name);
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: new RegExp(`^${name}`) })
+      .first()
+      .click();
+  }
+
+  /** Opens the planner and adds places by name. */
+  async plan(...names) {
+    await this.button('Plan').click();
+    for (const name of names) await this.pickPlace(name);
+    await expect(this.button('Save')).toBeEnabled();
+  }
+
+  async savePlan(name) {
+    await this.button('Save').click();
+    await this.role('textbox', 'Name').fill(name);
+    await this.button('Save route').click();
+    await expect(this.text('Saved to your library.')).toBeVisible();
+  }
+
+  async restart() {
+    await this.page.reload();
+    await expect(this.map).toBeVisible();
+  }
+
+  /** Resolves when the map has drawn every tile that it asked for. */
+  async tilesDrawn() {
+    await expect(this.map.locator('.leaflet-tile').first()).toBeAttached();
+    await expect(this.map.locator('.leaflet-tile:not([style*="opacity: 1;"])')).toHaveCount(0);
+  }
+}

@@ -1,0 +1,16 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const found =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+};

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { runExpo } from '../../dev/expoCli.mjs';
+
+const INTROSPECT = ['config', '--type', 'introspect', '--json'];
+const SETTINGS = {
+  API_URL: 'https://tarnway.example',
+  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+  GOOGLE_MAPS_IOS_KEY: 'ios-key',
+};
+
+const config = JSON.parse(await runExpo(INTROSPECT, SETTINGS));
+const { manifest } = config._internal.modResults.android.manifest;
+const { infoPlist } = config.ios;
+
+test('the server address and both map keys come from the environment', () => {
+  const metadata = manifest.application[0]['meta-data'].map((entry) => entry.$);
+  const mapKey = metadata.find(
+    (entry) => entry['android:name'] === 'com.google.android.geo.API_KEY',
+  );
+  assert.equal(config.extra.apiUrl, SETTINGS.API_URL);
+  assert.equal(mapKey['android:value'], 'android-key');
+  assert.equal(infoPlist.GMSApiKey, 'ios-key');
+});
+
+test('a release build without an https server address is refused', async () => {
+  const env = { EAS_BUILD_PROFILE: 'production', API_URL: 'http://tarnway.example' };
+  await assert.rejects(runExpo(['config'], env), /Set API_URL/);
+});

@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { runExpo } from '../../dev/expoCli.mjs';
+import { tempFolder } from '../support/testRegion.mjs';
+
+const NOT_FOR_PHONES = /^\/(dev|tests|bench|server)\/|\/node_modules\/(leaflet|idb|express)\//;
+
+test('both phone bundles hold the real drivers, and nothing from dev/', async () => {
+  const output = tempFolder();
+  // Hermes' compiler is not built for Linux on Arm.
+  const bytecode =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  await runExpo([
+    'export',
+    '-p',
+    'android',
+    '-p',
+    'ios',
+    '--source-maps',
+    '--output-dir',
+    output,
+    ...bytecode,
+  ]);
+
+  for (const platform of ['android', 'ios']) {
+    const folder = path.join(output, '_expo/static/js', platform);
+    const sourceMap = readdirSync(folder).find((name) => name.endsWith('.map'));
+    const { sources } = JSON.parse(readFileSync(path.join(folder, sourceMap), 'utf8'));
+    assert.ok(sources.includes('/drivers/map/GoogleSurface.js'), `${platform} has the map driver`);
+    assert.deepEqual(
+      sources.filter((source) => NOT_FOR_PHONES.test(source)),
+      [],
+    );
+  }
+});
