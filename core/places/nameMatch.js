@@ -5,9 +5,9 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 /** A shorter word must start a word of the name, or two letters would find nearly everything. */
-const MIN_INFIX_LENGTH = 3;
+export const MIN_INFIX_LENGTH = 3;
 
-const QUALITY = { whole: 1, opening: 0.7, wordStart: 0.6, infix: 0.4, context: 0.3 };
+const QUALITY = { whole: 1, kind: 0.75, opening: 0.7, wordStart: 0.6, infix: 0.4, context: 0.3 };
 const FINISHED_WORD_BONUS = 0.1;
 
 /** Folds names into the one text that is searched: `| pfalzerhutte | pfaelzerhuette |`. */
@@ -26,7 +26,7 @@ export function queryReadings(query) {
 }
 
 /** What a searchable text must hold for the word to match at all. */
-export const needleOf = (word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word);
+const needleOf = (word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word);
 
 const singular = (word) => word.replace(/(...)s$/, '$1');
 
@@ -64,5 +64,5 @@ export function matchQuality(words, { names, towns = '', kind }) {
   const fits = (word) => inName.includes(word) || isItsKind(word) || towns.includes(` ${word}`);
   if (!words.every(fits)) return 0;
   if (inName.length > 0) return (qualityInName(names, inName) + QUALITY.context) / 2;
-  return words.some(isItsKind) ? QUALITY.context : 0;
+  return words.some(isItsKind) ? QUALITY.kind : 0;
 }

@@ -41,6 +41,8 @@ export function openRegion(dataDir) {
   try {
     db = new Database(file, { readonly: true });
     checkFormat(db);
+    // The file never changes, so its read lock is kept instead of taken anew for each statement.
+    db.pragma('locking_mode = EXCLUSIVE');
     return { file, db, ...readRegionFile(db), close: () => db.close() };
   } catch (error) {
     db?.close();

@@ -1,4 +1,5 @@
 import { placeGapM } from '@tarnway/core/geo/distance';
+import { PLACE_KINDS } from '@tarnway/core/places/kinds';
 import { matchQuality, queryReadings } from '@tarnway/core/places/nameMatch';
 import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
 import { openPois } from '../places/poiTable.js';
@@ -73,7 +74,7 @@ export function createSearch(db) {
 
   function hitOf({ place, house }) {
     const hit = names.hitOf(place.number);
-    if (!house) return { ...hit, poi: pois.byOsmId(hit.osmId) };
+    if (!house) return { ...hit, poi: PLACE_KINDS[hit.kind].category && pois.byOsmId(hit.osmId) };
     const { label, lat, lon, osmId, locality } = house;
     const name = `${hit.name} ${label}`;
     return { name, lat, lon, kind: 'address', osmId, locality };

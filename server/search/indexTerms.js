@@ -1,58 +1,89 @@
-// What the full-text index holds for a place, and how to ask it. It indexes every run of three
-// characters, so any part of a word can be found. Four things share its one column, since FTS5
-// would have to read every match of a term to filter by column:
+// What the full-text index holds for a place, and how to ask it. Every question comes down to a few
+// whole terms, because FTS5 answers those far faster than prefixes or phrases of common letters.
+// The terms may let a wrong place through; `matchQuality` has the last word.
 //
-// - names, in lower case, as `searchableText` frames them;
-// - towns, in upper case;
-// - the kind, and each map cell that the place lies in, as three private-use characters.
+//   hut hutt utt utte tte   runs of three and four letters, to find any part of a word
+//   ^h ^hu ^hut ^hutt       the start of a word in a name
+//   @m @ma @mal @malb       the start of a word in its town's name
+//   =alte_hutte             a whole name
+//   #hut                    its kind
+//   15/17259/11510          a map cell that it lies in
 import { latToWorldY, lonToWorldX } from '@tarnway/core/geo/mercator';
-import { PLACE_KINDS } from '@tarnway/core/places/kinds';
-import { kindsCalled, needleOf } from '@tarnway/core/places/nameMatch';
+import { kindsCalled, MIN_INFIX_LENGTH } from '@tarnway/core/places/nameMatch';
+
+export const TOKENIZER = "ascii tokenchars '^@=_#/'";
 
 /** In the Alps these cells are about 0.8, 3, 13 and 50 km wide. */
 export const CELL_ZOOMS = [15, 13, 11, 9];
 
-const TERM_LENGTH = 3;
-const PRIVATE_USE_PLANE = 0xf0000;
-const KINDS = Object.keys(PLACE_KINDS);
+const RUN_LENGTH = 4;
 
-const codeTerm = (...numbers) => String.fromCodePoint(...numbers.map((n) => PRIVATE_USE_PLANE + n));
-const kindTerm = (kind) => codeTerm(0, 0, KINDS.indexOf(kind));
+const startTerm = (mark, word, length = RUN_LENGTH) => mark + word.slice(0, length);
+const wholeNameTerm = (words) => `=${words.join('_')}`;
+const wordsOf = (searchable) => searchable.match(/[^| ]+/g) ?? [];
 
 function cellTerm({ lat, lon }, zoom, shiftX = 0, shiftY = 0) {
   const cell = (world, shift) => Math.max(Math.floor(world * 2 ** zoom + shift), 0);
-  return codeTerm(zoom, cell(lonToWorldX(lon), shiftX), cell(latToWorldY(lat), shiftY));
+  return `${zoom}/${cell(lonToWorldX(lon), shiftX)}/${cell(latToWorldY(lat), shiftY)}`;
+}
+
+function addStarts(terms, mark, word) {
+  for (let length = 1; length <= RUN_LENGTH; length++) terms.push(startTerm(mark, word, length));
+}
+
+function addRuns(terms, word) {
+  for (let at = 0; at + MIN_INFIX_LENGTH <= word.length; at++) {
+    terms.push(word.slice(at, at + MIN_INFIX_LENGTH), word.slice(at, at + RUN_LENGTH));
+  }
 }
 
 /** `names` and `towns` are searchable texts. */
 export function indexedText({ names, towns, kind, pieces }) {
-  const cells = CELL_ZOOMS.flatMap((zoom) => pieces.map((piece) => cellTerm(piece, zoom)));
-  return [names, towns.toUpperCase(), kindTerm(kind), ...new Set(cells)].join('');
+  const terms = [`#${kind}`];
+  for (const words of names.split('|').map(wordsOf)) {
+    if (words.length > 0) terms.push(wholeNameTerm(words));
+    for (const word of words) {
+      addStarts(terms, '^', word);
+      addRuns(terms, word);
+    }
+  }
+  for (const word of wordsOf(towns)) addStarts(terms, '@', word);
+  for (const piece of pieces) terms.push(...CELL_ZOOMS.map((zoom) => cellTerm(piece, zoom)));
+  return terms.join(' ');
 }
 
 // Folded words hold only letters and digits, so nothing that was typed can end the quotes.
-const anyOf = (terms) => `(${terms.map((term) => `"${term}"`).join(' OR ')})`;
+const quote = (term) => `"${term}"`;
+const anyOf = (queries) => `(${queries.join(' OR ')})`;
+const allOf = (queries) => `(${[...new Set(queries)].join(' AND ')})`;
 
-/** A name is exactly these words. */
-export const wholeNameQuery = (words) => anyOf([`| ${words.join(' ')} |`]);
-
-/** A name holds these words in this order, from the start of a word. */
-export const phraseQuery = (words) => anyOf([` ${words.join(' ')}`]);
-
-/** What `matchQuality` accepts, but for single letters, which the index cannot see. */
-export function everyWordQuery(words) {
-  const visible = [...new Set(words)].filter((word) => needleOf(word).length >= TERM_LENGTH);
-  if (visible.length === 0) return phraseQuery(words);
-  const ownTerms = (word) => [needleOf(word), ...kindsCalled(word).map(kindTerm)];
-  const anyOwnTerm = anyOf(visible.flatMap(ownTerms));
-  if (visible.length === 1) return anyOwnTerm;
-  const clauses = visible.map((word) => anyOf([...ownTerms(word), ` ${word.toUpperCase()}`]));
-  return [...clauses, anyOwnTerm].join(' AND ');
+function inNameQuery(word) {
+  if (word.length < MIN_INFIX_LENGTH) return quote(startTerm('^', word));
+  const runs = [word.slice(-RUN_LENGTH)];
+  for (let at = 0; at + RUN_LENGTH < word.length; at += RUN_LENGTH) {
+    runs.push(word.slice(at, at + RUN_LENGTH));
+  }
+  return allOf(runs.map(quote));
 }
+
+/** Each word is in a name, or gives the kind or the town, and not all give the town. */
+export function everyWordQuery(words) {
+  const kindQueries = (word) => kindsCalled(word).map((kind) => quote(`#${kind}`));
+  const own = words.map((word) => anyOf([inNameQuery(word), ...kindQueries(word)]));
+  if (words.length === 1) return own[0];
+  const ownOrTown = words.map((word, i) => anyOf([own[i], quote(startTerm('@', word))]));
+  return allOf([...ownOrTown, anyOf(own)]);
+}
+
+/** Each word starts a word of a name. */
+export const wordStartsQuery = (words) =>
+  allOf(words.flatMap((word) => [quote(startTerm('^', word)), inNameQuery(word)]));
+
+export const wholeNameQuery = (words) => quote(wholeNameTerm(words));
 
 /** Narrows a query to the four cells nearest to a place. */
 export function nearbyQuery(query, place, zoom) {
   const shifts = [-0.5, 0.5];
   const cells = shifts.flatMap((x) => shifts.map((y) => cellTerm(place, zoom, x, y)));
-  return `${anyOf(cells)} AND ${query}`;
+  return allOf([anyOf(cells.map(quote)), query]);
 }

@@ -5,12 +5,13 @@ import {
   everyWordQuery,
   indexedText,
   nearbyQuery,
-  phraseQuery,
+  TOKENIZER,
   wholeNameQuery,
+  wordStartsQuery,
 } from './indexTerms.js';
 
 /** How many places one question to the index brings back. */
-const BATCH = 40;
+const BATCH = 30;
 
 /** One point of these says nothing about the height of the whole. */
 const SPRAWLING_KINDS = new Set([
@@ -31,8 +32,10 @@ export function storeNames(db, entries) {
       names TEXT, other_names TEXT, towns TEXT, hit TEXT
     );
     CREATE VIRTUAL TABLE place_index USING fts5 (
-      terms, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1'
+      terms, content = '', columnsize = 0, detail = none, tokenize = "${TOKENIZER}"
     );
+    -- Small pages let a query skip through the long list of a common term.
+    INSERT INTO place_index (place_index, rank) VALUES ('pgsz', 500);
   `);
   const insertPlace = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertTerms = db.prepare('INSERT INTO place_index (rowid, terms) VALUES (?, ?)');
@@ -82,7 +85,7 @@ export function openNames(db) {
     const numbers = selectMatches.all(query);
     if (numbers.length === BATCH) {
       numbers.push(
-        ...selectMatches.all(phraseQuery(words)),
+        ...selectMatches.all(wordStartsQuery(words)),
         ...selectMatches.all(wholeNameQuery(words)),
         ...(near ? nearestMatches(query, near) : []),
       );
