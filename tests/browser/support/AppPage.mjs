@@ -36,12 +36,15 @@ export class AppPage {
     return this.map.locator(`.leaflet-pane > svg path[stroke="${color}"]`);
   }
 
-  /** Where on the screen the middle of a pin is, once the map has come to rest. */
-  async pinPoint(label) {
-    const pin = this.map.getByLabel(label, { exact: true });
-    await (await pin.elementHandle()).waitForElementState('stable');
-    const { x, y, width, height } = await pin.boundingBox();
+  /** Where on the screen the middle of something is, once it has come to rest. */
+  async pointOn(locator) {
+    await (await locator.elementHandle()).waitForElementState('stable');
+    const { x, y, width, height } = await locator.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  pinPoint(label) {
+    return this.pointOn(this.map.getByLabel(label, { exact: true }));
   }
 
   async drag(from, to) {
