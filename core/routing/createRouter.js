@@ -43,7 +43,8 @@ export function createRouter({ graph, network, terrain }) {
   function solveLeg(from, to, fromSpot, toSpot) {
     if (to.straight) return { remark: { straight: true } };
     if (!fromSpot || !toSpot) {
-      const isInside = bboxContains(graph.bbox, fromSpot ? to : from);
+      const lost = [!fromSpot && from, !toSpot && to].filter(Boolean);
+      const isInside = lost.every((waypoint) => bboxContains(graph.bbox, waypoint));
       return { remark: { unrouted: isInside ? 'tooFarFromWay' : 'outsideRegion' } };
     }
     const course = findCourse(setting, search, fromSpot, toSpot);

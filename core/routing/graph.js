@@ -52,6 +52,11 @@ export function exitsOf({ exitStarts, exits }, junction) {
   return exits.subarray(exitStarts[junction], exitStarts[junction + 1]);
 }
 
+/** The index of the point where a lane starts. */
+export function originPoint({ pointStarts }, lane) {
+  return isBackward(lane) ? pointStarts[edgeOf(lane) + 1] - 1 : pointStarts[edgeOf(lane)];
+}
+
 /** How far one turns between two lanes: 0 is straight on, -90 is left and 90 is right. */
 export function turnDeg({ laneBearings }, fromLane, toLane) {
   const steps = laneBearings[toLane] - laneBearings[oppositeLane(fromLane)];

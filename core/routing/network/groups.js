@@ -7,6 +7,7 @@ import { CLOSED } from '../hierarchy/buildHierarchy.js';
  * @typedef {object} Groups
  * @property {Int32Array} ids Each edge's group, or NONE.
  * @property {Float32Array} lengthsM The length of all the edges in each group.
+ * @property {number} longestM
  */
 
 function measureGroups({ edgeLengthsM }, ids, groupCount) {
@@ -14,7 +15,7 @@ function measureGroups({ edgeLengthsM }, ids, groupCount) {
   for (let edge = 0; edge < ids.length; edge++) {
     if (ids[edge] !== NONE) lengthsM[ids[edge]] += edgeLengthsM[edge];
   }
-  return { ids, lengthsM };
+  return { ids, lengthsM, longestM: lengthsM.reduce((a, b) => Math.max(a, b), 0) };
 }
 
 /** @returns {Groups} The edges that hang together, whatever their direction and difficulty. */

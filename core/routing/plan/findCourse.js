@@ -1,5 +1,6 @@
-import { edgeOf, exitsOf, forwardLane, isBackward, oppositeLane } from '../graph.js';
+import { exitsOf, forwardLane, hurdleAt, oppositeLane } from '../graph.js';
 import { CLOSED } from '../hierarchy/buildHierarchy.js';
+import { spotAtOrigin } from './nearestSpot.js';
 
 /**
  * @typedef {object} Course The cheapest way between two spots.
@@ -18,18 +19,14 @@ function onBothLanes({ edge, at, share }) {
   ];
 }
 
-/** A spot that is right on a junction lies on every edge that meets there. */
-function onAllLanes(graph, spot) {
-  const { laneOrigins, pointStarts } = graph;
+/** A spot that is right on an open junction lies on every edge that meets there. */
+function onAllLanes({ graph, profile }, spot) {
   const own = onBothLanes(spot);
   const atOrigin = own.find(({ share }) => share === 0);
   if (!atOrigin) return own;
-  return [...exitsOf(graph, laneOrigins[atOrigin.lane])].flatMap((lane) => {
-    const edge = edgeOf(lane);
-    return isBackward(lane)
-      ? onBothLanes({ edge, at: pointStarts[edge + 1] - 1, share: 1 })
-      : onBothLanes({ edge, at: pointStarts[edge], share: 0 });
-  });
+  const junction = graph.laneOrigins[atOrigin.lane];
+  if (hurdleAt(graph, junction).closedTo.includes(profile.mode)) return own;
+  return [...exitsOf(graph, junction)].flatMap((lane) => onBothLanes(spotAtOrigin(graph, lane)));
 }
 
 /**
@@ -37,11 +34,11 @@ function onAllLanes(graph, spot) {
  * @param {ReturnType<import('../hierarchy/createSearch.js').createSearch>} search
  * @returns {Course | null}
  */
-export function findCourse({ graph, network }, search, fromSpot, toSpot) {
-  const { laneCosts, laneEnds, entrances } = network;
+export function findCourse(setting, search, fromSpot, toSpot) {
+  const { laneCosts, laneEnds, entrances } = setting.network;
   const costOf = (lane, share) => Math.round(laneCosts[lane] * share);
   const [starts, ends] = [fromSpot, toSpot].map((spot) =>
-    onAllLanes(graph, spot).filter(({ lane }) => laneCosts[lane] < CLOSED),
+    onAllLanes(setting, spot).filter(({ lane }) => laneCosts[lane] < CLOSED),
   );
 
   const sources = starts.map(({ lane, at, share }) => {

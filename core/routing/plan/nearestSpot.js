@@ -1,19 +1,24 @@
 import Flatbush from 'flatbush';
 import { longitudeScale, METRES_PER_DEGREE } from '../../geo/distance.js';
 import { nearestFraction, squaredGapToSegment } from '../../geo/segment.js';
-import { GRAPH_UNITS_PER_DEGREE } from '../graph.js';
+import { edgeOf, GRAPH_UNITS_PER_DEGREE, isBackward, originPoint } from '../graph.js';
 
 /**
  * @typedef {object} Spot A position on an edge.
  * @property {number} edge
  * @property {number} at An index into the graph's points, with a fraction between two of them.
  * @property {number} share How much of the edge's length lies before it, from 0 to 1.
- * @property {number} gapM How far it is from the place asked for, handicap included.
+ * @property {number} [gapM] How far it is from the place asked for, handicap included.
  */
 
 const METRES_PER_UNIT = METRES_PER_DEGREE / GRAPH_UNITS_PER_DEGREE;
 const FIRST_RADIUS_M = 60;
 const RADIUS_GROWTH = 3;
+
+/** @returns {Spot} The end of an edge at which one of its lanes starts. */
+export function spotAtOrigin(graph, lane) {
+  return { edge: edgeOf(lane), at: originPoint(graph, lane), share: isBackward(lane) ? 1 : 0 };
+}
 
 /** Measures edges on a flat map in metres, which has the place at its origin. */
 function viewFrom({ lons, lats, pointStarts }, place) {

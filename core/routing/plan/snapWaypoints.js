@@ -1,18 +1,22 @@
 import { bboxContains } from '../../geo/bbox.js';
-import { forwardLane, NONE, oppositeLane } from '../graph.js';
-import { createSpotFinder } from './nearestSpot.js';
+import { forwardLane, NONE, oppositeLane, wayOfLane } from '../graph.js';
+import { createSpotFinder, spotAtOrigin } from './nearestSpot.js';
 
-const USUAL_REACH_M = 1000;
+/**
+ * @typedef {object} Snapping
+ * @property {number} reachM How far a waypoint may be from a way.
+ * @property {number} straySlackM How much further it moves to get off ways that join nothing.
+ * @property {number} trapSlackM And to get off ways that are too hard, or have no way in or out.
+ */
+
+/** With more slack for traps, a route would quietly stop short of a summit that is too hard. */
+const USUAL_SNAPPING = { reachM: 1000, straySlackM: 400, trapSlackM: 50 };
 
 /** Ways that cross the region's border go on beyond it, but little around them is known. */
 const REACH_OUTSIDE_M = 100;
 
 /** A group of ways is a stray piece when one that is this many times longer lies close by. */
 const STRAY_RATIO = 3;
-const STRAY_SLACK_M = 400;
-
-/** Any further, and a route would quietly stop short of a summit that is too hard to reach. */
-const TOO_HARD_SLACK_M = 50;
 
 const shareGroup = ({ ids }, a, b) => ids[a.edge] !== NONE && ids[a.edge] === ids[b.edge];
 
@@ -22,6 +26,7 @@ const shareGroup = ({ ids }, a, b) => ids[a.edge] !== NONE && ids[a.edge] === id
  */
 export function createSnapper({ graph, network, profile, ratingOf }) {
   const nearestSpot = createSpotFinder(graph);
+  const { reachM, straySlackM, trapSlackM } = profile.snapping ?? USUAL_SNAPPING;
 
   function handicapM(edge) {
     if (network.islands.ids[edge] === NONE) return Infinity;
@@ -29,17 +34,25 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
     return Math.max(ratingOf(lane).snapHandicapM, ratingOf(oppositeLane(lane)).snapHandicapM);
   }
 
-  function leaveStray(waypoint, nearest, { ids, lengthsM }, slackM) {
+  function leaveStray(waypoint, nearest, { ids, lengthsM, longestM }, slackM) {
     const groupLengthM = (edge) => (ids[edge] === NONE ? 0 : lengthsM[ids[edge]]);
     let spot = nearest;
-    for (;;) {
+    while (groupLengthM(spot.edge) * STRAY_RATIO < longestM) {
       const neededM = groupLengthM(spot.edge) * STRAY_RATIO;
       const better = nearestSpot(waypoint, nearest.gapM + slackM, (edge) =>
         groupLengthM(edge) > neededM ? handicapM(edge) : Infinity,
       );
-      if (!better) return spot;
+      if (!better) break;
       spot = better;
     }
+    return spot;
+  }
+
+  /** Nobody boards or leaves a lift between its stations. */
+  function keepToStations(spot) {
+    const lane = forwardLane(spot.edge);
+    if (wayOfLane(graph, lane).type !== 'lift') return spot;
+    return spotAtOrigin(graph, spot.share < 0.5 ? lane : oppositeLane(lane));
   }
 
   /** A route that lies wholly on one small group of ways stays on it. */
@@ -52,13 +65,10 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
   return (waypoints) => {
     const nearest = waypoints.map((waypoint) => {
       const isInside = bboxContains(graph.bbox, waypoint);
-      const reachM = isInside ? (profile.reachM ?? USUAL_REACH_M) : REACH_OUTSIDE_M;
-      return nearestSpot(waypoint, reachM, handicapM);
+      return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, handicapM);
     });
-    const connected = leaveStrays(waypoints, nearest, network.islands, STRAY_SLACK_M);
-    if (profile.flowsOneWay) return connected;
-    // What is left is cut off by difficulty or, where nothing is graded, by one-way roads.
-    const slackM = profile.scale ? TOO_HARD_SLACK_M : STRAY_SLACK_M;
-    return leaveStrays(waypoints, connected, network.circuits, slackM);
+    const connected = leaveStrays(waypoints, nearest, network.islands, straySlackM);
+    if (profile.flowsOneWay) return connected.map((spot) => spot && keepToStations(spot));
+    return leaveStrays(waypoints, connected, network.circuits, trapSlackM);
   };
 }

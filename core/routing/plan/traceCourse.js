@@ -1,6 +1,6 @@
 import { polygonsContain } from '../../geo/polygon.js';
 import { staysInside } from '../crossings.js';
-import { edgeOf, GRAPH_UNITS_PER_DEGREE, isBackward, oppositeLane, wayOfLane } from '../graph.js';
+import { edgeOf, GRAPH_UNITS_PER_DEGREE, oppositeLane, originPoint, wayOfLane } from '../graph.js';
 import { extendStraight, roundDegrees, roundHeight } from './straightLine.js';
 
 /**
@@ -11,10 +11,6 @@ import { extendStraight, roundDegrees, roundHeight } from './straightLine.js';
  * @property {number} endIndex
  * @property {boolean} isFromJunction False where a leg starts part of the way along the lane.
  */
-
-function originAt({ pointStarts }, lane) {
-  return isBackward(lane) ? pointStarts[edgeOf(lane) + 1] - 1 : pointStarts[edgeOf(lane)];
-}
 
 function wholePoint({ lons, lats, heightsM }, point) {
   return [
@@ -38,8 +34,8 @@ function pointAt(graph, at) {
 
 /** Extends a line along as much of one lane as the course travels. */
 function followLane(graph, line, { lanes, fromAt, toAt }, i) {
-  const from = i === 0 ? fromAt : originAt(graph, lanes[i]);
-  const to = i === lanes.length - 1 ? toAt : originAt(graph, oppositeLane(lanes[i]));
+  const from = i === 0 ? fromAt : originPoint(graph, lanes[i]);
+  const to = i === lanes.length - 1 ? toAt : originPoint(graph, oppositeLane(lanes[i]));
   if (from === to || graph.edgeLengthsM[edgeOf(lanes[i])] === 0) return;
   if (from < to) {
     for (let point = Math.floor(from) + 1; point < to; point++) line.push(wholePoint(graph, point));
@@ -91,7 +87,7 @@ export function traceCourse(graph, geometry, course, end) {
     const lane = lanes[i];
     const way = wayOfLane(graph, lane);
     const startIndex = geometry.length - 1;
-    const isFromJunction = i > 0;
+    const isFromJunction = i > 0 || course.fromAt === originPoint(graph, lane);
     if (way.shore) i = followLake(i, way.shore);
     else followLane(graph, geometry, course, i++);
     const endIndex = geometry.length - 1;

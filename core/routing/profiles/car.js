@@ -33,7 +33,8 @@ function speedKmh(way) {
 /** @type {import('./profiles.js').Profile} */
 export const car = {
   mode: 'car',
-  reachM: 5000,
+  // A drive to a hut or a summit ends at the nearest road.
+  snapping: { reachM: 5000, straySlackM: 5000, trapSlackM: 1000 },
   speedKmh,
   effort: {
     motorway: 1,

@@ -36,7 +36,7 @@ export const ski = {
     { when: (way) => !way.foot, closed: true },
     { when: (way, trip) => !isOnFoot(way) && way.oneway === -trip.direction, closed: true },
     { when: (way) => way.sac >= 3, closed: true },
-    { when: isLift, climbTimes: 0, snapHandicapM: 15 },
+    { when: isLift, climbTimes: 0, snapHandicapM: 50 },
     { when: (way, trip) => isLift(way) && trip.direction === -1, times: 5 },
     { when: (way) => way.kind === 'pisteArea' || way.kind === 'skiLink', snapHandicapM: 30 },
     { when: isOnFoot, snapHandicapM: 60 },

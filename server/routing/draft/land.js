@@ -2,6 +2,9 @@ import { readHurdle } from '../tags/hurdle.js';
 import { readLandWay } from '../tags/landWay.js';
 import { runsOf } from './Draft.js';
 
+/** A slip road has no name, but the places on its sign serve as one. */
+const nameOf = (tags) => tags.name ?? tags.ref ?? tags.destination?.replaceAll(';', ', ');
+
 /** Adds the roads, paths and ferries. */
 export function draftLand(draft, { ways, routesOf }) {
   for (let index = 0; index < ways.count; index++) {
@@ -10,7 +13,7 @@ export function draftLand(draft, { ways, routesOf }) {
     const way = readLandWay(tags, routesOf(index));
     if (!way) continue;
     for (const run of runsOf(ways.refsOf(index))) {
-      draft.addLine(run, way, tags.name ?? tags.ref, index);
+      draft.addLine(run, way, nameOf(tags), index);
     }
   }
 }
