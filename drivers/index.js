@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { documents } from './documents';
 import { files } from './files';
 import { keyValue } from './keyValue';
 import { location } from './location';
@@ -10,6 +11,7 @@ import { network } from './network';
 export const phoneDrivers = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
   newId: randomUUID,
+  documents,
   files,
   keyValue,
   location,

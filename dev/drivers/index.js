@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { keyValue } from '../../drivers/keyValue';
 import { network } from '../../drivers/network';
 import { apiUrl } from '../apiUrl';
+import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
 import { map } from './map';
@@ -10,6 +11,7 @@ import { map } from './map';
 export const browserDrivers = {
   apiUrl,
   newId: randomUUID,
+  documents,
   files,
   keyValue,
   location,
