@@ -73,7 +73,10 @@ test('a track with only some times keeps every point and has no duration', () =>
 test('a file that is cut off anywhere, or is not GPX, is refused', () => {
   const cuts = [...CLEAN].map((_, length) => CLEAN.slice(0, length)).slice(1);
   const others = ['<kml><trk/></kml>', `<html>${CLEAN}</html>`, '{}', CLEAN.replace('</ele>', '')];
-  for (const content of [...cuts, ...others]) {
+  const absurd = ['<a>'.repeat(500) + '</a>'.repeat(500), `<wpt ${'a="x" '.repeat(1e6)}/>`].map(
+    gpx,
+  );
+  for (const content of [...cuts, ...others, ...absurd]) {
     assert.throws(() => read(content), { name: 'GpxError', message: 'Not a valid GPX file' });
   }
 });

@@ -3,6 +3,7 @@ import { checkPointCount, notGpx } from './limits.js';
 const PIECES_PER_SLICE = 800;
 const TAGS_PER_BATCH = 2000;
 const LONGEST_VALUE_CHARS = 100_000;
+const DEEPEST_NESTING = 100;
 
 const element = (children) => ({ children: new Map(Object.entries(children)) });
 const VALUE = element({});
@@ -22,9 +23,9 @@ const DOCUMENT = element({
   }),
 });
 
-/** Any tag. It captures the name without its prefix, and the attributes. */
+/** Any tag. It captures the name without its prefix, and up to 200 attributes. */
 const TAG =
-  /<\/?(?:[\w.-]+:)?([^\s<>/!?"']+)(?=[\s/>])([^<>/"']*(?:(?:"[^"]*"|'[^']*')[^<>/"']*)*)\/?>/y;
+  /<\/?(?:[\w.-]+:)?([^\s<>/!?"']+)(?=[\s/>])([^<>/"']*(?:(?:"[^"]*"|'[^']*')[^<>/"']*){0,200})\/?>/y;
 
 /** Markup that is no tag, and may hold text that looks like one. */
 const ASIDES = [
@@ -44,7 +45,7 @@ function endOfAside(text, start) {
 /** Copies the elements that are read into slices, as their tags are met. */
 function createSlicer(text) {
   const slices = [];
-  const root = { name: '', kind: DOCUMENT, contentStart: 0, parent: null };
+  const root = { name: '', kind: DOCUMENT, depth: 0, parent: null };
   let current = root;
   let pieces = [];
   let pointChildren = '';
@@ -83,7 +84,8 @@ function createSlicer(text) {
       } else if (name === 'trkpt' && current.kind !== UNREAD) {
         throw notGpx('a track point lies outside a track segment');
       } else if (kind !== UNREAD && kind !== VALUE) pieces.push(`<${name}>`);
-      current = { name, kind, contentStart, parent: current };
+      if (current.depth === DEEPEST_NESTING) throw notGpx();
+      current = { name, kind, contentStart, depth: current.depth + 1, parent: current };
     },
     close(name, contentEnd) {
       const closed = current;

@@ -8,9 +8,9 @@ const DOUBT_PER_WOBBLE = 3;
 
 /**
  * Rest begins after 20 s within 4 m, which is slower than the steepest walking, or when the fixes
- * scatter. It ends when four fixes in a row lie over 10 m away.
+ * scatter. It ends when four fixes in a row lie over 10 m away, or 20 m if they report a speed of 0.
  */
-const REST = { afterMs: 20_000, withinM: 4, fixesToLeave: 4, radiusM: 10 };
+const REST = { afterMs: 20_000, withinM: 4, fixesToLeave: 4, radiusM: 10, stillRadiusM: 20 };
 
 /** How far the stored position trails the fixes. Wobble at speed is real: bends and ski turns. */
 const LAG = { perWobble: 12, longestM: 11, noneAboveMs: 4 };
@@ -77,8 +77,9 @@ export function createSteadier(start) {
     fixesOutside = 0;
   }
 
-  function rest(fix, isOutside) {
-    fixesOutside = isOutside ? fixesOutside + 1 : 0;
+  function rest(fix, gapM, isScattering) {
+    const radiusM = fix.speedMs === 0 ? REST.stillRadiusM : REST.radiusM;
+    fixesOutside = gapM > radiusM && !isScattering ? fixesOutside + 1 : 0;
     if (fixesOutside === REST.fixesToLeave) setOffFrom(fix);
   }
 
@@ -95,7 +96,7 @@ export function createSteadier(start) {
     const { usualM, isScattering } = gauge(fix);
     const sureGapM = placeGapM(place, fix) - Math.min(DOUBT_PER_WOBBLE * usualM, SURE_STEP_M);
     if (sureGapM > SURE_STEP_M) setOffFrom(fix);
-    else if (isResting) rest(fix, sureGapM > REST.radiusM && !isScattering);
+    else if (isResting) rest(fix, sureGapM, isScattering);
     else if (isScattering) isResting = true;
     else move(fix, usualM);
     return place;
