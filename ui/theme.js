@@ -61,6 +61,24 @@ export const ink = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   /** From gentle to steepest. */
   gradients: ['#43A047', '#F2C230', '#FB8C00', '#E53935', '#8E24AA'],
+  /** Points of interest, by category. */
+  pois: {
+    spring: '#0277BD',
+    shelter: '#C62828',
+    peak: '#6D4C41',
+    castle: '#6A1B9A',
+    restaurant: '#C75100',
+    other: '#546E7A',
+  },
+  /** The colours that a bookmark can be given, by name. */
+  bookmarks: {
+    Violet: '#7C3AED',
+    Pink: '#DB2777',
+    Red: '#DC2626',
+    Orange: '#D9590B',
+    Green: '#15803D',
+    Teal: '#0E7490',
+  },
   surfaces: {
     paved: '#607D8B',
     cobbles: '#9575CD',

@@ -1,19 +1,17 @@
 import { PLACE_KINDS } from '@tarnway/core/places/kinds';
 import Button from '../../ui/components/Button';
-import { Grow, Row } from '../../ui/components/layout';
 import Sheet from '../../ui/components/Sheet';
+import ActionGrid from './ActionGrid';
 
-export default function PlaceSheet({ place, onPlanFrom, onPlanTo, onClose }) {
+export default function PlaceSheet({ place, actions, onNavigate, onClose }) {
   return (
-    <Sheet title={place.name} subtitle={PLACE_KINDS[place.kind]?.label} onClose={onClose}>
-      <Row>
-        <Grow>
-          <Button kind="secondary" label="Plan from here" onPress={onPlanFrom} />
-        </Grow>
-        <Grow>
-          <Button label="Plan to here" onPress={onPlanTo} />
-        </Grow>
-      </Row>
+    <Sheet
+      title={place.name}
+      subtitle={PLACE_KINDS[place.kind]?.label}
+      action={<Button label="Navigate" onPress={() => onNavigate()} />}
+      onClose={onClose}
+    >
+      <ActionGrid actions={actions} />
     </Sheet>
   );
 }

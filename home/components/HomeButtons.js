@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import styled from 'styled-components/native';
+import LocateButton from '../../map/components/LocateButton';
+import MapChrome from '../../map/components/MapChrome';
+import { color, floating, radius, space } from '../../ui/theme';
+import ActiveLineCard from './ActiveLineCard';
+import PlanButton from './PlanButton';
+
+/** From the top: round buttons along the right edge, cards, and the dock of main actions. */
+export default function HomeButtons({ home: { mapRef } }) {
+  const navigation = useNavigation();
+  return (
+    <MapChrome bottom={0}>
+      <LocateButton onLocate={(place) => mapRef.current.show(place)} />
+      <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox)} />
+      <Dock style={floating}>
+        <PlanButton onPress={() => navigation.navigate('Planner')} />
+      </Dock>
+    </MapChrome>
+  );
+}
+
+const Dock = styled.View`
+  flex-direction: row;
+  width: 100%;
+  max-width: 420px;
+  padding: ${space.hair}px;
+  border-radius: ${radius.chip}px;
+  background-color: ${color('card')};
+`;

@@ -1,0 +1,14 @@
+import HomePlaceSheet from './HomePlaceSheet';
+import HomeSearchPanel from './HomeSearchPanel';
+
+/** Each gets `home`, `onClose` and the props that it was opened with. */
+const SHEETS = {
+  search: HomeSearchPanel,
+  place: HomePlaceSheet,
+};
+
+export default function HomeSheet({ home }) {
+  const { name, ...props } = home.sheet;
+  const OpenSheet = SHEETS[name];
+  return <OpenSheet {...props} home={home} onClose={home.close} />;
+}

@@ -1,0 +1,43 @@
+import styled from 'styled-components/native';
+import Icon from '../../ui/components/Icon';
+import Label from '../../ui/components/Label';
+import { Wrap } from '../../ui/components/layout';
+import Touchable from '../../ui/components/Touchable';
+import { radius, space } from '../../ui/theme';
+
+/**
+ * @typedef {{label: string, icon: string, onPress: () => void, tone?: 'danger'}} PlaceAction
+ * @param {{actions: PlaceAction[]}} props
+ */
+export default function ActionGrid({ actions }) {
+  return (
+    <Grid $gap={6}>
+      {actions.map(({ label, icon, tone = 'accent', onPress }) => (
+        <Tile key={label} aria-label={label} $tone={tone} onPress={() => onPress()}>
+          <Icon name={icon} size={20} tone={tone} />
+          <Name variant="caption" tone={tone} isCentered>
+            {label}
+          </Name>
+        </Tile>
+      ))}
+    </Grid>
+  );
+}
+
+const Grid = styled(Wrap)`
+  align-items: stretch;
+`;
+
+const Tile = styled(Touchable)`
+  flex-grow: 1;
+  flex-basis: 30%;
+  align-items: center;
+  gap: 2px;
+  padding: ${space.gap}px 2px;
+  border-radius: ${radius.button}px;
+  background-color: ${({ $tone, theme }) => theme[`${$tone}Fill`]};
+`;
+
+const Name = styled(Label)`
+  font-weight: 600;
+`;
