@@ -3,6 +3,7 @@ import { createPlanner } from '../planner/createPlanner';
 import { activeLineSchema } from '../services/activeLine';
 import { createApi } from '../services/api';
 import { bookmarkSchema } from '../services/bookmarks';
+import { comparisonSchema } from '../services/comparisons';
 import { createConnection } from '../services/connection';
 import { createNotices } from '../services/notices';
 import { createPosition } from '../services/position';
@@ -35,6 +36,7 @@ export function createServices(drivers) {
     routes: storage.lines('routes', routeLayout),
     tracks: storage.lines('tracks', trackLayout),
     bookmarks: storage.collection('bookmarks', bookmarkSchema),
+    comparisons: storage.collection('comparisons', comparisonSchema),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
 }

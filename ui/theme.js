@@ -79,6 +79,8 @@ export const ink = {
     Green: '#15803D',
     Teal: '#0E7490',
   },
+  /** From on the route to farthest off it. */
+  deviations: ['#1B9E4B', '#F2C230', '#F4511E', '#8E24AA'],
   surfaces: {
     paved: '#607D8B',
     cobbles: '#9575CD',

@@ -14,6 +14,14 @@ function stopIfAborted(signal) {
   if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
 }
 
+/** Runs a job for about `budgetMs`, and answers its last step: `{done, value}`. */
+export function runOneSlice(job, budgetMs = SLICE_MS) {
+  const deadline = performance.now() + budgetMs;
+  let step = job.next();
+  while (!step.done && performance.now() < deadline) step = job.next();
+  return step;
+}
+
 /**
  * Runs a job without freezing the screen. Once `signal` aborts, it rejects with an error whose
  * name is `AbortError`.
@@ -27,9 +35,7 @@ export async function runInSlices(job, { onProgress, signal } = {}) {
   try {
     for (;;) {
       stopIfAborted(signal);
-      const deadline = performance.now() + SLICE_MS;
-      let step = job.next();
-      while (!step.done && performance.now() < deadline) step = job.next();
+      const step = runOneSlice(job);
       if (step.done) return step.value;
       onProgress?.(step.value);
       await nextTurn();
@@ -38,6 +44,22 @@ export async function runInSlices(job, { onProgress, signal } = {}) {
     // Runs the `finally` blocks of a job that was stopped half way.
     job.return();
   }
+}
+
+/**
+ * `runInSlices` for work that awaits, such as writing files: call `await pace(share)` between its
+ * steps. A phone writes at once, so awaiting the write alone would not let the screen draw.
+ */
+export function createPacer({ onProgress, signal }) {
+  let deadline = performance.now() + SLICE_MS;
+  return async function pace(share) {
+    if (performance.now() >= deadline) {
+      onProgress?.(share);
+      await nextTurn();
+      deadline = performance.now() + SLICE_MS;
+    }
+    stopIfAborted(signal);
+  };
 }
 
 /** Runs a job to its end at once: for small inputs, and where there is no screen. */

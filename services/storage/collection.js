@@ -1,5 +1,6 @@
 import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { createStore } from 'zustand';
+import { putTogether } from './putTogether';
 import { pack, storageKey, unpack } from './storedValue';
 
 const RECORDS_PER_BATCH = 100;
@@ -42,8 +43,25 @@ export function createCollection({ keyValue, name, schema }) {
     store.setState({ records });
   }
 
+  /** @returns {Promise<import('./putTogether').StagedChange>} */
+  async function stage(list, pace) {
+    await loading;
+    const checked = [];
+    const entries = [];
+    for (const [index, item] of list.entries()) {
+      // What wouldn't pass the schema on the next start must not count as saved.
+      const record = schema.parse(item);
+      checked.push(record);
+      entries.push([keyOf(record.id), pack(record)]);
+      await pace(index);
+    }
+    const add = (records) => checked.forEach((record) => records.set(record.id, record));
+    return { entries, finish: () => change(add) };
+  }
+
   return {
     store,
+    stage,
 
     load() {
       loading = readAll().then(store.setState, () => store.setState({ status: 'failed' }));
@@ -51,13 +69,7 @@ export function createCollection({ keyValue, name, schema }) {
     },
 
     /** Adds or replaces records: all of them, or none. */
-    async put(list) {
-      // What wouldn't pass the schema on the next start must not count as saved.
-      const checked = list.map((record) => schema.parse(record));
-      await loading;
-      await keyValue.write(checked.map((record) => [keyOf(record.id), pack(record)]));
-      change((records) => checked.forEach((record) => records.set(record.id, record)));
-    },
+    put: (list) => putTogether(keyValue, [[{ stage }, list]]),
 
     async remove(ids) {
       await loading;

@@ -1,5 +1,6 @@
 import { createCollection } from './collection';
 import { createLineCollection } from './lineCollection';
+import { putTogether } from './putTogether';
 import { createSavedState } from './savedState';
 
 /** Opens the stores of saved data on the storage drivers. Each starts loading at once. */
@@ -24,6 +25,8 @@ export function createStorage({ keyValue, files, newId }, notices) {
 
     lines: (name, { split, join }) =>
       loaded(createLineCollection({ keyValue, files, newId, name, split, join })),
+
+    putTogether: (changes, options) => putTogether(keyValue, changes, options),
 
     /** Resolves once every saved state is in. Collections report their own `status`. */
     statesLoaded: () => Promise.all(stateLoads),

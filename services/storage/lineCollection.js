@@ -5,6 +5,7 @@ import { thinLine } from '@tarnway/core/geo/simplify';
 import { z } from 'zod';
 import { createCollection } from './collection';
 import { readPointFile, writePointFile } from './pointFile';
+import { putTogether } from './putTogether';
 
 const OUTLINE_POINTS = 40;
 
@@ -50,16 +51,43 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
     await discard((await files.list(name)).filter((file) => !owned.has(file)));
   }
 
-  async function writeItem(item, file, options) {
+  async function writeItem(item, file, pace) {
     const { summary, line, ...content } = split(item);
-    await writePointFile(files, pathOf(file), content, options);
+    await writePointFile(files, pathOf(file), content, pace);
     const coordinates = thinLine(line, OUTLINE_POINTS);
     const outline = polyline.fromGeoJSON({ type: 'LineString', coordinates });
     return { ...summary, bbox: bboxOfLine(line), outline, file };
   }
 
+  /** @returns {Promise<import('./putTogether').StagedChange>} */
+  async function stage(items, pace) {
+    await loading;
+    const newFiles = [];
+    const oldFiles = filesOf(items.map((item) => item.id));
+    const abandon = () => discard(newFiles);
+    try {
+      const list = [];
+      for (const [index, item] of items.entries()) {
+        newFiles.push(`${newId()}.jsonl`);
+        list.push(await writeItem(item, newFiles[index], (share) => pace(index + share)));
+      }
+      const { entries, finish: showSummaries } = await summaries.stage(list, () =>
+        pace(list.length),
+      );
+      const finish = () => {
+        showSummaries();
+        return discard(oldFiles);
+      };
+      return { entries, finish, abandon };
+    } catch (error) {
+      await abandon();
+      throw error;
+    }
+  }
+
   return {
     store: summaries.store,
+    stage,
 
     load() {
       loading = summaries.load().then(() => Promise.allSettled([clearStrayFiles()]));
@@ -67,21 +95,7 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
     },
 
     /** Adds or replaces whole items: all of them, or none. */
-    async put(items, options) {
-      await loading;
-      const newFiles = items.map(() => `${newId()}.jsonl`);
-      const oldFiles = filesOf(items.map((item) => item.id));
-      try {
-        const list = [];
-        for (const [i, item] of items.entries())
-          list.push(await writeItem(item, newFiles[i], options));
-        await summaries.put(list);
-      } catch (error) {
-        await discard(newFiles);
-        throw error;
-      }
-      await discard(oldFiles);
-    },
+    put: (items, options) => putTogether(keyValue, [[{ stage }, items]], options),
 
     /** The whole item. Rejects if its file can't be read. */
     async open(id) {

@@ -12,13 +12,17 @@ import { pack, unpack } from './storedValue';
 const POINTS_PER_LINE = 1000;
 const headerSchema = z.object({ details: z.looseObject({}), lengths: z.array(z.int()) });
 
-/** @param {PointFile} content */
-export async function writePointFile(files, path, { details, parts }, { signal } = {}) {
+/**
+ * @param {PointFile} content
+ * @param {(share: number) => Promise<void>} pace Awaited between chunks.
+ */
+export async function writePointFile(files, path, { details, parts }, pace) {
   const points = parts.flat();
-  const lines = [pack({ details, lengths: parts.map((part) => part.length) })];
-  const addLine = (start, end) => lines.push(JSON.stringify(points.slice(start, end)));
-  await runInSlices(inBatches(points.length, POINTS_PER_LINE, addLine), { signal });
-  await files.write(path, lines.join('\n'));
+  await files.write(path, pack({ details, lengths: parts.map((part) => part.length) }));
+  for (let start = 0; start < points.length; start += POINTS_PER_LINE) {
+    await pace(start / points.length);
+    await files.append(path, `\n${JSON.stringify(points.slice(start, start + POINTS_PER_LINE))}`);
+  }
 }
 
 /** @returns {Promise<PointFile>} Rejects if the file is missing, damaged or cut short. */
