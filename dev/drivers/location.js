@@ -15,7 +15,8 @@ export const location = {
   openSettings: async () => allow(),
 
   watch(onFix) {
-    const report = ({ place, accuracyM }) => onFix({ ...place, accuracyM, timeMs: Date.now() });
+    const report = ({ place, accuracyM, hasSignal }) =>
+      hasSignal && onFix({ ...place, accuracyM, timeMs: gps.now() });
     const stop = gps.subscribe(report);
     window.addEventListener('pagehide', stop);
     report(gps.getState());

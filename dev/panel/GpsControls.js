@@ -13,7 +13,7 @@ const PERMISSIONS = Object.entries({
 const ACCURACIES = [5, 20, 50, 500].map((metres) => [metres, `± ${metres} m`]);
 
 export default function GpsControls({ appServices }) {
-  const { permission, place, accuracyM } = useStore(gps);
+  const { permission, place, accuracyM, hasSignal, notification } = useStore(gps);
 
   function handlePermission(chosen) {
     gps.setState({ permission: chosen });
@@ -43,6 +43,15 @@ export default function GpsControls({ appServices }) {
         value={permission}
         onChange={handlePermission}
       />
+      <label>
+        Signal
+        <input
+          type="checkbox"
+          checked={hasSignal}
+          onChange={(event) => gps.setState({ hasSignal: event.target.checked })}
+        />
+      </label>
+      {notification && <p>Notification: {notification.title}</p>}
     </section>
   );
 }

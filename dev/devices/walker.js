@@ -1,0 +1,104 @@
+import {
+  bearingDeg,
+  distancesAlong,
+  longitudeScale,
+  METRES_PER_DEGREE,
+} from '@tarnway/core/geo/distance';
+import { createStore } from 'zustand';
+import { noise } from '../../tests/support/simulatedFixes.mjs';
+
+const TICK_MS = 100;
+const NOISE_MEMORY_S = 60;
+
+function placeBetween(from, to, share) {
+  const [lon, lat, ele] = [0, 1, 2].map((axis) => from[axis] + (to[axis] - from[axis]) * share);
+  return { lat, lon, ele: from[2] == null || to[2] == null ? null : ele };
+}
+
+/** A step for each second along a line, at the speed and with the noise that `pace` has by then. */
+function* stepsAlong(line, pace) {
+  const distances = distancesAlong(line);
+  const lengthM = distances.at(-1);
+  const [east, north] = [1, 2].map((seed) => noise(seed, 1, NOISE_MEMORY_S));
+  let [alongM, next] = [0, 1];
+  while (alongM < lengthM) {
+    const { speedMs, noiseM } = pace.getState();
+    alongM = Math.min(alongM + speedMs, lengthM);
+    while (distances[next] < alongM) next++;
+    const [from, to] = [line[next - 1], line[next]];
+    const share = (alongM - distances[next - 1]) / (distances[next] - distances[next - 1]);
+    const place = placeBetween(from, to, share);
+    place.lat += (north() * noiseM) / METRES_PER_DEGREE;
+    place.lon += (east() * noiseM) / METRES_PER_DEGREE / longitudeScale(place.lat);
+    yield { place, speedMs, headingDeg: bearingDeg(from[0], from[1], to[0], to[1]) };
+  }
+}
+
+const standingAt = (place) => ({ place, speedMs: 0, headingDeg: null });
+
+/**
+ * Carries the simulated GPS, which gives a fix for each second of its clock. During a walk or a
+ * rest that clock runs `timeFactor` times as fast as the real one.
+ */
+export function createWalker(gps) {
+  const store = createStore(() => ({ speedMs: 1.4, timeFactor: 10, noiseM: 3, isBusy: false }));
+  const listeners = new Set();
+  let outing = null;
+  let lastFixMs = gps.now();
+
+  function stop() {
+    outing?.onEnd();
+    outing = null;
+    store.setState({ isBusy: false });
+  }
+
+  function setOff(steps, pace) {
+    stop();
+    store.setState({ ...pace, isBusy: true });
+    return new Promise((onEnd) => (outing = { steps, onEnd }));
+  }
+
+  function nextStep(place) {
+    const step = outing?.steps.next().value;
+    if (outing && !step) stop();
+    return step ?? standingAt(place);
+  }
+
+  function tick() {
+    const { accuracyM, hasSignal } = gps.getState();
+    let { place, clockAheadMs } = gps.getState();
+    const wasBusy = Boolean(outing);
+    if (wasBusy) clockAheadMs += TICK_MS * (store.getState().timeFactor - 1);
+    const fixes = [];
+    while (lastFixMs + 1000 <= Date.now() + clockAheadMs) {
+      lastFixMs += 1000;
+      const { place: reached, ...motion } = nextStep(place);
+      place = reached;
+      fixes.push({ ele: null, ...place, ...motion, accuracyM, timeMs: lastFixMs });
+      // The clock stops running ahead at the moment when the walk ends.
+      if (wasBusy && !outing) clockAheadMs = Math.max(lastFixMs, gps.now()) - Date.now();
+    }
+    if (wasBusy) gps.setState({ place, clockAheadMs });
+    if (hasSignal && fixes.length > 0) listeners.forEach((listener) => listener(fixes));
+  }
+
+  setInterval(tick, TICK_MS);
+
+  return {
+    store,
+    stop,
+
+    /** Resolves at the line's end. `pace` may hold `speedMs`, `timeFactor` and `noiseM`. */
+    walk: (line, pace) => setOff(stepsAlong(line, store), pace),
+
+    /** Resolves after standing still for so many seconds of the simulated clock. */
+    rest: (seconds, pace) =>
+      setOff(Array(seconds).fill(standingAt(gps.getState().place)).values(), pace),
+
+    /** Calls back with each batch of fixes, until the returned function is called. */
+    listen(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
