@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
 const BACKGROUND = '#101014';
+const LOCATION_PURPOSE =
+  'Tarnway shows where you are, records your track and guides you, also with the screen off.';
 const { API_URL, EAS_BUILD_PROFILE, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
 
 if (['preview', 'production'].includes(EAS_BUILD_PROFILE) && !API_URL?.startsWith('https://')) {
@@ -19,6 +21,8 @@ module.exports = {
   ios: { bundleIdentifier: 'app.tarnway', supportsTablet: true },
   android: {
     package: 'app.tarnway',
+    // expo-task-manager schedules lasting jobs, and crashes at the first fix without the first.
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       backgroundColor: BACKGROUND,
@@ -38,7 +42,13 @@ module.exports = {
     ],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Tarnway shows where you are on the map and on your route.' },
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
     ],
   ],
   extra: { apiUrl: API_URL || 'http://localhost:8080' },

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { documents } from './documents';
+import { backgroundLocation } from './backgroundLocation';
 import { files } from './files';
 import { keyValue } from './keyValue';
 import { location } from './location';
@@ -11,6 +12,8 @@ import { network } from './network';
 export const phoneDrivers = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
   newId: randomUUID,
+  now: () => Date.now(),
+  backgroundLocation,
   documents,
   files,
   keyValue,

@@ -25,7 +25,9 @@ export default function Shell({ services }) {
     services.storage.statesLoaded().then(() => setIsLoaded(true));
     // The user may be back from changing the permission in the system's settings.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') services.position.checkPermission();
+      if (state !== 'active') return;
+      services.position.checkPermission();
+      services.fixStream.refresh();
     });
     return () => subscription.remove();
   }, [services]);

@@ -5,6 +5,7 @@ import { createApi } from '../services/api';
 import { bookmarkSchema } from '../services/bookmarks';
 import { comparisonSchema } from '../services/comparisons';
 import { createConnection } from '../services/connection';
+import { createFixStream } from '../services/fixStream';
 import { createNotices } from '../services/notices';
 import { createPosition } from '../services/position';
 import { createQueries } from '../services/queries';
@@ -21,11 +22,13 @@ export function createServices(drivers) {
   const notices = createNotices();
   const storage = createStorage(drivers, notices);
   const connection = createConnection(drivers.network);
+  const fixStream = createFixStream(drivers.backgroundLocation);
   return {
     drivers,
     notices,
     storage,
     connection,
+    fixStream,
     api: createApi({ baseUrl: drivers.apiUrl, connection }),
     queries: createQueries(connection),
     position: createPosition(drivers.location),

@@ -1,7 +1,13 @@
 import { createSimulatedGps } from './simulatedGps';
+import { createWalker } from './walker';
+
+function createDevices() {
+  const gps = createSimulatedGps();
+  return { gps, walker: createWalker(gps) };
+}
 
 /**
  * The simulated hardware. It lives in the top window, so that the workbench's panel and the app in
  * its frame share it, and it outlasts a restart of the app.
  */
-export const devices = (window.top.tarnwayDevices ??= { gps: createSimulatedGps() });
+export const devices = (window.top.tarnwayDevices ??= createDevices());

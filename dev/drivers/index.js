@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { keyValue } from '../../drivers/keyValue';
 import { network } from '../../drivers/network';
 import { apiUrl } from '../apiUrl';
+import { devices } from '../devices';
+import { backgroundLocation } from './backgroundLocation';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
@@ -11,6 +13,8 @@ import { map } from './map';
 export const browserDrivers = {
   apiUrl,
   newId: randomUUID,
+  now: devices.gps.now,
+  backgroundLocation,
   documents,
   files,
   keyValue,

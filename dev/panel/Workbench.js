@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import GpsControls from './GpsControls';
 import ServerControls from './ServerControls';
+import WalkControls from './WalkControls';
 import './workbench.css';
 
 /** The app in a phone-sized frame, beside the controls for its simulated surroundings. */
@@ -18,6 +19,7 @@ export default function Workbench() {
           </button>
         </header>
         <GpsControls appServices={appServices} />
+        <WalkControls appServices={appServices} />
         <ServerControls />
       </aside>
     </div>

@@ -27,3 +27,18 @@ test('a release build without an https server address is refused', async () => {
   const env = { EAS_BUILD_PROFILE: 'production', API_URL: 'http://tarnway.example' };
   await assert.rejects(runExpo(['config'], env), /Set API_URL/);
 });
+
+test('fixes can go on with the screen off, under the while-in-use permission alone', () => {
+  const names = manifest['uses-permission'].map(({ $ }) => $['android:name'].split('.').at(-1));
+  const needed = [
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+  ];
+  for (const name of needed) assert.ok(names.includes(name), name);
+  assert.ok(!names.includes('ACCESS_BACKGROUND_LOCATION'));
+  assert.ok(infoPlist.UIBackgroundModes.includes('location'));
+  assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /records your track.*screen off/);
+});
