@@ -44,7 +44,7 @@ function* buildStrips(spots) {
 /** `span` is 1 to measure to the segments between the spots, and 0 to the spots alone. */
 function* buildSearch(spots, span) {
   const { firstLeaf, firsts, lasts, widths } = yield* buildStrips(spots);
-  const best = { gapM: Infinity, index: 0 };
+  const best = { gapM: Infinity, leaf: firstLeaf };
   // Spots are asked for along a line, and a node comes no nearer than by the distance travelled.
   // So each node notes how far the travel must go before it can be reached.
   const reachedAtM = new Float64Array(widths.length);
@@ -55,21 +55,21 @@ function* buildSearch(spots, span) {
   function leastGapM(spot, node) {
     const knownM = reachedAtM[node] - travelledM;
     if (knownM >= best.gapM) return knownM;
-    if (best.index >= firsts[node] && best.index < lasts[node]) return 0;
     const gapM = gapToChord(spot, spots, firsts[node], lasts[node]) - widths[node];
     reachedAtM[node] = travelledM + gapM;
     return gapM;
   }
 
-  function searchLeaf(spot, node) {
-    reachedAtM[node] = Infinity;
-    for (let index = firsts[node]; index + span <= lasts[node]; index++) {
+  function searchLeaf(spot, leaf) {
+    let leafGapM = Infinity;
+    for (let index = firsts[leaf]; index + span <= lasts[leaf]; index++) {
       const gapM = gapToChord(spot, spots, index, index + span);
-      if (travelledM + gapM < reachedAtM[node]) reachedAtM[node] = travelledM + gapM;
-      if (gapM >= best.gapM) continue;
-      best.gapM = gapM;
-      best.index = index;
+      if (gapM < leafGapM) leafGapM = gapM;
     }
+    reachedAtM[leaf] = travelledM + leafGapM;
+    if (leafGapM >= best.gapM) return;
+    best.gapM = leafGapM;
+    best.leaf = leaf;
   }
 
   function search(spot, node) {
@@ -88,8 +88,13 @@ function* buildSearch(spots, span) {
   return function nearestGapM(spot) {
     travelledM += gapBetween(lastSpot, spot);
     lastSpot = spot;
-    best.gapM = gapToChord(spot, spots, best.index, best.index + span);
-    search(spot, 1);
+    best.gapM = Infinity;
+    // The last answer's leaf is the likeliest. The siblings on the way up from it are all the rest.
+    searchLeaf(spot, best.leaf);
+    for (let node = best.leaf; node > 1; node >>= 1) {
+      const sibling = node ^ 1;
+      if (leastGapM(spot, sibling) < best.gapM) search(spot, sibling);
+    }
     return best.gapM;
   };
 }
