@@ -7,8 +7,9 @@ export const MAX_QUERY_LENGTH = 200;
 /** A shorter word must start a word of the name, or two letters would find nearly everything. */
 export const MIN_INFIX_LENGTH = 3;
 
-const QUALITY = { whole: 1, kind: 0.75, opening: 0.7, wordStart: 0.6, infix: 0.4, context: 0.3 };
+const QUALITY = { whole: 1, kind: 0.75, opening: 0.7, wordStart: 0.6, infix: 0.4 };
 const FINISHED_WORD_BONUS = 0.1;
+const SHARE_WITH_TOWN_OR_KIND = 0.8;
 
 /** Folds names into the one text that is searched: `| pfalzerhutte | pfaelzerhuette |`. */
 export function searchableText(names) {
@@ -63,6 +64,6 @@ export function matchQuality(words, { names, towns = '', kind }) {
   const isItsKind = (word) => kindsCalled(word).includes(kind);
   const fits = (word) => inName.includes(word) || isItsKind(word) || towns.includes(` ${word}`);
   if (!words.every(fits)) return 0;
-  if (inName.length > 0) return (qualityInName(names, inName) + QUALITY.context) / 2;
+  if (inName.length > 0) return qualityInName(names, inName) * SHARE_WITH_TOWN_OR_KIND;
   return words.some(isItsKind) ? QUALITY.kind : 0;
 }

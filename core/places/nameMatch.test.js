@@ -55,6 +55,11 @@ test('every word must match, in any order, in the name or its town', () => {
   assert.equal(quality('vaduz landstr', 'Landstrasse', ['Schaan']), 0);
 });
 
+test('a whole name with its town beats a longer name that holds both', () => {
+  const query = 'landstrasse triesen';
+  assert.ok(quality(query, 'Landstrasse', ['Triesen']) > quality(query, 'Landstrasse bis Triesen'));
+});
+
 test('punctuation alone matches nothing', () => {
   assert.deepEqual(queryReadings('"*| -'), []);
 });

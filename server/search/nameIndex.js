@@ -36,6 +36,8 @@ export function storeNames(db, entries) {
     );
     -- Small pages let a query skip through the long list of a common term.
     INSERT INTO place_index (place_index, rank) VALUES ('pgsz', 500);
+    -- One merge at the end does the work of many on the way.
+    INSERT INTO place_index (place_index, rank) VALUES ('automerge', 0);
   `);
   const insertPlace = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertTerms = db.prepare('INSERT INTO place_index (rowid, terms) VALUES (?, ?)');

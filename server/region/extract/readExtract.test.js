@@ -81,7 +81,9 @@ test('elements come back with their tags, positions and references', async () =>
 test("the box is the header's, or else the one around the nodes", async () => {
   const bbox = [-71, -34, -69, -33];
   assert.deepEqual((await readBytes(bytesOf({ bbox, ...elements }))).bbox, bbox);
-  assert.deepEqual((await readBytes(whole)).bbox, [-70.2, -33.7654321, -70, -33.5]);
+  for (const bytes of [whole, bytesOf({ bbox: [-180, -90, 180, 90], ...elements })]) {
+    assert.deepEqual((await readBytes(bytes)).bbox, [-70.2, -33.7654321, -70, -33.5]);
+  }
 });
 
 test('ways may come before their nodes, and nodes in any order', async () => {

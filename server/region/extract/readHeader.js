@@ -5,6 +5,7 @@ const HEADER = { bbox: 1, requiredFeature: 4 };
 const BBOX_SIDES = { 1: 'west', 2: 'east', 3: 'north', 4: 'south' };
 const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 const NANODEGREES_PER_DEGREE = 1e9;
+const PLANET_WIDTH_DEG = 359;
 
 function readSide(field, sides, pbf) {
   if (BBOX_SIDES[field]) sides[BBOX_SIDES[field]] = pbf.readSVarint() / NANODEGREES_PER_DEGREE;
@@ -23,7 +24,9 @@ function readField(field, header, pbf) {
   if (field === HEADER.requiredFeature) checkFeature(pbf.readString());
   else if (field === HEADER.bbox) {
     const { west, south, east, north } = pbf.readMessage(readSide, {});
-    if (west < east && south < north) header.bbox = [west, south, east, north];
+    // Some tools copy the planet's box into whatever they cut from it.
+    const isPlanet = east - west > PLANET_WIDTH_DEG;
+    if (west < east && south < north && !isPlanet) header.bbox = [west, south, east, north];
   }
 }
 
