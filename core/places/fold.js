@@ -20,6 +20,8 @@ const DIGRAPH_LETTER = new RegExp(`[${Object.keys(DIGRAPHS).join('')}]`, 'g');
 /** This many such letters in a name vary freely. Any more follow the last of them. */
 const MAX_FREE_LETTERS = 3;
 
+const SAINT = /\b(sankt|saint|sint)\b/g;
+
 // Accents, soft hyphens, the dot in Catalan "l·l", and the apostrophe in "Arthur's Seat".
 const SILENT = /[\u0300-\u036f]|[\u00ad·]|['’](?=s\b)/g;
 const BETWEEN_WORDS = /[^\p{L}\p{N}\p{M}]+/gu;
@@ -35,7 +37,7 @@ export function foldText(text) {
     .trim();
 }
 
-/** The folded ways to type a text, from `hutte` first to `huette` last. */
+/** The folded ways to type a text, from `sankt jorg` first to `st joerg` last. Some may repeat. */
 export function spellingsOf(text) {
   const lower = text.normalize('NFC').toLowerCase();
   const freeLetters = Math.min(lower.match(DIGRAPH_LETTER)?.length ?? 0, MAX_FREE_LETTERS);
@@ -45,6 +47,7 @@ export function spellingsOf(text) {
       const isSpeltOut = (choices >> Math.min(seen++, freeLetters - 1)) & 1;
       return isSpeltOut ? DIGRAPHS[letter] : letter;
     };
-    return foldText(lower.replace(DIGRAPH_LETTER, spell));
-  });
+    const folded = foldText(lower.replace(DIGRAPH_LETTER, spell));
+    return [folded, folded.replace(SAINT, 'st')];
+  }).flat();
 }

@@ -42,10 +42,15 @@ for (const [kind, { label, aliases = '' }] of Object.entries(PLACE_KINDS)) {
 /** The kinds of place that a word such as "huts" asks for. */
 export const kindsCalled = (word) => KINDS_BY_WORD.get(singular(word)) ?? [];
 
+/** "Triesen" fits Triesen better than it fits Triesenberg. */
+function finishBonus(text, words) {
+  return text.includes(`${words[words.length - 1]} `) ? FINISHED_WORD_BONUS : 0;
+}
+
 function qualityInName(text, words) {
   const phrase = words.join(' ');
   if (text.includes(`| ${phrase} |`)) return QUALITY.whole;
-  const bonus = text.includes(`${words[words.length - 1]} `) ? FINISHED_WORD_BONUS : 0;
+  const bonus = finishBonus(text, words);
   if (text.includes(`| ${phrase}`)) return QUALITY.opening + bonus;
   const startsWords = words.every((word) => text.includes(` ${word}`));
   return (startsWords ? QUALITY.wordStart : QUALITY.infix) + bonus;
@@ -64,6 +69,6 @@ export function matchQuality(words, { names, towns = '', kind }) {
   const isItsKind = (word) => kindsCalled(word).includes(kind);
   const fits = (word) => inName.includes(word) || isItsKind(word) || towns.includes(` ${word}`);
   if (!words.every(fits)) return 0;
-  if (inName.length > 0) return qualityInName(names, inName) * SHARE_WITH_TOWN_OR_KIND;
-  return words.some(isItsKind) ? QUALITY.kind : 0;
+  if (inName.length === 0) return words.some(isItsKind) ? QUALITY.kind : 0;
+  return qualityInName(names, inName) * SHARE_WITH_TOWN_OR_KIND + finishBonus(towns, words);
 }

@@ -26,6 +26,8 @@ test('case, accents, punctuation and spelt-out umlauts make no difference', () =
     ['arthurs seat', 'Arthur’s Seat'],
     ['l hospitalet', "l'Hospitalet"],
     [' st.  anton ', 'St-Anton'],
+    ['Sankt Jörg', 'St. Jörg'],
+    ['st veran', 'Saint-Véran'],
     ['ΟΛΥΜΠΟΣ', 'Όλυμπος'],
     ['富士山', '富士山'],
   ]) {

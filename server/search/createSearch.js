@@ -72,6 +72,16 @@ export function createSearch(db) {
     return matches.length > 0 ? matches : streets;
   }
 
+  /** Pasted places end in a county or country, which is not indexed: "Malbun, Liechtenstein". */
+  function matchLeadingParts(query, near) {
+    const parts = query.split(',');
+    for (const text of new Set([query, parts.slice(0, 2).join(), parts[0]])) {
+      const matches = matchPlaces(text, near);
+      if (matches.length > 0) return matches;
+    }
+    return [];
+  }
+
   function hitOf({ place, house }) {
     const hit = names.hitOf(place.number);
     if (!house) return { ...hit, poi: PLACE_KINDS[hit.kind].category && pois.byOsmId(hit.osmId) };
@@ -83,7 +93,7 @@ export function createSearch(db) {
   function findHits(query, near) {
     const typed = parseCoordinates(query);
     if (typed) return [{ name: query, ...typed, kind: 'coordinates' }];
-    return matchPlaces(query, near)
+    return matchLeadingParts(query, near)
       .map((match) => ({ ...match, score: scoreOf(match, near) }))
       .sort((a, b) => b.score - a.score)
       .slice(0, MAX_HITS)

@@ -91,6 +91,11 @@ test('any village along a street narrows the search to it', async () => {
   assert.deepEqual(await namesFor('oberau talstrasse'), ['Talstraße']);
 });
 
+test('a country after a comma is passed over', async () => {
+  assert.deepEqual(await namesFor('Talstraße, Unterau, Austria'), ['Talstraße']);
+  assert.deepEqual(await namesFor('Unterau, Tyrol, Austria'), ['Unterau']);
+});
+
 test('a house number finds the house, in each village that has one', async () => {
   assert.deepEqual(await namesFor('7a Talstraße'), ['Talstraße 7 A', 'Talstraße 7 A']);
   const hits = await search('Talstr. 7 a, Unterau');
