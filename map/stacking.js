@@ -9,7 +9,7 @@ export const STACKING = {
   route: 21,
   track: 31,
   placePin: 40,
+  positionPin: 45,
   waypointPin: 50,
   chosenPin: 60,
-  positionPin: 70,
 };

@@ -9,7 +9,7 @@ export default function useRevealPlan(mapRef, { waypoints }, { route, isRouting 
     if (!isDue.current || isRouting) return;
     const points = [...waypoints.map(({ lon, lat }) => [lon, lat]), ...(route?.geometry ?? [])];
     if (points.length === 1) mapRef.current.move({ center: waypoints[0] });
-    if (points.length > 1) mapRef.current.reveal(bboxOfLine(points), { right: size.mapButton });
+    if (points.length > 1) mapRef.current.fit(bboxOfLine(points), { right: size.mapButton });
     isDue.current = waypoints.length > 1 && !route;
   }, [mapRef, waypoints, route, isRouting]);
   return () => (isDue.current = true);
