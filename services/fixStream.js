@@ -1,3 +1,4 @@
+import { isWeakFix } from '@tarnway/core/tracks/fixCleaner';
 import { createStore } from 'zustand';
 import { createTurns } from './turns';
 
@@ -20,7 +21,7 @@ const NOTIFICATION_BODY = 'Tarnway is using GPS. Tap to open it.';
  * @param {import('../drivers/backgroundLocation').BackgroundLocationDriver} driver
  */
 export function createFixStream(driver) {
-  const store = createStore(() => ({ hasFailed: false }));
+  const store = createStore(() => ({ hasFailed: false, heardAtMs: 0, isWeak: false }));
   const members = [];
   const inTurn = createTurns();
   const holders = () => members.filter((member) => member.isHolding);
@@ -56,7 +57,9 @@ export function createFixStream(driver) {
   }
 
   driver.listen(async (batch) => {
+    if (batch.length === 0) return;
     const fixes = [...batch].sort((a, b) => a.timeMs - b.timeMs);
+    store.setState({ heardAtMs: Date.now(), isWeak: isWeakFix(fixes.at(-1)) });
     await Promise.all(members.map((member) => deliver(member, fixes).catch(console.error)));
     if (holders().length === 0) await refresh();
   });
@@ -65,7 +68,10 @@ export function createFixStream(driver) {
   refresh();
 
   return {
-    /** `hasFailed` is true while the system refuses the stream. `refresh` tries again. */
+    /**
+     * `hasFailed` is true while the system refuses the stream; `refresh` tries again. `heardAtMs`
+     * and `isWeak` tell of the latest fix.
+     */
     store,
 
     /** Call it when the app comes to the front: only then can Android bring its service back. */

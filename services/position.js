@@ -2,11 +2,12 @@ import { createStore } from 'zustand';
 
 /**
  * Where the user is, for the screens. The GPS runs only while one of them watches.
+ * `permission` is null until it has been read.
  *
  * @param {import('../drivers/location').LocationDriver} location
  */
 export function createPosition(location) {
-  const store = createStore(() => ({ permission: 'unasked', fix: null }));
+  const store = createStore(() => ({ permission: null, fix: null }));
   let watchers = 0;
   let stopGps = null;
 
