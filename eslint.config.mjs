@@ -37,7 +37,7 @@ const restrict = (folder, patterns) => ({
 const NO_DEV = ban(folders(['dev', 'tests', 'bench']), 'Shipped code never imports dev tooling.');
 const NO_SERVER = ban(`^@tarnway/server|${folders(['server'])}`, 'Share code through core/.');
 const NO_DEVICE = ban(
-  `^(expo-(?!status-bar)|react-native-maps|@react-native-(async-storage|community))|${folders(['drivers'])}`,
+  `^(expo-(?!status-bar)|react-native-maps|@react-native-(async-storage|community/(?!slider)))|${folders(['drivers'])}`,
   'Use the driver that the entry point hands in.',
 );
 

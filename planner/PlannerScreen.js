@@ -6,6 +6,7 @@ import MapChrome from '../map/components/MapChrome';
 import MapStage from '../map/components/MapStage';
 import OutdoorMap from '../map/components/OutdoorMap';
 import useRememberedView from '../map/hooks/useRememberedView';
+import useRequestedBbox from '../map/hooks/useRequestedBbox';
 import useScrubbedPlace from '../map/hooks/useScrubbedPlace';
 import PlannedLineLayer from '../map/layers/PlannedLineLayer';
 import PositionLayer from '../map/layers/PositionLayer';
@@ -36,6 +37,7 @@ export default function PlannerScreen({ navigation }) {
   const placing = usePlacing(draft, plan);
   const mapRef = useRef(null);
   const view = useRememberedView(mapRef);
+  useRequestedBbox(mapRef);
   const revealPlan = useRevealPlan(mapRef, draft, plan);
   const scrubbed = useScrubbedPlace();
   const insets = useSafeAreaInsets();

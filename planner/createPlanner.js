@@ -1,6 +1,6 @@
 import { MAX_WAYPOINTS } from '@tarnway/core/routing/routeRequest';
 import { createStore } from 'zustand';
-import { draftSchema, rearranged } from './draft';
+import { draftSchema, isSameRequest, rearranged, requestOf } from './draft';
 
 const MAX_UNDO_STEPS = 100;
 
@@ -66,6 +66,10 @@ export function createPlanner({ storage, notices, newId }) {
       activity !== draft.getState().activity && edit({ activity, options: {} }),
     setOptions: (changes) => edit({ options: { ...draft.getState().options, ...changes } }),
     startOver: () => edit({ waypoints: [], options: {}, routeId: null }),
+
+    /** Whether opening this saved route would replace a different plan. */
+    holdsOtherPlan: (route) =>
+      waypointsNow().length > 0 && !isSameRequest(requestOf(draft.getState()), requestOf(route)),
 
     openRoute({ id, activity, options = {}, waypoints }) {
       const withIds = waypoints.map((waypoint) => ({ ...waypoint, id: newId() }));

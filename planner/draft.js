@@ -39,6 +39,8 @@ export function requestOf({ activity, options, waypoints }) {
   };
 }
 
+export const isSameRequest = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 /** The waypoints in a new order. A leg stays straight only while its two ends are neighbours. */
 export function rearranged(before, after) {
   const straightLegs = new Set();

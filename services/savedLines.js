@@ -21,6 +21,9 @@
  * @property {string} createdAt
  */
 
+/** The day that an item goes by: when a track was made outdoors, if it knows. */
+export const dateOf = (summary) => summary.startedAt ?? summary.createdAt;
+
 export const routeLayout = {
   split({ geometry, waypoints, legs, steps, warnings, surfaces, wayTypes, supplies, ...summary }) {
     const details = { waypoints, legs, steps, warnings, surfaces, wayTypes, supplies };

@@ -1,5 +1,10 @@
+import CompareScreen from '../compare/CompareScreen';
+import PartnerScreen from '../compare/PartnerScreen';
 import HomeScreen from '../home/HomeScreen';
+import DetailScreen from '../library/DetailScreen';
 import LibraryScreen from '../library/LibraryScreen';
+import LineMapScreen from '../library/LineMapScreen';
+import TrimScreen from '../library/TrimScreen';
 import PlannerScreen from '../planner/PlannerScreen';
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
@@ -17,6 +22,11 @@ export const TABS = {
     icon: 'albums',
     screens: {
       Library: { component: LibraryScreen, title: 'Library' },
+      Detail: { component: DetailScreen, title: 'Details' },
+      LineMap: { component: LineMapScreen },
+      Trim: { component: TrimScreen },
+      Partner: { component: PartnerScreen, title: 'Compare' },
+      Compare: { component: CompareScreen },
     },
   },
 };

@@ -20,18 +20,18 @@ const wholeNumbers = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 const days = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
 
 // `|| 0` turns −0 into 0.
-const whole = (value) => wholeNumbers.format(Math.round(value) || 0);
+export const wholeText = (value) => wholeNumbers.format(Math.round(value) || 0);
 const orUnknown = (write) => (value) => (value == null ? UNKNOWN : write(value));
 
 /** Writers of metres and metres per second, in `metric` or `imperial` units. */
 export function quantitiesIn(units) {
   const system = SYSTEMS[units];
-  const height = (metres) => `${whole(metres / system.shortM)} ${system.short}`;
+  const height = (metres) => `${wholeText(metres / system.shortM)} ${system.short}`;
 
   function distance(metres) {
     if (Math.round(metres / system.shortM) < system.longFrom) return height(metres);
     const long = metres / system.longM;
-    const digits = long < 99.95 ? long.toFixed(long < 9.995 ? 2 : 1) : whole(long);
+    const digits = long < 99.95 ? long.toFixed(long < 9.995 ? 2 : 1) : wholeText(long);
     return `${digits} ${system.long}`;
   }
 
@@ -50,12 +50,19 @@ export const durationText = orUnknown((seconds) => {
   if (Math.round(seconds) < 60) return `${Math.round(seconds)} s`;
   const minutes = Math.round(seconds / 60);
   if (minutes < 60) return `${minutes} min`;
-  return `${whole(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
+  return `${wholeText(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
 });
+
+/** Such as `+12 min` or `−45 s`. */
+export const timeDeltaText = orUnknown(
+  (seconds) => `${Math.round(seconds) < 0 ? '−' : '+'}${durationText(Math.abs(seconds))}`,
+);
+
+export const percentText = (percent) => `${wholeText(percent)}%`;
 
 export const dayText = orUnknown((isoTime) => days.format(new Date(isoTime)));
 
 export const coordinateText = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 /** Such as `1 route` or `2,000 routes`. */
-export const countText = (count, noun) => `${whole(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const countText = (count, noun) => `${wholeText(count)} ${noun}${count === 1 ? '' : 's'}`;

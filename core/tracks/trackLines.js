@@ -1,11 +1,19 @@
 import { measureRouteJob } from '../figures/routeFigures.js';
-import { asStage } from '../jobs/runInSlices.js';
+import { asStage, finishJob } from '../jobs/runInSlices.js';
 import { asLinePoint, visitPoints } from './trackPoints.js';
 
-/** A line of `[lon, lat, ele]` for each segment that has points. */
-export function trackLines(segments) {
-  return segments.filter((points) => points.length > 0).map((points) => points.map(asLinePoint));
+/** `trackLines` as a job, for a track of any length. */
+export function* trackLinesJob(segments) {
+  const lines = [];
+  yield* visitPoints(segments, (point, previous) => {
+    if (!previous) lines.push([]);
+    lines[lines.length - 1].push(asLinePoint(point));
+  });
+  return lines;
 }
+
+/** A line of `[lon, lat, ele]` for each segment that has points. */
+export const trackLines = (segments) => finishJob(trackLinesJob(segments));
 
 /**
  * A job that makes a route of a track with at least one point: `{activity, waypoints, geometry}`

@@ -2,7 +2,7 @@ import { placeGapM } from '../geo/distance.js';
 import { visitPoints } from './trackPoints.js';
 
 /** Sums of the same steps differ in their last digits, which must not cost a track its end. */
-const ROUNDING_M = 0.001;
+export const ROUNDING_M = 0.001;
 
 /**
  * A job that answers the segments between two distances along a track. It keeps stored points

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { useServices } from '../../services/ServicesContext';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
@@ -10,16 +11,18 @@ import useQuantities from '../../ui/hooks/useQuantities';
 import { color, floating, radius, space } from '../../ui/theme';
 import useActiveLine from '../hooks/useActiveLine';
 
-/** Names the line on the map. A tap calls `onShow` with its box. */
+/** Names the line on the map. A tap opens it, and a button calls `onShow` with its box. */
 export default function ActiveLineCard({ onShow }) {
+  const navigation = useNavigation();
   const { activeLine } = useServices();
-  const { summary } = useActiveLine();
+  const { kind, summary } = useActiveLine();
   const { distance } = useQuantities();
   if (!summary) return null;
   const { icon, label } = ACTIVITY_LOOKS[summary.activity];
+  const detail = { screen: 'Detail', params: { kind, id: summary.id }, initial: false, pop: true };
   return (
-    <Frame style={floating}>
-      <Caption onPress={() => onShow(summary.bbox)}>
+    <Frame $gap={0} style={floating}>
+      <Caption onPress={() => navigation.navigate('LibraryTab', detail)}>
         <Icon name={icon} tone="accent" />
         <Grow>
           <Label variant="label" numberOfLines={1}>
@@ -30,6 +33,12 @@ export default function ActiveLineCard({ onShow }) {
           </Label>
         </Grow>
       </Caption>
+      <IconButton
+        icon="scan"
+        tone="muted"
+        label="Show the whole line"
+        onPress={() => onShow(summary.bbox)}
+      />
       <IconButton
         icon="close"
         tone="muted"

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
 import { color, floating, radius, space } from '../../ui/theme';
+import { CLEAR_OF_CHROME } from '../clearance';
 import ActiveLineCard from './ActiveLineCard';
 import PlanButton from './PlanButton';
 
@@ -12,7 +13,7 @@ export default function HomeButtons({ home: { mapRef } }) {
   return (
     <MapChrome bottom={0}>
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
-      <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox)} />
+      <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
       <Dock style={floating}>
         <PlanButton onPress={() => navigation.navigate('Planner')} />
       </Dock>

@@ -1,7 +1,7 @@
-import SavedRouteLayer from '../../map/layers/SavedRouteLayer';
+import SavedLineLayer from '../../map/layers/SavedLineLayer';
 import useActiveLine from '../hooks/useActiveLine';
 
 export default function ActiveLineLayer() {
-  const { item } = useActiveLine();
-  return item && <SavedRouteLayer route={item} />;
+  const { kind, item } = useActiveLine();
+  return <SavedLineLayer kind={kind} item={item} />;
 }

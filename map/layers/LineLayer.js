@@ -1,16 +1,17 @@
-import { simplifyLine, thinLine } from '@tarnway/core/geo/simplify';
-import { memo, useMemo } from 'react';
+import { sketchLines } from '@tarnway/core/geo/sketch';
+import { memo } from 'react';
+import useJob from '../../ui/hooks/useJob';
 import { ink } from '../../ui/theme';
 import useMapDriver from '../hooks/useMapDriver';
 
-const TOLERANCE_M = 0.5;
-const MAX_DRAWN_POINTS = 5000;
 const CASING_WIDTH = 2;
+
+const sketchOne = (line) => sketchLines([line]);
 
 /** A `[lon, lat]` line with a white casing. */
 function LineLayer({ line, color, width = 6, isDashed, zIndex }) {
   const { Line } = useMapDriver();
-  const points = useMemo(() => simplifyLine(thinLine(line, MAX_DRAWN_POINTS), TOLERANCE_M), [line]);
+  const [points] = useJob(sketchOne, line) ?? [[]];
   if (points.length < 2) return null;
   return (
     <>

@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import useSavedLine from '../../services/useSavedLine';
 import useSupplies from '../../services/useSupplies';
-import { requestOf } from '../draft';
+import { isSameRequest, requestOf } from '../draft';
 
 /** The saved route that a draft came from, for as long as the draft asks for the same. */
 function useUnchangedRoute(routeId, request) {
   const { summary, item, isUnreadable } = useSavedLine('routes', routeId);
-  const isSame = item && JSON.stringify(requestOf(item)) === JSON.stringify(request);
+  const isSame = item && isSameRequest(requestOf(item), request);
   return { unchanged: isSame ? item : null, isOpening: Boolean(summary) && !item && !isUnreadable };
 }
 

@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import Label from '../components/Label';
-import { Column, Grow, Row } from '../components/layout';
+import { Grow, Row } from '../components/layout';
+import useJob from '../hooks/useJob';
 import useQuantities from '../hooks/useQuantities';
-import { space } from '../theme';
+import { DistanceAxis, SideAxis, Tick } from './axes';
 import GradientLegend from './GradientLegend';
 import { profileOf, sampleNearest } from './profile';
 import ProfilePlot, { ceilingOf } from './ProfilePlot';
@@ -15,11 +16,12 @@ import ProfilePlot, { ceilingOf } from './ProfilePlot';
  */
 export default function ElevationChart({ lines, height = 80, markedM, onScrub }) {
   const quantities = useQuantities();
-  const profile = useMemo(() => profileOf(lines), [lines]);
+  const profile = useJob(profileOf, lines);
   const [width, setWidth] = useState(0);
   const [scrubbed, setScrubbed] = useState(null);
 
-  if (!profile) {
+  if (profile === undefined) return <Plot $height={height} />;
+  if (profile === null) {
     return (
       <Label variant="secondary" tone="muted">
         No heights are known along this line.
@@ -44,10 +46,10 @@ export default function ElevationChart({ lines, height = 80, markedM, onScrub })
 
   return (
     <Frame role="img" accessible aria-label={`Elevation profile, ${range}`}>
-      <HeightAxis $height={height}>
+      <SideAxis $height={height}>
         <Tick>{quantities.height(ceilingOf(profile))}</Tick>
         <Tick>{quantities.height(profile.lowM)}</Tick>
-      </HeightAxis>
+      </SideAxis>
       <Grow>
         <GestureDetector gesture={drag} touchAction="pan-y">
           <Plot
@@ -78,33 +80,10 @@ export default function ElevationChart({ lines, height = 80, markedM, onScrub })
   );
 }
 
-function Tick(props) {
-  return (
-    <Label
-      variant="caption"
-      tone="muted"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
-      {...props}
-    />
-  );
-}
-
 const Frame = styled(Row)`
   align-items: flex-start;
 `;
 
-const HeightAxis = styled(Column)`
-  height: ${({ $height }) => $height}px;
-  align-items: flex-end;
-  justify-content: space-between;
-`;
-
 const Plot = styled.View`
   height: ${({ $height }) => $height}px;
-`;
-
-const DistanceAxis = styled(Row)`
-  justify-content: space-between;
-  margin-top: ${space.hair}px;
 `;

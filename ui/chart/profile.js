@@ -1,6 +1,7 @@
-import { distancesAlong } from '@tarnway/core/geo/distance';
+import { haversineM } from '@tarnway/core/geo/distance';
 
 const SAMPLE_COUNT = 120;
+const POINTS_PER_BATCH = 5000;
 /** Heights are too rough to say how steep anything shorter is. */
 const GRADIENT_SPAN_M = 100;
 
@@ -14,18 +15,23 @@ export const GRADIENT_LIMITS_PCT = [5, 12, 20, 30];
  */
 
 /** The points that have a height, with their distance from the start. Pauses add no distance. */
-function knownHeights(lines) {
+function* knownHeights(lines) {
+  const count = lines.reduce((sum, line) => sum + line.length, 0);
   const points = [];
   const positions = [];
   let lengthM = 0;
+  let seenCount = 0;
   for (const line of lines) {
-    const distances = distancesAlong(line);
-    for (let i = 0; i < line.length; i++) {
-      if (line[i][2] == null) continue;
-      points.push(line[i]);
-      positions.push(lengthM + distances[i]);
+    let [previous] = line;
+    for (const point of line) {
+      lengthM += haversineM(previous[0], previous[1], point[0], point[1]);
+      previous = point;
+      if (point[2] != null) {
+        points.push(point);
+        positions.push(lengthM);
+      }
+      if (++seenCount % POINTS_PER_BATCH === 0) yield seenCount / count;
     }
-    lengthM += distances[line.length - 1] ?? 0;
   }
   return { points, positions, lengthM };
 }
@@ -51,9 +57,9 @@ function withGradients(samples) {
   });
 }
 
-/** @returns {Profile | null} Heights at even steps along lines, or null if they have none. */
-export function profileOf(lines) {
-  const known = knownHeights(lines);
+/** A job that answers the Profile of lines: heights at even steps, or null if they have none. */
+export function* profileOf(lines) {
+  const known = yield* knownHeights(lines);
   if (!(known.positions.at(-1) > known.positions[0])) return null;
   const samples = withGradients(evenSamples(known));
   const heights = samples.map((sample) => sample.ele);

@@ -1,5 +1,7 @@
-import { gradientRuns, profileOf, sampleNearest } from './profile';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import { gradientRuns, profileOf as profileJob, sampleNearest } from './profile';
 
+const profileOf = (lines) => finishJob(profileJob(lines));
 const line = (...heights) => heights.map((ele, index) => [9, 47 + index * 0.009, ele]);
 
 test('a flat kilometre and a steep one get their own colours', () => {

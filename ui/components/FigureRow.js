@@ -2,12 +2,18 @@ import styled from 'styled-components/native';
 import Label from './Label';
 import { Wrap } from './layout';
 
-/** Figures side by side, each `{label, value}` with its value as text. */
-export default function FigureRow({ figures }) {
+/** Figures side by side, each `{label, value}` as text. `columns` lines up several rows. */
+export default function FigureRow({ figures, columns }) {
   return (
-    <Spread>
+    <Spread $columns={columns}>
       {figures.map(({ label, value }) => (
-        <Figure key={label} role="group" accessible aria-label={`${label}: ${value}`}>
+        <Figure
+          key={label}
+          $columns={columns}
+          role="group"
+          accessible
+          aria-label={`${label}: ${value}`}
+        >
           <Label variant="section">{value}</Label>
           <Label variant="caption" tone="muted">
             {label}
@@ -19,9 +25,9 @@ export default function FigureRow({ figures }) {
 }
 
 const Spread = styled(Wrap)`
-  justify-content: space-between;
+  ${({ $columns }) => ($columns ? 'column-gap: 0' : 'justify-content: space-between')};
 `;
 
 const Figure = styled.View`
-  min-width: 52px;
+  min-width: ${({ $columns }) => ($columns ? `${Math.floor(100 / $columns)}%` : '52px')};
 `;

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import { dateOf } from '../../services/savedLines';
 import { outlineOf } from '../../services/storage/lineCollection';
 import { ACTIVITY_LOOKS } from '../activityLooks';
 import Badge from '../components/Badge';
@@ -35,7 +36,7 @@ function SavedLineCard({ kind, summary, onPress }) {
         <Wrap $gap={space.hair}>
           <Icon name={icon} size={15} tone="muted" />
           <Label variant="secondary" tone="muted">
-            {label} · {dayText(summary.startedAt ?? summary.createdAt)}
+            {label} · {dayText(dateOf(summary))}
           </Label>
           {summary.hasUnroutedLeg && <Badge tone="warning" label="Unrouted" />}
         </Wrap>

@@ -1,0 +1,27 @@
+import Banner from '../../ui/components/Banner';
+import { Card } from '../../ui/components/layout';
+import Spinner from '../../ui/components/Spinner';
+import RouteFigures from '../../ui/route/RouteFigures';
+import { space } from '../../ui/theme';
+import HeightsChart from './HeightsChart';
+import TrackFigures from './TrackFigures';
+
+export default function FiguresCard({ kind, item, isUnreadable, onScrub }) {
+  if (isUnreadable) {
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle"
+        title="Its points can’t be read"
+        text="Their file is damaged or missing. If you have a backup, delete this and restore it."
+      />
+    );
+  }
+  if (!item) return <Spinner />;
+  return (
+    <Card $gap={space.edge}>
+      <HeightsChart item={item} onScrub={onScrub} />
+      {kind === 'routes' ? <RouteFigures route={item} /> : <TrackFigures track={item} />}
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import ConfirmDialog from '../../ui/components/ConfirmDialog';
+import TextField from '../../ui/components/TextField';
+import useNameField from '../../ui/hooks/useNameField';
+import NotSavedBanner from './NotSavedBanner';
+
+/** Asks for a name, and stays open until `onSave(name)` has succeeded. */
+export default function NameDialog({ initialName, onSave, onClose, ...props }) {
+  const { field, withName } = useNameField(initialName);
+  const saving = useMutation({ mutationFn: (name) => onSave(name), onSuccess: onClose });
+  const handleSave = withName((name) => saving.isPending || saving.mutate(name));
+  return (
+    <ConfirmDialog
+      kind="primary"
+      action="Save"
+      isBusy={saving.isPending}
+      onConfirm={handleSave}
+      onClose={onClose}
+      {...props}
+    >
+      <TextField {...field} autoFocus onSubmitEditing={handleSave} />
+      {saving.isError && <NotSavedBanner />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,11 @@
+import Banner from '../../ui/components/Banner';
+
+export default function NotSavedBanner() {
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      text="It could not be saved. Free some space and try again."
+    />
+  );
+}
