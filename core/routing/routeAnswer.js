@@ -82,7 +82,7 @@ export const WARNING_KINDS = [
   'ford',
   'busyRoad',
   'push', // the bike must be pushed or carried
-  'unpaved', // by car, or by bike despite `avoidUnpaved`
+  'unpaved', // by car; by bike, on a trail or despite `avoidUnpaved`
   'ferry',
   'destinationOnly',
   'climb', // uphill on skis, without a lift

@@ -1,4 +1,5 @@
 import { hurdleAt } from '../graph.js';
+import { WARNING_KINDS } from '../routeAnswer.js';
 
 /** Warnings of one kind with no more than this between them are one warning. */
 const JOIN_GAP_M = 60;
@@ -20,6 +21,7 @@ export const isSelfPropelled = ({ way }) => way.type !== 'lift' && way.type !== 
 /** @returns {import('../routeAnswer.js').RouteWarning[]} */
 export function listWarnings(setting, { stretches, geometry, distances }) {
   const { graph, activity, profile, ratingOf } = setting;
+  const flaggedHurdles = WARNING_KINDS.filter((kind) => kind in profile.hurdlesM);
   const warnings = [];
   const latest = new Map();
 
@@ -46,7 +48,7 @@ export function listWarnings(setting, { stretches, geometry, distances }) {
   stretches.forEach((stretch) => {
     const { lane, way, startIndex, endIndex, isFromJunction } = stretch;
     const hurdle = hurdleAt(graph, graph.laneOrigins[lane]).kind;
-    if (isFromJunction && hurdle && profile.hurdlesM[hurdle]) warn(hurdle, startIndex, startIndex);
+    if (isFromJunction && flaggedHurdles.includes(hurdle)) warn(hurdle, startIndex, startIndex);
     for (const kind of ratingOf(lane).warnings) {
       warn(kind, startIndex, endIndex, kind === 'difficult' ? gradeOf(way, profile) : null);
     }

@@ -1,5 +1,7 @@
 import { estimateTimeS } from '../../activities.js';
 import { measureLine } from '../../figures/routeFigures.js';
+import { hurdleAt } from '../graph.js';
+import { METRES_PER_SECOND } from '../profiles/rateWays.js';
 import { isSelfPropelled } from './listWarnings.js';
 
 const SKI_ASCENT_PER_HOUR_M = 400;
@@ -17,10 +19,13 @@ function shareOut(wholeM, partsM) {
   );
 }
 
-function drivingTimeS({ speedKmh }, stretches, distances) {
-  const hoursOn = ({ way, startIndex, endIndex }) =>
-    (distances[endIndex] - distances[startIndex]) / 1000 / speedKmh(way);
-  return sum(stretches, hoursOn) * 3600;
+function drivingTimeS({ graph, profile }, stretches, distances) {
+  return sum(stretches, ({ lane, way, startIndex, endIndex, isFromJunction }) => {
+    const { kind } = hurdleAt(graph, graph.laneOrigins[lane]);
+    const waitS = isFromJunction && kind ? (profile.hurdlesM[kind] ?? 0) / METRES_PER_SECOND : 0;
+    const hours = (distances[endIndex] - distances[startIndex]) / 1000 / profile.speedKmh(way);
+    return waitS + hours * 3600;
+  });
 }
 
 /** On skis, the time to climb everything between the lifts and the pistes. */
@@ -36,10 +41,8 @@ function skiClimbTimeS(geometry, stretches) {
 }
 
 /** The figures of a route, and those of its legs, which add up to them. */
-export function measureLegs(
-  { activity, profile },
-  { legs, stretches, geometry, distances, whole },
-) {
+export function measureLegs(setting, { legs, stretches, geometry, distances, whole }) {
+  const { activity, profile } = setting;
   const alone = legs.map(({ startIndex, endIndex }) =>
     legs.length === 1 ? whole : measureLine(geometry.slice(startIndex, endIndex + 1)),
   );
@@ -52,7 +55,7 @@ export function measureLegs(
     const distanceM = distances[leg.endIndex] - distances[leg.startIndex];
     const estTimeS =
       profile.speedKmh && followed.length > 0
-        ? drivingTimeS(profile, followed, distances)
+        ? drivingTimeS(setting, followed, distances)
         : estimateTimeS(activity, distanceM, ascentsM[i]);
     return { ...leg, distanceM, ascentM: ascentsM[i], descentM: descentsM[i], estTimeS };
   });

@@ -8,7 +8,7 @@ import { edgeOf, GRAPH_UNITS_PER_DEGREE, isBackward, originPoint } from '../grap
  * @property {number} edge
  * @property {number} at An index into the graph's points, with a fraction between two of them.
  * @property {number} share How much of the edge's length lies before it, from 0 to 1.
- * @property {number} [gapM] How far it is from the place asked for, handicap included.
+ * @property {number} [gapM] How far it is from the place asked for, multiplied by its `snapTimes`.
  */
 
 const METRES_PER_UNIT = METRES_PER_DEGREE / GRAPH_UNITS_PER_DEGREE;
@@ -63,31 +63,31 @@ function viewFrom({ lons, lats, pointStarts }, place) {
 
 /**
  * @param {import('../graph.js').Graph} graph
- * @returns {(place: object, reachM: number, handicapM: (edge: number) => number) => Spot | null}
- *   `handicapM` is added to each edge's distance. Infinity rules the edge out.
+ * @returns {(place: object, reachM: number, snapTimes: (edge: number) => number) => Spot | null}
+ *   `snapTimes` multiplies each edge's distance. Infinity rules the edge out.
  */
 export function createSpotFinder(graph) {
   if (graph.edgeWays.length === 0) return () => null;
   const edgeBoxes = Flatbush.from(graph.edgeBoxes.buffer, graph.edgeBoxes.byteOffset);
 
-  function nearestWithin(view, radiusM, handicapM) {
+  function nearestWithin(view, radiusM, snapTimes) {
     let best = null;
     for (const edge of edgeBoxes.search(...view.boxAround(radiusM))) {
-      const extraM = handicapM(edge);
-      if (extraM > radiusM) continue;
+      const times = snapTimes(edge);
+      if (times === Infinity) continue;
       const segment = view.nearestSegment(edge);
-      segment.gapM += extraM;
+      segment.gapM *= times;
       if (segment.gapM <= (best?.gapM ?? radiusM)) best = segment;
     }
     return best && view.spotOn(best);
   }
 
-  return (place, reachM, handicapM) => {
+  return (place, reachM, snapTimes) => {
     const view = viewFrom(graph, place);
     for (let radiusM = FIRST_RADIUS_M; radiusM < reachM; radiusM *= RADIUS_GROWTH) {
-      const spot = nearestWithin(view, radiusM, handicapM);
+      const spot = nearestWithin(view, radiusM, snapTimes);
       if (spot) return spot;
     }
-    return nearestWithin(view, reachM, handicapM);
+    return nearestWithin(view, reachM, snapTimes);
   };
 }

@@ -28,10 +28,9 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
   const nearestSpot = createSpotFinder(graph);
   const { reachM, straySlackM, trapSlackM } = profile.snapping ?? USUAL_SNAPPING;
 
-  function handicapM(edge) {
-    if (network.islands.ids[edge] === NONE) return Infinity;
+  function snapTimes(edge) {
     const lane = forwardLane(edge);
-    return Math.max(ratingOf(lane).snapHandicapM, ratingOf(oppositeLane(lane)).snapHandicapM);
+    return Math.min(ratingOf(lane).snapTimes, ratingOf(oppositeLane(lane)).snapTimes);
   }
 
   function leaveStray(waypoint, nearest, { ids, lengthsM, longestM }, slackM) {
@@ -40,7 +39,7 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
     while (groupLengthM(spot.edge) * STRAY_RATIO < longestM) {
       const neededM = groupLengthM(spot.edge) * STRAY_RATIO;
       const better = nearestSpot(waypoint, nearest.gapM + slackM, (edge) =>
-        groupLengthM(edge) > neededM ? handicapM(edge) : Infinity,
+        groupLengthM(edge) > neededM ? snapTimes(edge) : Infinity,
       );
       if (!better) break;
       spot = better;
@@ -65,7 +64,7 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
   return (waypoints) => {
     const nearest = waypoints.map((waypoint) => {
       const isInside = bboxContains(graph.bbox, waypoint);
-      return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, handicapM);
+      return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, snapTimes);
     });
     const connected = leaveStrays(waypoints, nearest, network.islands, straySlackM);
     if (profile.flowsOneWay) return connected.map((spot) => spot && keepToStations(spot));

@@ -9,7 +9,7 @@ const mustPush = (way, trip) => !way.bike || way.bikeOneway === -trip.direction;
 
 const SHARED_RULES = [
   { when: (way, trip) => mustPush(way, trip) && !way.foot, closed: true },
-  { when: mustPush, times: 5, warn: 'push' },
+  { when: mustPush, times: 5, snapTimes: 4, warn: 'push' },
   { when: (way, trip) => mustPush(way, trip) && isBusy(way), times: 2 },
   { when: (way) => way.bike === 'destination', times: 1.2 },
   { when: (way) => way.bike === 'discouraged', times: 2.5 },
@@ -52,11 +52,12 @@ export const cycle = {
     { when: isUnpaved, times: 1.35 },
     { when: (way) => isUnpaved(way) && way.surface !== 'gravel', times: 1.6 },
     { when: (way) => isUnpaved(way) && isPath(way) && !way.isCycleRoute, times: 1.5 },
+    { when: (way) => isUnpaved(way) && isPath(way) && mtbLevel(way) >= 1, warn: 'unpaved' },
     { when: (way) => way.isRough || way.mtb >= 1, times: 1.8 },
     { when: (way, trip) => trip.avoidUnpaved && isUnpaved(way), times: 10, warn: 'unpaved' },
   ],
-  slope: { ascent: 15, steepGradient: 0.08, steepAscent: 40, steepDescent: 10 },
-  hurdlesM: { ford: 200, push: 150 },
+  slope: { ascent: 15, steepGradient: 0.08, steepAscent: 40, steepDescent: 5 },
+  hurdlesM: { ford: 200, push: 150, signals: 40 },
 };
 
 /** @type {import('./profiles.js').Profile} */
@@ -93,5 +94,5 @@ export const mtb = {
     { when: (way) => isPath(way) || way.mtb >= 2, climbTimes: 2.5 },
   ],
   slope: { ascent: 10, steepGradient: 0.12, steepAscent: 25, steepDescent: 3 },
-  hurdlesM: { ford: 50, push: 100 },
+  hurdlesM: { ford: 50, push: 100, signals: 40 },
 };

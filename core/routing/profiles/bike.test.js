@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { directOrDetour, warningKinds } from '../../../tests/support/routingMap.mjs';
+import { directOrDetour, routingMap, warningKinds } from '../../../tests/support/routingMap.mjs';
 
 test('cyclists leave a main road for a quiet one, and a quiet one for a cycle route', async () => {
   const busy = await directOrDetour({ direct: 'highway=primary', detourM: 500 });
@@ -8,6 +8,13 @@ test('cyclists leave a main road for a quiet one, and a quiet one for a cycle ro
   const more = (map, ref) => map.relation([{ type: 'way', ref }], 'type=route route=bicycle');
   const signposted = await directOrDetour({ direct: 'highway=residential', detourM: 150, more });
   assert.equal(signposted.takes('cycle'), 'detour');
+});
+
+test('a path that is signed for bikes counts as a cycleway', async () => {
+  const { plan } = await routingMap((map) =>
+    map.way('0,0 90,0', 'highway=path bicycle=designated'),
+  );
+  assert.deepEqual(Object.keys(plan('cycle', '0,0 90,0').wayTypes), ['cycleway']);
 });
 
 test('gravel is ridden unless it is to be avoided', async () => {

@@ -16,7 +16,7 @@ const SPEEDS_KMH = {
 };
 
 /** Junctions, bends and other traffic keep the average below the limit. */
-const SHARE_OF_LIMIT = 0.85;
+const SHARE_OF_LIMIT = 0.9;
 const SLIP_ROAD_KMH = 50;
 const UNPAVED_KMH = 25;
 
@@ -43,9 +43,9 @@ export const car = {
     secondary: 1,
     tertiary: 1.05,
     unclassified: 1.15,
-    residential: 1.25,
-    living_street: 1.5,
-    service: 1.5,
+    residential: 1.4,
+    living_street: 1.6,
+    service: 1.6,
     ferry: 1.5,
     track: 2,
   },
@@ -54,12 +54,14 @@ export const car = {
     { when: (way, trip) => way.oneway === -trip.direction, closed: true },
     { when: (way) => way.car === 'destination', times: 2, warn: 'destinationOnly' },
     { when: (way) => way.car === 'discouraged' || way.isDriveway, times: 2 },
-    { when: isUnpaved, times: 1.5, warn: 'unpaved' },
+    { when: isUnpaved, times: 2.5, warn: 'unpaved' },
+    // A car is sent up a track only to a goal that lies right on it.
+    { when: isType('track'), snapTimes: 10 },
     { when: (way) => way.isRough, times: 2 },
     { when: (way) => way.isFord, times: 5, warn: 'ford' },
     { when: isType('ferry'), warn: 'ferry' },
   ],
-  slope: { ascent: 0, steepGradient: 0.12, steepAscent: 3, steepDescent: 3 },
-  hurdlesM: { ford: 1200 },
+  slope: { ascent: 2, steepGradient: 0.12, steepAscent: 2, steepDescent: 2 },
+  hurdlesM: { ford: 1200, signals: 80 },
   turnsS: { rightAngle: 7, atDeadEnd: 60, uTurn: 180, intoDestinationOnly: 900 },
 };

@@ -16,6 +16,7 @@ const SHARED_RULES = [
   { when: (way) => way.isFord, times: 2, warn: 'ford' },
   { when: (way) => way.foot === 'destination', times: 1.5 },
   { when: (way) => way.foot === 'discouraged', times: 2.5 },
+  { when: (way) => way.isSidewalk, times: 1.15 },
   { when: (way) => isRoad(way) && !way.hasSidewalk, times: 1.15 },
   { when: (way) => isBusy(way) && !way.hasSidewalk, times: 1.5, warn: 'busyRoad' },
   { when: (way) => isRoad(way) && way.isTunnel && !way.hasSidewalk, times: 2 },

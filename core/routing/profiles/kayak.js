@@ -27,7 +27,7 @@ export const kayak = {
     { when: (way) => way.around === 'weir', warn: 'weir' },
     { when: (way) => way.around === 'dam', warn: 'dam' },
     { when: (way) => way.around === 'waterfall', warn: 'waterfall' },
-    { when: isPortage, warn: 'portage', snapHandicapM: Infinity },
+    { when: isPortage, warn: 'portage', snapTimes: Infinity },
   ],
   slope: { ascent: 20, steepGradient: 0.02, steepAscent: 50, steepDescent: 20 },
   hurdlesM: { lock: 500 },

@@ -27,7 +27,7 @@ import { ski } from './ski.js';
  * @property {boolean} [tooHard] Closed, but another choice of options would open it.
  * @property {number} [times] Multiplies the cost of the distance.
  * @property {number} [climbTimes] Multiplies the cost of the ascent.
- * @property {number} [snapHandicapM] Waypoints treat the way as this much further off.
+ * @property {number} [snapTimes] Waypoints treat the way as this many times as far off.
  * @property {string} [warn] One of WARNING_KINDS.
  *
  * @typedef {object} Slope

@@ -9,7 +9,7 @@ import { edgeOf, isBackward } from '../graph.js';
  * @property {boolean} isTempting Someone who gets no directions might take it by mistake.
  * @property {number} effort The cost of a metre.
  * @property {number} climbTimes
- * @property {number} snapHandicapM
+ * @property {number} snapTimes
  * @property {string[]} warnings
  */
 
@@ -26,20 +26,17 @@ const blankRating = () => ({
   isTempting: false,
   effort: Infinity,
   climbTimes: 1,
-  snapHandicapM: 0,
+  snapTimes: 1,
   warnings: [],
 });
 
-const CLOSED_RATING = blankRating();
+const CLOSED_RATING = Object.assign(blankRating(), { snapTimes: Infinity });
 
-function applyRule(
-  rating,
-  { tooHard = false, times = 1, climbTimes = 1, snapHandicapM = 0, warn },
-) {
+function applyRule(rating, { tooHard = false, times = 1, climbTimes = 1, snapTimes = 1, warn }) {
   rating.isTooHard ||= tooHard;
   rating.effort *= times;
   rating.climbTimes *= climbTimes;
-  rating.snapHandicapM += snapHandicapM;
+  rating.snapTimes *= snapTimes;
   if (warn && !rating.warnings.includes(warn)) rating.warnings.push(warn);
 }
 

@@ -38,6 +38,16 @@ test('a lift and a piste that share no node make a round trip, with no climbing'
   assert.equal(plan('ski', '0,1000 0,0').wayTypes.lift, undefined);
 });
 
+test('a piste can be left where it crosses a street', async () => {
+  const { plan } = await routingMap((map) => {
+    map.way('0,1000 0,500 0,0', 'piste:type=downhill');
+    map.way('-300,505 300,505', 'highway=residential');
+  }, slope);
+  const route = plan('ski', '0,1000 300,505');
+  assertNear(route.distanceM, 805, 1);
+  assert.deepEqual(warningKinds(route), ['walk']);
+});
+
 test('nobody boards or leaves a lift between its stations', async () => {
   const { plan } = await routingMap((map) => map.way('0,0 0,1000', 'aerialway=chair_lift'), slope);
   assertNear(plan('ski', '0,200 0,700').distanceM, 1000, 1);

@@ -25,6 +25,7 @@
  * @property {boolean} [hasCycleLane]
  * @property {boolean} [isRough] Too bumpy for a touring bike or an ordinary car.
  * @property {boolean} [isFaint] A trail that is hard to follow.
+ * @property {boolean} [isSidewalk]
  * @property {boolean} [isDriveway] Or a parking aisle.
  * @property {boolean} [isSlipRoad]
  * @property {boolean} [isRoundabout]
@@ -40,7 +41,7 @@
  *
  * @typedef {object} Hurdle Something at one spot of a way: a gate, a stile, a ford, a weir.
  * @property {Mode[]} closedTo
- * @property {'ford' | 'lock' | 'push'} [kind] What those who may pass have to deal with.
+ * @property {'ford' | 'lock' | 'push' | 'signals'} [kind] What those who may pass have to deal with.
  */
 
 const UNPAVED = new Set(['gravel', 'ground', 'rock']);

@@ -1,4 +1,4 @@
-import { readHurdle } from '../tags/hurdle.js';
+import { HURDLE_KEYS, readHurdle } from '../tags/hurdle.js';
 import { readLandWay } from '../tags/landWay.js';
 import { runsOf } from './Draft.js';
 
@@ -18,10 +18,10 @@ export function draftLand(draft, { ways, routesOf }) {
   }
 }
 
-/** Adds the barriers and fords. */
+/** Adds the barriers, fords and traffic lights. */
 export function draftHurdles(draft, { nodes }) {
   for (let node = 0; node < nodes.count; node++) {
-    if (!nodes.hasTags(node) || !(nodes.tag(node, 'barrier') ?? nodes.tag(node, 'ford'))) continue;
+    if (!nodes.hasTags(node) || !HURDLE_KEYS.some((key) => nodes.tag(node, key))) continue;
     const hurdle = readHurdle(nodes.tagsOf(node));
     if (hurdle) draft.hurdles.set(node, hurdle);
   }

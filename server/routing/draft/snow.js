@@ -5,6 +5,7 @@ import { weaveMesh } from './mesh.js';
 
 /** Lifts and pistes seldom share a node, so a skier is taken to cross this much open snow. */
 const LINK_REACH_M = 70;
+const PISTE_HALF_WIDTH_M = 12;
 const AREA_MARGIN_M = 25;
 const ROADS_LINKED = 2;
 const SKI_LINK = { kind: 'skiLink', type: 'piste', surface: 'snow', foot: 'yes' };
@@ -81,17 +82,14 @@ function linkPisteAreas(draft, areas, snowLines) {
   }
 }
 
-/** Links each station, and each end of a piste, to the lifts, pistes and roads close by. */
-function linkEnds(draft, snowLines, roads) {
+function nodesInReach(draft, lines, point, reachM, limit = Infinity) {
+  const nearest = draft.linesInReach(lines, point, reachM).slice(0, limit);
+  return nearest.map((line) => draft.nodeNear(line, point));
+}
+
+/** Links each of the ends to the stations and pistes close by. */
+function linkEnds(draft, snowLines, ends) {
   const snowNear = draft.indexLines(snowLines);
-  const roadsNear = draft.indexLines(roads);
-
-  function nodesInReach(lines, point, limit) {
-    const nearest = draft.linesInReach(lines, point, LINK_REACH_M).slice(0, limit);
-    return nearest.map((line) => draft.nodeNear(line, point));
-  }
-
-  const ends = new Set(snowLines.flatMap((line) => (isLift(line) ? line.nodes : endsOf(line))));
   for (const end of ends) {
     const point = draft.pointOf(end);
     const others = snowNear([point], LINK_REACH_M).filter((line) => !line.nodes.includes(end));
@@ -99,10 +97,22 @@ function linkEnds(draft, snowLines, roads) {
     const pistes = others.filter((line) => !isLift(line));
     const linked = new Set([
       ...stations.filter((station) => gapM(draft.pointOf(station), point) <= LINK_REACH_M),
-      ...nodesInReach(pistes, point, Infinity),
-      ...nodesInReach(roadsNear([point], LINK_REACH_M), point, ROADS_LINKED),
+      ...nodesInReach(draft, pistes, point, LINK_REACH_M),
     ]);
     for (const node of linked) draft.addLine([end, node], SKI_LINK);
+  }
+}
+
+/** Links each of the ends to the roads close by, and the rest of a piste to those that it touches. */
+function linkRoads(draft, snowLines, ends, roads) {
+  const snowNear = draft.indexLines(snowLines);
+  const isNearSnow = (road) => snowNear(draft.pointsOf(road), LINK_REACH_M).length > 0;
+  const roadsNear = draft.indexLines(roads.filter(isNearSnow));
+  for (const node of new Set(snowLines.flatMap((line) => line.nodes))) {
+    const point = draft.pointOf(node);
+    const reachM = ends.has(node) ? LINK_REACH_M : PISTE_HALF_WIDTH_M;
+    const linked = nodesInReach(draft, roadsNear([point], reachM), point, reachM, ROADS_LINKED);
+    for (const onRoad of new Set(linked)) draft.addLine([node, onRoad], SKI_LINK);
   }
 }
 
@@ -110,6 +120,8 @@ function linkEnds(draft, snowLines, roads) {
 export function draftSnow(draft, extract, terrain) {
   const roads = draft.lines.filter(({ way }) => way.foot && !way.isTunnel && !way.isBridge);
   const snowLines = draftLiftsAndPistes(draft, extract, terrain);
+  const ends = new Set(snowLines.flatMap((line) => (isLift(line) ? line.nodes : endsOf(line))));
   linkPisteAreas(draft, draftPisteAreas(draft, extract, terrain), snowLines);
-  if (snowLines.length > 0) linkEnds(draft, snowLines, roads);
+  linkEnds(draft, snowLines, ends);
+  linkRoads(draft, snowLines, ends, roads);
 }

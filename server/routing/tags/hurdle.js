@@ -19,11 +19,24 @@ function readModes(tags) {
   return { foot, car, riding, bike: riding || (foot && largest !== 'foot') };
 }
 
-/** @returns {import('@tarnway/core/routing/profiles/way').Hurdle | null} */
-export function readHurdle(tags) {
-  if (!isSet(tags.barrier)) return isSet(tags.ford) ? { closedTo: [], kind: 'ford' } : null;
+function readBarrier(tags) {
   const passes = readModes(tags);
   const closedTo = ['foot', 'bike', 'car'].filter((mode) => !passes[mode]);
   if (passes.bike && !passes.riding) return { closedTo, kind: 'push' };
   return closedTo.length > 0 ? { closedTo } : null;
+}
+
+/** Lights for a pedestrian crossing, a bus or a fire station are nearly always green. */
+function isOftenRed({ highway, crossing, traffic_signals: purpose = 'signal' }) {
+  return highway === 'traffic_signals' && !isSet(crossing) && /signal|traffic_lights/.test(purpose);
+}
+
+/** A node with none of these is no hurdle. */
+export const HURDLE_KEYS = ['highway', 'barrier', 'ford'];
+
+/** @returns {import('@tarnway/core/routing/profiles/way').Hurdle | null} */
+export function readHurdle(tags) {
+  if (isSet(tags.barrier)) return readBarrier(tags);
+  if (isSet(tags.ford)) return { closedTo: [], kind: 'ford' };
+  return isOftenRed(tags) ? { closedTo: [], kind: 'signals' } : null;
 }

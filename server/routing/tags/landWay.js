@@ -23,6 +23,7 @@ const SAME_KINDS = wordTable({
 
 const NOT_FOR_BIKES = new Set(['footway', 'pedestrian', 'steps', 'bridleway', 'via_ferrata']);
 const TYPES_FOR_CARS = new Set(['motorway', 'mainRoad', 'road', 'street']);
+const SOFT_TRACK = /grade[345]/;
 
 const SAC_LEVELS = wordTable(
   {
@@ -51,9 +52,16 @@ const ZONE_SPEEDS_KMH = wordTable({ 7: 'walk', 50: 'urban', 90: 'rural', 140: 'n
 
 const hasAny = (tags, keys, values) => flag(keys.some((key) => values.has(tags[key])));
 
+/** Many countries map a cycleway that walkers share as a path. */
+function isSharedCycleway({ highway, bicycle, 'mtb:scale': mtbScale, sac_scale: sacScale }) {
+  const isPathOrFootway = highway === 'path' || highway === 'footway';
+  return isPathOrFootway && bicycle === 'designated' && !mtbScale && !sacScale;
+}
+
 function readKind(tags) {
   if (tags.route === 'ferry') return 'ferry';
   if (readLevel(tags.via_ferrata_scale) > 0) return 'via_ferrata';
+  if (isSharedCycleway(tags)) return 'cycleway';
   return SAME_KINDS.get(tags.highway) ?? tags.highway.replace('_link', '');
 }
 
@@ -71,14 +79,22 @@ function readSpeedKmh(value) {
   return number >= 1 ? Math.round(number) : ZONE_SPEEDS_KMH.get(value.split(':').pop());
 }
 
+/** A firm track may be driven to reach a farm or a car park on it, but is no through road. */
+function readCarAccess(tags, type, surface) {
+  if (type !== 'track') {
+    return readAccess(tags, 'car', TYPES_FOR_CARS.has(type) && tags.service !== 'emergency_access');
+  }
+  const isFirm = surface === 'paved' || (surface === 'gravel' && !SOFT_TRACK.test(tags.tracktype));
+  return readAccess(tags, 'car', false) ?? (readAccess(tags, 'car', isFirm) && 'destination');
+}
+
 function readModes(tags, kind, type, { surface, isSignposted }) {
   const isForCarsOnly = kind === 'motorway' || tags.motorroad === 'yes';
   const isForBikes = !NOT_FOR_BIKES.has(kind) || (isSignposted && type === 'footway');
-  const isForCars = TYPES_FOR_CARS.has(type) || (type === 'track' && surface === 'paved');
   return {
     foot: readAccess(tags, 'foot', !isForCarsOnly),
     bike: readAccess(tags, 'bike', !isForCarsOnly && isForBikes),
-    car: readAccess(tags, 'car', isForCars && tags.service !== 'emergency_access'),
+    car: readCarAccess(tags, type, surface),
   };
 }
 
@@ -134,6 +150,7 @@ export function readLandWay(tags, routes) {
     hasSidewalk: hasAny(tags, SIDEWALK_KEYS, SIDEWALKS),
     hasCycleLane: hasAny(tags, CYCLEWAY_KEYS, CYCLE_LANES),
     isFaint: flag(FAINT_VISIBILITY.has(tags.trail_visibility) || tags.informal === 'yes'),
+    isSidewalk: flag(tags.footway === 'sidewalk'),
     isDriveway: flag(DRIVEWAYS.has(tags.service)),
     isSlipRoad: flag(tags.highway?.endsWith('_link')),
     isFord: isSet(tags.ford),
