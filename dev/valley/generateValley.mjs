@@ -2,7 +2,8 @@ import { createChance } from './chance.mjs';
 import { VALLEY } from './gazetteer.mjs';
 import { shapeLand } from './land/shapeLand.mjs';
 import { withSurroundings } from './land/surroundings.mjs';
-import { drawCover } from './nature/cover.mjs';
+import { drawLandCover } from './nature/landCover.mjs';
+import { drawLandforms } from './nature/landforms.mjs';
 import { drawWaters } from './nature/waters.mjs';
 import { drawFarms } from './settlements/farms.mjs';
 import { drawSights } from './settlements/sights.mjs';
@@ -10,6 +11,7 @@ import { growStreets } from './settlements/streets.mjs';
 import { drawVillages, SETTLEMENTS } from './settlements/villages.mjs';
 import { createSite } from './site.mjs';
 import { drawLift } from './ways/lifts.mjs';
+import { layLoggingRoads } from './ways/loggingRoads.mjs';
 import { createNetwork } from './ways/network.mjs';
 import { LIFTS, PISTES, ROADS, TRACKS, TRAILS } from './ways/plan.mjs';
 import { layPortage } from './ways/portage.mjs';
@@ -27,11 +29,13 @@ export function generateValley() {
   const heightAt = withSurroundings(land, chance);
   const site = createSite(land, chance);
   const waters = drawWaters(site);
+  drawLandforms(site);
 
   const network = createNetwork(site, waters);
   ROADS.forEach(network.lay);
   for (const settlement of SETTLEMENTS) growStreets(site, network, settlement);
   [...PISTES, ...TRACKS, ...TRAILS].forEach(network.lay);
+  layLoggingRoads(site, network);
   layPortage(site, network, waters.river);
   for (const lift of LIFTS) drawLift(site, lift);
 
@@ -40,6 +44,6 @@ export function generateValley() {
   drawFarms(site, network);
   network.draw();
   // With a chance of its own, the forest stays as it is when a way or a house is added.
-  drawCover({ ...site, chance: createChance(SEED) }, villageGaps);
+  drawLandCover({ ...site, chance: createChance(SEED) }, villageGaps);
   return { extract: { bbox: VALLEY.bbox, ...site.elements() }, heightAt };
 }

@@ -24,11 +24,12 @@ export const between = (a, b, share) => a.map((value, axis) => mix(value, b[axis
 
 export const headingOf = (from, to) => Math.atan2(to[1] - from[1], to[0] - from[0]);
 
-export const advance = ([x, y, ...rest], heading, metres) => [
-  x + Math.cos(heading) * metres,
-  y + Math.sin(heading) * metres,
-  ...rest,
-];
+export function advance(point, heading, metres) {
+  const moved = point.slice();
+  moved[0] += Math.cos(heading) * metres;
+  moved[1] += Math.sin(heading) * metres;
+  return moved;
+}
 
 export const segmentsOf = (line) => line.slice(1).map((end, i) => [line[i], end]);
 
@@ -127,6 +128,17 @@ export function stretchesWhere(line, passes) {
     else stretches.push([]);
   }
   return stretches.filter((stretch) => stretch.length > 1);
+}
+
+/** Cuts a line wherever `tagsFrom(point, index)` gives a segment other tags than the one before. */
+export function splitByTags(line, tagsFrom) {
+  const pieces = [];
+  segmentsOf(line).forEach(([from, to], index) => {
+    const tags = tagsFrom(from, index);
+    if (pieces.at(-1)?.tags !== tags) pieces.push({ line: [from], tags });
+    pieces.at(-1).line.push(to);
+  });
+  return pieces;
 }
 
 export function rectangle(middle, heading, lengthM, widthM) {

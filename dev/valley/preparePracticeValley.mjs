@@ -1,5 +1,13 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { importRegion } from '@tarnway/server/region/importRegion';
@@ -12,6 +20,9 @@ import { generateValley } from './generateValley.mjs';
 
 const ROOT = fileURLToPath(new URL('../../', import.meta.url));
 const CACHE = path.join(ROOT, 'dev', '.cache', 'valley');
+
+/** A dev server that was started before the last few edits is still reading its copy. */
+const COPIES_KEPT = 5;
 
 /** The generator, and everything that the importer may load. */
 const SOURCE_FOLDERS = ['dev/valley', 'dev/osm', 'server', 'core'];
@@ -30,17 +41,14 @@ function hashSources() {
 /**
  * Generates and imports the practice valley, unless the same sources already have.
  * @param {{onProgress?: (progress: {stage: string, share: number}) => void}} [options]
- * @returns {Promise<string>} Its DATA_DIR, which is deleted once the sources have changed.
+ * @returns {Promise<string>} Its DATA_DIR.
  */
 export async function preparePracticeValley({ onProgress } = {}) {
-  const key = hashSources();
-  const dataDir = path.join(CACHE, key);
+  const dataDir = path.join(CACHE, hashSources());
   if (hasRegion(dataDir)) return dataDir;
 
   mkdirSync(dataDir, { recursive: true });
-  for (const stale of readdirSync(CACHE).filter((name) => name !== key)) {
-    rmSync(path.join(CACHE, stale), { recursive: true, force: true });
-  }
+  removeOldCopies();
   // Test files run side by side, so each builds in a folder of its own and the first one wins.
   const draft = mkdtempSync(path.join(dataDir, 'draft-'));
   try {
@@ -50,6 +58,16 @@ export async function preparePracticeValley({ onProgress } = {}) {
     rmSync(draft, { recursive: true, force: true });
   }
   return dataDir;
+}
+
+function removeOldCopies() {
+  const newestFirst = readdirSync(CACHE)
+    .map((name) => path.join(CACHE, name))
+    .map((folder) => ({ folder, stats: statSync(folder, { throwIfNoEntry: false }) }))
+    .filter(({ stats }) => stats)
+    .sort((a, b) => b.stats.mtimeMs - a.stats.mtimeMs);
+  for (const { folder } of newestFirst.slice(COPIES_KEPT))
+    rmSync(folder, { recursive: true, force: true });
 }
 
 async function importValley(folder, onProgress) {

@@ -1,12 +1,13 @@
 import { createMapSketch } from '../osm/mapSketch.mjs';
-import { toLonLat } from './frame.mjs';
+import { pointOf, toLonLat } from './frame.mjs';
 import { Grid } from './Grid.mjs';
-import { gap, subdivide } from './plane.mjs';
+import { advance, gap, subdivide } from './plane.mjs';
 
 /** Claims are filed in squares this wide. */
 const SQUARE_M = 40;
 /** How far beyond a clearing's edge its distance is known. */
 const CLEARING_MARGIN_M = 120;
+const CLEARING_LOBES = 5;
 
 /**
  * What every part of the map is drawn with: the land, a sketch that takes points of the plane, and
@@ -29,6 +30,13 @@ export function createSite(land, chance) {
     }
   }
 
+  /** Keeps trees away from a line. */
+  function clear(line, radiusM) {
+    clearingGaps.changeNear(line, radiusM + CLEARING_MARGIN_M, (least, gapM) =>
+      Math.min(least, gapM - radiusM),
+    );
+  }
+
   return {
     land,
     chance,
@@ -42,8 +50,13 @@ export function createSite(land, chance) {
         tags,
       ),
     relation: sketch.relation,
-    eleAt: ([x, y]) => Math.round(land.heights.at(x, y)),
     elements: sketch.elements,
+
+    /** Draws a named place, with its height. */
+    mark(place, tags) {
+      const ele = place.ele ?? Math.round(land.heights.at(...pointOf(place)));
+      sketch.node([place.lon, place.lat], { name: place.name, ele, ...tags });
+    },
 
     /** Takes the ground along a line, which may be a single point. */
     claim(line, radiusM) {
@@ -57,11 +70,18 @@ export function createSite(land, chance) {
         .flat()
         .every((claim) => gap(claim.point, point) >= claim.radiusM + radiusM),
 
-    /** Keeps trees away from a line, which may be a single point. */
-    clear(line, radiusM) {
-      clearingGaps.changeNear([line[0], ...line], radiusM + CLEARING_MARGIN_M, (least, gapM) =>
-        Math.min(least, gapM - radiusM),
-      );
+    clear,
+
+    /** Keeps trees out of a lobed patch around a point. */
+    clearAround(middle, radiusM) {
+      for (let lobe = 0; lobe < CLEARING_LOBES; lobe++) {
+        const tip = advance(
+          middle,
+          chance.range(-Math.PI, Math.PI),
+          radiusM * chance.range(0.4, 1.1),
+        );
+        clear([middle, tip], radiusM * chance.range(0.25, 0.5));
+      }
     },
   };
 }

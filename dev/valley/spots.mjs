@@ -18,8 +18,25 @@ export const ALMS = {
   weissach: { name: 'Weißachalm', ...at(-5950, -1550) },
   scharten: { name: 'Schartenalm', ...at(-3050, -5350) },
   kuh: { name: 'Kühbergalm', ...at(5900, 5000) },
+  oed: { name: 'Ödgrundalm', ...at(-6700, 4700) },
+  kar: { name: 'Karalm', ...at(4500, -6900) },
+  ross: { name: 'Roßalm', ...at(-6300, -4050) },
+  wald: { name: 'Waldalm', ...at(-5000, -6700) },
   hinter: { name: 'Hintere Aueralm', ...at(-900, 7150) },
 };
+
+/** Summits that the erosion left. Their heights are read from the land. */
+export const LESSER_PEAKS = [
+  { name: 'Hinterer Schartenturm', ...at(-960, -6120) },
+  { name: 'Ödkarkopf', ...at(6180, -5040) },
+  { name: 'Dreitorzinne', ...at(7020, -4980) },
+  { name: 'Gratlspitz', ...at(7200, -1380) },
+  { name: 'Rötelzahn', ...at(-4920, -360) },
+  { name: 'Schafkopf', ...at(-4680, 5550) },
+  { name: 'Nebelschneid', ...at(-5700, 6810) },
+  { name: 'Kleiner Firnkopf', ...at(1290, -6600) },
+  { name: 'Grüner Buckel', ...at(5490, -6150) },
+];
 
 export const SADDLES = {
   tarn: { name: 'Lackenscharte', ...at(-4200, 2750) },

@@ -8,7 +8,7 @@ import { raiseMountains } from './relief.mjs';
 import { windRiver } from './river.mjs';
 import { LAKE_SHORE, TARN_SHORE } from './skeleton.mjs';
 
-const SUMMIT_RADIUS_M = 600;
+const SUMMIT = { shoulderRadiusM: 900, tipRadiusM: 330, tipM: 40 };
 const CASTLE_HILL = { radiusM: 300, heightM: 85 };
 const SHORE = { radiusM: 400, leastSlope: 0.03 };
 const RIVER_BANK = { radiusM: 420, slope: 0.025 };
@@ -59,6 +59,10 @@ export function shapeLand(chance) {
     if (height === LAKE.ele && shoreGaps.values[cell] < 0) outlets.push(cell);
   });
   const drainage = traceDrainage(heights, outlets, chance);
+  // Tracing the tarn's outflow has tilted its surface.
+  heights.visitNear([pointOf(TARN), pointOf(TARN)], SHORE.radiusM, (cell) => {
+    if (shoreGaps.values[cell] < 0) heights.values[cell] = TARN.ele;
+  });
   const slopes = new Grid(heights, (x, y) => Math.hypot(...heights.gradientAt(x, y)));
   return { heights, slopes, rise, shoreGaps, river, lakes, drainage };
 }
@@ -71,14 +75,21 @@ function changeAround(heights, place, radiusM, change) {
   );
 }
 
-/** Erosion wears summits down. This gives a named one its stated height again. */
+/** Erosion moves summits. This makes a named one the highest point around, at its stated height. */
 function pinSummit(heights, peak) {
-  const shortfallM = peak.ele - heights.at(...pointOf(peak));
+  const point = pointOf(peak);
+  let highestM = 0;
+  heights.visitNear([point, point], SUMMIT.shoulderRadiusM / 2, (cell) => {
+    highestM = Math.max(highestM, heights.values[cell]);
+  });
+  const shiftM = peak.ele - SUMMIT.tipM - highestM;
+  changeAround(heights, peak, SUMMIT.shoulderRadiusM, (height, pull) => height + shiftM * pull);
+  const shortfallM = peak.ele - heights.values[heights.cellAt(point)];
   changeAround(
     heights,
     peak,
-    SUMMIT_RADIUS_M,
-    (height, _pull, gapM) => height + shortfallM * (1 - gapM / SUMMIT_RADIUS_M) ** 2,
+    SUMMIT.tipRadiusM,
+    (height, _pull, gapM) => height + shortfallM * (1 - gapM / SUMMIT.tipRadiusM) ** 3,
   );
 }
 

@@ -9,6 +9,7 @@ import {
   QUARTER_TURN,
   roundCorners,
   simplify,
+  splitByTags,
   stretchesWhere,
 } from '../plane.mjs';
 
@@ -17,10 +18,14 @@ const ALL_YEAR_FROM_M2 = 450_000;
 const SHORTEST_STREAM_M = 350;
 /** Streams rise on the mountainsides. What gathers on the valley floor seeps away. */
 const LEAST_STREAM_FALL_M = 70;
+const STREAM_BANK_SLOPE = 0.3;
 const RIVER_HALF_WIDTH_M = 10;
 
+const RIVER_IN_LAKE = { waterway: 'river', canoe: 'yes', motorboat: 'no' };
+const NAMED_RIVER = { ...RIVER_IN_LAKE, name: RIVER.name };
+
 const STREAM_NAMES = [
-  ['Lärchbach', [2040, -980]],
+  ['Lärchbach', [2650, -1465]],
   ['Gamsbach', [-2000, -20]],
   ['Eisbach', [-1150, -2600]],
   ['Jägerbach', [500, 3400]],
@@ -43,7 +48,7 @@ const STREAM_NAMES = [
 export function drawWaters(site) {
   const { lakes, shoreGaps } = site.land;
   const river = site.land.river.map(([x, y]) => [x, y]);
-  const streams = traceStreams(site.land, river);
+  const streams = traceStreams(site, river);
   for (const [name, point] of STREAM_NAMES) nearestOf(streams, point).name = name;
 
   const offTheLakes = (line) =>
@@ -53,6 +58,7 @@ export function drawWaters(site) {
     for (const stretch of offTheLakes(line))
       site.way(stretch, { waterway: 'stream', name, intermittent });
     site.claim(line, 5);
+    cutBed(site.land, line);
   }
   for (const { shore, name, ele } of lakes) {
     site.area([shore], { natural: 'water', water: 'lake', name, ele });
@@ -61,12 +67,15 @@ export function drawWaters(site) {
   for (const stretch of offTheLakes(river)) drawRiverBanks(site, stretch);
   drawWeir(site, river);
   site.claim(river, 2 * RIVER_HALF_WIDTH_M);
-  site.way(river, { waterway: 'river', name: RIVER.name, canoe: 'yes', motorboat: 'no' });
+  const riverTags = (point) => (shoreGaps.at(...point) < 0 ? RIVER_IN_LAKE : NAMED_RIVER);
+  for (const { line, tags } of splitByTags(river, riverTags)) site.way(line, tags);
   return { river, streams: streams.map(({ line }) => line) };
 }
 
 /** Follows each stream up from its mouth, always along its largest feeder. */
-function traceStreams({ heights, shoreGaps, drainage: { downstream, catchmentsM2 } }, river) {
+function traceStreams({ land, chance }, river) {
+  const { heights, shoreGaps } = land;
+  const { downstream, catchmentsM2 } = land.drainage;
   const feeders = new Map();
   downstream.forEach((below, cell) => {
     if (below === cell || catchmentsM2[cell] < STREAM_FROM_M2) return;
@@ -85,7 +94,8 @@ function traceStreams({ heights, shoreGaps, drainage: { downstream, catchmentsM2
     if (lengthOf(points) < SHORTEST_STREAM_M || fallM < LEAST_STREAM_FALL_M) return [];
     const end = parentLine ? pinOn(parentLine, heights.pointOf(mouth)) : heights.pointOf(mouth);
     // Every other cell is enough, and hides the grid's stair steps.
-    const line = simplify(roundCorners([...points.filter((_, i) => i % 2 === 0), end], 2), 1);
+    const course = [...points.filter((_, i) => i % 2 === 0), end];
+    const line = simplify(roundCorners(chance.meander(course, 1, 0.2), 2), 1);
     const tributaries = cells.slice(1).flatMap((cell) =>
       feeders
         .get(cell)
@@ -100,6 +110,19 @@ function traceStreams({ heights, shoreGaps, drainage: { downstream, catchmentsM2
     const isOnRim = heights.pointOf(mouth).some((metres) => Math.abs(metres) === heights.reachM);
     const parentLine = isOnRim || shoreGaps.values[mouth] < 0 ? undefined : river;
     return feeders.get(mouth).flatMap((feeder) => streamsAbove(mouth, feeder, parentLine));
+  });
+}
+
+/** A smoothed line clips the sides of its gully. This lowers them, so that it never runs uphill. */
+function cutBed({ heights, shoreGaps }, line) {
+  let lowestM = Infinity;
+  const bed = line.map(([x, y]) => {
+    lowestM = Math.min(lowestM, heights.at(x, y));
+    return [x, y, lowestM];
+  });
+  heights.visitNear(bed, heights.stepM, (cell, gapM, bedM) => {
+    if (shoreGaps.values[cell] < heights.stepM) return;
+    heights.values[cell] = Math.min(heights.values[cell], bedM + gapM * STREAM_BANK_SLOPE);
   });
 }
 

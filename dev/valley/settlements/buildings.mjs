@@ -1,7 +1,8 @@
-import { advance, gap, QUARTER_TURN, rectangle, stationsAlong } from '../plane.mjs';
+import { advance, gap, nearestOn, QUARTER_TURN, rectangle, stationsAlong } from '../plane.mjs';
 
 const SETBACK_M = 7;
 const SEARCH_STEP_M = 10;
+const SEARCH_REACH_M = 500;
 
 /** @typedef {{point: number[], heading: number, lengthM: number, widthM: number}} Plot */
 
@@ -18,7 +19,9 @@ export const isVacant = (site, plot) =>
 
 /** The vacant plot along a line that is nearest to `target`. */
 export function findPlot(site, line, target, size) {
+  const reachM = nearestOn(line, target).gapM + SEARCH_REACH_M;
   return [...stationsAlong(line, SEARCH_STEP_M)]
+    .filter(({ point }) => gap(point, target) < reachM)
     .flatMap((station) => [1, -1].map((side) => plotBeside(station, side, size)))
     .sort((a, b) => gap(a.point, target) - gap(b.point, target))
     .find((plot) => isVacant(site, plot));

@@ -1,7 +1,7 @@
 import { pointOf } from '../frame.mjs';
 import { advance, gap, QUARTER_TURN, rectangle, stationsAlong, subdivide } from '../plane.mjs';
 import { ALMS } from '../spots.mjs';
-import { isRideable, isRoad } from '../ways/kinds.mjs';
+import { isRideable, isRoad, isWalkable } from '../ways/kinds.mjs';
 import { buildOn, findPlot } from './buildings.mjs';
 import { SETTLEMENTS } from './villages.mjs';
 
@@ -9,8 +9,9 @@ const FARM_SPACING_M = 430;
 const YARD_M = 38;
 const FIELD_WIDTH_M = 62;
 const HEADLAND_M = 14;
-const STEEPEST_SLOPE = 0.13;
-const PASTURE_M = 130;
+const STEEPEST_SLOPE = 0.16;
+const LAKESIDE_M = 330;
+const PASTURE_M = 340;
 
 // prettier-ignore
 const FARM_NAMES = [
@@ -51,9 +52,9 @@ function waysides(network, suits, spacingM) {
 function isFarmland(site, point, radiusM) {
   const { slopes, rise, shoreGaps } = site.land;
   return (
-    rise.at(...point) < 0.1 &&
+    rise.at(...point) < 0.2 &&
     slopes.at(...point) < STEEPEST_SLOPE &&
-    shoreGaps.at(...point) > 4 * radiusM &&
+    shoreGaps.at(...point) > LAKESIDE_M &&
     SETTLEMENTS.every((village) => gap(point, village.middle) > village.radiusM) &&
     site.isFree(point, radiusM)
   );
@@ -73,7 +74,7 @@ function drawFarm(site, yard, heading, name) {
     { building: 'barn' },
   );
   buildOn(site, { point: around(0.2, 27), heading, lengthM: 8, widthM: 14 }, { building: 'shed' });
-  site.clear([yard], 2 * YARD_M);
+  site.clearAround(yard, 4 * YARD_M);
   if (name) site.node(yard, { place: 'isolated_dwelling', name });
 }
 
@@ -85,7 +86,7 @@ function drawField(site, { point, outward }) {
   const inField = (metres) => advance(point, outward, HEADLAND_M + metres);
   const spine = [inField(halfWidthM), inField(lengthM - halfWidthM)];
   if (
-    chance.happens(0.45) ||
+    chance.happens(0.3) ||
     !subdivide(spine, halfWidthM).every((spot) => isFarmland(site, spot, halfWidthM))
   )
     return;
@@ -96,13 +97,10 @@ function drawField(site, { point, outward }) {
 }
 
 function drawAlm(site, network, alm) {
-  const { chance } = site;
   const point = pointOf(alm);
-  const track = network.lineNear(point, isRideable);
+  const track = network.lineNear(point, isWalkable);
   buildOn(site, findPlot(site, track, point, { lengthM: 16, widthM: 10 }), { building: 'farm' });
   buildOn(site, findPlot(site, track, point, { lengthM: 20, widthM: 9 }), { building: 'cowshed' });
-  site.node(point, { place: 'isolated_dwelling', name: alm.name, ele: site.eleAt(point) });
-  const heading = chance.range(0, Math.PI);
-  const pasture = [-1, 1].map((side) => advance(point, heading, side * chance.range(80, 220)));
-  site.clear(chance.meander(pasture, 2, 0.3), PASTURE_M);
+  site.mark(alm, { place: 'isolated_dwelling' });
+  site.clearAround(point, PASTURE_M);
 }

@@ -1,10 +1,11 @@
 import { pointOf } from '../frame.mjs';
-import { CASTLE, HUTS, LIFT, PEAKS, VILLAGES } from '../gazetteer.mjs';
+import { CASTLE, HUTS, LIFT, VILLAGES } from '../gazetteer.mjs';
 import { advance, QUARTER_TURN, rectangle, roundCorners } from '../plane.mjs';
-import { CAMPSITE, HAMLETS, SADDLES } from '../spots.mjs';
+import { CAMPSITE, HAMLETS } from '../spots.mjs';
 import { isRoad, isWalkable } from '../ways/kinds.mjs';
 import { buildOn, findPlot } from './buildings.mjs';
 
+const HUT_PASTURE_M = 290;
 const HUT_TAGS = [
   [HUTS.tarn, { capacity: 64, opening_hours: 'Jun-Oct 07:00-22:00' }],
   [HUTS.near, { capacity: 18, opening_hours: 'We-Su 09:00-19:00' }],
@@ -78,7 +79,7 @@ const WAYSIDE = [
   viewpoint([400, -1750], 'Tarnauer Kanzel'),
   viewpoint([2100, -5300], 'Gletscherschau'),
   viewpoint([1300, 4200], 'Schöne Aussicht'),
-  shelter(near(SADDLES.firn, 60, 200), 'Törlbiwak'),
+  shelter([3060, -5300], 'Törlbiwak'),
   shelter([-3100, 4150], 'Schäferhüttl'),
   fountain(near(VILLAGES.main, -60, -90), 'Marktbrunnen'),
   fountain(near(VILLAGES.lower, 110, 110), 'Mühlbrunnen'),
@@ -102,25 +103,17 @@ const LOCALITIES = [
  * @param {import('../ways/network.mjs').Network} network
  */
 export function drawSights(site, network) {
-  const mark = (place, tags) =>
-    site.node(pointOf(place), {
-      name: place.name,
-      ele: place.ele ?? site.eleAt(pointOf(place)),
-      ...tags,
-    });
   const plotNear = (point, suits, size) =>
     findPlot(site, network.lineNear(point, suits), point, size);
 
-  for (const peak of Object.values(PEAKS)) mark(peak, { natural: 'peak' });
-  for (const saddle of Object.values(SADDLES)) mark(saddle, { natural: 'saddle' });
   for (const [hut, tags] of HUT_TAGS) {
-    mark(hut, { tourism: 'alpine_hut', ...tags });
+    site.mark(hut, { tourism: 'alpine_hut', ...tags });
     buildOn(site, plotNear(pointOf(hut), isWalkable, { lengthM: 22, widthM: 12 }), {
       building: 'yes',
     });
-    site.clear([near(hut, -90, 30), near(hut, 60, 60)], 120);
+    site.clearAround(pointOf(hut), HUT_PASTURE_M);
   }
-  mark(CASTLE, {
+  site.mark(CASTLE, {
     historic: 'castle',
     castle_type: 'defensive',
     opening_hours: 'Apr-Oct Tu-Su 10:00-17:00',
@@ -150,7 +143,7 @@ function drawCastle(site, middle) {
     { point: advance(middle, heading + 2.5, 24), heading, lengthM: 12, widthM: 12 },
     { building: 'tower' },
   );
-  site.clear([middle], 70);
+  site.clearAround(middle, 110);
 }
 
 function drawCampsite(site, middle) {
@@ -161,5 +154,5 @@ function drawCampsite(site, middle) {
     opening_hours: 'May-Sep 08:00-21:00',
   });
   site.claim([middle], 100);
-  site.clear([middle], 120);
+  site.clearAround(middle, 250);
 }

@@ -11,11 +11,11 @@ import {
 import { isRoad } from '../ways/kinds.mjs';
 
 const GENERATIONS = 3;
-const BLOCK_M = 92;
+const BLOCK_M = 112;
 const STEP_M = 20;
-const SHORTEST_M = 70;
+const SHORTEST_M = 80;
 /** A street that comes this near to another one runs into it. */
-const MEETING_M = 34;
+const MEETING_M = 44;
 const STEEPEST_SLOPE = 0.26;
 const WATER_MARGIN_M = 55;
 

@@ -8,12 +8,10 @@ import { buildOn, isVacant, plotBeside } from './buildings.mjs';
 
 const FRONTAGE_M = 13;
 const GARDEN_M = 36;
+/** The open land around a village. */
+const COMMON_M = 260;
 
-const settlement = (place, radiusM, tags) => ({
-  middle: pointOf(place),
-  radiusM,
-  tags: { name: place.name, ...tags },
-});
+const settlement = (place, radiusM, tags) => ({ place, middle: pointOf(place), radiusM, tags });
 
 export const SETTLEMENTS = [
   settlement(VILLAGES.main, 560, { place: 'village', population: 2340 }),
@@ -52,9 +50,9 @@ export function drawVillages(site, network) {
     );
   }
 
-  for (const { middle, radiusM, tags } of SETTLEMENTS) {
-    site.node(middle, { ...tags, ele: site.eleAt(middle) });
-    site.clear([middle], radiusM);
+  for (const { place, middle, radiusM, tags } of SETTLEMENTS) {
+    site.mark(place, tags);
+    site.clearAround(middle, radiusM + COMMON_M);
     for (const station of stations) {
       const outwardness = ramp(gap(station.point, middle), 0, 1.3 * radiusM);
       const sides = [1, -1].filter(() => outwardness < 1 && chance.happens(1.1 - outwardness));

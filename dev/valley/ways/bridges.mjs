@@ -1,5 +1,5 @@
 import { bboxesOverlap, bboxOfLine } from '@tarnway/core/geo/bbox';
-import { advance, crossingsOf, headingOf, nearestOn, pinOn, segmentsOf } from '../plane.mjs';
+import { advance, crossingsOf, headingOf, nearestOn, pinOn, splitByTags } from '../plane.mjs';
 
 const RIVER_SPAN_M = 44;
 const STREAM_SPAN_M = 12;
@@ -22,13 +22,8 @@ export function splitAtBridges({ line, tags }, { river, streams }) {
   ].map((abutments) => abutments.map((abutment) => line.indexOf(abutment)));
 
   const bridgeTags = { ...tags, bridge: 'yes', layer: 1 };
-  const pieces = [];
-  segmentsOf(line).forEach(([from, to], i) => {
-    const pieceTags = spans.some(([first, last]) => i >= first && i < last) ? bridgeTags : tags;
-    if (pieces.at(-1)?.tags !== pieceTags) pieces.push({ line: [from], tags: pieceTags });
-    pieces.at(-1).line.push(to);
-  });
-  return pieces;
+  const isOnBridge = (index) => spans.some(([first, last]) => index >= first && index < last);
+  return splitByTags(line, (_from, index) => (isOnBridge(index) ? bridgeTags : tags));
 }
 
 function pinAbutments(line, crossing, spanM) {

@@ -6,6 +6,7 @@
  * @property {number} bendM The length of its bends.
  * @property {number} wobble How unevenly it runs, as a share of `bendM`.
  * @property {(tags: object) => boolean} joins The ways that its loose ends may meet.
+ * @property {number} [uphillToll] The detour that it takes to save a metre of ascent.
  * @property {number} [clearingM] How far to each side trees are felled.
  */
 
@@ -17,28 +18,28 @@ export const isRideable = (tags) =>
 export const isWalkable = ({ highway }) => highway !== undefined && highway !== 'via_ferrata';
 const isPiste = (tags) => 'piste:type' in tags;
 
-const HIGHWAY = { grade: 0.05, swingM: 350, hairpinM: 900, bendM: 220, wobble: 0, joins: isRoad };
-const LANE = { grade: 0.09, swingM: 330, hairpinM: 300, bendM: 90, wobble: 0.03, joins: isRoad };
+const HIGHWAY = { grade: 0.05, swingM: 350, hairpinM: 900, bendM: 320, wobble: 0, joins: isRoad };
+const LANE = { grade: 0.09, swingM: 330, hairpinM: 300, bendM: 120, wobble: 0, joins: isRoad };
 const TRACK = {
   grade: 0.11,
   swingM: 330,
   hairpinM: 220,
-  bendM: 70,
+  bendM: 200,
   wobble: 0.08,
   joins: isRideable,
 };
-const TRAIL = { grade: 0.22, swingM: 85, hairpinM: 30, bendM: 36, wobble: 0.13, joins: isWalkable };
+const TRAIL = {
+  grade: 0.22,
+  swingM: 95,
+  hairpinM: 22,
+  bendM: 130,
+  wobble: 0.13,
+  joins: isWalkable,
+};
 const SCRAMBLE = { ...TRAIL, grade: 0.34, swingM: 60 };
 const CLIMB = { ...TRAIL, grade: 0.9, swingM: 60 };
-const PISTE = {
-  grade: 0.45,
-  swingM: 160,
-  hairpinM: 400,
-  bendM: 160,
-  wobble: 0.14,
-  joins: isPiste,
-  clearingM: 42,
-};
+const SKI_TRACK = { swingM: 260, hairpinM: 400, bendM: 300, wobble: 0.08, joins: isPiste };
+const PISTE = { ...SKI_TRACK, grade: 0.45, wobble: 0.03, uphillToll: 60, clearingM: 42 };
 
 const kind = (build, tags) => ({ build, tags });
 const paved = (highway, maxspeed) => ({ highway, maxspeed, surface: 'asphalt' });
@@ -63,6 +64,7 @@ export const FOREST_ROAD = kind(TRACK, {
   highway: 'track',
   tracktype: 'grade2',
   surface: 'compacted',
+  motor_vehicle: 'forestry',
 });
 export const CART_TRACK = kind(
   { ...TRACK, grade: 0.14 },
@@ -78,11 +80,8 @@ export const S2 = kind({ ...TRAIL, grade: 0.18, swingM: 110 }, singleTrail(2));
 export const BLUE_PISTE = kind(PISTE, downhill('easy'));
 export const RED_PISTE = kind(PISTE, downhill('intermediate'));
 export const BLACK_PISTE = kind(PISTE, downhill('advanced'));
-export const SKI_TOUR = kind(
-  { ...PISTE, grade: 0.25, clearingM: undefined },
-  { 'piste:type': 'skitour' },
-);
+export const SKI_TOUR = kind({ ...SKI_TRACK, grade: 0.25 }, { 'piste:type': 'skitour' });
 export const NORDIC_TRAIL = kind(
-  { ...PISTE, grade: 0.05, clearingM: undefined },
+  { ...SKI_TRACK, grade: 0.05 },
   { 'piste:type': 'nordic', 'piste:grooming': 'classic+skating' },
 );

@@ -15,7 +15,7 @@ export function drawLift(site, { name, bottom, top, tags }) {
   for (const pylon of line.slice(1, -1)) site.node(pylon, { aerialway: 'pylon' });
   for (const station of [bottom, top]) {
     const point = pointOf(station);
-    site.node(point, { aerialway: 'station', name: station.name, ele: site.eleAt(point) });
+    site.mark(station, { aerialway: 'station' });
     site.area([rectangle(point, heading, STATION.lengthM, STATION.widthM)], {
       building: 'transportation',
     });

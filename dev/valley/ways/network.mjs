@@ -16,7 +16,7 @@ import { createSurveyor } from './surveyor.mjs';
 const ROAD_VERGE_M = 6;
 const PATH_VERGE_M = 4;
 /** A surveyed line is straightened by this share of its bends' length before it is rounded. */
-const STRAIGHTENING = 0.1;
+const STRAIGHTENING = 0.05;
 
 const isPlace = (stop) => !Array.isArray(stop);
 
@@ -44,10 +44,8 @@ export function createNetwork(site, waters) {
 
   function smooth(line, { bendM, wobble }) {
     const straightened = subdivide(simplify(line, bendM * STRAIGHTENING), bendM);
-    return simplify(
-      roundCorners(site.chance.meander(straightened, wobble ? 1 : 0, wobble), 3),
-      0.5,
-    );
+    const bent = site.chance.meander(straightened, wobble ? 2 : 0, wobble);
+    return simplify(roundCorners(bent, 3), 0.5);
   }
 
   /** Surveys one way of the plan, and adds it. */

@@ -32,14 +32,15 @@ const waymarked = (name, ref, colour, network = 'lwn') => ({
 
 const HIGH_ROUTE = waymarked('Tarnsteiner Höhenweg', '401', 'red', 'rwn');
 const TARN_ROUTE = waymarked('Lackenweg', '402', 'blue');
-const GLACIER_ROUTE = waymarked('Fernerrunde', '410', 'red', 'rwn');
+const GLACIER_ROUTE = waymarked('Fernerweg', '410', 'red', 'rwn');
 const NORTH_ROUTE = waymarked('Auerhahnrunde', '420', 'green');
-const EAST_ROUTE = waymarked('Hirschkogelrunde', '430', 'blue');
+const EAST_ROUTE = waymarked('Hirschkogelweg', '430', 'blue');
 const LAKE_ROUTE = waymarked('Seerundweg', '1', 'yellow');
 const CYCLE_ROUTE = { route: 'bicycle', name: 'Tarnachradweg', ref: 'TR', network: 'rcn' };
 const MTB_ROUTE = { route: 'mtb', name: 'Hirschkogeltour', ref: 'M1', network: 'lcn' };
 
 const EAST_BANK_FORK = at(470, -330);
+const LAKE_PATH_FORK = at(620, 800);
 const LIFT_FORK = at(700, 130);
 const GLACIER_ROAD_FORK = at(-1150, -1750);
 
@@ -50,11 +51,12 @@ export const ROADS = [
     START_POSITION, [450, 850], [720, 2100], HAMLETS.lakeside, [2300, 4050], [3250, 4350],
     VILLAGES.lower, [4800, 5950], at(5750, 8000),
   ])),
-  way(SIDE_ROAD, 'Lärchtalstraße', [VILLAGES.main, EAST_BANK_FORK, [1500, -560], [2700, -1380], VILLAGES.side, at(3950, -1600)]),
+  way(SIDE_ROAD, 'Lärchtalstraße', [VILLAGES.main, EAST_BANK_FORK, [1500, -560], [2700, -1380], VILLAGES.side, at(3900, -1500)]),
   way(COUNTRY_LANE, 'Seestraße', [EAST_BANK_FORK, LIFT_FORK, [1400, 1050], [2250, 2150], [2800, 3300], [3500, 4000], VILLAGES.lower], CYCLE_ROUTE),
-  way(COUNTRY_LANE, 'Sonnleitenstraße', [VILLAGES.upper, [-3900, -3050], HAMLETS.terrace]),
-  way(COUNTRY_LANE, 'Jägertalstraße', [HAMLETS.lakeside, [-200, 3950], HUTS.north]),
+  way(COUNTRY_LANE, 'Sonnleitenstraße', [VILLAGES.upper, [-3900, -3050], HAMLETS.terrace], HIGH_ROUTE),
+  way(COUNTRY_LANE, 'Jägertalstraße', [HAMLETS.lakeside, [-200, 3950], HUTS.north], NORTH_ROUTE),
   way(ACCESS_ROAD, 'An der Bergbahn', [LIFT_FORK, LIFT.bottom]),
+  way(ACCESS_ROAD, 'Liftweg', [[3650, -1520], CHAIR_LIFT.bottom]),
   way(ACCESS_ROAD, 'Seewinkel', [[2800, 3300], CAMPSITE]),
 ];
 
@@ -74,10 +76,14 @@ export const TRACKS = [
   way(FOREST_ROAD, 'Mühlbachweg', [[3400, 3850], [4600, 2800], ALMS.muehl, SADDLES.hirsch]),
   way(FOREST_ROAD, 'Aueralmweg', [[2350, 4100], ALMS.auer]),
   way(FOREST_ROAD, 'Windeckalmweg', [HUTS.north, ALMS.wind]),
-  way(FOREST_ROAD, 'Weißachweg', [HAMLETS.terrace, [-5100, -2400], ALMS.weissach]),
+  way(FOREST_ROAD, 'Weißachweg', [HAMLETS.terrace, [-5100, -2400], ALMS.weissach], HIGH_ROUTE),
   way(FOREST_ROAD, 'Schartenalmweg', [[-3800, -4100], ALMS.scharten]),
   way(FOREST_ROAD, 'Kühbergweg', [[4350, 4900], ALMS.kuh]),
   way(FOREST_ROAD, 'Auerbachweg', [[4400, 6450], [2300, 7050], [600, 7150], ALMS.hinter]),
+  way(FOREST_ROAD, 'Roßalmweg', [[-5500, -4900], ALMS.ross]),
+  way(FOREST_ROAD, 'Waldalmweg', [[-4500, -4750], [-4200, -5900], ALMS.wald, [-6600, -6050]]),
+  way(FOREST_ROAD, 'Ödgrundweg', [at(-8000, 5100), ALMS.oed]),
+  way(CART_TRACK, 'Feldweg', [[2700, 4250], [2900, 5300], [3400, 6100], [3600, 6700]]),
   way(CART_TRACK, 'Seeleitenweg', [[4000, 3300], [3100, 2500], [2300, 1450], [1450, 1050]]),
   way(CART_TRACK, 'Rötelleitenweg', [HAMLETS.terrace, [-3000, -1950], [-2500, -700], [-2000, 100]]),
   way(CART_TRACK, 'Schattseitweg', [ALMS.scharten, [-2500, -3800], [-1500, -3300], [-800, -2950]]),
@@ -89,17 +95,20 @@ export const TRACKS = [
 
 // prettier-ignore
 export const TRAILS = [
-  way(T1, 'Westuferweg', [[200, 400], [720, 1150], [820, 1950], [1250, 2600], [1800, 3450], [2300, 3620], CAMPSITE], LAKE_ROUTE),
-  way(T1, 'Ostuferweg', [CAMPSITE, [2220, 2750], [2080, 2150], [1400, 1350], [950, 600], LIFT_FORK], LAKE_ROUTE),
+  way(T1, 'Auweg', [[120, -180], [300, 300], LAKE_PATH_FORK]),
+  way(T1, 'Westuferweg', [LAKE_PATH_FORK, [690, 1250], [780, 1950], [1250, 2600], [1800, 3450], [2300, 3620], CAMPSITE], LAKE_ROUTE),
+  way(T1, 'Ostuferweg', [CAMPSITE, [2220, 2750], [2080, 2150], [1400, 1350], [1080, 860], LAKE_PATH_FORK], LAKE_ROUTE),
+  way(T1, 'Filzweg', [LAKE_PATH_FORK, [450, 900]]),
+  way(T1, 'Badeweg', [HAMLETS.lakeside, [1520, 3050]]),
   way(T1, 'Burgsteig', [[-150, 550], [50, 1150], CASTLE]),
   way(T1, 'Erlenauweg', [[-2450, -2200], RIVER.putIn]),
   way(T1, 'Flößerweg', [[3650, 4700], RIVER.takeOut]),
-  way(T1, 'Lärchbachweg', [EAST_BANK_FORK, [1400, -950], [2600, -1700], [3300, -1600]], GLACIER_ROUTE),
-  way(T1, 'Wiesenweg', [[-650, -250], [-1700, -950], [-2800, -2150], [-3550, -3000]]),
+  way(T1, 'Lärchbachweg', [EAST_BANK_FORK, [1400, -950], [2500, -1500], [3300, -1600]], GLACIER_ROUTE),
+  way(T1, 'Wiesenweg', [[-1000, -480], [-1700, -950], [-2800, -2150], [-3550, -3000]]),
   way(T2, 'Sonnensteig', [[-520, 330], HUTS.near, PEAKS.near], HIGH_ROUTE),
   way(T2, 'Falkensteig', [CASTLE, [-400, 1900], PEAKS.near]),
   way(T2, 'Lackensteig', [ALMS.gams, [-3650, 1080], HUTS.tarn], TARN_ROUTE),
-  way(T2, 'Almsteig', [HUTS.near, [-2200, 1550], [-3200, 1600], HUTS.tarn]),
+  way(T2, 'Almsteig', [[-1700, 1450], [-2200, 1550], [-3200, 1600], HUTS.tarn]),
   way(T3, 'Gamsgrat', [PEAKS.near, [-1900, 2250], PEAKS.ridge, SADDLES.tarn, HUTS.tarn], HIGH_ROUTE),
   way(T3, 'Tarnsteinsteig', [SADDLES.tarn, [-4900, 2600], PEAKS.main]),
   way(T2, 'Jochsteig', [HUTS.tarn, [-4250, 1230], [-4700, 1150], SADDLES.roetel, [-5850, -500], ALMS.weissach], HIGH_ROUTE),
@@ -121,17 +130,20 @@ export const TRAILS = [
   way(T2, 'Nasensteig', [[100, -650], [400, -1750], PEAKS.spur, ALMS.mittag]),
   way(T3, 'Dohlensteig', [PEAKS.spur, [1450, -2950], PEAKS.south, HUTS.glacier]),
   way(T3, 'Turmsteig', [ALMS.scharten, PEAKS.southWest, [-750, -4700], ALMS.eis]),
+  way(T2, 'Ödsteig', [ALMS.wind, [-5100, 4200], ALMS.oed]),
+  way(T2, 'Roßsteig', [ALMS.ross, [-6150, -2800], ALMS.weissach]),
+  way(T3, 'Karsteig', [SADDLES.firn, ALMS.kar, at(5300, -8000)]),
   way(S1, 'Hirschkogel-Trail', [LIFT.top, [3150, 1500], [3400, 2300], [3450, 2900]], MTB_ROUTE),
   way(S2, 'Wurzeltrail', [HUTS.near, [-600, 1350], [100, 1150]]),
 ];
 
 // prettier-ignore
 export const PISTES = [
-  numbered(1, way(RED_PISTE, 'Talabfahrt', [LIFT.top, [2500, 100], [1700, -100], LIFT.bottom])),
+  numbered(1, way(RED_PISTE, 'Talabfahrt', [LIFT.top, [1900, 0], LIFT.bottom])),
   numbered(2, way(BLACK_PISTE, 'Hirschsprung', [LIFT.top, [2300, 680], [1550, 480], LIFT.bottom])),
   numbered(3, way(BLUE_PISTE, 'Gipfelhang', [CHAIR_LIFT.top, LIFT.top])),
-  numbered(4, way(BLUE_PISTE, 'Familienabfahrt', [LIFT.top, [2900, -100], [3150, -750], CHAIR_LIFT.bottom])),
-  numbered(5, way(RED_PISTE, 'Lärchenhang', [CHAIR_LIFT.top, [3750, -50], [3800, -700], CHAIR_LIFT.bottom])),
+  numbered(4, way(BLUE_PISTE, 'Familienabfahrt', [LIFT.top, [3420, 50], [3330, -600], CHAIR_LIFT.bottom])),
+  numbered(5, way(RED_PISTE, 'Lärchenhang', [CHAIR_LIFT.top, [3760, 0], [3660, -650], CHAIR_LIFT.bottom])),
   way(SKI_TOUR, 'Morgenhorntour', [CHAIR_LIFT.bottom, [5200, -1050], PEAKS.east]),
   way(NORDIC_TRAIL, 'Auenloipe', [LIFT.bottom, [450, -600], [-900, -1650], [-2000, -2600], at(-3150, -3650)]),
 ];
