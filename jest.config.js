@@ -7,6 +7,7 @@ const UNCOMPILED = [
   'standard-navigation',
   '@gorhom',
   '@exodus',
+  'd3-random',
   'encoding-sniffer',
   'flatbush',
   'flatqueue',

@@ -8,6 +8,7 @@ import LocateButton from '../map/components/LocateButton';
 import MapChrome from '../map/components/MapChrome';
 import MapStage from '../map/components/MapStage';
 import OutdoorMap from '../map/components/OutdoorMap';
+import ActiveLineLayer from '../map/layers/ActiveLineLayer';
 import PositionLayer from '../map/layers/PositionLayer';
 import { useServices } from '../services/ServicesContext';
 import { Row } from '../ui/components/layout';
@@ -65,6 +66,7 @@ export default function RecordingScreen({ navigation }) {
         covered={{ top: insets.top + space.edge + size.mapButton, bottom: panelHeight }}
         onPan={() => setIsFollowing(false)}
       >
+        <ActiveLineLayer />
         <LiveTrackLayer />
         <PositionLayer />
       </OutdoorMap>

@@ -1,5 +1,6 @@
 import { lastViewSchema } from '../map/camera';
 import { createPlanner } from '../planner/createPlanner';
+import { createRecorder } from '../recording/createRecorder';
 import { activeLineSchema } from '../services/activeLine';
 import { createApi } from '../services/api';
 import { bookmarkSchema } from '../services/bookmarks';
@@ -23,6 +24,7 @@ export function createServices(drivers) {
   const storage = createStorage(drivers, notices);
   const connection = createConnection(drivers.network);
   const fixStream = createFixStream(drivers.backgroundLocation);
+  const tracks = storage.lines('tracks', trackLayout);
   return {
     drivers,
     notices,
@@ -37,9 +39,10 @@ export function createServices(drivers) {
     lastView: storage.state('view', lastViewSchema),
     activeLine: storage.state('activeLine', activeLineSchema),
     routes: storage.lines('routes', routeLayout),
-    tracks: storage.lines('tracks', trackLayout),
+    tracks,
     bookmarks: storage.collection('bookmarks', bookmarkSchema),
     comparisons: storage.collection('comparisons', comparisonSchema),
+    recorder: createRecorder({ drivers, fixStream, tracks, notices }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
 }

@@ -6,6 +6,7 @@ import LibraryScreen from '../library/LibraryScreen';
 import LineMapScreen from '../library/LineMapScreen';
 import TrimScreen from '../library/TrimScreen';
 import PlannerScreen from '../planner/PlannerScreen';
+import RecordingScreen from '../recording/RecordingScreen';
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
 export const TABS = {
@@ -15,6 +16,7 @@ export const TABS = {
     screens: {
       Home: { component: HomeScreen },
       Planner: { component: PlannerScreen },
+      Recording: { component: RecordingScreen },
     },
   },
   LibraryTab: {

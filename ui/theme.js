@@ -108,6 +108,7 @@ export const type = {
   section: [18, 800],
   sheet: [20, 800],
   screen: [22, 800],
+  liveMinor: [26, 800],
   live: [34, 800],
 };
 

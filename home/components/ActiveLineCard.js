@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
+import useActiveLine from '../../map/hooks/useActiveLine';
 import { useServices } from '../../services/ServicesContext';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
 import Icon from '../../ui/components/Icon';
@@ -9,7 +10,6 @@ import { Grow, Row } from '../../ui/components/layout';
 import Touchable from '../../ui/components/Touchable';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { color, floating, radius, space } from '../../ui/theme';
-import useActiveLine from '../hooks/useActiveLine';
 
 /** Names the line on the map. A tap opens it, and a button calls `onShow` with its box. */
 export default function ActiveLineCard({ onShow }) {

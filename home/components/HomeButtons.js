@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
+import LiveBar from '../../recording/components/LiveBar';
+import RecordButton from '../../recording/components/RecordButton';
 import { color, floating, radius, space } from '../../ui/theme';
 import { CLEAR_OF_CHROME } from '../clearance';
 import ActiveLineCard from './ActiveLineCard';
@@ -10,11 +12,14 @@ import PlanButton from './PlanButton';
 /** From the top: round buttons along the right edge, cards, and the dock of main actions. */
 export default function HomeButtons({ home: { mapRef } }) {
   const navigation = useNavigation();
+  const openRecording = () => navigation.navigate('Recording');
   return (
     <MapChrome bottom={0}>
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
       <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
+      <LiveBar onPress={openRecording} />
       <Dock style={floating}>
+        <RecordButton onStarted={openRecording} />
         <PlanButton onPress={() => navigation.navigate('Planner')} />
       </Dock>
     </MapChrome>

@@ -1,5 +1,5 @@
-import SavedLineLayer from '../../map/layers/SavedLineLayer';
 import useActiveLine from '../hooks/useActiveLine';
+import SavedLineLayer from './SavedLineLayer';
 
 export default function ActiveLineLayer() {
   const { kind, item } = useActiveLine();
