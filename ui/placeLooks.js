@@ -1,3 +1,5 @@
+import { ink } from './theme';
+
 /** The Material icon of each kind of place that has its own. */
 const KINDS_BY_ICON = {
   'location-city': ['city', 'town', 'district', 'neighbourhood'],
@@ -42,4 +44,20 @@ const ICONS = new Map(
   Object.entries(KINDS_BY_ICON).flatMap(([icon, kinds]) => kinds.map((kind) => [kind, icon])),
 );
 
-export const placeIcon = ({ kind }) => `material:${ICONS.get(kind) ?? 'place'}`;
+const BOOKMARK_ICONS = { point: 'bookmark', polygon: 'material:pentagon' };
+
+export function placeIcon({ kind, bookmark }) {
+  return bookmark ? BOOKMARK_ICONS[bookmark.shape] : `material:${ICONS.get(kind) ?? 'place'}`;
+}
+
+/** The colour of a place's pin, if it is a bookmark or a point of interest. */
+export const placeColor = ({ bookmark, poi }) => bookmark?.color ?? ink.pois[poi?.category];
+
+export const CATEGORY_ICONS = {
+  spring: placeIcon({ kind: 'spring' }),
+  shelter: placeIcon({ kind: 'hut' }),
+  peak: placeIcon({ kind: 'peak' }),
+  castle: placeIcon({ kind: 'castle' }),
+  restaurant: placeIcon({ kind: 'restaurant' }),
+  other: placeIcon({ kind: 'place' }),
+};

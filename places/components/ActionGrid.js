@@ -10,10 +10,12 @@ import { radius, space } from '../../ui/theme';
  * @param {{actions: PlaceAction[]}} props
  */
 export default function ActionGrid({ actions }) {
+  // Three to a row, unless that leaves one alone.
+  const basis = actions.length % 3 === 1 ? '22%' : '30%';
   return (
     <Grid $gap={6}>
       {actions.map(({ label, icon, tone = 'accent', onPress }) => (
-        <Tile key={label} aria-label={label} $tone={tone} onPress={() => onPress()}>
+        <Tile key={label} aria-label={label} $tone={tone} $basis={basis} onPress={() => onPress()}>
           <Icon name={icon} size={20} tone={tone} />
           <Name variant="caption" tone={tone} isCentered>
             {label}
@@ -30,7 +32,7 @@ const Grid = styled(Wrap)`
 
 const Tile = styled(Touchable)`
   flex-grow: 1;
-  flex-basis: 30%;
+  flex-basis: ${({ $basis }) => $basis};
   align-items: center;
   gap: 2px;
   padding: ${space.gap}px 2px;

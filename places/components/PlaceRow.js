@@ -1,38 +1,35 @@
-import { PLACE_KINDS } from '@tarnway/core/places/kinds';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { Grow } from '../../ui/components/layout';
 import Touchable from '../../ui/components/Touchable';
 import useQuantities from '../../ui/hooks/useQuantities';
-import { placeIcon } from '../../ui/placeLooks';
-import { color, space } from '../../ui/theme';
+import { placeColor, placeIcon } from '../../ui/placeLooks';
+import { space } from '../../ui/theme';
+import useDistanceTo from '../hooks/useDistanceTo';
+import { placeDetails } from '../place';
 
 export default function PlaceRow({ place, onPress }) {
-  const { distance, height } = useQuantities();
-  const details = [
-    PLACE_KINDS[place.kind]?.label,
-    place.ele != null && height(place.ele),
-    place.locality,
-  ];
+  const quantities = useQuantities();
+  const distanceM = useDistanceTo(place);
+  const { accentFill } = useTheme();
+  const fill = placeColor(place);
   return (
     <Frame onPress={() => onPress(place)}>
-      <Disc>
-        <Icon name={placeIcon(place)} size={20} tone="accent" />
+      <Disc $fill={fill ?? accentFill}>
+        <Icon name={placeIcon(place)} size={20} tone={fill ? 'onPrimary' : 'accent'} />
       </Disc>
       <Grow>
         <Label variant="label" numberOfLines={2}>
           {place.name}
         </Label>
         <Label variant="secondary" tone="muted" numberOfLines={1}>
-          {details.filter(Boolean).join(' · ')}
+          {placeDetails(place, quantities)}
         </Label>
       </Grow>
-      {place.distanceM != null && (
-        <Label variant="secondary" tone="muted">
-          {distance(place.distanceM)}
-        </Label>
-      )}
+      <Label variant="secondary" tone="muted">
+        {quantities.distance(distanceM)}
+      </Label>
     </Frame>
   );
 }
@@ -45,7 +42,10 @@ const Frame = styled(Touchable)`
 `;
 
 const Disc = styled.View`
-  padding: 10px;
+  width: 40px;
+  height: 40px;
+  align-items: center;
+  justify-content: center;
   border-radius: 20px;
-  background-color: ${color('accentFill')};
+  background-color: ${({ $fill }) => $fill};
 `;

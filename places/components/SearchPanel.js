@@ -1,24 +1,45 @@
 import { MAX_QUERY_LENGTH } from '@tarnway/core/places/nameMatch';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useServices } from '../../services/ServicesContext';
 import { Column } from '../../ui/components/layout';
 import OfflineBanner from '../../ui/components/OfflineBanner';
 import SearchField from '../../ui/components/SearchField';
 import useBackPress from '../../ui/hooks/useBackPress';
 import { color, space } from '../../ui/theme';
+import usePlaceSearch from '../hooks/usePlaceSearch';
 import SearchResults from './SearchResults';
 
 /** Covers a MapStage while the user looks for a place. It closes itself after a pick. */
 export default function SearchPanel({ label, onPick, onClose }) {
   const insets = useSafeAreaInsets();
+  const { recentSearches } = useServices();
   const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { status, hits, isFirstKnown } = usePlaceSearch(text);
   useBackPress(onClose);
 
   function handlePick(place) {
+    recentSearches.add(place);
     onClose();
     onPick(place);
   }
+
+  function handleChange(changed) {
+    setText(changed);
+    setIsSubmitted(false);
+  }
+
+  const pickFirst = useEffectEvent(() => {
+    setIsSubmitted(false);
+    if (hits.length > 0) handlePick(hits[0]);
+  });
+
+  // Enter often comes before the answer does, and must not pick a hit of an earlier text.
+  useEffect(() => {
+    if (isSubmitted && isFirstKnown) pickFirst();
+  }, [isSubmitted, isFirstKnown]);
 
   return (
     <Cover $insets={insets} role="dialog" aria-label={label} aria-modal>
@@ -28,11 +49,12 @@ export default function SearchPanel({ label, onPick, onClose }) {
         maxLength={MAX_QUERY_LENGTH}
         backLabel="Close search"
         autoFocus
-        onChange={setText}
+        onChange={handleChange}
+        onSubmitEditing={() => setIsSubmitted(true)}
         onBack={onClose}
       />
-      <OfflineBanner text="Search needs a connection." />
-      <SearchResults text={text} onPick={handlePick} />
+      <OfflineBanner text="Search finds only bookmarks, recent places and coordinates." />
+      <SearchResults status={status} hits={hits} onPick={handlePick} />
     </Cover>
   );
 }

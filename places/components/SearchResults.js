@@ -1,31 +1,35 @@
 import { ScrollView } from 'react-native';
 import EmptyState from '../../ui/components/EmptyState';
 import Spinner from '../../ui/components/Spinner';
-import usePlaceSearch from '../hooks/usePlaceSearch';
+import { placeKey } from '../place';
 import PlaceRow from './PlaceRow';
+import RecentSection from './RecentSection';
 
-const EMPTY_STATES = {
-  tooShort: {
-    icon: 'search',
-    title: 'Find a place',
-    text: 'Type at least two letters of a peak, hut, village or street.',
-  },
-  success: {
-    icon: 'search',
-    title: 'Nothing found',
-    text: 'Check the spelling, or try a part of the name.',
-  },
-  error: { icon: 'cloud-offline-outline', title: 'No answer' },
+const WITHOUT_HITS = {
+  pending: <Spinner />,
+  success: (
+    <EmptyState
+      icon="search"
+      title="Nothing found"
+      text="Check the spelling, or try a part of the name."
+    />
+  ),
+  error: (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Nothing on this phone"
+      text="The map is searched as soon as the server answers again."
+    />
+  ),
 };
 
-export default function SearchResults({ text, onPick }) {
-  const { status, hits, error } = usePlaceSearch(text);
-  if (status === 'pending') return <Spinner />;
+export default function SearchResults({ status, hits, onPick }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
-      {hits.length === 0 && <EmptyState text={error?.message} {...EMPTY_STATES[status]} />}
+      {status === 'tooShort' && <RecentSection onPick={onPick} />}
+      {hits.length === 0 && WITHOUT_HITS[status]}
       {hits.map((hit) => (
-        <PlaceRow key={hit.osmId} place={hit} onPress={onPick} />
+        <PlaceRow key={placeKey(hit)} place={hit} onPress={onPick} />
       ))}
     </ScrollView>
   );

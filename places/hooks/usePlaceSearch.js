@@ -1,27 +1,65 @@
 import { useQuery } from '@tanstack/react-query';
 import { MIN_QUERY_LENGTH } from '@tarnway/core/places/nameMatch';
+import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
 import { useDebounce } from 'use-debounce';
 import { useServices } from '../../services/ServicesContext';
+import useOffline from '../../services/useOffline';
+import { coordinateText } from '../../ui/quantities';
+import useOwnMatches from './useOwnMatches';
 
 const PAUSE_MS = 300;
 
-/**
- * Places for what the user has typed. Answers are filed under their question, so a late one never
- * shows for a newer text.
- *
- * @returns {{status: 'tooShort' | 'pending' | 'success' | 'error', hits: object[], error: Error}}
- */
-export default function usePlaceSearch(text) {
+/** Hits stay up while their question is only being lengthened or shortened, so nothing flickers. */
+function isSameSearch(asked, typed) {
+  return asked.length >= MIN_QUERY_LENGTH && (typed.startsWith(asked) || asked.startsWith(typed));
+}
+
+/** Answers are filed under their question, so a late one never shows for a newer text. */
+function useServerHits(typed, enabled) {
   const { api, lastView } = useServices();
-  const typed = text.trim();
-  const [settled] = useDebounce(typed, PAUSE_MS);
-  const isLongEnough = typed.length >= MIN_QUERY_LENGTH;
+  const isOffline = useOffline();
   const { center } = lastView.getState().camera;
   const near = `${center.lon.toFixed(3)},${center.lat.toFixed(3)}`;
-  const { status, data, error } = useQuery({
+  const { status, data, isPlaceholderData } = useQuery({
     queryKey: ['search', typed, near],
-    queryFn: ({ signal }) => api.get('/search', { params: { q: typed, near }, signal }),
-    enabled: isLongEnough && settled === typed,
+    queryFn: async ({ signal }) => ({
+      asked: typed,
+      hits: await api.get('/search', { params: { q: typed, near }, signal }),
+    }),
+    placeholderData: (last) => (last && isSameSearch(last.asked, typed) ? last : undefined),
+    enabled,
   });
-  return { status: isLongEnough ? status : 'tooShort', hits: data ?? [], error };
+  return {
+    status: isOffline && !data ? 'error' : status,
+    hits: data?.hits ?? [],
+    isAnswered: status !== 'pending' && !isPlaceholderData,
+  };
+}
+
+/**
+ * Places for what the user has typed: coordinates, or bookmarks and then the server's hits.
+ * `isFirstKnown` says that no answer still to come can change the first hit.
+ *
+ * @returns {{status: 'tooShort' | 'pending' | 'success' | 'error', hits: object[],
+ *   isFirstKnown: boolean}}
+ */
+export default function usePlaceSearch(text) {
+  const typed = text.trim();
+  const [settled] = useDebounce(typed, PAUSE_MS);
+  const isSettled = settled === typed;
+  const spot = parseCoordinates(typed);
+  const isName = !spot && typed.length >= MIN_QUERY_LENGTH;
+  const { bookmarks, recents } = useOwnMatches(isSameSearch(settled, typed) ? settled : '');
+  const { status, hits, isAnswered } = useServerHits(typed, isName && isSettled);
+
+  if (spot) {
+    const hit = { ...spot, name: coordinateText(spot), kind: 'coordinates' };
+    return { status: 'success', hits: [hit], isFirstKnown: true };
+  }
+  if (!isName) return { status: 'tooShort', hits: [], isFirstKnown: true };
+  return {
+    status,
+    hits: [...bookmarks, ...(status === 'error' ? recents : hits)],
+    isFirstKnown: isSettled && (isAnswered || bookmarks.length > 0),
+  };
 }

@@ -1,0 +1,4 @@
+/** Shows what a phone would hand to its share sheet. */
+export async function shareText(message) {
+  window.alert(message);
+}

@@ -1,0 +1,24 @@
+import Icon from '../../ui/components/Icon';
+import Label from '../../ui/components/Label';
+import { Grow, Row } from '../../ui/components/layout';
+import { space } from '../../ui/theme';
+
+/** One thing to know about a place. Children are its buttons. */
+export default function NoteRow({ icon, title, text, tone, children }) {
+  return (
+    <Row $gap={space.edge}>
+      <Icon name={icon} size={20} tone={tone ?? 'muted'} />
+      <Grow accessible>
+        <Label variant="label" tone={tone} selectable>
+          {title}
+        </Label>
+        {text && (
+          <Label variant="secondary" tone="muted">
+            {text}
+          </Label>
+        )}
+      </Grow>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import Icon from '../../ui/components/Icon';
+import Label from '../../ui/components/Label';
+import { ink, size } from '../../ui/theme';
+
+const DISC_SIZE = 22;
+
+/** The face of a pin: an `icon` or a short `text` on a small disc, inside a full-sized target. */
+function PinDisc({ icon, text, color }) {
+  return (
+    <Target collapsable={false}>
+      <Disc $color={color}>
+        {icon ? (
+          <Icon name={icon} size={13} color={ink.casing} />
+        ) : (
+          <Count variant="badge" tone="onPrimary" allowFontScaling={false}>
+            {text}
+          </Count>
+        )}
+      </Disc>
+    </Target>
+  );
+}
+
+export default memo(PinDisc);
+
+const Target = styled.View`
+  min-width: ${size.target}px;
+  height: ${size.target}px;
+  align-items: center;
+  justify-content: center;
+`;
+
+const Disc = styled.View`
+  min-width: ${DISC_SIZE}px;
+  height: ${DISC_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${DISC_SIZE / 2}px;
+  border: 1.5px solid ${ink.casing};
+  background-color: ${({ $color }) => $color};
+`;
+
+const Count = styled(Label)`
+  padding: 0 5px;
+`;

@@ -1,0 +1,74 @@
+import zoneAt from '@photostructure/tz-lookup';
+import { iso1A2Code } from '@rapideditor/country-coder';
+import OpeningHours from 'opening_hours';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const LOOK_AHEAD_MS = 366 * DAY_MS;
+const WEEKDAY_WITHIN_MS = 6 * DAY_MS;
+const FOLLOWS_SUN = /sunrise|sunset|dawn|dusk/i;
+
+const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const CALENDAR = { year: 'numeric', month: 'numeric', day: 'numeric' };
+
+/** The library reads dates in the phone's zone, so it gets one that reads like the place's clock. */
+function clockAt({ lat, lon }, instant) {
+  const options = { ...CALENDAR, ...CLOCK, timeZone: zoneAt(lat, lon) };
+  const parts = new Intl.DateTimeFormat('en-GB', options).formatToParts(instant);
+  const part = (name) => Number(parts.find(({ type }) => type === name).value);
+  return new Date(part('year'), part('month') - 1, part('day'), part('hour'), part('minute'));
+}
+
+function whenText(change, clock) {
+  const write = (options) => new Intl.DateTimeFormat('en-GB', options).format(change);
+  if (change.toDateString() === clock.toDateString()) return write(CLOCK);
+  if (change - clock < WEEKDAY_WITHIN_MS) return `${write({ weekday: 'short' })} ${write(CLOCK)}`;
+  return write({ day: 'numeric', month: 'short' });
+}
+
+function stateAt(hours, clock) {
+  const steps = hours.getIterator(clock);
+  if (steps.getUnknown()) return null;
+  const isOpen = steps.getState();
+  const horizon = new Date(clock.getTime() + LOOK_AHEAD_MS);
+  // A step may change only the comment.
+  while (steps.advance(horizon) && !steps.getUnknown()) {
+    if (steps.getState() !== isOpen) return { isOpen, until: whenText(steps.getDate(), clock) };
+  }
+  return { isOpen, until: null };
+}
+
+/** `Mo-Sa,PH 09:00-17:00; PH off` becomes `Mo-Sa 09:00-17:00`. */
+function withoutHolidays(rules) {
+  return rules
+    .replace(/\bPH, ?|\b(Mo|Tu|We|Th|Fr|Sa|Su), ?PH\b/g, '$1')
+    .split(';')
+    .filter((rule) => !rule.trim().startsWith('PH'))
+    .join(';');
+}
+
+/**
+ * Whether a place is open at an instant, by its own clock and its country's holidays.
+ *
+ * @param {string} rules An `opening_hours` tag.
+ * @returns {{isOpen: boolean, until: string | null, ignoresHolidays: boolean} | null} Null where
+ *   the rules don't tell.
+ */
+export function openingState(rules, { lat, lon }, instant) {
+  const clock = clockAt({ lat, lon }, instant);
+  // The library would give the sun's times in the phone's zone.
+  if (FOLLOWS_SUN.test(rules) && Math.abs(clock - instant) > MINUTE_MS) return null;
+  const address = { country_code: iso1A2Code([lon, lat])?.toLowerCase() };
+
+  function stateBy(text, ignoresHolidays) {
+    try {
+      const hours = new OpeningHours(text, { lat: `${lat}`, lon: `${lon}`, address });
+      return { ...stateAt(hours, clock), ignoresHolidays };
+    } catch {
+      // It throws on free text, and on the holidays of a country that it has no list for.
+      return null;
+    }
+  }
+
+  return stateBy(rules, false) ?? stateBy(withoutHolidays(rules), true);
+}
