@@ -7,6 +7,7 @@ import { keyValue } from './keyValue';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
+import { shareText } from './shareText';
 
 /** Everything that the app needs from the phone. Each driver's file states its contract. */
 export const phoneDrivers = {
@@ -20,4 +21,5 @@ export const phoneDrivers = {
   location,
   map,
   network,
+  shareText,
 };

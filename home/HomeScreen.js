@@ -7,18 +7,22 @@ import HomeButtons from './components/HomeButtons';
 import HomeSheet from './components/HomeSheet';
 import HomeTopBar from './components/HomeTopBar';
 import useHome from './hooks/useHome';
+import useMapPresses from './hooks/useMapPresses';
+import usePlaceParam from './hooks/usePlaceParam';
 import HomeLayers from './layers/HomeLayers';
 
 export default function HomeScreen() {
   const home = useHome();
   const view = useRememberedView(home.mapRef);
   useRequestedBbox(home.mapRef, CLEAR_OF_CHROME);
+  const presses = useMapPresses(home);
+  usePlaceParam(home);
   return (
     <MapStage>
-      <OutdoorMap {...view} onPress={home.close}>
+      <OutdoorMap {...view} {...presses}>
         <HomeLayers home={home} />
       </OutdoorMap>
-      <HomeTopBar home={home} />
+      {home.sheet?.name !== 'drawing' && <HomeTopBar home={home} />}
       {home.sheet ? <HomeSheet home={home} /> : <HomeButtons home={home} />}
     </MapStage>
   );

@@ -9,6 +9,7 @@ export const STACKING = {
   route: 21,
   track: 31,
   placePin: 40,
+  bookmarkPin: 45,
   positionPin: 45,
   waypointPin: 50,
   chosenPin: 60,

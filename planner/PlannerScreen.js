@@ -14,6 +14,7 @@ import ScrubLayer from '../map/layers/ScrubLayer';
 import WaypointLayer from '../map/layers/WaypointLayer';
 import SearchButton from '../places/components/SearchButton';
 import SearchPanel from '../places/components/SearchPanel';
+import PoiLayer from '../places/layers/PoiLayer';
 import { useServices } from '../services/ServicesContext';
 import ActivityBar from '../ui/components/ActivityBar';
 import { Row } from '../ui/components/layout';
@@ -56,6 +57,7 @@ export default function PlannerScreen({ navigation }) {
         onPress={(place) => placing.tap(place, mapRef.current.camera().zoom)}
       >
         {plan.route && <PlannedLineLayer route={plan.route} />}
+        <PoiLayer onPress={placing.place} />
         <WaypointLayer
           waypoints={draft.waypoints}
           onPress={placing.startMove}

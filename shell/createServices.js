@@ -1,9 +1,11 @@
 import { lastViewSchema } from '../map/camera';
+import { createPoiCache } from '../places/poiCache';
+import { createRecentSearches } from '../places/recentSearches';
 import { createPlanner } from '../planner/createPlanner';
 import { createRecorder } from '../recording/createRecorder';
 import { activeLineSchema } from '../services/activeLine';
 import { createApi } from '../services/api';
-import { bookmarkSchema } from '../services/bookmarks';
+import { createBookmarks } from '../services/bookmarks';
 import { comparisonSchema } from '../services/comparisons';
 import { createConnection } from '../services/connection';
 import { createFixStream } from '../services/fixStream';
@@ -23,6 +25,7 @@ export function createServices(drivers) {
   const notices = createNotices();
   const storage = createStorage(drivers, notices);
   const connection = createConnection(drivers.network);
+  const api = createApi({ baseUrl: drivers.apiUrl, connection });
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
   return {
@@ -31,7 +34,7 @@ export function createServices(drivers) {
     storage,
     connection,
     fixStream,
-    api: createApi({ baseUrl: drivers.apiUrl, connection }),
+    api,
     queries: createQueries(connection),
     position: createPosition(drivers.location),
     settings: storage.state('settings', settingsSchema),
@@ -40,9 +43,11 @@ export function createServices(drivers) {
     activeLine: storage.state('activeLine', activeLineSchema),
     routes: storage.lines('routes', routeLayout),
     tracks,
-    bookmarks: storage.collection('bookmarks', bookmarkSchema),
+    bookmarks: createBookmarks(storage),
     comparisons: storage.collection('comparisons', comparisonSchema),
     recorder: createRecorder({ drivers, fixStream, tracks, notices }),
+    recentSearches: createRecentSearches(storage),
+    poiCache: createPoiCache({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
 }

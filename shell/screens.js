@@ -5,6 +5,7 @@ import DetailScreen from '../library/DetailScreen';
 import LibraryScreen from '../library/LibraryScreen';
 import LineMapScreen from '../library/LineMapScreen';
 import TrimScreen from '../library/TrimScreen';
+import BookmarksScreen from '../places/BookmarksScreen';
 import PlannerScreen from '../planner/PlannerScreen';
 import RecordingScreen from '../recording/RecordingScreen';
 
@@ -16,6 +17,7 @@ export const TABS = {
     screens: {
       Home: { component: HomeScreen },
       Planner: { component: PlannerScreen },
+      Bookmarks: { component: BookmarksScreen, title: 'Bookmarks' },
       Recording: { component: RecordingScreen },
     },
   },

@@ -21,6 +21,8 @@ const days = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', 
 
 // `|| 0` turns −0 into 0.
 export const wholeText = (value) => wholeNumbers.format(Math.round(value) || 0);
+const threeDigits = (value) =>
+  value < 99.95 ? value.toFixed(value < 9.995 ? 2 : 1) : wholeText(value);
 const orUnknown = (write) => (value) => (value == null ? UNKNOWN : write(value));
 
 /** Writers of metres and metres per second, in `metric` or `imperial` units. */
@@ -30,13 +32,18 @@ export function quantitiesIn(units) {
 
   function distance(metres) {
     if (Math.round(metres / system.shortM) < system.longFrom) return height(metres);
-    const long = metres / system.longM;
-    const digits = long < 99.95 ? long.toFixed(long < 9.995 ? 2 : 1) : wholeText(long);
-    return `${digits} ${system.long}`;
+    return `${threeDigits(metres / system.longM)} ${system.long}`;
+  }
+
+  function area(squareMetres) {
+    const large = squareMetres / system.longM ** 2;
+    if (large < 0.01) return `${wholeText(squareMetres / system.shortM ** 2)} ${system.short}²`;
+    return `${threeDigits(large)} ${system.long}²`;
   }
 
   return {
     system,
+    area,
     distance: orUnknown(distance),
     height: orUnknown(height),
     speed: orUnknown(

@@ -8,6 +8,7 @@ import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
 import { map } from './map';
+import { shareText } from './shareText';
 
 /** The phone's own drivers where they work in a browser, and stand-ins for the rest. */
 export const browserDrivers = {
@@ -21,4 +22,5 @@ export const browserDrivers = {
   location,
   map,
   network,
+  shareText,
 };

@@ -4,6 +4,7 @@ import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
 import LiveBar from '../../recording/components/LiveBar';
 import RecordButton from '../../recording/components/RecordButton';
+import RoundButton from '../../ui/components/RoundButton';
 import { color, floating, radius, space } from '../../ui/theme';
 import { CLEAR_OF_CHROME } from '../clearance';
 import ActiveLineCard from './ActiveLineCard';
@@ -15,6 +16,11 @@ export default function HomeButtons({ home: { mapRef } }) {
   const openRecording = () => navigation.navigate('Recording');
   return (
     <MapChrome bottom={0}>
+      <RoundButton
+        icon="bookmarks-outline"
+        label="Bookmarks"
+        onPress={() => navigation.navigate('Bookmarks')}
+      />
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
       <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
       <LiveBar onPress={openRecording} />

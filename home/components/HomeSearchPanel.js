@@ -1,12 +1,9 @@
 import SearchPanel from '../../places/components/SearchPanel';
+import useOpenPlace from '../hooks/useOpenPlace';
 
 export const SEARCH_LABEL = 'Search peaks, huts, places';
 
 export default function HomeSearchPanel({ home, onClose }) {
-  function handlePick(place) {
-    home.open('place', { place });
-    home.mapRef.current.show(place);
-  }
-
-  return <SearchPanel label={SEARCH_LABEL} onPick={handlePick} onClose={onClose} />;
+  const { goTo } = useOpenPlace(home);
+  return <SearchPanel label={SEARCH_LABEL} onPick={goTo} onClose={onClose} />;
 }

@@ -1,3 +1,4 @@
+import HomeDrawingSheet from './HomeDrawingSheet';
 import HomePlaceSheet from './HomePlaceSheet';
 import HomeSearchPanel from './HomeSearchPanel';
 
@@ -5,6 +6,7 @@ import HomeSearchPanel from './HomeSearchPanel';
 const SHEETS = {
   search: HomeSearchPanel,
   place: HomePlaceSheet,
+  drawing: HomeDrawingSheet,
 };
 
 export default function HomeSheet({ home }) {

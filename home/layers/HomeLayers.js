@@ -1,14 +1,14 @@
 import ActiveLineLayer from '../../map/layers/ActiveLineLayer';
 import PositionLayer from '../../map/layers/PositionLayer';
-import ChosenPlaceLayer from '../../places/layers/ChosenPlaceLayer';
 import LiveTrackLayer from '../../recording/layers/LiveTrackLayer';
+import HomePlacesLayer from './HomePlacesLayer';
 
-export default function HomeLayers({ home: { sheet } }) {
+export default function HomeLayers({ home }) {
   return (
     <>
       <ActiveLineLayer />
       <LiveTrackLayer />
-      {sheet?.place && <ChosenPlaceLayer place={sheet.place} />}
+      <HomePlacesLayer home={home} />
       <PositionLayer />
     </>
   );

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { POI_CATEGORIES } from '@tarnway/core/places/kinds';
+import { MAX_POIS } from '@tarnway/core/places/poiCells';
 import { HttpError } from '../http/HttpError.js';
 import { bboxParam, latitudeParam, listParam, longitudeParam } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
@@ -9,7 +10,6 @@ import { byRank, openPois } from './poiTable.js';
 import { openShapes } from './shapeTable.js';
 import { createUpstreamPois } from './upstreamPois.js';
 
-const MAX_POIS = 500;
 const CATEGORIES = Object.keys(POI_CATEGORIES);
 
 const poisQuery = z.object({
