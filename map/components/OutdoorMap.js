@@ -6,6 +6,7 @@ import { cameraFitting, drawnBbox, MAX_ZOOM, MIN_ZOOM } from '../camera';
 import useMapDriver from '../hooks/useMapDriver';
 import useMapHandle from '../hooks/useMapHandle';
 import { ViewportContext } from '../hooks/useViewport';
+import FocusMaskLayer from '../layers/FocusMaskLayer';
 import TileLayers from '../layers/TileLayers';
 import Attribution from './Attribution';
 
@@ -57,6 +58,7 @@ export default function OutdoorMap(props) {
           >
             <ViewportContext value={viewport}>
               <TileLayers />
+              <FocusMaskLayer />
               {children}
             </ViewportContext>
           </Surface>
