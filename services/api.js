@@ -36,6 +36,11 @@ export function createApi({ baseUrl, connection }) {
   return {
     get: (url, { params, signal } = {}) => call({ url, params, signal }),
     post: (url, data, { signal } = {}) => call({ method: 'post', url, data, signal }),
+    /** One file of many: that it fails says too little to tell `connection`. */
+    async getBytes(url) {
+      const { data } = await http.get(url, { responseType: 'arraybuffer' });
+      return new Uint8Array(data);
+    },
     urlOf: (url) => http.getUri({ url }),
   };
 }

@@ -1,4 +1,5 @@
 import { lastViewSchema } from '../map/camera';
+import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createPoiCache } from '../places/poiCache';
 import { createRecentSearches } from '../places/recentSearches';
 import { createPlanner } from '../planner/createPlanner';
@@ -28,6 +29,8 @@ export function createServices(drivers) {
   const api = createApi({ baseUrl: drivers.apiUrl, connection });
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
+  const settings = storage.state('settings', settingsSchema);
+  const bookmarks = createBookmarks(storage);
   return {
     drivers,
     notices,
@@ -37,13 +40,14 @@ export function createServices(drivers) {
     api,
     queries: createQueries(connection),
     position: createPosition(drivers.location),
-    settings: storage.state('settings', settingsSchema),
+    settings,
     knownRegion: storage.state('region', knownRegionSchema),
     lastView: storage.state('view', lastViewSchema),
     activeLine: storage.state('activeLine', activeLineSchema),
     routes: storage.lines('routes', routeLayout),
     tracks,
-    bookmarks: createBookmarks(storage),
+    bookmarks,
+    shapeFocus: createShapeFocus({ storage, api, settings, bookmarks }),
     comparisons: storage.collection('comparisons', comparisonSchema),
     recorder: createRecorder({ drivers, fixStream, tracks, notices }),
     recentSearches: createRecentSearches(storage),

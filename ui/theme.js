@@ -59,6 +59,11 @@ export const ink = {
   positionHalo: 'rgba(37, 99, 235, 0.2)',
   caption: 'rgba(255, 255, 255, 0.85)',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  /** What covers the map outside a focused shape, at an opacity. */
+  focusMasks: {
+    darken: (opacity) => `rgba(0, 0, 0, ${opacity})`,
+    fade: (opacity) => `rgba(255, 255, 255, ${opacity})`,
+  },
   /** From gentle to steepest. */
   gradients: ['#43A047', '#F2C230', '#FB8C00', '#E53935', '#8E24AA'],
   /** Points of interest, by category. */
