@@ -16,6 +16,7 @@ export const TILE_POINTS = 256;
 export const CONTOUR_STEPS = {
   11: { intervalM: 100, indexEvery: 5 },
   12: { intervalM: 50, indexEvery: 5 },
+  13: { intervalM: 25, indexEvery: 4 },
   14: { intervalM: 20, indexEvery: 5 },
   16: { intervalM: 10, indexEvery: 5 },
 };

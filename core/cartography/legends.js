@@ -56,7 +56,7 @@ const mainRoads = (symbols) => [
 
 const mountains = ({ land, contour, stream }) => [
   icon('Peak, height in metres', 'peak', LANDMARK_COLORS.peak),
-  icon('Pass', 'saddle', LANDMARK_COLORS.peak),
+  icon('Pass', 'pass', LANDMARK_COLORS.peak),
   icon('Hut', 'hut', LANDMARK_COLORS.hut),
   line('Lift', COMMON.lift),
   line('Contour, in metres', contour),

@@ -1,69 +1,70 @@
 import FlatQueue from 'flatqueue';
-import { COUNT, SHADE_FIELDS } from './countShades.js';
 
 const MOST_COLORS = 256;
+const CLEAR = [0, 0, 0, 0];
 
-/** Some shades, with their mean colour, how far they stray from it, and in which channel most. */
-function groupOf(members, shades) {
-  const group = { members, mean: [], error: 0, widest: 0 };
-  let widestError = 0;
-  for (let channel = 0; channel < COUNT; channel++) {
-    let count = 0;
-    let sum = 0;
-    let squares = 0;
-    for (let i = 0; i < members.length; i++) {
-      const weight = shades[members[i] * SHADE_FIELDS + COUNT];
-      const value = shades[members[i] * SHADE_FIELDS + channel];
-      count += weight;
-      sum += weight * value;
-      squares += weight * value * value;
-    }
-    const error = squares - (sum * sum) / count;
-    group.mean.push(sum / count);
-    group.error += error;
-    if (error > widestError) {
-      group.widest = channel;
-      widestError = error;
-    }
+/** The mean of one channel over some shades' pixels, and their squared distances from it. */
+function spreadOf(values, counts, order, start, end) {
+  let count = 0;
+  let sum = 0;
+  let squares = 0;
+  for (let i = start; i < end; i++) {
+    const weight = counts[order[i]];
+    const value = values[order[i]];
+    count += weight;
+    sum += weight * value;
+    squares += weight * value * value;
   }
-  return group;
+  return { values, mean: sum / count, error: squares - (sum * sum) / count };
 }
 
-function split({ members, mean, widest }, shades) {
-  let lowCount = 0;
-  for (let i = 0; i < members.length; i++) {
-    const shade = members[i];
-    if (shades[shade * SHADE_FIELDS + widest] >= mean[widest]) continue;
-    members[i] = members[lowCount];
-    members[lowCount++] = shade;
+/** Moves the shades below the mean of the widest channel to the front, and says where they end. */
+function partition(order, { start, end, spreads }) {
+  const { values, mean } = spreads.reduce((a, b) => (b.error > a.error ? b : a));
+  let middle = start;
+  for (let i = start; i < end; i++) {
+    const shade = order[i];
+    order[i] = order[middle];
+    order[middle] = shade;
+    middle += +(values[shade] < mean);
   }
-  return [members.subarray(0, lowCount), members.subarray(lowCount)];
+  return middle;
 }
 
 /**
  * Keeps halving the group of shades that one colour would serve worst.
  *
- * @param {Float64Array} shades From `countShades`.
- * @returns {{colors: number[][], colorOfShade: Uint8Array}}
+ * @param {import('./countShades.js').Shades} shades
+ * @returns {{colors: number[][], colorOfShade: Uint8Array}} The first colour is clear.
  */
-export function choosePalette(shades) {
-  const all = new Int32Array(shades.length / SHADE_FIELDS).map((_, shade) => shade);
+export function choosePalette({ counts, channels }) {
+  /** The shades' numbers. A group is a run of them. */
+  const order = new Int32Array(counts.length);
+  for (let shade = 0; shade < order.length; shade++) order[shade] = shade;
   const groups = new FlatQueue();
-  const add = (members) => {
-    const group = groupOf(members, shades);
-    groups.push(group, members.length > 1 ? -group.error : Infinity);
-  };
-  add(all);
-  while (groups.length < MOST_COLORS && groups.peek().members.length > 1) {
-    split(groups.pop(), shades).forEach(add);
+  const canSplit = ({ start, end }) => end - start > 1;
+
+  function addGroup(start, end) {
+    const spreads = channels.map((values) => spreadOf(values, counts, order, start, end));
+    const group = { start, end, spreads };
+    const error = spreads.reduce((sum, spread) => sum + spread.error, 0);
+    groups.push(group, canSplit(group) ? -error : Infinity);
   }
 
-  const colors = [];
-  const colorOfShade = new Uint8Array(all.length);
+  if (order.length > 0) addGroup(0, order.length);
+  while (groups.length > 0 && groups.length < MOST_COLORS - 1 && canSplit(groups.peek())) {
+    const worst = groups.pop();
+    const middle = partition(order, worst);
+    addGroup(worst.start, middle);
+    addGroup(middle, worst.end);
+  }
+
+  const colors = [CLEAR];
+  const colorOfShade = new Uint8Array(order.length);
   while (groups.length > 0) {
-    const { members, mean } = groups.pop();
-    for (let i = 0; i < members.length; i++) colorOfShade[members[i]] = colors.length;
-    colors.push(mean);
+    const { start, end, spreads } = groups.pop();
+    for (let i = start; i < end; i++) colorOfShade[order[i]] = colors.length;
+    colors.push(spreads.map(({ mean }) => mean));
   }
   return { colors, colorOfShade };
 }

@@ -1,11 +1,9 @@
 // Tiles go out with a palette, which makes them a third of the size: that counts on a weak signal
 // and in the phone's cache. sharp can do the same, but takes several times as long as the drawing.
-import { crc32, deflateSync } from 'node:zlib';
+import { constants, crc32, deflateSync } from 'node:zlib';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { choosePalette } from './choosePalette.js';
 import { countShades } from './countShades.js';
-
-export const COMPRESSION_LEVEL = 2;
 
 const SIZE = TILE_PIXELS;
 const PNG_SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
@@ -38,30 +36,41 @@ const HEADER = Buffer.from([
 /** Each row starts with a zero, which says that it is not filtered. */
 const rows = new Uint8Array((SIZE + 1) * SIZE);
 
-function fillRows(shadeOfPixel, colorOfShade) {
-  for (let y = 0; y < SIZE; y++) {
-    for (let place = y * SIZE; place < (y + 1) * SIZE; place++) {
-      rows[place + y + 1] = colorOfShade[shadeOfPixel[place]];
-    }
+function fillRows({ runStarts, shadeOfRun }, colorOfShade) {
+  rows.fill(0);
+  for (let run = 0; run < shadeOfRun.length; run++) {
+    if (shadeOfRun[run] < 0) continue;
+    const color = colorOfShade[shadeOfRun[run]];
+    const rowsBegun = ((runStarts[run] / SIZE) | 0) + 1;
+    const end = runStarts[run + 1] + rowsBegun;
+    for (let at = runStarts[run] + rowsBegun; at < end; at++) rows[at] = color;
   }
 }
 
-/**
- * @param {import('../raster/pixels.js').Pixels} pixels They are overwritten.
- * @returns {Buffer} A PNG.
- */
+/** PNG's colours are not premultiplied. */
+function paletteChunks(colors) {
+  const rgb = new Uint8ClampedArray(3 * colors.length);
+  const alphas = new Uint8ClampedArray(colors.length);
+  colors.forEach((color, index) => {
+    alphas[index] = color[3];
+    for (let channel = 0; channel < 3; channel++) {
+      rgb[3 * index + channel] = (color[channel] * 255) / (color[3] || 1);
+    }
+  });
+  return [...chunk('PLTE', Buffer.from(rgb.buffer)), ...chunk('tRNS', Buffer.from(alphas.buffer))];
+}
+
+/** @type {(pixels: import('../raster/pixels.js').Pixels) => Buffer} Makes a PNG. */
 export function encodeTile(pixels) {
-  const { colors, colorOfShade } = choosePalette(countShades(pixels));
-  fillRows(pixels, colorOfShade);
-  const unmultiplied = colors.flatMap(([red, green, blue, alpha]) =>
-    [red, green, blue].map((value) => Math.min(Math.round((value * 255) / (alpha || 1)), 255)),
-  );
+  const shades = countShades(pixels);
+  const { colors, colorOfShade } = choosePalette(shades);
+  fillRows(shades, colorOfShade);
   return Buffer.concat([
     PNG_SIGNATURE,
     ...chunk('IHDR', HEADER),
-    ...chunk('PLTE', Buffer.from(unmultiplied)),
-    ...chunk('tRNS', Buffer.from(colors.map((color) => Math.round(color[3])))),
-    ...chunk('IDAT', deflateSync(rows, { level: COMPRESSION_LEVEL })),
+    ...paletteChunks(colors),
+    // Maps are mostly runs of one colour, so looking for other repeats gains little.
+    ...chunk('IDAT', deflateSync(rows, { strategy: constants.Z_RLE })),
     ...chunk('IEND', Buffer.alloc(0)),
   ]);
 }

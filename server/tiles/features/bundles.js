@@ -2,6 +2,7 @@
 // unit and origin; each feature has its traits' number and its box, and then a body that a reader
 // can skip: rank, text, and the parts as steps from one point to the next.
 import { PbfReader, PbfWriter } from 'pbf';
+import { unitsPerPixel } from '../tileView.js';
 
 function writeBody({ feature, parts, unit, left, top }, pbf) {
   pbf.writeVarint(feature.rank ?? 0);
@@ -54,50 +55,69 @@ export class BundleWriter {
   }
 }
 
-function readBody(pbf, end, traits, left, top, scale) {
+/** The scale is a power of two, so no sum rounds, and tiles agree exactly on where a point lies. */
+function readBody(pbf, traits, left, top, scale) {
+  const end = pbf.readVarint() + pbf.pos;
   const feature = { traits, rank: pbf.readVarint(), text: pbf.readString(), parts: [] };
   let x = left;
   let y = top;
   while (pbf.pos < end) {
-    const xy = [];
-    for (let remaining = pbf.readVarint(); remaining > 0; remaining -= 2) {
+    const xy = new Array(pbf.readVarint());
+    for (let at = 0; at < xy.length; at += 2) {
       x += pbf.readSVarint() * scale;
       y += pbf.readSVarint() * scale;
-      xy.push(x, y);
+      xy[at] = x;
+      xy[at + 1] = y;
     }
     feature.parts.push(xy);
   }
   return feature;
 }
 
-/**
- * Adds a bundle's wanted features to `found`, in the pixels of a tile.
- *
- * @param {Uint8Array} bytes
- * @param {object} query
- * @param {import('../tileView.js').TileView} query.view
- * @param {number} query.pixel Map units to a pixel. It is a power of two, so no sum here rounds,
- *   and neighbouring tiles agree exactly on where a point lies.
- * @param {number} query.from Features must reach the square from here to `to`, on both axes.
- * @param {number} query.to
- * @param {(import('./feature.js').Traits | null)[]} query.wanted By their number.
- * @param {import('./feature.js').Feature[]} found
- */
-export function readBundle(bytes, { view, pixel, from, to, wanted }, found) {
-  const pbf = new PbfReader(bytes);
-  const scale = pbf.readSVarint() / pixel;
-  const originX = pbf.readSVarint() * scale - view.left;
-  const originY = pbf.readSVarint() * scale - view.top;
-  while (pbf.pos < pbf.length) {
-    const traits = wanted[pbf.readVarint()];
-    const left = originX + pbf.readSVarint() * scale;
-    const top = originY + pbf.readSVarint() * scale;
-    const right = left + pbf.readVarint() * scale;
-    const bottom = top + pbf.readVarint() * scale;
-    const end = pbf.readVarint() + pbf.pos;
-    if (traits !== null && left <= to && right >= from && top <= to && bottom >= from) {
-      found.push(readBody(pbf, end, traits, left, top, scale));
+const [TRAITS, LEFT, TOP, RIGHT, BOTTOM, BODY, HEAD_FIELDS] = [0, 1, 2, 3, 4, 5, 6];
+const BYTES_PER_NUMBER = 8;
+const BYTES_PER_BUNDLE = 600;
+
+/** A stored bundle, with its features' boxes read and their bodies left until they are wanted. */
+export class Bundle {
+  heads = [];
+
+  constructor(bytes) {
+    const pbf = new PbfReader(bytes);
+    const [unit, originX, originY] = [pbf.readSVarint(), pbf.readSVarint(), pbf.readSVarint()];
+    while (pbf.pos < pbf.length) {
+      const traitsNumber = pbf.readVarint();
+      const left = (originX + pbf.readSVarint()) * unit;
+      const top = (originY + pbf.readSVarint()) * unit;
+      const right = left + pbf.readVarint() * unit;
+      const bottom = top + pbf.readVarint() * unit;
+      this.heads.push(traitsNumber, left, top, right, bottom, pbf.pos);
+      pbf.pos = pbf.readVarint() + pbf.pos;
     }
-    pbf.pos = end;
+    this.pbf = pbf;
+    this.unit = unit;
+    /** About how much memory it takes. */
+    this.size = BYTES_PER_BUNDLE + bytes.length + BYTES_PER_NUMBER * this.heads.length;
+  }
+
+  /**
+   * @param {(import('./feature.js').Traits | null)[]} wanted By their number.
+   * @param {import('../tileView.js').Box} box In map units.
+   * @param {import('../tileView.js').TileView} view
+   * @param {import('./feature.js').Feature[]} found Receives the features, in the view's pixels.
+   */
+  collect(wanted, [left, top, right, bottom], view, found) {
+    const { heads, pbf } = this;
+    const pixel = unitsPerPixel(view.zoom);
+    for (let at = 0; at < heads.length; at += HEAD_FIELDS) {
+      if (heads[at + LEFT] > right || heads[at + RIGHT] < left) continue;
+      if (heads[at + TOP] > bottom || heads[at + BOTTOM] < top) continue;
+      const traits = wanted[heads[at + TRAITS]];
+      if (traits === null) continue;
+      pbf.pos = heads[at + BODY] | 0;
+      const x = heads[at + LEFT] / pixel - view.left;
+      const y = heads[at + TOP] / pixel - view.top;
+      found.push(readBody(pbf, traits, x, y, this.unit / pixel));
+    }
   }
 }

@@ -1,4 +1,5 @@
-import { isSet, tagTable } from './tagValues.js';
+import { isSet } from '../../routing/tags/values.js';
+import { tagTable } from './tagValues.js';
 
 const area = (kind, zoom) => ({ kind, zoom });
 

@@ -1,4 +1,6 @@
-import { isSet, mapNameOf, shieldTextOf, tagTable } from './tagValues.js';
+import { readSurface } from '../../routing/tags/surface.js';
+import { readLevel, readOneway } from '../../routing/tags/values.js';
+import { mapNameOf, shieldTextOf, tagTable } from './tagValues.js';
 
 /** `size` says how far from its middle a waymark must run, and how boldly its name is set. */
 const way = (kind, size, zoom, nameZoom, numberZoom) => ({
@@ -50,14 +52,16 @@ const trackGradeOf = tagTable(
 );
 const USUAL_TRACK_GRADE = 3;
 
-const isPaved = tagTable([
-  ['surface', 'paved asphalt chipseal concrete concrete:plates concrete:lanes', true],
-  ['surface', 'paving_stones sett cobblestone unhewn_cobblestone bricks', true],
-  ['surface', 'unpaved compacted fine_gravel gravel pebblestone rock', false],
-  ['surface', 'ground dirt earth grass mud sand woodchips', false],
-  ['tracktype', 'grade1', true],
-  ['highway', 'track path bridleway via_ferrata', false],
-]);
+const PAVED_SURFACES = ['paved', 'cobbles'];
+const USUALLY_UNPAVED = ['track', 'path', 'ferrata'];
+
+/** What the tags say of the surface, or else `unknown`. */
+const surfaceOf = (tags) => readSurface(tags, 'path').surface;
+
+function isPaved(kind, tags) {
+  const surface = surfaceOf(tags);
+  return surface === 'unknown' ? !USUALLY_UNPAVED.includes(kind) : PAVED_SURFACES.includes(surface);
+}
 
 /** Mappers use path, footway and cycleway for much the same ways, so other tags decide. */
 function trailOf(tags, tagged) {
@@ -68,15 +72,15 @@ function trailOf(tags, tagged) {
 }
 
 function walkwayOf(tags, tagged) {
-  const paved = isPaved(tags);
-  if (paved === undefined) return sacGradeOf(tags) ? PATH : tagged;
-  if (paved) return tagged === PATH ? PROMENADE : FOOTWAY;
-  return tagged === FOOTWAY && /gravel|compacted|sand/.test(tags.surface) ? PROMENADE : PATH;
+  const surface = surfaceOf(tags);
+  if (PAVED_SURFACES.includes(surface)) return tagged === PATH ? PROMENADE : FOOTWAY;
+  if (tagged === PATH || sacGradeOf(tags)) return PATH;
+  return { unknown: FOOTWAY, gravel: PROMENADE }[surface] ?? PATH;
 }
 
 function refinedHighwayOf(tags) {
   const tagged = highwayOf(tags);
-  if (tagged && isSet(tags.via_ferrata_scale)) return highwayOf({ highway: 'via_ferrata' });
+  if (tagged && readLevel(tags.via_ferrata_scale) > 0) return highwayOf({ highway: 'via_ferrata' });
   if (tagged === PATH || tagged === FOOTWAY) return trailOf(tags, tagged);
   const isDriveway = tags.service === 'driveway' || tags.service === 'parking_aisle';
   return tags.highway === 'service' && isDriveway ? DRIVEWAY : tagged;
@@ -84,7 +88,7 @@ function refinedHighwayOf(tags) {
 
 function gradeOf(kind, tags) {
   if (kind === 'path') return sacGradeOf(tags) ?? 0;
-  if (kind === 'track') return trackGradeOf(tags) ?? (isPaved(tags) ? 1 : USUAL_TRACK_GRADE);
+  if (kind === 'track') return trackGradeOf(tags) ?? (isPaved(kind, tags) ? 1 : USUAL_TRACK_GRADE);
   return undefined;
 }
 
@@ -101,7 +105,7 @@ function labelsOf({ kind, size, nameZoom, numberZoom }, tags) {
   return [
     name && { traits: { kind: 'roadName', zoom: nameZoom, size }, text: name },
     number && { traits: { kind: 'roadNumber', zoom: numberZoom, road: kind }, text: number },
-    size !== 'trail' && tags.oneway === 'yes' && { traits: oneWayOf(tags), text: '' },
+    size !== 'trail' && readOneway(tags.oneway) === 1 && { traits: oneWayOf(tags), text: '' },
   ];
 }
 
@@ -113,8 +117,8 @@ function cyclingMarksOf({ kind }, tags, level) {
     laneKeys.some((key) => !key.endsWith(otherSide)) && {
       traits: { kind: 'cycleLane', zoom: 14, level, road: kind, side },
     };
-  const grade = Number.parseInt(tags['mtb:scale'], 10);
-  const isGraded = grade >= 0 && grade <= 6;
+  const grade = readLevel(tags['mtb:scale']);
+  const isGraded = grade !== undefined;
   return [
     laneOn('left', 'right'),
     laneOn('right', 'left'),
@@ -139,7 +143,7 @@ export function classifyHighway(tags, level, isOnRoute) {
     level,
     link,
     grade: gradeOf(kind, tags),
-    paved: isPaved(tags) ?? true,
+    paved: isPaved(kind, tags),
     closed: size === 'trail' && kind !== 'cycleway' && isClosedToWalkers(tags),
   };
   const labels = link ? [] : labelsOf(highway, tags);

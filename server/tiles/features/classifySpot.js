@@ -1,58 +1,62 @@
-import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@tarnway/core/cartography/layers';
-import { unitsPerPixel } from '../tileView.js';
+import { MAX_TILE_ZOOM } from '@tarnway/core/cartography/layers';
+import { taggedHeightM } from '../../places/describePlace.js';
+import { kindOf } from '../../places/kindOf.js';
+import { firstZoomSpanning } from '../tileView.js';
 import { mapNameOf, tagTable } from './tagValues.js';
 
-const spot = (kind, zoom, options) => ({ kind, zoom, ...options });
-const SETTLEMENT = { needsText: true, isSettlement: true };
-const WITH_HEIGHT = { showsHeight: true };
+const named = (zoom) => ({ zoom, hasSymbol: false });
+const landmark = (zoom) => ({ zoom, hasSymbol: true });
+const measured = (zoom) => ({ zoom, hasSymbol: true, showsHeight: true });
 
-/** Things with a symbol, which may be mapped as a node or as an outline. */
-export const landmarkOf = tagTable([
-  ['tourism', 'alpine_hut wilderness_hut', spot('hut', 12, WITH_HEIGHT)],
-  ['historic', 'castle', spot('castle', 13)],
-  ['aeroway', 'aerodrome', spot('airport', 11, { needsText: true })],
-  ['railway', 'station halt', spot('station', 14)],
-  ['amenity', 'place_of_worship', spot('worship', 15)],
-  ['tower:type', 'observation', spot('tower', 14)],
-  ['man_made', 'lighthouse', spot('tower', 14)],
+/** The kinds of place that the map marks. Most are those of search, so that the two agree. */
+const SPOTS = {
+  city: named(6),
+  town: named(8),
+  village: named(10),
+  district: named(12),
+  hamlet: named(12),
+  neighbourhood: named(14),
+  locality: named(14),
+  peak: measured(10),
+  hut: measured(12),
+  pass: measured(13),
+  spotHeight: { ...named(14), showsHeight: true },
+  airport: landmark(11),
+  castle: landmark(13),
+  palace: landmark(15),
+  station: landmark(14),
+  metro: landmark(15),
+  tower: landmark(14),
+  waterfall: landmark(14),
+  cave: landmark(15),
+  church: landmark(15),
+  worship: landmark(15),
+};
+
+/** What only the map shows. */
+const mapOnlyKindOf = tagTable([
+  ['tower:type', 'observation', 'tower'],
+  ['man_made', 'lighthouse', 'tower'],
+  ['man_made', 'survey_point cairn', 'spotHeight'],
+  ['information', 'guidepost', 'spotHeight'],
 ]);
 
-const nodeSpotOf = tagTable([
-  ['natural', 'peak volcano', spot('peak', 10, WITH_HEIGHT)],
-  ['natural', 'hill', spot('peak', 13, WITH_HEIGHT)],
-  ['natural', 'saddle', spot('saddle', 13, WITH_HEIGHT)],
-  ['natural', 'cave_entrance', spot('cave', 15)],
-  ['mountain_pass', 'yes', spot('saddle', 13, WITH_HEIGHT)],
-  ['waterway', 'waterfall', spot('waterfall', 14)],
-  ['place', 'city', spot('city', 6, SETTLEMENT)],
-  ['place', 'town', spot('town', 8, SETTLEMENT)],
-  ['place', 'village', spot('village', 10, SETTLEMENT)],
-  ['place', 'suburb borough', spot('suburb', 12, SETTLEMENT)],
-  ['place', 'hamlet', spot('hamlet', 12, SETTLEMENT)],
-  ['place', 'quarter', spot('hamlet', 14, SETTLEMENT)],
-  ['place', 'neighbourhood isolated_dwelling farm', spot('dwelling', 14, SETTLEMENT)],
-  ['place', 'locality islet', spot('locality', 14, SETTLEMENT)],
-  ['information', 'guidepost', spot('spotHeight', 14, { showsHeight: true, needsText: true })],
-  [
-    'man_made',
-    'survey_point cairn',
-    spot('spotHeight', 14, { showsHeight: true, needsText: true }),
-  ],
-]);
+const FINER_KINDS = {
+  castle: tagTable([['castle_type', 'palace stately manor', 'palace']]),
+  station: tagTable([['station', 'subway', 'metro']]),
+  worship: tagTable([['religion', 'christian', 'church']]),
+};
 
-function textOf({ kind, showsHeight }, tags, heightM) {
-  const name = kind !== 'spotHeight' && mapNameOf(tags);
-  const height = showsHeight && heightM !== null && String(Math.round(heightM));
-  // A label's second line is its note, which is set smaller.
-  return [name || '', height || ''].join('\n').trimEnd();
+function spotKindOf(tags) {
+  const kind = kindOf(tags);
+  return kind in SPOTS ? (FINER_KINDS[kind]?.(tags) ?? kind) : mapOnlyKindOf(tags);
 }
 
-function traitsOf({ kind, zoom }, tags) {
-  if (kind === 'worship' && tags.religion === 'christian') return { kind: 'church', zoom };
-  return { kind, zoom: tags.station === 'subway' ? zoom + 1 : zoom };
+/** A label's second line is its note, which is set smaller. */
+function textOf(kind, tags, heightM) {
+  const name = kind === 'spotHeight' ? '' : mapNameOf(tags);
+  return [name, heightM === null ? '' : Math.round(heightM)].join('\n').trimEnd();
 }
-
-const heightOf = (tags) => (/^-?\d+(\.\d+)?( ?m)?$/.test(tags.ele) ? parseFloat(tags.ele) : null);
 
 /**
  * @param {Record<string, string>} tags
@@ -60,36 +64,46 @@ const heightOf = (tags) => (/^-?\d+(\.\d+)?( ?m)?$/.test(tags.ele) ? parseFloat(
  * @returns {Omit<import('./feature.js').Feature, 'parts'> | undefined}
  */
 export function classifySpot(tags, groundM) {
-  const found = landmarkOf(tags) ?? nodeSpotOf(tags);
-  if (!found) return undefined;
-  const heightM = heightOf(tags);
-  const text = textOf(found, tags, heightM);
-  if (found.needsText && !text) return undefined;
-  const size = found.isSettlement ? Number(tags.population) : (heightM ?? groundM);
-  return { traits: traitsOf(found, tags), text, rank: Math.max(size | 0, 0) };
+  const kind = spotKindOf(tags);
+  if (!kind) return undefined;
+  const { zoom, hasSymbol, showsHeight } = SPOTS[kind];
+  const heightM = showsHeight ? taggedHeightM(tags) : null;
+  const text = textOf(kind, tags, heightM);
+  if (!text && !hasSymbol) return undefined;
+  const size = showsHeight ? (heightM ?? groundM) : Number(tags.population);
+  return { traits: { kind, zoom }, text, rank: Math.max(size | 0, 0) };
 }
 
-/** An area is named from the zoom at which it is about this many pixels across. */
-const NAMED_FROM_PX = { lakeName: 28, landName: 110, parkName: 110 };
+/** An area is named from the zoom at which it is about `fromPx` across. */
+const WATER_NAME = { kind: 'lakeName', fromPx: 28 };
+const GREEN_NAME = { kind: 'parkName', fromPx: 110 };
+const LAND_NAME = { kind: 'landName', fromPx: 110 };
+const AREA_NAMES = {
+  lake: WATER_NAME,
+  glacier: WATER_NAME,
+  reserve: GREEN_NAME,
+  forest: GREEN_NAME,
+  park: GREEN_NAME,
+  beach: LAND_NAME,
+  island: LAND_NAME,
+  hospital: LAND_NAME,
+  sight: LAND_NAME,
+};
 
-export const areaNameKindOf = tagTable([
-  ['water', 'river canal stream', null],
-  ['natural', 'water glacier bay', 'lakeName'],
-  ['natural', 'wood wetland heath', 'parkName'],
-  ['natural', 'beach', 'landName'],
-  ['landuse', 'reservoir', 'lakeName'],
-  ['landuse', 'forest cemetery', 'parkName'],
-  ['leisure', 'park garden golf_course nature_reserve', 'parkName'],
-  ['boundary', 'national_park', 'parkName'],
-  ['place', 'island islet square', 'landName'],
-]);
+const areaNameOf = (tags) => (tags.place === 'square' ? LAND_NAME : AREA_NAMES[kindOf(tags)]);
+
+/** A town's outline is left out, since its node lies where its name belongs. */
+const isLandmark = (tags) => SPOTS[spotKindOf(tags)]?.hasSymbol;
+
+export const hasAreaLabel = (tags) => isLandmark(tags) || (tags.name && areaNameOf(tags));
 
 /** @param {number} span The side of a square as large as the area, in map units. */
-export function classifyAreaName(tags, span) {
+export function classifyAreaLabel(tags, span) {
+  if (isLandmark(tags)) return classifySpot(tags, null);
   const text = mapNameOf(tags);
-  const kind = text && areaNameKindOf(tags);
-  if (!kind) return undefined;
-  const zoom = Math.ceil(Math.log2((NAMED_FROM_PX[kind] * unitsPerPixel(0)) / span));
+  const naming = text && areaNameOf(tags);
+  if (!naming) return undefined;
+  const zoom = firstZoomSpanning(span, naming.fromPx);
   if (zoom > MAX_TILE_ZOOM) return undefined;
-  return { traits: { kind, zoom: Math.max(zoom, MIN_TILE_ZOOM) }, text, rank: Math.round(span) };
+  return { traits: { kind: naming.kind, zoom }, text, rank: Math.round(span) };
 }

@@ -1,6 +1,7 @@
+import { isSet } from '../../routing/tags/values.js';
 import { classifyHighway } from './classifyHighway.js';
 import { classifyRoutes, isOutdoorRoute } from './classifyRoutes.js';
-import { isSet, mapNameOf, shieldTextOf, tagTable } from './tagValues.js';
+import { mapNameOf, shieldTextOf, tagTable } from './tagValues.js';
 
 /** @typedef {{traits: import('./feature.js').Traits, text?: string}} Mark A line, or with text a label. */
 

@@ -1,9 +1,34 @@
-import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { boxOfView, unitsPerPixel } from '../tileView.js';
-import { readBundle } from './bundles.js';
+import { LRUCache } from 'lru-cache';
+import { remember } from '../remember.js';
+import { unitsPerPixel } from '../tileView.js';
+import { Bundle } from './bundles.js';
+
+const KEPT_BYTES_PER_SHELF = 8 * 2 ** 20;
+
+function openShelf(db, shelf) {
+  const bytesOf = db.prepare(`SELECT bundle FROM map_${shelf} WHERE id = ?`).pluck();
+  const idsIn = db
+    .prepare(
+      `SELECT id FROM map_${shelf}_index
+       WHERE max_x >= ? AND max_y >= ? AND min_x <= ? AND min_y <= ?
+         AND first_zoom <= ? AND end_zoom > ?`,
+    )
+    .pluck();
+  const kept = new LRUCache({
+    maxSize: KEPT_BYTES_PER_SHELF,
+    sizeCalculation: (bundle) => bundle.size,
+    memoMethod: (id) => new Bundle(bytesOf.get(id)),
+  });
+  return (box, zoom) =>
+    idsIn
+      .all(...box, zoom, zoom)
+      .sort((a, b) => a - b)
+      .map((id) => kept.memo(id));
+}
 
 /** Reads what `storeMapFeatures` stored. */
 export function createFeatureReader(db) {
+  const shelves = remember((shelf) => openShelf(db, shelf));
   const allTraits = db
     .prepare('SELECT json FROM map_traits ORDER BY id')
     .pluck()
@@ -17,28 +42,17 @@ export function createFeatureReader(db) {
     /**
      * @param {import('./feature.js').Shelf} shelf
      * @param {(traits: import('./feature.js').Traits) => boolean} isWanted
-     * @returns {(view: import('../tileView.js').TileView, margin: number) =>
-     *   import('./feature.js').Feature[]} Finds those within `margin` pixels of a tile, in its pixels.
+     * @returns {(box: import('../tileView.js').Box, view: import('../tileView.js').TileView) =>
+     *   import('./feature.js').Feature[]} Finds those that reach a box of world pixels, always in
+     *   the same order, and gives their points in pixels from the view's corner.
      */
     select(shelf, isWanted) {
       const wanted = allTraits.map((traits) => (isWanted(traits) ? traits : null));
-      const bundlesIn = db
-        .prepare(
-          `SELECT bundle FROM map_${shelf} WHERE id IN (
-             SELECT id FROM map_${shelf}_index
-             WHERE max_x >= ? AND max_y >= ? AND min_x <= ? AND min_y <= ?
-               AND first_zoom <= ? AND end_zoom > ?
-           ) ORDER BY id`,
-        )
-        .pluck();
-      return (view, margin) => {
-        const pixel = unitsPerPixel(view.zoom);
-        const box = boxOfView(view, margin).map((side) => side * pixel);
-        const query = { view, pixel, from: -margin, to: TILE_PIXELS + margin, wanted };
+      return (pixelBox, view) => {
+        const box = pixelBox.map((side) => side * unitsPerPixel(view.zoom));
         const found = [];
-        for (const bytes of bundlesIn.all(...box, view.zoom, view.zoom)) {
-          readBundle(bytes, query, found);
-        }
+        for (const bundle of shelves(shelf)(box, view.zoom))
+          bundle.collect(wanted, box, view, found);
         return found;
       };
     },

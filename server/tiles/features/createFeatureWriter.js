@@ -6,9 +6,10 @@ import { ZOOM_BANDS } from './feature.js';
 import { generalise } from './generalise.js';
 import { boxOfParts } from './shapes.js';
 
-const SHELVES = ['areas', 'lines', 'labels'];
+/** Each about the size that a tile reads at once: labels are read from the tiles around it too. */
+const SMALLEST_CELL_PX = { areas: TILE_PIXELS / 2, lines: TILE_PIXELS, labels: 2 * TILE_PIXELS };
+const SHELVES = Object.keys(SMALLEST_CELL_PX);
 const UNITS_TO_A_PIXEL = 4;
-const SMALLEST_CELL_PX = TILE_PIXELS / 2;
 
 const schemaOf = (shelf) => `
   CREATE TABLE map_${shelf} (id INTEGER PRIMARY KEY, bundle BLOB NOT NULL);
@@ -17,8 +18,8 @@ const schemaOf = (shelf) => `
   );`;
 
 /** A loose quadtree: a feature belongs to the smallest cell that is as large as itself. */
-function cellOf([left, top, right, bottom], band) {
-  let size = SMALLEST_CELL_PX * unitsPerPixel(band.first);
+function cellOf([left, top, right, bottom], shelf, band) {
+  let size = SMALLEST_CELL_PX[shelf] * unitsPerPixel(band.first);
   while (size < right - left || size < bottom - top) size *= 2;
   const across = WORLD_UNITS / size;
   const column = Math.floor((left + right) / 2 / size);
@@ -62,7 +63,7 @@ export function createFeatureWriter(regionBox) {
         const box = boxOfParts(parts);
         if (!bboxesOverlap(box, regionBox)) return;
         const bundles = shelves[shelf].get(band);
-        const cell = cellOf(box, band);
+        const cell = cellOf(box, shelf, band);
         if (!bundles.has(cell)) {
           bundles.set(cell, new BundleWriter(unitsPerPixel(band.last) / UNITS_TO_A_PIXEL, box));
         }

@@ -1,15 +1,16 @@
 import polylabel from 'polylabel';
+import { MAX_TILE_ZOOM } from '@tarnway/core/cartography/layers';
 import { joinLines } from '../../region/areas/joinLines.js';
 import { readAreas } from '../../region/areas/readAreas.js';
 import { MISSING } from '../../region/extract/indexIds.js';
 import { wayLines } from '../../region/extract/wayLines.js';
-import { projectBbox, WORLD_UNITS } from '../tileView.js';
+import { firstZoomSpanning, projectBbox, WORLD_UNITS } from '../tileView.js';
 import { classifyArea, isReserve, SEA } from './classifyArea.js';
-import { areaNameKindOf, classifyAreaName, classifySpot, landmarkOf } from './classifySpot.js';
+import { classifyAreaLabel, classifySpot, hasAreaLabel } from './classifySpot.js';
 import { classifyWay } from './classifyWay.js';
 import { createFeatureWriter } from './createFeatureWriter.js';
 import { seaRings } from './seaRings.js';
-import { projectLine, reversed, signedArea } from './shapes.js';
+import { boxOfParts, projectLine, reversed, signedArea } from './shapes.js';
 
 const BORDER = { kind: 'border', zoom: 6, level: 0 };
 const RESERVE = { kind: 'reserve', zoom: 11, level: 0 };
@@ -17,6 +18,7 @@ const RESERVE = { kind: 'reserve', zoom: 11, level: 0 };
 const DIRECTED_KINDS = new Set(['cliff', 'cycleLane', 'oneWay']);
 /** How exactly a label is centred, as a share of its area's width. */
 const CENTRING = 0.05;
+const NARROW_LETTER_PX = 8;
 
 /** Outlines turn clockwise and holes against them, as the painter needs. */
 function ringsOf(polygon) {
@@ -30,14 +32,14 @@ function ringsOf(polygon) {
 const spanOf = (rings) => Math.sqrt(Math.abs(signedArea(rings[0])));
 
 function addAreaLabel(writer, tags, polygon, span) {
-  const label = landmarkOf(tags) ? classifySpot(tags, null) : classifyAreaName(tags, span);
+  const label = classifyAreaLabel(tags, span);
   if (!label || span < 1) return;
   const middle = polylabel(polygon, (CENTRING * span * 360) / WORLD_UNITS);
   writer.add('labels', { ...label, parts: [projectLine([middle])] });
 }
 
 function addAreas(writer, extract) {
-  const isWanted = (tags) => classifyArea(tags) || landmarkOf(tags) || areaNameKindOf(tags);
+  const isWanted = (tags) => classifyArea(tags) || hasAreaLabel(tags) || isReserve(tags);
   for (const { tags, polygons } of readAreas(extract, isWanted)) {
     const traits = classifyArea(tags);
     const shapes = polygons.map(ringsOf);
@@ -89,11 +91,25 @@ function groupWays({ ways, routesOf }) {
 
 const linesOf = (extract, members) => members.flatMap((way) => wayLines(extract, way));
 
+/** A name waits for the zoom at which its line could hold it. */
+function addLineLabel(writer, { traits, text }, xy) {
+  const [left, top, right, bottom] = boxOfParts([xy]);
+  const neededPx = (text.length + 1) * NARROW_LETTER_PX;
+  const zoom = Math.max(
+    traits.zoom,
+    firstZoomSpanning(Math.hypot(right - left, bottom - top), neededPx),
+  );
+  if (zoom <= MAX_TILE_ZOOM)
+    writer.add('labels', { traits: { ...traits, zoom }, text, parts: [xy] });
+}
+
 /** Ways that meet are joined, so that dashes and names run on. */
 function addGroup(writer, extract, { mark, members }) {
   const lines = linesOf(extract, members);
   for (const line of DIRECTED_KINDS.has(mark.traits.kind) ? lines : joinLines(lines)) {
-    writer.add('text' in mark ? 'labels' : 'lines', { ...mark, parts: [projectLine(line)] });
+    const xy = projectLine(line);
+    if ('text' in mark) addLineLabel(writer, mark, xy);
+    else writer.add('lines', { ...mark, parts: [xy] });
   }
 }
 

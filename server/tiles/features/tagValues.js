@@ -36,5 +36,3 @@ export function tagTable(rows) {
     return found && byKey.get(found).get(tags[found]);
   };
 }
-
-export const isSet = (value) => value !== undefined && value !== 'no';

@@ -70,7 +70,7 @@ export function layOutAlong({ letters, width, size }, look, line, distance) {
   const direction = line.courseAt(distance, width / 2).cos < 0 ? -1 : 1;
   const whole = line.courseAt(distance, (direction * width) / 2);
   const prints = [];
-  for (const { sign, middle } of letters) {
+  for (const { sign, middle } of letters()) {
     const course = line.courseAt(
       distance + direction * (middle - width / 2),
       direction * STEADYING * size,

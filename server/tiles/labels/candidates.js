@@ -18,7 +18,9 @@ const SIDES = [
 /** Where a name without a symbol is tried, in halves of its own width and height. */
 const NUDGES = [[0, 0], ...SIDES];
 /** Where a name is tried within its stretch of a line, as shares of the room to spare. */
-const SHIFTS = [0, -0.2, 0.2, -0.4, 0.4];
+const SHIFTS = [0, -0.4, 0.4, -0.2, 0.2];
+/** With less room to spare than this, a further pair of places would hardly differ. */
+const ROOM_PER_SHIFT_PX = 70;
 /** A shorter line than this many shields is a stub at a junction. */
 const LEAST_SHIELD_LENGTHS = 2;
 
@@ -97,19 +99,20 @@ function fitToLine({ look, text }, line) {
 /** Cuts a line into stretches about `look.every` long, and tries a few places in each. */
 export function lineCandidates(label, xy, isWanted) {
   const line = new MeasuredLine(xy);
-  if (line.length < label.text.length * label.look.narrowestLetter) return [];
   const { length, reach, layOut } = fitToLine(label, line);
   if (line.length < length) return [];
   const count = Math.max(Math.floor(line.length / Math.max(label.look.every, length)), 1);
   const stretch = line.length / count;
+  const spare = stretch - length;
+  const choices = Math.min(1 + 2 * Math.floor(spare / ROOM_PER_SHIFT_PX), SHIFTS.length);
   const candidates = [];
   for (let index = 0; index < count; index++) {
-    SHIFTS.forEach((shift, choice) => {
-      const at = (index + 0.5) * stretch + shift * (stretch - length);
+    for (let choice = 0; choice < choices; choice++) {
+      const at = (index + 0.5) * stretch + SHIFTS[choice] * spare;
       const anchor = line.pointAt(at);
-      if (isWanted(anchor))
-        candidates.push(new Candidate(label, anchor, reach, choice, () => layOut(at, anchor)));
-    });
+      if (!isWanted(anchor)) continue;
+      candidates.push(new Candidate(label, anchor, reach, choice, () => layOut(at, anchor)));
+    }
   }
   return candidates;
 }

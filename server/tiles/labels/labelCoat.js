@@ -1,6 +1,7 @@
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { ruleApplies, stepAtZoom } from '../paint/rules.js';
 import { pressStamp } from '../raster/stamps.js';
+import { boxOfView, wholeWorld } from '../tileView.js';
 import { lineCandidates, pointCandidates } from './candidates.js';
 import { contourCandidates } from './contourCandidates.js';
 import { createPlacer } from './createPlacer.js';
@@ -33,14 +34,13 @@ export function labelCoat({ rules, halo, contours }, scene) {
   const contourLook = contourStep && lookOf(contours, rules.length, halo, zoom);
 
   function candidatesIn(view) {
-    const corner = [view.left, view.top];
     const isInTile = ({ x, y }) =>
       x >= view.left && x < view.left + TILE_PIXELS && y >= view.top && y < view.top + TILE_PIXELS;
     const candidates = contourStep
       ? contourCandidates(contourLook, contourStep, surface, view)
       : [];
-    for (const { traits, text, rank, parts } of labelsIn(view, 0)) {
-      const xy = parts[0].map((value, at) => value + corner[at % 2]);
+    for (const { traits, text, rank, parts } of labelsIn(boxOfView(view), wholeWorld(zoom))) {
+      const [xy] = parts;
       const candidatesOf = xy.length === 2 ? pointCandidates : lineCandidates;
       for (const look of looksByTraits.get(traits)) {
         candidates.push(...candidatesOf({ look, text, rank }, xy, isInTile));

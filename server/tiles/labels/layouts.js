@@ -40,7 +40,7 @@ export const squareAround = (x, y, half) => boxAround(x, y, half, half);
 const upright = (sign, inks, x, y) => ({ sign, inks, x, y: Math.round(y), cos: 1, sin: 0 });
 
 const printsOfRow = ({ letters, width }, inks, middleX, y) =>
-  letters.map(({ sign, middle }) => upright(sign, inks, middleX - width / 2 + middle, y));
+  letters().map(({ sign, middle }) => upright(sign, inks, middleX - width / 2 + middle, y));
 
 /** Breaks a long name at the space or hyphen nearest its middle. */
 function breakName(name) {

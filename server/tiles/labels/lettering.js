@@ -11,8 +11,9 @@ const FACES = {
 };
 /** Letters are measured once at this size, and the widths scaled. */
 const MEASURED_PX = 200;
-/** One more than the highest code point, so that two letters make one number. */
-const CODE_POINTS = 0x110000;
+/** One more than the highest character code, so that two letters make one number. */
+const CODES = 0x10000;
+const SPACE = 32;
 /** The baseline lies this share of the size below the middle of a line of text. */
 const BASELINE_DROP = 0.34;
 
@@ -26,18 +27,19 @@ const faceNamed = remember((name) => {
   ruler.font = `${MEASURED_PX}px "${family}"`;
   ruler.fontVariantLigatures = 'none';
   const measure = (...codes) =>
-    ruler.measureText(String.fromCodePoint(...codes)).width / MEASURED_PX;
+    ruler.measureText(String.fromCharCode(...codes)).width / MEASURED_PX;
   const widthOf = remember(measure);
-  const kerningOf = remember((pair) => {
-    const [first, second] = [Math.floor(pair / CODE_POINTS), pair % CODE_POINTS];
-    return measure(first, second) - widthOf(first) - widthOf(second);
+  /** How much longer the second of two letters makes a word, with their kerning. */
+  const advanceOf = remember((pair) => {
+    const first = Math.floor(pair / CODES);
+    return measure(first, pair % CODES) - widthOf(first);
   });
-  return { family, widthOf, kerningOf };
+  return { family, widthOf, advanceOf };
 });
 
 function cutLetter(letter, font, size, haloWidth) {
   const baseline = Math.round(BASELINE_DROP * size);
-  const room = 1.2 * size;
+  const room = 0.75 * size;
   return cutSign([-room, -room, room, room], haloWidth, (context, how) => {
     context.font = font;
     context.textAlign = 'center';
@@ -49,14 +51,14 @@ function cutLetter(letter, font, size, haloWidth) {
  * @typedef {object} SetText A line of text, set.
  * @property {number} width
  * @property {number} size
- * @property {{sign: import('./signs.js').Sign, middle: number}[]} letters Each with how far its
+ * @property {() => {sign: import('./signs.js').Sign, middle: number}[]} letters Each with how far its
  *   middle lies from the start.
  */
 
 const alphabetOf = remember((key) => {
   const [face, size, haloWidth] = JSON.parse(key);
   const font = `${size}px "${faceNamed(face).family}"`;
-  return remember((code) => cutLetter(String.fromCodePoint(code), font, size, haloWidth));
+  return remember((code) => cutLetter(String.fromCharCode(code), font, size, haloWidth));
 });
 
 /**
@@ -64,20 +66,25 @@ const alphabetOf = remember((key) => {
  * @returns {(text: string) => SetText}
  */
 export function createTypesetter({ face, size, haloWidth, spacing }) {
-  const { widthOf, kerningOf } = faceNamed(face);
+  const { widthOf, advanceOf } = faceNamed(face);
   const signOf = alphabetOf(JSON.stringify([face, size, haloWidth]));
-  return (text) => {
-    const letters = [];
+
+  function widthOfText(text, onLetter) {
     let width = 0;
-    let previous = 0;
-    for (const letter of text) {
-      const code = letter.codePointAt(0);
-      if (previous) width += kerningOf(previous * CODE_POINTS + code) * size + spacing;
-      const advance = widthOf(code) * size;
-      letters.push({ sign: signOf(code), middle: width + advance / 2 });
-      width += advance;
-      previous = code;
+    for (let at = 0; at < text.length; at++) {
+      const code = text.charCodeAt(at);
+      const pair = (at === 0 ? SPACE : text.charCodeAt(at - 1)) * CODES + code;
+      width += advanceOf(pair) * size + spacing;
+      onLetter?.({ sign: signOf(code), middle: width - spacing - (widthOf(code) * size) / 2 });
     }
-    return { width, size, letters };
-  };
+    return width - spacing;
+  }
+
+  function lettersOf(text) {
+    const letters = [];
+    widthOfText(text, (letter) => letters.push(letter));
+    return letters;
+  }
+
+  return (text) => ({ width: widthOfText(text), size, letters: () => lettersOf(text) });
 }

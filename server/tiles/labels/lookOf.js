@@ -25,8 +25,6 @@ import { shieldSign, symbolSign } from './signs.js';
 const USUAL = { face: 'medium', size: 0, spacing: 0, padding: 2, lift: 0, every: 220, apart: 0 };
 const NOTE_SCALE = 0.88;
 const SHIELD_HEIGHT = 1.4;
-/** No name's letters average less than this share of their size. */
-const NARROWEST_LETTER = 0.4;
 
 /** A label rule at one zoom: in pixels, with its inks and type made ready. */
 export function lookOf(givenRule, order, halo, zoom) {
@@ -48,7 +46,6 @@ export function lookOf(givenRule, order, halo, zoom) {
     inks,
     set: size > 0 && createTypesetter(type),
     setNote: size > 0 && createTypesetter({ ...type, size: Math.round(size * NOTE_SCALE) }),
-    narrowestLetter: size * NARROWEST_LETTER,
     padding: pixelsOf(rule.padding),
     lift: pixelsOf(rule.lift),
     every: pixelsOf(rule.every),

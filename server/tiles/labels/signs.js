@@ -1,6 +1,6 @@
 import { Path2D } from '@napi-rs/canvas';
 import { SYMBOL_PATHS } from '@tarnway/core/cartography/symbols';
-import { cutStamp, trimStamp } from '../raster/stamps.js';
+import { cutStamp } from '../raster/stamps.js';
 import { remember } from '../remember.js';
 
 /**
@@ -23,13 +23,11 @@ export function cutSign([left, top, right, bottom], haloWidth, draw) {
   const room = haloWidth + 2;
   const box = [left - room, top - room, right + room, bottom + room];
   return remember((part) =>
-    trimStamp(
-      cutStamp(box, (context) => {
-        draw(context, 'fill');
-        context.lineWidth = 2 * haloWidth;
-        if (part === 'halo') draw(context, 'stroke');
-      }),
-    ),
+    cutStamp(box, (context) => {
+      draw(context, 'fill');
+      context.lineWidth = 2 * haloWidth;
+      if (part === 'halo') draw(context, 'stroke');
+    }),
   );
 }
 

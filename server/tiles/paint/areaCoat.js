@@ -1,7 +1,7 @@
 import { fillRings } from '../raster/fills.js';
 import { inkOf } from '../raster/pixels.js';
 import { inkTrace, traceLines } from '../raster/strokes.js';
-import { PIXELS_PER_POINT } from '../tileView.js';
+import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
 import { textureMask } from './textures.js';
 
 /**
@@ -45,7 +45,7 @@ export function areaCoat({ fills, shore, outline }, { zoom, features }) {
   }
 
   return ({ pixels, view }) => {
-    const areas = areasIn(view, margin);
+    const areas = areasIn(boxOfView(view, margin), view);
     if (brushes.size > 1) areas.sort((a, b) => b.rank - a.rank);
     paintEdges(pixels, areas, shore);
     for (const { traits, parts } of areas) {

@@ -40,7 +40,7 @@ function clearOutside(pixels, view, regionBox) {
 /**
  * @param {Pick<import('../../region/openRegion.js').Region, 'db' | 'info' | 'terrain'>} region
  * @returns {(style: Style, tile: {z: number, x: number, y: number}) =>
- *   import('../raster/pixels.js').Pixels}
+ *   import('../raster/pixels.js').Pixels} The next tile reuses the same memory.
  */
 export function createPainter({ db, info, terrain }) {
   const features = createFeatureReader(db);
@@ -54,11 +54,14 @@ export function createPainter({ db, info, terrain }) {
     remember((zoom) => style.coats.map((coat) => COATS[coat.type](coat, sceneAt(zoom)))),
   );
 
-  return (style, address) => {
-    const tile = { pixels: clearPixels(), view: viewOfTile(address) };
-    if (style.ground) tile.pixels.fill(inkOf(style.ground).color);
+  const pixels = clearPixels();
+
+  // In one transaction, SQLite locks the file once and not for each query.
+  return db.transaction((style, address) => {
+    const tile = { pixels, view: viewOfTile(address) };
+    pixels.fill(style.ground ? inkOf(style.ground).color : 0);
     for (const layCoat of coatsOf(style)(address.z)) layCoat(tile);
-    clearOutside(tile.pixels, tile.view, sceneAt(address.z).regionBox);
-    return tile.pixels;
-  };
+    clearOutside(pixels, tile.view, sceneAt(address.z).regionBox);
+    return pixels;
+  });
 }

@@ -1,7 +1,7 @@
 import { offsetLine } from '../raster/offsetLine.js';
 import { inkOf } from '../raster/pixels.js';
 import { compileDashes, inkTrace, traceLines } from '../raster/strokes.js';
-import { PIXELS_PER_POINT } from '../tileView.js';
+import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
 import { atZoom, ruleApplies } from './rules.js';
 
 /**
@@ -19,8 +19,8 @@ import { atZoom, ruleApplies } from './rules.js';
  * @property {string} [parapet] The colour of a bridge's sides.
  */
 
-const CASING_PX = { 9: 0.6, 13: 1, 16: 1.3, 18: 1.6 };
-const PARAPET_PX = 1.8;
+export const CASING_PX = { 9: 0.6, 13: 1, 16: 1.3, 18: 1.6 };
+const PARAPET_PX = 1.5;
 const FIRST_PARAPET_ZOOM = 14;
 const TUNNEL_OPACITY = 0.4;
 const TUNNEL_WALL_DASHES = compileDashes([7, 5]);
@@ -118,7 +118,7 @@ export function lineCoat({ rules }, { zoom, features }) {
 
   return ({ pixels, view }) => {
     const linesByPen = new Map(pens.map((pen) => [pen, []]));
-    for (const { traits, parts } of linesIn(view, margin)) {
+    for (const { traits, parts } of linesIn(boxOfView(view, margin), view)) {
       for (const pen of pensByTraits.get(traits)) linesByPen.get(pen).push(parts[0]);
     }
     for (const level of levels) {

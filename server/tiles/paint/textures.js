@@ -1,6 +1,6 @@
 import { Path2D } from '@napi-rs/canvas';
 import { TEXTURE_PIXELS } from '../raster/fills.js';
-import { cutStamp } from '../raster/stamps.js';
+import { drawMask } from '../raster/stamps.js';
 import { remember } from '../remember.js';
 import { scatter } from '../scatter.js';
 
@@ -41,10 +41,10 @@ function drawMark(context, { mark, pen, across, stray = 0, vary = 0, turn = 0 },
 
 export const textureMask = remember((name) => {
   const texture = TEXTURES[name];
-  return cutStamp([0, 0, TEXTURE_PIXELS, TEXTURE_PIXELS], (context) => {
+  return drawMask(TEXTURE_PIXELS, TEXTURE_PIXELS, (context) => {
     for (let row = -1; row <= texture.across; row++) {
       for (let column = -1; column <= texture.across; column++)
         drawMark(context, texture, column, row);
     }
-  }).mask;
+  });
 });

@@ -1,7 +1,7 @@
 // Areas are filled by signed cover: each edge notes in the pixels it crosses how much the cover
 // changes there, and a running sum along the row gives every pixel its exact share.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, FULL, FULL_BITS } from './pixels.js';
+import { blend, FULL, shareOf } from './pixels.js';
 
 /** The side of a texture. It divides a tile's, so textures run on from one tile to the next. */
 export const TEXTURE_PIXELS = 128;
@@ -70,23 +70,35 @@ function noteRing(xy) {
   }
 }
 
-function texturedColor(color, { mask, color: markColor }, x, y) {
-  const share = mask[(y % TEXTURE_PIXELS) * TEXTURE_PIXELS + (x % TEXTURE_PIXELS)];
-  return share === 0 ? color : blend(color, markColor, share);
+function inkRun(pixels, start, end, color, share) {
+  if (share === FULL) for (let place = start; place < end; place++) pixels[place] = color;
+  else
+    for (let place = start; place < end; place++)
+      pixels[place] = blend(pixels[place], color, share);
+}
+
+function textureRun(pixels, start, end, { mask, color }, share) {
+  const maskRow = (((start / SIZE) | 0) % TEXTURE_PIXELS) * TEXTURE_PIXELS;
+  const columnBits = TEXTURE_PIXELS - 1;
+  for (let place = start; place < end; place++) {
+    const mark = mask[maskRow + (place & columnBits)];
+    if (mark !== 0) pixels[place] = blend(pixels[place], color, shareOf(mark, share));
+  }
 }
 
 function inkRow(pixels, row, { color, strength }, texture) {
-  const last = lastChanged[row];
+  const end = Math.min(lastChanged[row], SIZE);
   let cover = 0;
-  for (let x = firstChanged[row]; x <= last; x++) {
+  for (let x = firstChanged[row], runEnd = x; x < end; x = runEnd) {
     cover += coverChanges[row * STRIDE + x];
     coverChanges[row * STRIDE + x] = 0;
-    const share = (Math.min((Math.abs(cover) * FULL + 0.5) | 0, FULL) * strength) >> FULL_BITS;
-    if (share === 0 || x >= SIZE) continue;
-    const place = row * SIZE + x;
-    const paint = texture === null ? color : texturedColor(color, texture, x, row);
-    pixels[place] = share === FULL ? paint : blend(pixels[place], paint, share);
+    while (runEnd < end && coverChanges[row * STRIDE + runEnd] === 0) runEnd++;
+    const share = shareOf(Math.min((Math.abs(cover) * FULL + 0.5) | 0, FULL), strength);
+    if (share === 0) continue;
+    inkRun(pixels, row * SIZE + x, row * SIZE + runEnd, color, share);
+    if (texture !== null) textureRun(pixels, row * SIZE + x, row * SIZE + runEnd, texture, share);
   }
+  for (let x = Math.max(end, 0); x <= lastChanged[row]; x++) coverChanges[row * STRIDE + x] = 0;
   firstChanged[row] = STRIDE;
   lastChanged[row] = -1;
 }

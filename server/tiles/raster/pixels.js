@@ -9,7 +9,9 @@ import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 
 /** Shares are whole numbers out of this, so that blending shifts instead of dividing. */
 export const FULL = 256;
-export const FULL_BITS = 8;
+
+/** A share of a share. */
+export const shareOf = (cover, strength) => (cover * strength) >> 8;
 
 const RED_AND_BLUE = 0x00ff00ff;
 
@@ -28,5 +30,5 @@ export function blend(under, color, share) {
   const redBlue = Math.imul(color & RED_AND_BLUE, share) + Math.imul(under & RED_AND_BLUE, rest);
   const greenAlpha =
     Math.imul((color >>> 8) & RED_AND_BLUE, share) + Math.imul((under >>> 8) & RED_AND_BLUE, rest);
-  return ((redBlue >>> FULL_BITS) & RED_AND_BLUE) | (greenAlpha & ~RED_AND_BLUE);
+  return ((redBlue >>> 8) & RED_AND_BLUE) | (greenAlpha & ~RED_AND_BLUE);
 }

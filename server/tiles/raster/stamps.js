@@ -1,11 +1,11 @@
 // Letters and symbols are drawn once by Skia, and from then on pressed onto tiles like stamps.
 import { createCanvas } from '@napi-rs/canvas';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, FULL } from './pixels.js';
+import { blend, shareOf } from './pixels.js';
 
 /**
- * @typedef {object} Stamp
- * @property {Uint8Array} mask How much of each pixel it covers, up to 255, row by row.
+ * @typedef {object} Stamp Its lengths are in grains.
+ * @property {Uint8Array} mask How much it covers, up to 255, of a pixel centred on each grain.
  * @property {number} width
  * @property {number} height
  * @property {number} left Where its corner lies, measured from its anchor, like `top`.
@@ -13,41 +13,45 @@ import { blend, FULL } from './pixels.js';
  */
 
 const SIZE = TILE_PIXELS;
-const MASK_FULL = 255;
+/** Grains to a pixel. They keep a stamp sharp at any angle, with one look-up for each pixel. */
+const GRAINS = 3;
+/** Places on a stamp are counted in whole numbers, with this many bits below a grain. */
+const FRACTION_BITS = 16;
+const ONE_GRAIN = 1 << FRACTION_BITS;
 
-/**
- * @param {import('../tileView.js').Box} box What to keep of the drawing, around its anchor.
- * @param {(context: import('@napi-rs/canvas').SKRSContext2D) => void} draw
- * @returns {Stamp}
- */
-export function cutStamp(box, draw) {
-  const left = Math.floor(box[0]);
-  const top = Math.floor(box[1]);
-  const width = Math.ceil(box[2]) - left;
-  const height = Math.ceil(box[3]) - top;
+/** How much of each pixel a drawing covers, up to 255, row by row. */
+export function drawMask(width, height, draw) {
   const context = createCanvas(width, height).getContext('2d');
-  context.translate(-left, -top);
   context.lineJoin = 'round';
   context.lineCap = 'round';
   draw(context);
   const { data } = context.getImageData(0, 0, width, height);
   const mask = new Uint8Array(width * height);
   for (let place = 0; place < mask.length; place++) mask[place] = data[4 * place + 3];
-  return { mask, width, height, left, top };
+  return mask;
 }
 
-/** The stamp without its empty margins, but for one pixel that sampling fades into. */
-export function trimStamp(stamp) {
-  let [firstX, firstY, lastX, lastY] = [stamp.width, stamp.height, 0, 0];
-  stamp.mask.forEach((share, place) => {
-    if (share === 0) return;
-    firstX = Math.min(firstX, (place % stamp.width) - 1);
-    lastX = Math.max(lastX, (place % stamp.width) + 1);
-    lastY = Math.floor(place / stamp.width) + 1;
-    firstY = Math.min(firstY, lastY - 2);
-  });
-  const width = Math.max(lastX - firstX + 1, 0);
-  const height = Math.max(lastY - firstY + 1, 0);
+function averagedWithNeighbours(mask, step) {
+  const averaged = new Uint8Array(mask.length);
+  for (let at = step; at < mask.length - step; at++) {
+    averaged[at] = (mask[at - step] + mask[at] + mask[at + step]) / GRAINS;
+  }
+  return averaged;
+}
+
+function withoutMargins(stamp) {
+  let [firstX, firstY, endX, endY] = [stamp.width, stamp.height, 0, 0];
+  for (let y = 0; y < stamp.height; y++) {
+    for (let x = 0; x < stamp.width; x++) {
+      if (stamp.mask[y * stamp.width + x] === 0) continue;
+      firstX = Math.min(firstX, x);
+      firstY = Math.min(firstY, y);
+      endX = Math.max(endX, x + 1);
+      endY = y + 1;
+    }
+  }
+  const width = Math.max(endX - firstX, 0);
+  const height = Math.max(endY - firstY, 0);
   const mask = new Uint8Array(width * height);
   for (let row = 0; row < height; row++) {
     const start = (firstY + row) * stamp.width + firstX;
@@ -56,38 +60,51 @@ export function trimStamp(stamp) {
   return { mask, width, height, left: stamp.left + firstX, top: stamp.top + firstY };
 }
 
-function sample(mask, width, across, down) {
-  const column = across | 0;
-  const row = down | 0;
-  const at = row * width + column;
-  const upper = mask[at] + (mask[at + 1] - mask[at]) * (across - column);
-  const lower = mask[at + width] + (mask[at + width + 1] - mask[at + width]) * (across - column);
-  return upper + (lower - upper) * (down - row);
+/**
+ * @param {import('../tileView.js').Box} box Room for the drawing around its anchor, in pixels.
+ * @param {(context: import('@napi-rs/canvas').SKRSContext2D) => void} draw
+ * @returns {Stamp}
+ */
+export function cutStamp(box, draw) {
+  const [left, top, right, bottom] = box.map((side) => Math.round(side) * GRAINS);
+  const [width, height] = [right - left, bottom - top];
+  const sharp = drawMask(width, height, (context) => {
+    context.setTransform(GRAINS, 0, 0, GRAINS, -left, -top);
+    draw(context);
+  });
+  const mask = averagedWithNeighbours(averagedWithNeighbours(sharp, 1), width);
+  return withoutMargins({ mask, width, height, left, top });
 }
 
-/** Presses a stamp with its anchor at `x`, `y`, turned by the angle whose `cos` and `sin` these are. */
+/** Presses a stamp with its anchor at `x`, `y`, turned by the angle with this `cos` and `sin`. */
 export function pressStamp(pixels, stamp, { color, strength }, { x, y, cos, sin }) {
   const { mask, width, height, left, top } = stamp;
-  const middleX = x + (left + width / 2) * cos - (top + height / 2) * sin;
-  const middleY = y + (left + width / 2) * sin + (top + height / 2) * cos;
-  const reachX = (width * Math.abs(cos) + height * Math.abs(sin)) / 2;
-  const reachY = (width * Math.abs(sin) + height * Math.abs(cos)) / 2;
+  const middleX = x + ((left + width / 2) * cos - (top + height / 2) * sin) / GRAINS;
+  const middleY = y + ((left + width / 2) * sin + (top + height / 2) * cos) / GRAINS;
+  const reachX = (width * Math.abs(cos) + height * Math.abs(sin)) / GRAINS / 2;
+  const reachY = (width * Math.abs(sin) + height * Math.abs(cos)) / GRAINS / 2;
   const firstColumn = Math.max(Math.round(middleX - reachX), 0) | 0;
   const endColumn = Math.min(Math.round(middleX + reachX), SIZE) | 0;
   const endRow = Math.min(Math.round(middleY + reachY), SIZE) | 0;
-  const gain = strength / MASK_FULL;
+  const acrossStep = (cos * GRAINS * ONE_GRAIN) | 0;
+  const downStep = (-sin * GRAINS * ONE_GRAIN) | 0;
+  const startX = (firstColumn + 0.5 - x) * GRAINS;
 
   for (let row = Math.max(Math.round(middleY - reachY), 0) | 0; row < endRow; row++) {
-    const rowAcross = (0.5 - x) * cos + (row + 0.5 - y) * sin - left - 0.5;
-    const rowDown = (row + 0.5 - y) * cos - (0.5 - x) * sin - top - 0.5;
-    for (let column = firstColumn; column < endColumn; column++) {
-      const across = rowAcross + column * cos;
-      const down = rowDown - column * sin;
-      if (across < 0 || down < 0 || across >= width - 1 || down >= height - 1) continue;
-      const share = (sample(mask, width, across, down) * gain + 0.5) | 0;
-      if (share === 0) continue;
-      const place = row * SIZE + column;
-      pixels[place] = share === FULL ? color : blend(pixels[place], color, share);
+    const startY = (row + 0.5 - y) * GRAINS;
+    let across = ((startX * cos + startY * sin - left) * ONE_GRAIN) | 0;
+    let down = ((startY * cos - startX * sin - top) * ONE_GRAIN) | 0;
+    for (let place = row * SIZE + firstColumn; place < row * SIZE + endColumn; place++) {
+      // Unsigned, so that what lies before the stamp seems to lie far beyond it.
+      const grainX = across >>> FRACTION_BITS;
+      const grainY = down >>> FRACTION_BITS;
+      across += acrossStep;
+      down += downStep;
+      if (grainX >= width || grainY >= height) continue;
+      const cover = mask[grainY * width + grainX];
+      // The top bit is added so that a mask's 255 counts as a whole share.
+      const share = shareOf(cover + (cover >> 7), strength);
+      pixels[place] = blend(pixels[place], color, share);
     }
   }
 }

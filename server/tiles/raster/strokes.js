@@ -1,19 +1,20 @@
 // Lines are drawn by each pixel's distance from their middle. That gives round joins for nothing,
 // lets a road and its casing share one pass, and makes a pixel the same whichever tile it is in.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, FULL, FULL_BITS } from './pixels.js';
+import { blend, FULL, shareOf } from './pixels.js';
 
 /**
- * @typedef {object} Trace The pixels that some lines cover.
- * @property {Int32Array} places Each one's index in the tile.
- * @property {Uint16Array} depths How far inside the lines' edge it lies, `FULL` to a pixel.
+ * @typedef {Int32Array} Trace The pixels that some lines cover. The low `DEPTH_BITS` of each say
+ *   how far inside the lines' edge it lies, `FULL` to a pixel; the rest is its place in the tile.
  */
 
+const DEPTH_BITS = 14;
+const DEPTH_MASK = (1 << DEPTH_BITS) - 1;
 const SIZE = TILE_PIXELS;
 const DASH_STEPS_PER_PIXEL = 4;
 
 const depthAt = new Uint16Array(SIZE * SIZE);
-const touched = new Int32Array(SIZE * SIZE);
+const touched = new Int32Array(SIZE * SIZE + 1);
 let touchedCount = 0;
 
 /** Turns `[dash, gap, …]` in pixels into how far inside a dash each step of the pattern lies. */
@@ -29,12 +30,11 @@ export function compileDashes(lengths) {
   return Int32Array.from(depths);
 }
 
-function deepen(place, depth) {
-  const before = depthAt[place];
-  if (depth <= before) return;
-  if (before === 0) touched[touchedCount++] = place;
-  depthAt[place] = depth;
-}
+/** `Math.max(whole, 0)` without a branch, which the processor would guess wrong at every edge. */
+const atLeastZero = (whole) => whole & ~(whole >> 31);
+
+/** 1 for a whole number above zero, else 0, and likewise without a branch. */
+const isPositive = (whole) => -whole >>> 31;
 
 function traceSegment(xy, at, reach, dashes, travelled) {
   // Half a pixel is taken off, so that whole numbers are the middles of pixels.
@@ -51,6 +51,7 @@ function traceSegment(xy, at, reach, dashes, travelled) {
   const bottom = Math.min(startY + Math.max(dy, 0) + reach, SIZE - 1) | 0;
   const shiftPerRow = dy === 0 ? 0 : dx / dy;
   const halfSpan = reach / Math.abs(sin);
+  let count = touchedCount;
 
   for (let y = top; y <= bottom; y++) {
     const down = y - startY;
@@ -68,9 +69,15 @@ function traceSegment(xy, at, reach, dashes, travelled) {
         const step = (Math.abs(travelled + along) * DASH_STEPS_PER_PIXEL) | 0;
         depth = Math.min(depth, dashes[step % dashes.length]);
       }
-      deepen(y * SIZE + x, depth);
+      const place = y * SIZE + x;
+      const before = depthAt[place];
+      const after = before + atLeastZero(depth - before);
+      depthAt[place] = after;
+      touched[count] = place;
+      count += isPositive(after) - isPositive(before);
     }
   }
+  touchedCount = count;
 }
 
 const missesTile = (from, to, reach) =>
@@ -98,23 +105,21 @@ function traceLine(xy, reach, dashes) {
 export function traceLines(lines, width, dashes = null) {
   touchedCount = 0;
   for (const xy of lines) traceLine(xy, width / 2 + 0.5, dashes);
-  const places = touched.slice(0, touchedCount);
-  const depths = new Uint16Array(touchedCount);
-  for (let i = 0; i < places.length; i++) {
-    depths[i] = depthAt[places[i]];
-    depthAt[places[i]] = 0;
+  for (let i = 0; i < touchedCount; i++) {
+    const place = touched[i];
+    touched[i] = (place << DEPTH_BITS) | depthAt[place];
+    depthAt[place] = 0;
   }
-  return { places, depths };
+  return touched.slice(0, touchedCount);
 }
 
 /** Colours a trace, but for `inset` pixels along each of its edges. */
-export function inkTrace(pixels, { places, depths }, { color, strength }, inset = 0) {
+export function inkTrace(pixels, trace, { color, strength }, inset = 0) {
   const insetDepth = Math.round(inset * FULL) | 0;
-  for (let i = 0; i < places.length; i++) {
-    const depth = depths[i] - insetDepth;
-    if (depth <= 0) continue;
-    const share = depth >= FULL ? strength : (depth * strength) >> FULL_BITS;
-    const place = places[i];
-    pixels[place] = share === FULL ? color : blend(pixels[place], color, share);
+  for (let i = 0; i < trace.length; i++) {
+    const place = trace[i] >>> DEPTH_BITS;
+    const depth = (trace[i] & DEPTH_MASK) - insetDepth;
+    const cover = atLeastZero(depth) - atLeastZero(depth - FULL);
+    pixels[place] = blend(pixels[place], color, shareOf(cover, strength));
   }
 }

@@ -25,11 +25,26 @@ const NETWORKS = [
   ['local', CYCLING.localRoute, '#00756C'],
 ];
 
-const band = (match, symbol) => ({
-  match,
-  ...symbol,
-  growth: { ...ROAD_GROWTH, 17: 1.9, 18: 2.7 },
-});
+const ROUTES = [
+  { match: { kind: 'mtbRoute' }, ...CYCLING.mtbRoute },
+  ...NETWORKS.toReversed().map(([reach, symbol]) => ({
+    match: { kind: 'cycleRoute', reach },
+    ...symbol,
+  })),
+];
+
+/** From afar, routes are bold lines over the roads. Closer in, they are bands below them. */
+const ROUTE_LINES = ROUTES.map((rule) => ({
+  ...rule,
+  opacity: 0.85,
+  growth: { 8: 0.1, 12: 0.19 },
+  maxZoom: 12,
+}));
+const ROUTE_BANDS = ROUTES.map((rule) => ({
+  ...rule,
+  growth: { 13: 0.58, 15: 1, 16: 1.25, 18: 2.3 },
+  minZoom: 13,
+}));
 
 const LANES = ['street', 'tertiary', 'secondary', 'primary'].flatMap((kind) =>
   Object.entries({ left: -1, right: 1 }).map(([side, sign]) =>
@@ -52,13 +67,7 @@ export const cycling = {
     ...structures(CYCLING, { minZoom: 15, outline: '#BAB2A9' }),
     {
       type: 'lines',
-      rules: [
-        ...groundworks(CYCLING),
-        band({ kind: 'mtbRoute' }, CYCLING.mtbRoute),
-        ...NETWORKS.toReversed().map(([reach, symbol]) =>
-          band({ kind: 'cycleRoute', reach }, symbol),
-        ),
-      ],
+      rules: [...groundworks(CYCLING), ...ROUTE_BANDS],
     },
     {
       type: 'lines',
@@ -77,6 +86,7 @@ export const cycling = {
         ...LANES,
         trail({ kind: 'cycleway', paved: false }, CYCLING.unpavedCycleway),
         trail({ kind: 'cycleway', paved: true }, CYCLING.cycleway),
+        ...ROUTE_LINES,
       ],
     },
     LIFTS,

@@ -34,11 +34,11 @@ export function landCover({ land }, { textured }) {
 
 /** The terrain is too coarse for the last zooms, so the shading grows fainter there. */
 export function shading(strength) {
-  const fading = (opacity) => ({ 13: opacity * strength, 18: 0.55 * opacity * strength });
+  const fading = (opacity) => ({ 14: opacity * strength, 18: 0.6 * opacity * strength });
   return {
     type: 'shading',
     shadow: { color: '#26324A', opacity: fading(0.36) },
-    light: { color: '#FFFDEB', opacity: fading(0.3) },
+    light: { color: '#FFFDEB', opacity: fading(0.36) },
     exaggeration: { 6: 4, 9: 1.8, 12: 1.25 },
   };
 }
@@ -48,7 +48,7 @@ export function contours({ contour }, opacity) {
     type: 'contours',
     steps: CONTOUR_STEPS,
     color: contour.color,
-    opacity: { 11: 0.65 * opacity, 14: opacity },
+    opacity: { 11: 0.6 * opacity, 13: 0.72 * opacity, 14: opacity },
     width: contour.width / 2,
     indexWidth: contour.width,
   };

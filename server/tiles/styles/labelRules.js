@@ -35,7 +35,7 @@ export function towns({ place }) {
 
 export const districts = ({ minorPlace }) => [
   {
-    match: { kind: 'suburb' },
+    match: { kind: 'district' },
     color: minorPlace,
     size: { 12: 10.5, 15: 13 },
     spacing: 0.4,
@@ -48,7 +48,7 @@ export const districts = ({ minorPlace }) => [
 export const localNames = ({ minorPlace, park }) => [
   { match: { kind: 'parkName' }, color: park, face: 'italic', size: 10, padding: 5, apart: 120 },
   {
-    match: { kind: 'dwelling' },
+    match: { kind: 'neighbourhood' },
     color: minorPlace,
     face: 'regular',
     size: { 14: 9.5, 17: 11 },
@@ -128,12 +128,13 @@ export const ONE_WAY_ARROWS = {
   apart: 60,
 };
 
+/** The first of several kinds lends its symbol to the others. */
 function landmark(kind, color, symbolSize, { clearance, ...more } = {}) {
   return {
     match: { kind },
     color,
     size: 9.5,
-    symbol: { name: kind, size: symbolSize, clearance },
+    symbol: { name: [kind].flat()[0], size: symbolSize, clearance },
     apart: 40,
     ...more,
   };
@@ -145,14 +146,17 @@ const unnamed = (rule, minZoom) => ({ ...rule, size: 0, padding: 1, apart: 0, mi
 const { peak, hut, sight, water } = LANDMARK_COLORS;
 const PEAK = landmark('peak', peak, 7.5, { size: { 10: 9.5, 15: 11 }, padding: { 10: 9, 13: 2 } });
 const HUT = landmark('hut', hut, 11, { clearance: MARKER_CLEARANCE, minZoom: 13 });
-const SADDLE = landmark('saddle', peak, 8, { face: 'italic', size: 9, minZoom: 14 });
-const CASTLE = landmark('castle', sight, 10.5, { clearance: MARKER_CLEARANCE, minZoom: 14 });
+const PASS = landmark('pass', peak, 8, { face: 'italic', size: 9, minZoom: 14 });
+const CASTLE = landmark(['castle', 'palace'], sight, 10.5, {
+  clearance: MARKER_CLEARANCE,
+  minZoom: 14,
+});
 
 export const PEAKS = [PEAK, unnamed(PEAK, 13)];
-export const HUTS_AND_PASSES = [HUT, unnamed(HUT, 12), SADDLE, unnamed(SADDLE, 13)];
+export const HUTS_AND_PASSES = [HUT, unnamed(HUT, 12), PASS, unnamed(PASS, 13)];
 export const CASTLES = [CASTLE, unnamed(CASTLE, 13)];
 
-const STATION = landmark('station', '#3F4C7A', 6.5, { minZoom: 15, apart: 120 });
+const STATION = landmark(['station', 'metro'], '#3F4C7A', 6.5, { minZoom: 15, apart: 120 });
 export const STATIONS = [landmark('airport', '#3F4C7A', 12), STATION, unnamed(STATION, 14)];
 
 export const SIGHTS = [
@@ -188,8 +192,8 @@ export const contourHeights = (color) => ({
   steps: CONTOUR_STEPS,
   face: 'italic',
   size: 8.5,
-  padding: 7,
-  apart: 170,
+  padding: 5,
+  apart: 130,
 });
 
 export const notBefore = (zoom, rules) =>

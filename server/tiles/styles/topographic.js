@@ -16,7 +16,7 @@ export const topographic = {
   ground: TOPOGRAPHIC.land.ground,
   coats: [
     landCover(TOPOGRAPHIC, { textured: true }),
-    shading(1.35),
+    shading(1.5),
     contours(TOPOGRAPHIC, 0.85),
     ...waters(TOPOGRAPHIC),
     ...structures(TOPOGRAPHIC, { minZoom: 14 }),
