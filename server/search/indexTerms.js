@@ -66,6 +66,13 @@ function inNameQuery(word) {
   return allOf(runs.map(quote));
 }
 
+/** Words like "de" and "la" cost the index most and, beside two longer ones, narrow least. */
+export function tellingWords(words) {
+  const telling = words.filter((word) => word.length >= MIN_INFIX_LENGTH || /\d/.test(word));
+  // The last word is still being typed, so it counts however short it is.
+  return [...new Set(telling.length < 2 ? words : [...telling, words.at(-1)])];
+}
+
 /** Each word is in a name, or gives the kind or the town, and not all give the town. */
 export function everyWordQuery(words) {
   const kindQueries = (word) => kindsCalled(word).map((kind) => quote(`#${kind}`));

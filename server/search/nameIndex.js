@@ -5,6 +5,7 @@ import {
   everyWordQuery,
   indexedText,
   nearbyQuery,
+  tellingWords,
   TOKENIZER,
   wholeNameQuery,
   wordStartsQuery,
@@ -35,7 +36,7 @@ export function storeNames(db, entries) {
       terms, content = '', columnsize = 0, detail = none, tokenize = "${TOKENIZER}"
     );
     -- Small pages let a query skip through the long list of a common term.
-    INSERT INTO place_index (place_index, rank) VALUES ('pgsz', 500);
+    INSERT INTO place_index (place_index, rank) VALUES ('pgsz', 128);
     -- One merge at the end does the work of many on the way.
     INSERT INTO place_index (place_index, rank) VALUES ('automerge', 0);
   `);
@@ -83,11 +84,12 @@ export function openNames(db) {
 
   /** All matches where they are few. Otherwise the most important, best fitting and nearest. */
   function candidates(words, near) {
-    const query = everyWordQuery(words);
+    const telling = tellingWords(words);
+    const query = everyWordQuery(telling);
     const numbers = selectMatches.all(query);
     if (numbers.length === BATCH) {
       numbers.push(
-        ...selectMatches.all(wordStartsQuery(words)),
+        ...selectMatches.all(wordStartsQuery(telling)),
         ...selectMatches.all(wholeNameQuery(words)),
         ...(near ? nearestMatches(query, near) : []),
       );
