@@ -4,6 +4,12 @@ import useEverySecond from '../../ui/hooks/useEverySecond';
 
 const SILENCE_MS = 10_000;
 
+function troubleOf({ hasFailed, heardAtMs, isWeak }) {
+  if (hasFailed) return 'failed';
+  if (Date.now() - heardAtMs > SILENCE_MS) return 'silent';
+  return isWeak ? 'weak' : null;
+}
+
 /**
  * Why the background stream gives no good fixes, if it doesn't.
  *
@@ -11,11 +17,8 @@ const SILENCE_MS = 10_000;
  */
 export default function useGpsTrouble() {
   const { fixStream, position } = useServices();
-  const { hasFailed, heardAtMs, isWeak } = useStore(fixStream.store);
+  const trouble = useStore(fixStream.store, troubleOf);
   const permission = useStore(position.store, (state) => state.permission);
   useEverySecond();
-  if (permission && permission !== 'precise') return 'forbidden';
-  if (hasFailed) return 'failed';
-  if (Date.now() - heardAtMs > SILENCE_MS) return 'silent';
-  return isWeak ? 'weak' : null;
+  return permission && permission !== 'precise' ? 'forbidden' : trouble;
 }

@@ -1,14 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
+import useIsInView from './useIsInView';
 
-/** Renders the component again each second, while its screen is in front. */
+/** Renders the component again each second, while it can be seen. */
 export default function useEverySecond() {
   const [, tick] = useReducer((count) => count + 1, 0);
-  useFocusEffect(
-    useCallback(() => {
-      tick();
-      const timer = setInterval(tick, 1000);
-      return () => clearInterval(timer);
-    }, []),
-  );
+  const isInView = useIsInView();
+  useEffect(() => {
+    if (!isInView) return undefined;
+    const timer = setInterval(tick, 1000);
+    return () => clearInterval(timer);
+  }, [isInView]);
 }
