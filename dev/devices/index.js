@@ -1,9 +1,10 @@
+import { createStore } from 'zustand';
 import { createSimulatedGps } from './simulatedGps';
 import { createWalker } from './walker';
 
 function createDevices() {
   const gps = createSimulatedGps();
-  return { gps, walker: createWalker(gps) };
+  return { gps, walker: createWalker(gps), disk: createStore(() => ({ isFull: false })) };
 }
 
 /**

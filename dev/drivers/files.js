@@ -1,4 +1,5 @@
 import { openDB } from 'idb';
+import { devices } from '../devices';
 
 // A file is the run of chunks that were written to its path, so an append costs the same at any size.
 const CHUNKS = 'chunks';
@@ -13,6 +14,11 @@ async function change(edit) {
   await Promise.all([edit(store), done]);
 }
 
+async function fill(edit) {
+  if (devices.disk.getState().isFull) throw new Error('There is no space left.');
+  await change(edit);
+}
+
 /** @type {import('../../drivers/files').FilesDriver} */
 export const files = {
   async readText(path) {
@@ -22,12 +28,12 @@ export const files = {
   },
 
   write: (path, text) =>
-    change((store) =>
+    fill((store) =>
       Promise.all([store.delete(chunksOf(path)), store.add({ path, order: 0, text })]),
     ),
 
   append: (path, text) =>
-    change(async (store) => {
+    fill(async (store) => {
       const last = await store.openKeyCursor(chunksOf(path), 'prev');
       await store.add({ path, order: last ? last.key[1] + 1 : 0, text });
     }),

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { coordinateText } from '../../ui/quantities';
 import { devices } from '../devices';
 import Choice from './Choice';
+import Tick from './Tick';
 
 const { gps } = devices;
 const PERMISSIONS = Object.entries({
@@ -43,14 +44,11 @@ export default function GpsControls({ appServices }) {
         value={permission}
         onChange={handlePermission}
       />
-      <label>
-        Signal
-        <input
-          type="checkbox"
-          checked={hasSignal}
-          onChange={(event) => gps.setState({ hasSignal: event.target.checked })}
-        />
-      </label>
+      <Tick
+        label="Signal"
+        isOn={hasSignal}
+        onChange={(isOn) => gps.setState({ hasSignal: isOn })}
+      />
       {notification && <p>Notification: {notification.title}</p>}
     </section>
   );

@@ -2,6 +2,7 @@ import axios from 'axios';
 import { useEffect, useState } from 'react';
 import { apiUrl } from '../apiUrl';
 import Choice from './Choice';
+import Tick from './Tick';
 
 const SWITCHES_URL = `${apiUrl}/dev/switches`;
 const DELAYS = [
@@ -31,14 +32,12 @@ export default function ServerControls() {
         onChange={(delayMs) => change({ delayMs })}
       />
       {Object.entries(FAULTS).map(([name, label]) => (
-        <label key={name}>
-          {label}
-          <input
-            type="checkbox"
-            checked={switches[name]}
-            onChange={(event) => change({ [name]: event.target.checked })}
-          />
-        </label>
+        <Tick
+          key={name}
+          label={label}
+          isOn={switches[name]}
+          onChange={(isOn) => change({ [name]: isOn })}
+        />
       ))}
     </section>
   );

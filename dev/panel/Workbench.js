@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import DiskControls from './DiskControls';
 import GpsControls from './GpsControls';
 import ServerControls from './ServerControls';
 import WalkControls from './WalkControls';
@@ -21,6 +22,7 @@ export default function Workbench() {
         <GpsControls appServices={appServices} />
         <WalkControls appServices={appServices} />
         <ServerControls />
+        <DiskControls />
       </aside>
     </div>
   );

@@ -19,17 +19,20 @@ export function tapMap(map, { lat, lon }, event = 'press') {
 
 let Root;
 
+/** Runs index.js and renders nothing, as when the system starts the app for a background task. */
+export function launchHeadless() {
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../../index');
+  Root = register.mock.calls.findLast(([name]) => name === 'main')[1]();
+}
+
 /**
  * Renders what index.js registers, with the real drivers, and returns the home screen's MapView.
  * The entry runs once for each test file, so its tests share what is stored.
  */
 export async function launchApp() {
   Object.assign(answers, { '/region': REGION, '/health': null, '/pois': [], ...answers });
-  if (!Root) {
-    const register = jest.spyOn(AppRegistry, 'registerComponent');
-    require('../../../index');
-    Root = register.mock.calls.findLast(([name]) => name === 'main')[1]();
-  }
+  if (!Root) launchHeadless();
   render(<Root />);
   await screen.findByText(REGION.attribution);
   return readyMap();
