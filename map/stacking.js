@@ -1,8 +1,12 @@
-/** The `zIndex` of everything on the map, bottom first. A line's casing takes the number below it. */
+/**
+ * The `zIndex` of everything on the map, bottom first. Lines and tiles also take the number below
+ * their own. Tiles lie below 0, because Android draws every area at 0 whatever it is told.
+ */
 export const STACKING = {
-  baseTiles: 1,
-  slopeTiles: 2,
-  roadTiles: 3,
+  savedBaseTiles: -40,
+  baseTiles: -30,
+  slopeTiles: -20,
+  roadTiles: -10,
   area: 10,
   focusMask: 15,
   accuracy: 18,

@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
+import AndroidTiles from './AndroidTiles';
 import GoogleArea from './GoogleArea';
 import GoogleLine from './GoogleLine';
 import GooglePin from './GooglePin';
 import GoogleSurface from './GoogleSurface';
-import GoogleTiles from './GoogleTiles';
+import IosTiles from './IosTiles';
 
 /**
  * The map view, as components. Places are `{lat, lon}`, lines are `[lon, lat]` points, and sizes
@@ -16,7 +18,11 @@ import GoogleTiles from './GoogleTiles';
  *   `padding` (`{top, right, bottom, left}`), `minZoom`, `maxZoom`, `isSatellite`, `isInteractive`,
  *   `onReady()`, `onPress(place)`, `onLongPress(place)`, `onPan()` while the user drags, and
  *   `onSettle(camera)`. Its ref has `moveCamera(camera, durationMs)`, where `zoom` may be left out.
- * @property {Function} Tiles Props: `urlTemplate`, `zIndex`.
+ * @property {Function} Tiles Props: `urlTemplate`, `zIndex`. Where `savesTiles` holds, also
+ *   `folderUri` and `isOffline`; elsewhere a template may be an address from `tileFiles.uriOf`.
+ * @property {boolean} savesTiles Whether Tiles itself saves what it draws, as `z/x/y` in
+ *   `folderUri`, and looks there first. With `isOffline` it looks nowhere else.
+ * @property {(zoom: number) => number[]} tileZoomsAt The levels that it may draw at a zoom.
  * @property {Function} Line Props: `points` (two or more), `color`, `width`, `isDashed`, `zIndex`.
  * @property {Function} Area Props: `outline`, `holes`, `fillColor`, `strokeColor`, `strokeWidth`,
  *   `zIndex`.
@@ -25,10 +31,15 @@ import GoogleTiles from './GoogleTiles';
  *   draggable, and `look`, which must change whenever the children look different.
  */
 
+const isAndroid = Platform.OS === 'android';
+
 /** @type {MapDriver} */
 export const map = {
   Surface: GoogleSurface,
-  Tiles: GoogleTiles,
+  Tiles: isAndroid ? AndroidTiles : IosTiles,
+  savesTiles: isAndroid,
+  // Google doesn't say how it rounds.
+  tileZoomsAt: (zoom) => [Math.floor(zoom), Math.ceil(zoom)],
   Line: GoogleLine,
   Area: GoogleArea,
   Pin: GooglePin,

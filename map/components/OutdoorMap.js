@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
+import { useSetting } from '../../services/settings';
 import { mapTheme } from '../../ui/theme';
 import { cameraFitting, drawnBbox, MAX_ZOOM, MIN_ZOOM } from '../camera';
 import useMapDriver from '../hooks/useMapDriver';
@@ -19,6 +20,7 @@ export default function OutdoorMap(props) {
   const { ref, initialBbox, initialCamera, covered, onSettle, children, ...surfaceProps } = props;
   const { top = 0, bottom = 0 } = covered ?? {};
   const { Surface } = useMapDriver();
+  const isSatellite = useSetting('baseLayer') === 'satellite';
   const [layout, setLayout] = useState(null);
   const [camera, setCamera] = useState(null);
   const padding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
@@ -48,6 +50,7 @@ export default function OutdoorMap(props) {
         {viewport && (
           <Surface
             isInteractive
+            isSatellite={isSatellite}
             initialCamera={camera}
             padding={padding}
             minZoom={MIN_ZOOM}

@@ -18,8 +18,6 @@ const choiceSchema = z.object({
 
 const NO_CHOICE = choiceSchema.parse({});
 
-export const canFocusOn = (bookmark) => bookmark.shape === 'polygon' && bookmark.coords.length > 2;
-
 /**
  * @typedef {object} FocusedShape
  * @property {'bookmark' | 'layer'} kind
@@ -45,7 +43,7 @@ export function createShapeFocus({ storage, api, settings, bookmarks }) {
   function follow() {
     const { bookmarkId, layerShape } = choice.getState();
     const bookmark = bookmarks.store.getState().records.get(bookmarkId);
-    const record = bookmark && canFocusOn(bookmark) ? bookmark : layerShape;
+    const record = bookmark?.shape === 'polygon' ? bookmark : layerShape;
     if (record === shownRecord) return;
     shownRecord = record;
     store.setState({ shape: record && focusedShape(record) });

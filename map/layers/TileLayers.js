@@ -1,13 +1,23 @@
-import { useServices } from '../../services/ServicesContext';
+import { memo } from 'react';
 import useRegion from '../../services/useRegion';
-import useMapDriver from '../hooks/useMapDriver';
+import useShownTileLayers from '../hooks/useShownTileLayers';
 import { STACKING } from '../stacking';
+import CachedTileLayer from './CachedTileLayer';
 
-export default function TileLayers() {
-  const { Tiles } = useMapDriver();
-  const { api } = useServices();
+const OVERLAY_STACKING = { slope: STACKING.slopeTiles, roads: STACKING.roadTiles };
+
+function TileLayers() {
   const region = useRegion();
+  const layers = useShownTileLayers();
   if (!region) return null;
-  const urlTemplate = api.urlOf(`/tiles/outdoor/{z}/{x}/{y}?v=${region.version}`);
-  return <Tiles urlTemplate={urlTemplate} zIndex={STACKING.baseTiles} />;
+  return layers.map((layer) => (
+    <CachedTileLayer
+      key={layer}
+      layer={layer}
+      region={region}
+      zIndex={OVERLAY_STACKING[layer] ?? STACKING.baseTiles}
+    />
+  ));
 }
+
+export default memo(TileLayers);

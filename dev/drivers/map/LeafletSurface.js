@@ -1,6 +1,7 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { LeafletContext, placeAt } from './leafletParts';
+import PaintedAerial from './PaintedAerial';
 import { watchPresses } from './watchPresses';
 
 // Where our tiles end, a phone shows Google's map. Here it is plain ground.
@@ -22,7 +23,7 @@ function cameraOf(leaflet, padding) {
 
 /** Leaflet can't turn, so a camera's heading is ignored. */
 export default function LeafletSurface(props) {
-  const { ref, padding, children } = props;
+  const { ref, padding, isSatellite, children } = props;
   const container = useRef(null);
   const [leaflet, setLeaflet] = useState(null);
   const latest = useEffectEvent(() => props);
@@ -70,7 +71,12 @@ export default function LeafletSurface(props) {
 
   return (
     <div ref={container} style={STYLE}>
-      {leaflet && <LeafletContext value={leaflet}>{children}</LeafletContext>}
+      {leaflet && (
+        <LeafletContext value={leaflet}>
+          {isSatellite && <PaintedAerial padding={padding} />}
+          {children}
+        </LeafletContext>
+      )}
     </div>
   );
 }

@@ -9,6 +9,8 @@ import LeafletTiles from './LeafletTiles';
 export const map = {
   Surface: LeafletSurface,
   Tiles: LeafletTiles,
+  savesTiles: false,
+  tileZoomsAt: (zoom) => [Math.round(zoom)],
   Line: LeafletLine,
   Area: LeafletArea,
   Pin: LeafletPin,

@@ -1,0 +1,34 @@
+import { openDB } from 'idb';
+
+const SCHEME = 'tile-file:';
+const FILES = 'files';
+const opening = openDB('tarnway-tiles', 1, { upgrade: (db) => db.createObjectStore(FILES) });
+
+const under = (folder) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+const read = async (path) => (await opening).get(FILES, path);
+
+/** For the stand-in map, which reads these addresses as a phone's map reads `file://` ones. */
+export const isTileFile = (uri) => uri.startsWith(SCHEME);
+export const readTileFile = async (uri) => (await read(uri.slice(SCHEME.length)))?.content;
+
+/** @type {import('../../drivers/tileFiles').TileFilesDriver} */
+export const tileFiles = {
+  uriOf: (path) => SCHEME + path,
+
+  async describe(path) {
+    const file = await read(path);
+    return file ? { bytes: file.content.length, savedAtMs: file.savedAtMs } : null;
+  },
+
+  async write(path, content) {
+    await (await opening).put(FILES, { content, savedAtMs: Date.now() }, path);
+  },
+
+  async list(folder) {
+    const paths = await (await opening).getAllKeys(FILES, under(folder));
+    return [...new Set(paths.map((path) => path.slice(folder.length + 1).split('/')[0]))];
+  },
+
+  remove: async (path) => (await opening).delete(FILES, path),
+  removeFolder: async (folder) => (await opening).delete(FILES, under(folder)),
+};

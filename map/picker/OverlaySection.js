@@ -1,0 +1,23 @@
+import { slopeCaveat } from '@tarnway/core/cartography/legends';
+import useRegion from '../../services/useRegion';
+import { Column } from '../../ui/components/layout';
+import Section from '../../ui/components/Section';
+import OverlayRow from './OverlayRow';
+
+export default function OverlaySection() {
+  const region = useRegion();
+  return (
+    <Section title="Overlays">
+      <Column $gap={0}>
+        <OverlayRow overlay="roads" icon="material:signpost" hint="Made for the satellite map" />
+        <OverlayRow overlay="pois" icon="material:place" />
+        <OverlayRow
+          overlay="slope"
+          icon="material:landslide"
+          hint={region ? slopeCaveat(region.terrainResolutionM) : 'Needs a connection at first.'}
+          disabled={!region?.terrainResolutionM}
+        />
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+export const LAYER_NAMES = {
+  outdoor: 'Outdoor',
+  topographic: 'Topographic',
+  cycling: 'Cycling',
+  satellite: 'Satellite',
+  vector: 'Vector',
+  roads: 'Roads and labels',
+  slope: 'Slope angle',
+  pois: 'Points of interest',
+};
