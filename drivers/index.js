@@ -8,6 +8,7 @@ import { location } from './location';
 import { map } from './map';
 import { network } from './network';
 import { shareText } from './shareText';
+import { tileFiles } from './tileFiles';
 
 /** Everything that the app needs from the phone. Each driver's file states its contract. */
 export const phoneDrivers = {
@@ -22,4 +23,5 @@ export const phoneDrivers = {
   map,
   network,
   shareText,
+  tileFiles,
 };

@@ -5,6 +5,7 @@ import LocateButton from '../map/components/LocateButton';
 import MapChrome from '../map/components/MapChrome';
 import MapStage from '../map/components/MapStage';
 import OutdoorMap from '../map/components/OutdoorMap';
+import RegionEdgeBanner from '../map/components/RegionEdgeBanner';
 import useRememberedView from '../map/hooks/useRememberedView';
 import useRequestedBbox from '../map/hooks/useRequestedBbox';
 import useScrubbedPlace from '../map/hooks/useScrubbedPlace';
@@ -12,6 +13,8 @@ import PlannedLineLayer from '../map/layers/PlannedLineLayer';
 import PositionLayer from '../map/layers/PositionLayer';
 import ScrubLayer from '../map/layers/ScrubLayer';
 import WaypointLayer from '../map/layers/WaypointLayer';
+import LayersButton from '../map/picker/LayersButton';
+import LayerSheet from '../map/picker/LayerSheet';
 import SearchButton from '../places/components/SearchButton';
 import SearchPanel from '../places/components/SearchPanel';
 import PoiLayer from '../places/layers/PoiLayer';
@@ -43,10 +46,17 @@ export default function PlannerScreen({ navigation }) {
   const scrubbed = useScrubbedPlace();
   const insets = useSafeAreaInsets();
   const [isSearching, setIsSearching] = useState(false);
+  const [isPickingLayers, setIsPickingLayers] = useState(false);
+  const handleShow = (bbox) => mapRef.current.fit(bbox);
 
   function handlePick(place) {
     revealPlan();
     placing.place(place);
+  }
+
+  function handleTap(place) {
+    if (isPickingLayers) setIsPickingLayers(false);
+    else placing.tap(place, mapRef.current.camera().zoom);
   }
 
   return (
@@ -54,7 +64,7 @@ export default function PlannerScreen({ navigation }) {
       <OutdoorMap
         {...view}
         covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: PEEK_HEIGHT }}
-        onPress={(place) => placing.tap(place, mapRef.current.camera().zoom)}
+        onPress={handleTap}
       >
         {plan.route && <PlannedLineLayer route={plan.route} />}
         <PoiLayer onPress={placing.place} />
@@ -74,9 +84,11 @@ export default function PlannerScreen({ navigation }) {
         <Row>
           <RoundButton icon="arrow-back" label="Leave the planner" onPress={navigation.goBack} />
           <SearchButton label={SEARCH_LABEL} onPress={() => setIsSearching(true)} />
+          <LayersButton onPress={() => setIsPickingLayers(true)} />
         </Row>
         <ActivityBar value={draft.activity} style={floating} onChange={planner.setActivity} />
         <OfflineBanner text="Routing needs a connection." />
+        <RegionEdgeBanner onShow={handleShow} />
         {placing.intent && (
           <IntentBanner
             intent={placing.intent}
@@ -93,6 +105,9 @@ export default function PlannerScreen({ navigation }) {
         onScrub={scrubbed.set}
         onSaved={navigation.goBack}
       />
+      {isPickingLayers && (
+        <LayerSheet onShow={handleShow} onClose={() => setIsPickingLayers(false)} />
+      )}
       {isSearching && (
         <SearchPanel
           label={SEARCH_LABEL}

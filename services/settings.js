@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useServices } from './ServicesContext';
 
+export const MAX_FOCUS_OPACITY = 0.8;
+
 export const settingsSchema = z.object({
   displayName: z.string().optional(),
   units: z.enum(['metric', 'imperial']).default('metric'),
@@ -10,7 +12,7 @@ export const settingsSchema = z.object({
     .default('outdoor'),
   overlays: z.array(z.string()).default(['pois', 'photos']),
   focusMode: z.enum(['off', 'darken', 'fade']).default('off'),
-  focusOpacity: z.number().min(0).max(0.8).default(0.5),
+  focusOpacity: z.number().min(0).max(MAX_FOCUS_OPACITY).default(0.5),
   voice: z.enum(['on', 'voiceOnly', 'off']).default('on'),
 });
 

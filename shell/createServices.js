@@ -1,5 +1,6 @@
 import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
+import { createTileCache } from '../map/tiles/createTileCache';
 import { createPoiCache } from '../places/poiCache';
 import { createRecentSearches } from '../places/recentSearches';
 import { createPlanner } from '../planner/createPlanner';
@@ -48,6 +49,7 @@ export function createServices(drivers) {
     tracks,
     bookmarks,
     shapeFocus: createShapeFocus({ storage, api, settings, bookmarks }),
+    tileCache: createTileCache({ drivers, storage, api, connection, notices }),
     comparisons: storage.collection('comparisons', comparisonSchema),
     recorder: createRecorder({ drivers, fixStream, tracks, notices }),
     recentSearches: createRecentSearches(storage),

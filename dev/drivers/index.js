@@ -9,6 +9,7 @@ import { files } from './files';
 import { location } from './location';
 import { map } from './map';
 import { shareText } from './shareText';
+import { tileFiles } from './tileFiles';
 
 /** The phone's own drivers where they work in a browser, and stand-ins for the rest. */
 export const browserDrivers = {
@@ -23,4 +24,5 @@ export const browserDrivers = {
   map,
   network,
   shareText,
+  tileFiles,
 };

@@ -1,10 +1,12 @@
 import HomeDrawingSheet from './HomeDrawingSheet';
+import HomeLayerSheet from './HomeLayerSheet';
 import HomePlaceSheet from './HomePlaceSheet';
 import HomeSearchPanel from './HomeSearchPanel';
 
 /** Each gets `home`, `onClose` and the props that it was opened with. */
 const SHEETS = {
   search: HomeSearchPanel,
+  layers: HomeLayerSheet,
   place: HomePlaceSheet,
   drawing: HomeDrawingSheet,
 };

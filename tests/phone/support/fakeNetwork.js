@@ -9,15 +9,16 @@ export const REGION = {
   terrainResolutionM: 90,
 };
 
-/** Answers by path, as values or as functions of the request. Any other call is refused. */
+/** By path or by its first part and a star, as values or as functions of the request. Others fail. */
 export const answers = {};
 
 axios.defaults.adapter = async (config) => {
-  const answer = answers[config.url];
+  const answer = answers[config.url] ?? answers[`/${config.url.split('/')[1]}/*`];
   if (answer === undefined) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   const body =
     typeof answer === 'function'
       ? answer({ ...config, body: JSON.parse(config.data ?? null) })
       : answer;
-  return { status: 200, data: JSON.stringify(body), headers: {}, config };
+  const data = config.responseType === 'arraybuffer' ? body : JSON.stringify(body);
+  return { status: 200, data, headers: {}, config };
 };
