@@ -1,3 +1,4 @@
+import { displayNameSchema } from '@tarnway/core/displayName';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useServices } from './ServicesContext';
@@ -5,7 +6,7 @@ import { useServices } from './ServicesContext';
 export const MAX_FOCUS_OPACITY = 0.8;
 
 export const settingsSchema = z.object({
-  displayName: z.string().optional(),
+  displayName: displayNameSchema.optional().catch(undefined),
   units: z.enum(['metric', 'imperial']).default('metric'),
   baseLayer: z
     .enum(['outdoor', 'topographic', 'cycling', 'satellite', 'vector'])
@@ -16,7 +17,34 @@ export const settingsSchema = z.object({
   voice: z.enum(['on', 'voiceOnly', 'off']).default('on'),
 });
 
-/** One of the user's settings. Change it with `settings.setState`. */
+/**
+ * The store of settings. Beside them it holds `deviceId`, the secret that owns this phone's
+ * uploads, and `chosen`, the names of the settings that the user has set.
+ */
+export function createSettings({ storage, newId }) {
+  const store = storage.state(
+    'settings',
+    settingsSchema.extend({
+      deviceId: z.string().default(newId),
+      chosen: z.array(z.string()).default([]),
+    }),
+  );
+
+  function setState(changes) {
+    const chosen = [...new Set([...store.getState().chosen, ...Object.keys(changes)])];
+    store.setState({ ...changes, chosen });
+  }
+
+  /** Rejects unless the id is on disk: one that is lost could never delete its uploads. */
+  const storedDeviceId = async () => (await store.save()).deviceId;
+
+  // If this fails, the id's first use tries again.
+  Promise.allSettled([storedDeviceId()]);
+
+  return { ...store, setState, storedDeviceId };
+}
+
+/** One of the user's settings. Change it with `settings.setState({ name: value })`. */
 export function useSetting(name) {
   return useStore(useServices().settings, (settings) => settings[name]);
 }

@@ -1,7 +1,7 @@
 import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { createStore } from 'zustand';
 import { putTogether } from './putTogether';
-import { pack, storageKey, unpack } from './storedValue';
+import { keysUnder, pack, storageKey, unpack } from './storedValue';
 
 const RECORDS_PER_BATCH = 100;
 
@@ -18,9 +18,10 @@ export function createCollection({ keyValue, name, schema }) {
   const store = createStore(() => ({ status: 'loading', records: new Map(), unreadableCount: 0 }));
   let loading = null;
 
+  const readTexts = async () => keyValue.readMany(await keysUnder(keyValue, name));
+
   async function readAll() {
-    const keys = (await keyValue.keys()).filter((key) => key.startsWith(keyOf('')));
-    const texts = await keyValue.readMany(keys);
+    const texts = await readTexts();
     const records = new Map();
     let unreadableCount = 0;
     const readBatch = (start, end) => {
@@ -66,6 +67,21 @@ export function createCollection({ keyValue, name, schema }) {
     load() {
       loading = readAll().then(store.setState, () => store.setState({ status: 'failed' }));
       return loading;
+    },
+
+    /** The state, once it has loaded. */
+    async loadedState() {
+      await loading;
+      return store.getState();
+    },
+
+    sizeInBytes: async () =>
+      (await readTexts()).reduce((sum, text) => sum + (text?.length ?? 0), 0),
+
+    /** For `storage.wipe`, which has removed the keys. */
+    async reset() {
+      await loading;
+      store.setState({ status: 'ready', records: new Map(), unreadableCount: 0 });
     },
 
     /** Adds or replaces records: all of them, or none. */

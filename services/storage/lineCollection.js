@@ -94,6 +94,14 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
       return loading;
     },
 
+    sizeInBytes: async () => (await summaries.sizeInBytes()) + (await files.sizeOf(name)),
+
+    async reset() {
+      await loading;
+      await summaries.reset();
+      await files.removeFolder(name);
+    },
+
     /** Adds or replaces whole items: all of them, or none. */
     put: (items, options) => putTogether(keyValue, [[{ stage }, items]], options),
 

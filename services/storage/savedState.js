@@ -8,8 +8,10 @@ import { pack, storageKey, unpack } from './storedValue';
 export function createSavedState({ keyValue, name, schema, onWriteError }) {
   const key = storageKey('state', name);
   const store = createStore(() => schema.parse({}));
+  const write = (state) => keyValue.write([[key, pack(state)]]);
+  let loading = null;
 
-  async function load() {
+  async function read() {
     const text = await keyValue.read(key);
     try {
       if (text != null) store.setState(unpack(text, schema), true);
@@ -17,8 +19,20 @@ export function createSavedState({ keyValue, name, schema, onWriteError }) {
       // The next change would overwrite what we can't read, so it is set aside first.
       await keyValue.write([[storageKey('unreadable', name, Date.now()), text]]);
     }
-    store.subscribe((state) => keyValue.write([[key, pack(state)]]).catch(onWriteError));
+    store.subscribe((state) => write(state).catch(onWriteError));
   }
 
-  return { ...store, load };
+  return {
+    ...store,
+    load: () => (loading = read()),
+    reset: () => store.setState(schema.parse({}), true),
+
+    /** For a caller that must know: answers the state once it is on disk, or rejects. */
+    async save() {
+      await loading;
+      const state = store.getState();
+      await write(state);
+      return state;
+    },
+  };
 }

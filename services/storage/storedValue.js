@@ -3,6 +3,11 @@ export const STORAGE_FORMAT = 1;
 
 export const storageKey = (...parts) => ['tarnway', ...parts].join('/');
 
+export async function keysUnder(keyValue, ...parts) {
+  const prefix = storageKey(...parts, '');
+  return (await keyValue.keys()).filter((key) => key.startsWith(prefix));
+}
+
 export const pack = (value) => JSON.stringify({ format: STORAGE_FORMAT, value });
 
 /** The value in a stored text. Throws if it is damaged, or of a format this release doesn't know. */
