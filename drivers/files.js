@@ -10,9 +10,12 @@ import { Directory, File, Paths } from 'expo-file-system';
  * @property {(path: string, text: string) => Promise<void>} append Makes a missing file.
  * @property {(folder: string) => Promise<string[]>} list File names; none for a missing folder.
  * @property {(path: string) => Promise<void>} remove Does nothing if there is no such file.
+ * @property {(folder: string) => Promise<number>} sizeOf The bytes in it; 0 for a missing folder.
+ * @property {(folder: string) => Promise<void>} removeFolder With all that is in it.
  */
 
 const fileAt = (path) => new File(Paths.document, path);
+const folderAt = (path) => new Directory(Paths.document, path);
 
 function created(file) {
   if (!file.exists) file.create({ intermediates: true });
@@ -26,8 +29,18 @@ export const files = {
   append: async (path, text) => created(fileAt(path)).write(text, { append: true }),
 
   async list(folder) {
-    const directory = new Directory(Paths.document, folder);
+    const directory = folderAt(folder);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  async sizeOf(folder) {
+    const directory = folderAt(folder);
+    return directory.exists ? directory.size : 0;
+  },
+
+  async removeFolder(folder) {
+    const directory = folderAt(folder);
+    if (directory.exists) directory.delete();
   },
 
   async remove(path) {

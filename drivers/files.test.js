@@ -12,3 +12,13 @@ test('files are written, appended to, listed and removed, in folders made on the
   await files.remove('notes/a.txt');
   await expect(files.readText('notes/a.txt')).rejects.toThrow();
 });
+
+test('a folder is measured, and removed whole', async () => {
+  await files.write('huts/a.txt', 'Hütte');
+  await files.write('huts/b.txt', 'Alm');
+  expect(await files.sizeOf('huts')).toBe(9);
+
+  await files.removeFolder('huts');
+  await files.removeFolder('huts');
+  expect(await files.sizeOf('huts')).toBe(0);
+});

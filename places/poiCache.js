@@ -15,6 +15,7 @@ export function createPoiCache({ api, files }) {
   const pathOf = (name) => `${FOLDER}/${name}`;
   const isFileOf = (cell) => (name) => name.endsWith(`_${cell.key}.json`);
   const newestFirst = async () => (await files.list(FOLDER)).sort().reverse();
+  let clearCount = 0;
 
   async function read(cell) {
     const name = (await newestFirst()).find(isFileOf(cell));
@@ -38,14 +39,22 @@ export function createPoiCache({ api, files }) {
   }
 
   return {
+    size: () => files.sizeOf(FOLDER),
+
+    clear() {
+      clearCount += 1;
+      return files.removeFolder(FOLDER);
+    },
+
     /** The places of a PoiCell in this `version` of the region or, offline, in any version. */
     async load(cell, version) {
+      const clearsAtStart = clearCount;
       const stored = await read(cell).catch(() => null);
       if (stored?.version === version && stored.ageMs < FRESH_FOR_MS) return stored.pois;
       try {
         const params = { bbox: cell.bbox.join(','), category: cell.category };
         const pois = await api.get('/pois', { params });
-        await write(cell, { version, pois });
+        if (clearCount === clearsAtStart) await write(cell, { version, pois });
         return pois;
       } catch (error) {
         if (stored) return stored.pois;

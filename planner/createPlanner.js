@@ -76,6 +76,7 @@ export function createPlanner({ storage, notices, newId }) {
       edit({ activity, options, waypoints: withIds, routeId: id });
     },
 
+    forgetHistory: () => history.setState({ past: [], future: [] }),
     undo: () => step('past', 'future'),
     redo: () => step('future', 'past'),
   };

@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { createTurns } from '../services/turns';
 import { durationText } from '../ui/quantities';
 import { createRecording } from './createRecording';
-import { findJournals, startJournal } from './journal';
+import { findJournals, removeJournals, startJournal } from './journal';
 import { isPaused, lastPointMs, outingOf } from './outing';
 
 /**
@@ -111,6 +111,11 @@ export function createRecorder({ drivers: { files, newId, now }, fixStream, trac
     close();
   }
 
+  function erase() {
+    close();
+    return removeJournals(files);
+  }
+
   return {
     store,
     /** Rejects if not even the start can be stored. */
@@ -122,5 +127,7 @@ export function createRecorder({ drivers: { files, newId, now }, fixStream, trac
     /** Answers the saved track's id. If it rejects, the recording is still there, paused. */
     save: (details) => inTurn(() => save(details)),
     discard: () => inTurn(discard),
+    /** Discards the recording, and also those that can't be read. */
+    erase: () => inTurn(erase),
   };
 }

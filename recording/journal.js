@@ -48,6 +48,8 @@ export async function startJournal(files, id, firstEntry) {
   return journalAt(files, id, 1);
 }
 
+export const removeJournals = (files) => files.removeFolder(FOLDER);
+
 const isEntry = ({ lat, lon, t, resumeMs, pauseMs }) =>
   Number.isFinite(t ? lat + lon : (resumeMs ?? pauseMs));
 

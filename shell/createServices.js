@@ -15,9 +15,10 @@ import { createNotices } from '../services/notices';
 import { createPosition } from '../services/position';
 import { createQueries } from '../services/queries';
 import { routeLayout, trackLayout } from '../services/savedLines';
-import { settingsSchema } from '../services/settings';
+import { createSettings } from '../services/settings';
 import { createStorage } from '../services/storage/createStorage';
 import { knownRegionSchema } from '../services/useRegion';
+import { listDataOwners } from './listDataOwners';
 
 /**
  * Builds the stores and long-lived objects from an entry point's drivers. They exist before any
@@ -30,9 +31,9 @@ export function createServices(drivers) {
   const api = createApi({ baseUrl: drivers.apiUrl, connection });
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
-  const settings = storage.state('settings', settingsSchema);
+  const settings = createSettings({ storage, newId: drivers.newId });
   const bookmarks = createBookmarks(storage);
-  return {
+  const services = {
     drivers,
     notices,
     storage,
@@ -56,4 +57,5 @@ export function createServices(drivers) {
     poiCache: createPoiCache({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
+  return { ...services, dataOwners: listDataOwners(services) };
 }

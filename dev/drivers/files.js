@@ -8,6 +8,7 @@ const opening = openDB('tarnway-files', 1, {
 });
 
 const chunksOf = (path) => IDBKeyRange.bound([path, 0], [path, Infinity]);
+const chunksIn = (folder) => IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
 
 async function change(edit) {
   const { store, done } = (await opening).transaction(CHUNKS, 'readwrite');
@@ -39,10 +40,15 @@ export const files = {
     }),
 
   async list(folder) {
-    const inFolder = IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
-    const keys = await (await opening).getAllKeys(CHUNKS, inFolder);
+    const keys = await (await opening).getAllKeys(CHUNKS, chunksIn(folder));
     return [...new Set(keys.map(([path]) => path.slice(folder.length + 1)))];
   },
 
+  async sizeOf(folder) {
+    const chunks = await (await opening).getAll(CHUNKS, chunksIn(folder));
+    return chunks.reduce((sum, chunk) => sum + chunk.text.length, 0);
+  },
+
+  removeFolder: (folder) => change((store) => store.delete(chunksIn(folder))),
   remove: (path) => change((store) => store.delete(chunksOf(path))),
 };

@@ -2,6 +2,7 @@
 export function memoryDrivers() {
   const values = new Map();
   const texts = new Map();
+  const pathsIn = (folder) => [...texts.keys()].filter((path) => path.startsWith(`${folder}/`));
   let idCount = 0;
   return {
     values,
@@ -24,10 +25,10 @@ export function memoryDrivers() {
       write: async (path, text) => void texts.set(path, text),
       append: async (path, text) => void texts.set(path, (texts.get(path) ?? '') + text),
       remove: async (path) => void texts.delete(path),
-      async list(folder) {
-        const paths = [...texts.keys()].filter((path) => path.startsWith(`${folder}/`));
-        return paths.map((path) => path.slice(folder.length + 1));
-      },
+      list: async (folder) => pathsIn(folder).map((path) => path.slice(folder.length + 1)),
+      sizeOf: async (folder) =>
+        pathsIn(folder).reduce((sum, path) => sum + texts.get(path).length, 0),
+      removeFolder: async (folder) => pathsIn(folder).forEach((path) => texts.delete(path)),
     },
   };
 }
