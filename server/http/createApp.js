@@ -7,6 +7,7 @@ import { createPlacesRouter } from '../places/placesRouter.js';
 import { createRegionRouter } from '../region/regionRouter.js';
 import { createRoutingService } from '../routing/createRoutingService.js';
 import { createSearchRouter } from '../search/searchRouter.js';
+import { createSkyRouter } from '../sky/skyRouter.js';
 import { createTileService } from '../tiles/createTileService.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
 import { limitRate } from './limitRate.js';
@@ -46,6 +47,7 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
   app.use(createSearchRouter(region));
   app.use(createPlacesRouter({ region, settings, logger }));
   app.use(createRegionRouter(region));
+  app.use(createSkyRouter(region));
 
   app.use(refuseUnknownPath);
   app.use(answerErrors(logger));

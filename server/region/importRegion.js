@@ -6,6 +6,7 @@ import { bboxCenter } from '@tarnway/core/geo/bbox';
 import { createTerrain, gridSpacingM } from '@tarnway/core/terrain/terrain';
 import { storePlaces } from '../places/storePlaces.js';
 import { storeRoutingGraph } from '../routing/storedGraph.js';
+import { storeCover } from '../sky/storeCover.js';
 import { storeMapFeatures } from '../tiles/features/storeMapFeatures.js';
 import { download, isUrl } from './download.js';
 import { readExtract } from './extract/readExtract.js';
@@ -18,6 +19,7 @@ const STEPS = {
   'Preparing the map': storeMapFeatures,
   'Building the routing graph': storeRoutingGraph,
   'Indexing places': storePlaces,
+  'Finding the forests': storeCover,
 };
 
 const WORK_DIR_PREFIX = 'importing-';

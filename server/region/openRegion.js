@@ -17,6 +17,7 @@ import { FORMAT_VERSION, hasRegion, readRegionFile, regionFileIn } from './regio
  * @property {import('better-sqlite3').Database} db Read-only.
  * @property {RegionInfo} info
  * @property {import('@tarnway/core/terrain/terrain').Terrain} terrain
+ * @property {Uint8Array | null} cover With `terrain`, it makes the region a Land.
  * @property {() => void} close
  */
 

@@ -32,5 +32,5 @@ export function readRegionFile(db) {
   const row = db.prepare('SELECT info, terrain_layout AS layout FROM region').get();
   const bytes = readBlob(db, 'terrain');
   const grid = bytes && { ...JSON.parse(row.layout), heights: new Int16Array(bytes.buffer) };
-  return { info: JSON.parse(row.info), terrain: createTerrain(grid) };
+  return { info: JSON.parse(row.info), terrain: createTerrain(grid), cover: readBlob(db, 'cover') };
 }
