@@ -3,6 +3,7 @@ import { hasRegion } from '@tarnway/server/region/regionFile';
 import { readSettings } from '@tarnway/server/settings';
 import getPort from 'get-port';
 import { spawnExpo } from './expoCli.mjs';
+import { prepareSamplePhotos } from './photos/prepareSamplePhotos.mjs';
 import { startDevServer } from './server/startDevServer.mjs';
 import { preparePracticeValley } from './valley/preparePracticeValley.mjs';
 
@@ -10,18 +11,18 @@ const APP_PORT = 8081;
 
 const say = (line) => process.stdout.write(`${line}\n`);
 
-async function chooseDataDir({ dataDir }) {
-  if (hasRegion(dataDir)) return dataDir;
+async function chooseFolders({ dataDir, photosDir }) {
+  if (hasRegion(dataDir)) return { dataDir, photosDir };
   say('No region is imported, so Tarnway shows the practice valley.');
-  return preparePracticeValley();
+  return { dataDir: await preparePracticeValley(), photosDir: await prepareSamplePhotos() };
 }
 
 async function start() {
   const settings = readSettings(process.env);
-  const dataDir = await chooseDataDir(settings);
+  const folders = await chooseFolders(settings);
   const port = await getPort({ port: settings.port, host: settings.host });
   const server = await startDevServer({
-    settings: { ...settings, dataDir, port, logLevel: 'warn' },
+    settings: { ...settings, ...folders, port, logLevel: 'warn' },
   });
 
   const appPort = await getPort({ port: APP_PORT, host: 'localhost' });

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { z } from 'zod';
 
 /**
@@ -5,6 +6,8 @@ import { z } from 'zod';
  * @property {number} port
  * @property {string} host
  * @property {string} dataDir
+ * @property {string} photosDir
+ * @property {boolean} servesPhotos
  * @property {string} logLevel
  * @property {number} rateLimitPerMinute
  * @property {number} trustedProxies
@@ -21,6 +24,8 @@ const environment = z.object({
   PORT: wholeNumber.max(65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
+  PHOTOS_DIR: z.string().optional(),
+  SERVE_PHOTOS: z.stringbool('Expected true or false').default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_PER_MINUTE: wholeNumber.default(1200),
   TRUSTED_PROXIES: wholeNumber.default(0),
@@ -39,6 +44,8 @@ export function readSettings(env) {
     port: data.PORT,
     host: data.HOST,
     dataDir: data.DATA_DIR,
+    photosDir: data.PHOTOS_DIR ?? join(data.DATA_DIR, 'photos'),
+    servesPhotos: data.SERVE_PHOTOS,
     logLevel: data.LOG_LEVEL,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     trustedProxies: data.TRUSTED_PROXIES,

@@ -37,7 +37,12 @@ const OUTINGS = [
 let server;
 
 before(async () => {
-  const env = { DATA_DIR: await preparePracticeValley(), PORT: '0', LOG_LEVEL: 'error' };
+  const env = {
+    DATA_DIR: await preparePracticeValley(),
+    SERVE_PHOTOS: 'false',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+  };
   server = await startDevServer({ settings: readSettings(env) });
 });
 

@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import pino from 'pino';
+import { createPhotoService } from '../photos/createPhotoService.js';
 import { createPlacesRouter } from '../places/placesRouter.js';
 import { createRegionRouter } from '../region/regionRouter.js';
 import { createRoutingService } from '../routing/createRoutingService.js';
@@ -27,6 +28,7 @@ const ONE_ROUND_TRIP_BYTES = 14_000;
  * @returns {{app: import('express').Express, close: () => Promise<void>}} `close` ends the workers.
  */
 export function createApp({ region, settings, logger = pino({ level: settings.logLevel }) }) {
+  const photos = createPhotoService(settings);
   const tiles = createTileService({ region });
   const routing = createRoutingService({ region });
 
@@ -37,8 +39,9 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ maxAge: PREFLIGHT_LIFETIME_S }));
   app.get('/health', (_request, response) => response.sendStatus(204));
-  // Tiles come by the hundred and are compressed already, so they skip what follows.
+  // Pictures come by the hundred and are compressed already, so they skip what follows.
   app.use(tiles.router);
+  app.use(photos.imageRouter);
 
   app.use(limitRate(settings.rateLimitPerMinute));
   app.use(compression({ threshold: ONE_ROUND_TRIP_BYTES }));
@@ -47,12 +50,14 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
   app.use(createSearchRouter(region));
   app.use(createPlacesRouter({ region, settings, logger }));
   app.use(createRegionRouter(region));
+  app.use(photos.router);
   app.use(createSkyRouter(region));
 
   app.use(refuseUnknownPath);
   app.use(answerErrors(logger));
 
   async function close() {
+    photos.close();
     await Promise.all([tiles.close(), routing.close()]);
   }
   return { app, close };

@@ -3,7 +3,7 @@ import { readSettings } from '@tarnway/server/settings';
 import { NO_FAULTS } from '../../../dev/server/faults.mjs';
 import { startDevServer } from '../../../dev/server/startDevServer.mjs';
 import { preparePracticeValley } from '../../../dev/valley/preparePracticeValley.mjs';
-import { importTestRegion } from '../../support/testRegion.mjs';
+import { importTestRegion, tempFolder } from '../../support/testRegion.mjs';
 import { AppPage } from './AppPage.mjs';
 import { PAGE_DIR } from './prepare.mjs';
 
@@ -26,6 +26,7 @@ export const test = base.extend({
     async ({ sample }, use) => {
       const env = {
         DATA_DIR: await dataDirOf(sample),
+        PHOTOS_DIR: tempFolder(),
         PORT: '0',
         LOG_LEVEL: 'error',
         RATE_LIMIT_PER_MINUTE: '0',
