@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { TextDecoder } from 'node:util';
-import { NativeModules } from 'react-native';
+import { NativeModules, UIManager } from 'react-native';
 import { remembering } from './nativeModules';
 
 // Only native modules are mocked, with each library's own mock where it has one.
@@ -19,6 +19,8 @@ jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.config') 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 NativeModules.RNMapsAirModule = { getCamera: jest.fn() };
+// On iOS, react-native-maps draws tiles, lines and pins only once it has found Google's map built in.
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 globalThis.TextDecoder = TextDecoder;
 
 const expoModules = require('expo-modules-core');
