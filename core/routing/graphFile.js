@@ -39,6 +39,13 @@ function layOut(headerBytes, lengths) {
   return { sections, size: end };
 }
 
+/** JSON leaves undefined fields out, and engines read records of many shapes several times slower. */
+function withSameFields(records) {
+  const fields = [...new Set(records.flatMap(Object.keys))];
+  const blank = Object.fromEntries(fields.map((field) => [field, undefined]));
+  return records.map((record) => ({ ...blank, ...record }));
+}
+
 /** @type {(graph: import('./graph.js').Graph) => Uint8Array} */
 export function encodeGraph(graph) {
   const { bbox, ways, hurdles, names, bans } = graph;
@@ -70,5 +77,5 @@ export function decodeGraph(bytes) {
   const { lengths, ...tables } = JSON.parse(new TextDecoder().decode(header));
   const { sections } = layOut(headerBytes, lengths);
   const arrays = sections.map(({ name, viewIn }) => [name, viewIn(bytes)]);
-  return { ...tables, ...Object.fromEntries(arrays) };
+  return { ...tables, ways: withSameFields(tables.ways), ...Object.fromEntries(arrays) };
 }

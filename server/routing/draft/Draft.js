@@ -78,7 +78,9 @@ export class Draft {
   }
 
   pointsOf(line) {
-    return Array.from(line.nodes, (node) => this.pointOf(node));
+    const points = [];
+    for (const node of line.nodes) points.push(this.pointOf(node));
+    return points;
   }
 
   addNode(point) {

@@ -5,12 +5,27 @@ import { runsOf } from './Draft.js';
 /** A slip road has no name, but the places on its sign serve as one. */
 const nameOf = (tags) => tags.name ?? tags.ref ?? tags.destination?.replaceAll(';', ', ');
 
+/** Tags that tell ways apart without changing how they are travelled. */
+const LABEL_KEY = /name|ref|destination|source|wiki|note|date|description/;
+
+/** Most ways differ from another only in their labels, so those share one record. */
+function createWayReader() {
+  const known = new Map();
+  return (tags, routes) => {
+    let gist = routes.map(({ route, state }) => `${route} ${state}`).join();
+    for (const key in tags) if (!LABEL_KEY.test(key)) gist += `\n${key}=${tags[key]}`;
+    if (!known.has(gist)) known.set(gist, readLandWay(tags, routes));
+    return known.get(gist);
+  };
+}
+
 /** Adds the roads, paths and ferries. */
 export function draftLand(draft, { ways, routesOf }) {
+  const readWay = createWayReader();
   for (let index = 0; index < ways.count; index++) {
     if (!ways.tag(index, 'highway') && ways.tag(index, 'route') !== 'ferry') continue;
     const tags = ways.tagsOf(index);
-    const way = readLandWay(tags, routesOf(index));
+    const way = readWay(tags, routesOf(index));
     if (!way) continue;
     for (const run of runsOf(ways.refsOf(index))) {
       draft.addLine(run, way, nameOf(tags), index);

@@ -9,14 +9,14 @@ import { splitLines } from './splitLines.js';
 /** Keeps each distinct value once. `numberOf` gives its index in `values`. */
 function createCatalogue(...values) {
   const numbers = new Map(values.map((value, number) => [JSON.stringify(value), number]));
-  let last = {};
+  const seen = new Map();
   function numberOf(value = values[0]) {
-    // The edges of one line come in a row.
-    if (value === last.value) return last.number;
-    const key = JSON.stringify(value);
-    if (!numbers.has(key)) numbers.set(key, values.push(value) - 1);
-    last = { value, number: numbers.get(key) };
-    return last.number;
+    if (!seen.has(value)) {
+      const json = JSON.stringify(value);
+      if (!numbers.has(json)) numbers.set(json, values.push(value) - 1);
+      seen.set(value, numbers.get(json));
+    }
+    return seen.get(value);
   }
   return { values, numberOf };
 }

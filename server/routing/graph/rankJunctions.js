@@ -115,8 +115,6 @@ export function rankJunctions(points, laneOrigins) {
   const neighbours = listNeighbours(points.length, laneOrigins);
   const minor = peelMinorJunctions(neighbours);
   const major = [...neighbours.keys()].filter((junction) => neighbours[junction]);
-  // Neighbours on the map should be neighbours in memory.
-  major.sort((a, b) => points[a][0] - points[b][0]);
   const majorPoints = major.map((junction) => points[junction]);
   const order = dissect(packGraph(neighbours, major), majorPoints);
   return minor.concat(order.map((vertex) => major[vertex]));

@@ -3,13 +3,25 @@ import { groupByKey } from '@tarnway/core/routing/groupByKey';
 import { NumberList } from '../../region/extract/NumberList.js';
 import { rankJunctions } from './rankJunctions.js';
 
+/** About 500 m. */
+const BAND_DEG = 0.005;
+
+/** West to east, band by band, so that what is close on the map is close in memory. */
+function sortByPlace(draft) {
+  const keys = draft.lines.map(({ nodes }) => {
+    const [lon, lat] = draft.pointOf(nodes[0]);
+    return Math.floor(lat / BAND_DEG) * 360 + lon;
+  });
+  return [...keys.keys()].sort((a, b) => keys[a] - keys[b]).map((i) => draft.lines[i]);
+}
+
 /** A node is a junction where lines end or meet, or where a hurdle stands. */
-function findJunctions(draft) {
+function findJunctions(draft, lines) {
   const isWanted = new Uint8Array(draft.nodeCount);
   for (const node of draft.hurdles.keys()) isWanted[node] = 1;
   const junctionByNode = new Int32Array(draft.nodeCount).fill(NONE);
   const junctionNodes = [];
-  for (const { nodes } of draft.lines) {
+  for (const { nodes } of lines) {
     isWanted[nodes[0]] = isWanted[nodes[nodes.length - 1]] = 1;
     for (let i = 0; i < nodes.length; i++) {
       const node = nodes[i];
@@ -54,8 +66,9 @@ function cutEdges(lines, junctionByNode) {
 
 /** @type {(draft: import('../draft/Draft.js').Draft) => Topology} */
 export function splitLines(draft) {
-  const { junctionByNode, junctionNodes: unranked } = findJunctions(draft);
-  const { edgeLines, laneNodes, lanePositions } = cutEdges(draft.lines, junctionByNode);
+  const lines = sortByPlace(draft);
+  const { junctionByNode, junctionNodes: unranked } = findJunctions(draft, lines);
+  const { edgeLines, laneNodes, lanePositions } = cutEdges(lines, junctionByNode);
   const originsOfLanes = () => laneNodes.map((node) => junctionByNode[node]);
 
   const points = unranked.map((node) => draft.pointOf(node));
