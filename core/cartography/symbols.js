@@ -89,7 +89,7 @@ export const OUTDOOR = {
     street: ['#FFFFFF', '#918B80'],
     service: ['#FFFFFF', '#9C968B'],
   }),
-  waymark: { width: 1.5, opacity: 0.8 },
+  waymark: { width: 1.5, opacity: 0.85 },
   stream: { color: '#4F9FD1', width: 1 },
   contour: { color: '#94703C', width: 0.8 },
   land: {
@@ -206,9 +206,9 @@ export const VECTOR = {
       motorway: ['#F7B267', '#D68A38'],
       primary: ['#FFD986', '#D9AC4E'],
       secondary: ['#FFF0B3', '#D4C078'],
-      tertiary: ['#FFFFFF', '#B9B8B8'],
-      street: ['#FFFFFF', '#C9C8C8'],
-      service: ['#FFFFFF', '#D2D1D1'],
+      tertiary: ['#FFFFFF', '#AAA8A5'],
+      street: ['#FFFFFF', '#BFBDBA'],
+      service: ['#FFFFFF', '#C9C7C4'],
     },
     1.2,
   ),
@@ -227,10 +227,10 @@ export const VECTOR = {
     sand: '#F8F0D3',
     glacier: '#F4FAFD',
     wetland: '#DCECE0',
-    residential: '#ECEAE7',
+    residential: '#EEEBE6',
     industrial: '#E8E6EA',
     water: '#A5D2F0',
-    building: '#DAD6D1',
+    building: '#D6D0C9',
   },
 };
 
@@ -265,5 +265,9 @@ export const LANDMARK_COLORS = {
   peak: '#3B2A1A',
   hut: '#7A2410',
   sight: '#4A4038',
+  transport: '#3F4C7A',
   water: '#1F6699',
 };
+
+/** Lettering stays this far from a landmark's middle, which leaves room for the app's pin. */
+export const PIN_CLEARANCE = 10;

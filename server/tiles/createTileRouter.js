@@ -6,14 +6,15 @@ import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@tarnway/core/cartography/layers';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { HttpError } from '../http/HttpError.js';
 import { validate } from '../http/validate.js';
+import { createDrawQueue } from './createDrawQueue.js';
 import { encodeTile } from './encode/encodeTile.js';
 import { clearPixels } from './raster/pixels.js';
 import { boxOfView, projectBbox, viewOfTile, worldPixels } from './tileView.js';
 
-/** About as many tiles as can be drawn before the app stops waiting for them. */
-export const MOST_WAITING_TILES = 256;
 const RETRY_AFTER_S = 2;
 const CACHE_CONTROL = `public, max-age=${24 * 60 * 60}`;
+/** What a cached tile takes beside its picture. For open sea, that is more than the picture. */
+const ENTRY_BYTES = 600;
 
 const wholeNumber = z
   .string()
@@ -26,6 +27,8 @@ const tileAddress = z
     y: wholeNumber,
   })
   .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'There is no such tile at this zoom');
+
+const keyOf = (tile) => `${tile.layer}/${tile.z}/${tile.x}/${tile.y}`;
 
 const withEtag = (png) => ({ png, etag: `"${hash('sha1', png, 'base64url')}"` });
 
@@ -44,47 +47,41 @@ function sendTile(request, response, { png, etag }) {
  * @param {string} options.prefix
  * @param {string[]} options.layers
  * @param {import('@tarnway/core/geo/bbox').Bbox} options.bbox Tiles beyond it are transparent.
- * @param {number} options.cacheMb
+ * @param {{cacheBytes: number, drawing: number, waiting: number}} options.limits
  * @param {(tile: {layer: string, z: number, x: number, y: number}) => Promise<Uint8Array>} options.draw
  */
-export function createTileRouter({ prefix, layers, bbox, cacheMb, draw }) {
+export function createTileRouter({ prefix, layers, bbox, limits, draw }) {
   const blank = withEtag(encodeTile(clearPixels()));
-  const drawn = new LRUCache({
-    maxSize: cacheMb * 2 ** 20,
-    sizeCalculation: ({ png }) => png.length,
+  const cache = new LRUCache({
+    maxSize: limits.cacheBytes,
+    sizeCalculation: ({ png }) => png.buffer.byteLength + ENTRY_BYTES,
   });
-  const waiting = new Map();
+  const queue = createDrawQueue(async (tile) => {
+    const entry = withEtag(await draw(tile));
+    cache.set(keyOf(tile), entry);
+    return entry;
+  }, limits.drawing);
 
   const hasDetail = (tile) =>
     tile.z >= MIN_TILE_ZOOM &&
     bboxesOverlap(boxOfView(viewOfTile(tile)), projectBbox(bbox, worldPixels(tile.z)));
 
-  async function drawAndKeep(key, tile) {
-    const entry = withEtag(await draw(tile));
-    drawn.set(key, entry);
-    return entry;
-  }
-
-  function drawOnce(key, tile, response) {
+  function drawFor(response, tile) {
     if (!hasDetail(tile)) return blank;
-    if (waiting.has(key)) return waiting.get(key);
-    if (waiting.size >= MOST_WAITING_TILES) {
+    if (queue.countWaiting() >= limits.waiting && !queue.has(keyOf(tile))) {
       response.setHeader('Retry-After', RETRY_AFTER_S);
       throw new HttpError(503, 'busy', 'Too many tiles are waiting to be drawn. Try again soon.');
     }
-    waiting.set(
-      key,
-      drawAndKeep(key, tile).finally(() => waiting.delete(key)),
-    );
-    return waiting.get(key);
+    const { result, leave } = queue.join(keyOf(tile), tile);
+    response.once('close', leave);
+    return result;
   }
 
   const router = Router();
   for (const layer of layers) {
     router.get(`${prefix}/${layer}/:z/:x/:y{.png}`, async (request, response) => {
       const tile = { layer, ...validate(tileAddress, request.params) };
-      const key = `${layer}/${tile.z}/${tile.x}/${tile.y}`;
-      sendTile(request, response, drawn.get(key) ?? (await drawOnce(key, tile, response)));
+      sendTile(request, response, cache.get(keyOf(tile)) ?? (await drawFor(response, tile)));
     });
   }
   return router;

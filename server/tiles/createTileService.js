@@ -4,7 +4,9 @@ import { createTileRouter } from './createTileRouter.js';
 import { STYLES } from './styles/styles.js';
 
 const MOST_THREADS = 4;
-const CACHE_MB = 256;
+const CACHE_BYTES = 256 * 2 ** 20;
+/** About as many tiles as one thread draws before the app stops waiting for them. */
+const MOST_WAITING = 256;
 
 /**
  * Serves map tiles, drawn in worker threads.
@@ -28,7 +30,7 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     prefix,
     layers: Object.keys(styles),
     bbox: region.info.bbox,
-    cacheMb: CACHE_MB,
+    limits: { cacheBytes: CACHE_BYTES, drawing: threads, waiting: MOST_WAITING },
     draw: (tile) => pool.run(tile),
   });
   return { router, close: () => pool.destroy() };

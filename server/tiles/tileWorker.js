@@ -9,5 +9,6 @@ const db = new Database(file, { readonly: true });
 const paint = createPainter({ db, info, terrain: createTerrain(grid) });
 
 export default function drawTile({ layer, ...address }) {
-  return encodeTile(paint(styles[layer], address));
+  // A copy, because a small Buffer would take the whole of Node's buffer pool with it.
+  return new Uint8Array(encodeTile(paint(styles[layer], address)));
 }

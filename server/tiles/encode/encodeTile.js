@@ -1,6 +1,6 @@
-// Tiles go out with a palette, which makes them a third of the size: that counts on a weak signal
-// and in the phone's cache. sharp can do the same, but takes several times as long as the drawing.
-import { constants, crc32, deflateSync } from 'node:zlib';
+// Tiles go out with a palette, which makes them less than half the size: that counts on a weak
+// signal and in the phone's cache. sharp can do the same, but takes several times as long.
+import { crc32, deflateSync } from 'node:zlib';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { choosePalette } from './choosePalette.js';
 import { countShades } from './countShades.js';
@@ -69,8 +69,7 @@ export function encodeTile(pixels) {
     PNG_SIGNATURE,
     ...chunk('IHDR', HEADER),
     ...paletteChunks(colors),
-    // Maps are mostly runs of one colour, so looking for other repeats gains little.
-    ...chunk('IDAT', deflateSync(rows, { strategy: constants.Z_RLE })),
+    ...chunk('IDAT', deflateSync(rows)),
     ...chunk('IEND', Buffer.alloc(0)),
   ]);
 }

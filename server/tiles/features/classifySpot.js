@@ -25,7 +25,7 @@ const SPOTS = {
   castle: landmark(13),
   palace: landmark(15),
   station: landmark(14),
-  metro: landmark(15),
+  stop: landmark(16),
   tower: landmark(14),
   waterfall: landmark(14),
   cave: landmark(15),
@@ -43,7 +43,10 @@ const mapOnlyKindOf = tagTable([
 
 const FINER_KINDS = {
   castle: tagTable([['castle_type', 'palace stately manor', 'palace']]),
-  station: tagTable([['station', 'subway', 'metro']]),
+  station: tagTable([
+    ['station', 'subway', 'stop'],
+    ['amenity', 'bus_station ferry_terminal', 'stop'],
+  ]),
   worship: tagTable([['religion', 'christian', 'church']]),
 };
 
@@ -58,6 +61,12 @@ function textOf(kind, tags, heightM) {
   return [name, heightM === null ? '' : Math.round(heightM)].join('\n').trimEnd();
 }
 
+/** A capital is named before a neighbour of up to this many times its size. */
+const CAPITAL_WEIGHT = 10;
+
+const weightOfTown = ({ population, capital }) =>
+  Number(population) * (capital === 'yes' || capital === '2' ? CAPITAL_WEIGHT : 1);
+
 /**
  * @param {Record<string, string>} tags
  * @param {number | null} groundM Ranks a peak that has no `ele`. It is too rough to be printed.
@@ -70,7 +79,7 @@ export function classifySpot(tags, groundM) {
   const heightM = showsHeight ? taggedHeightM(tags) : null;
   const text = textOf(kind, tags, heightM);
   if (!text && !hasSymbol) return undefined;
-  const size = showsHeight ? (heightM ?? groundM) : Number(tags.population);
+  const size = showsHeight ? (heightM ?? groundM) : weightOfTown(tags);
   return { traits: { kind, zoom }, text, rank: Math.max(size | 0, 0) };
 }
 

@@ -66,7 +66,7 @@ export function pointCandidates(label, [x, y]) {
   const { look, text } = label;
   const anchor = { x, y };
   if (!look.set || !text) {
-    return [new Candidate(label, anchor, look.symbol.size, 0, () => layOutSymbol(look, x, y))];
+    return [new Candidate(label, anchor, look.symbol.clearance, 0, () => layOutSymbol(look, x, y))];
   }
   const block = setBlock(text, look);
   const reach = Math.max(block.width, block.height) + 2 * (look.symbol?.clearance ?? 0);

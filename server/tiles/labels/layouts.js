@@ -13,7 +13,8 @@ export const MOST_REACH_PX = 240;
 
 const LINE_HEIGHT = 1.15;
 const LONGEST_UNBROKEN = 16;
-const SYMBOL_GAP_PX = 2;
+/** Above and below, the space between lines already keeps a name off its symbol. */
+const SIDE_GAP_PX = 3;
 const SHIELD_PADDING_PX = 5;
 
 const boxAround = (x, y, halfWidth, halfHeight) => [
@@ -78,13 +79,16 @@ export function layOutBlock({ rows, height }, look, x, y) {
 
 export function layOutSymbol({ symbol, padding }, x, y) {
   const print = upright(symbol.sign, symbol.inks, Math.round(x), y);
-  return layoutOf([print], [squareAround(x, y, symbol.size / 2 + padding)]);
+  return layoutOf(
+    [print],
+    [squareAround(x, y, Math.max(symbol.clearance, symbol.size / 2 + padding))],
+  );
 }
 
 /** @param {[number, number]} side Which way the text lies from the symbol, as steps right and down. */
 export function layOutBesideSymbol(block, look, x, y, [right, down]) {
-  const clearance = look.symbol.clearance + SYMBOL_GAP_PX;
-  const textX = x + right * (clearance + SYMBOL_GAP_PX + block.width / 2);
+  const { clearance } = look.symbol;
+  const textX = x + right * (clearance + SIDE_GAP_PX + block.width / 2);
   const text = layOutBlock(block, look, textX, y + down * (clearance + block.height / 2));
   const symbol = layOutSymbol(look, x, y);
   return layoutOf([...symbol.prints, ...text.prints], [...symbol.boxes, ...text.boxes]);

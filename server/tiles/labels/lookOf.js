@@ -15,7 +15,7 @@ import { shieldSign, symbolSign } from './signs.js';
  * @property {number} [spacing] Added between letters.
  * @property {number} [padding] Kept clear of other labels.
  * @property {{name: string, size: number, clearance?: number}} [symbol] `clearance` is how far from
- *   its middle the text stays.
+ *   its middle all lettering stays.
  * @property {string} [shield] The colour of a plate behind the text.
  * @property {number} [lift] How far above a line its name runs.
  * @property {number} [every] How often it is repeated along a line.
@@ -23,6 +23,7 @@ import { shieldSign, symbolSign } from './signs.js';
  */
 
 const USUAL = { face: 'medium', size: 0, spacing: 0, padding: 2, lift: 0, every: 220, apart: 0 };
+const SYMBOL_GAP = 1;
 const NOTE_SCALE = 0.88;
 const SHIELD_HEIGHT = 1.4;
 
@@ -54,7 +55,7 @@ export function lookOf(givenRule, order, halo, zoom) {
       inks,
       sign: symbolSign(rule.symbol.name, pixelsOf(rule.symbol.size), type.haloWidth / 2),
       size: pixelsOf(rule.symbol.size),
-      clearance: pixelsOf(rule.symbol.clearance ?? rule.symbol.size / 2),
+      clearance: pixelsOf(rule.symbol.clearance ?? rule.symbol.size / 2 + SYMBOL_GAP),
     },
     shield: rule.shield && {
       inks: { body: inkOf(rule.shield), halo: inkOf(rule.color) },

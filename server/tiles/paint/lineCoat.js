@@ -66,7 +66,7 @@ function strokesOf(rule, level, zoom) {
   const casingWidth = atZoom(CASING_PX, zoom);
   if (level < 0) return tunnelStrokes(line, rule, casingWidth);
   if (level === 0 || !rule.parapet) return casedStrokes(line, rule, casingWidth);
-  const parapet = { color: rule.parapet, width: PARAPET_PX };
+  const parapet = { color: rule.parapet, opacity: rule.casingOpacity, width: PARAPET_PX };
   if (!line.dashes) return [...bothSides(line, parapet), plainStroke(line)];
   const deck = { color: '#FFFFFF', width: line.width + 2 * casingWidth };
   return [...bothSides(deck, parapet), plainStroke(deck), plainStroke(line)];
@@ -80,8 +80,9 @@ function preparePens(rules, zoom, allTraits) {
     const penByLevel = new Map();
     for (const traits of allTraits.filter((each) => ruleApplies(rule, each, zoom))) {
       const level = zoom < FIRST_PARAPET_ZOOM ? Math.min(traits.level, 0) : traits.level;
-      if (!penByLevel.has(level))
+      if (!penByLevel.has(level)) {
         penByLevel.set(level, { level, strokes: strokesOf(rule, level, zoom) });
+      }
       pensByTraits.get(traits).push(penByLevel.get(level));
     }
     pens.push(...penByLevel.values());

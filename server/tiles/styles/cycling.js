@@ -1,6 +1,7 @@
 import { CYCLING } from '@tarnway/core/cartography/symbols';
 import { contours, landCover, shading, structures, waters } from './groundCoats.js';
 import * as labels from './labelRules.js';
+import * as landmarks from './landmarkRules.js';
 import {
   groundworks,
   LIFTS,
@@ -100,12 +101,12 @@ export const cycling = {
           labels.shields({ kind: 'cycleNumber', reach }, plate),
         ),
         labels.shields({ kind: 'mtbNumber' }, '#A35F00'),
-        ...labels.PEAKS,
-        ...labels.HUTS_AND_PASSES,
+        ...landmarks.PEAKS,
+        ...landmarks.HUTS_AND_PASSES,
         ...labels.greatWaters(inks),
         ...labels.districts(inks),
-        ...labels.STATIONS,
-        ...labels.CASTLES,
+        ...landmarks.STATIONS,
+        ...landmarks.CASTLES,
         ...MTB_GRADES.map(([grade, { color }]) =>
           labels.shields({ kind: 'mtbGrade', grade }, '#FFFFFF', color),
         ),

@@ -70,8 +70,8 @@ export function waters({ land, stream }) {
     flowing({ kind: 'stream', seasonal: true }, 0.85, { dash: [5, 2], minZoom: 13 }),
     flowing({ kind: 'canal' }, 1.3, { maxZoom: 14 }),
     flowing({ kind: 'canal' }, 1.8, { minZoom: 15, ...broad }),
-    flowing({ kind: 'river' }, 2.2, { maxZoom: 12 }),
-    flowing({ kind: 'river' }, 3, { minZoom: 13, ...broad }),
+    flowing({ kind: 'river' }, 2.2, { maxZoom: 14 }),
+    flowing({ kind: 'river' }, 2.8, { minZoom: 15, ...broad }),
   ];
   return [
     { type: 'lines', rules },

@@ -13,8 +13,6 @@ export const PAPER_INKS = {
 };
 
 const ALONG = { every: 200, apart: 150 };
-/** Leaves room for the app's own marker, which covers the symbol when places are shown. */
-const MARKER_CLEARANCE = 12;
 
 export function towns({ place }) {
   const town = (kind, size, more) => ({
@@ -22,14 +20,14 @@ export function towns({ place }) {
     color: place,
     face: 'bold',
     size,
-    padding: 4,
+    padding: { 9: 7, 12: 4 },
     ...more,
   });
   return [
-    town('city', { 6: 11, 12: 17 }, { maxZoom: 14 }),
-    town('town', { 8: 10.5, 14: 15.5 }, { maxZoom: 15 }),
-    town('village', { 10: 10, 15: 14 }, { maxZoom: 12, face: 'medium' }),
-    town('village', { 10: 10, 15: 14 }, { minZoom: 13, maxZoom: 16 }),
+    town('city', { 6: 10.5, 10: 13.5, 13: 17 }, { maxZoom: 14 }),
+    town('town', { 8: 10, 11: 11.5, 14: 15.5 }, { maxZoom: 15 }),
+    town('village', { 10: 10, 15: 14 }, { maxZoom: 13, face: 'medium', padding: 4 }),
+    town('village', { 10: 10, 15: 14 }, { minZoom: 14, maxZoom: 16 }),
   ];
 }
 
@@ -128,45 +126,6 @@ export const ONE_WAY_ARROWS = {
   apart: 60,
 };
 
-/** The first of several kinds lends its symbol to the others. */
-function landmark(kind, color, symbolSize, { clearance, ...more } = {}) {
-  return {
-    match: { kind },
-    color,
-    size: 9.5,
-    symbol: { name: [kind].flat()[0], size: symbolSize, clearance },
-    apart: 40,
-    ...more,
-  };
-}
-
-/** The symbol alone, for where its name finds no room. */
-const unnamed = (rule, minZoom) => ({ ...rule, size: 0, padding: 1, apart: 0, minZoom });
-
-const { peak, hut, sight, water } = LANDMARK_COLORS;
-const PEAK = landmark('peak', peak, 7.5, { size: { 10: 9.5, 15: 11 }, padding: { 10: 9, 13: 2 } });
-const HUT = landmark('hut', hut, 11, { clearance: MARKER_CLEARANCE, minZoom: 13 });
-const PASS = landmark('pass', peak, 8, { face: 'italic', size: 9, minZoom: 14 });
-const CASTLE = landmark(['castle', 'palace'], sight, 10.5, {
-  clearance: MARKER_CLEARANCE,
-  minZoom: 14,
-});
-
-export const PEAKS = [PEAK, unnamed(PEAK, 13)];
-export const HUTS_AND_PASSES = [HUT, unnamed(HUT, 12), PASS, unnamed(PASS, 13)];
-export const CASTLES = [CASTLE, unnamed(CASTLE, 13)];
-
-const STATION = landmark(['station', 'metro'], '#3F4C7A', 6.5, { minZoom: 15, apart: 120 });
-export const STATIONS = [landmark('airport', '#3F4C7A', 12), STATION, unnamed(STATION, 14)];
-
-export const SIGHTS = [
-  landmark('tower', sight, 10, { minZoom: 16 }),
-  landmark('waterfall', water, 8, { face: 'italic', minZoom: 15 }),
-  landmark('cave', sight, 8, { face: 'italic', minZoom: 16 }),
-  landmark('church', sight, 9, { face: 'regular', minZoom: 17 }),
-  landmark('worship', sight, 8, { face: 'regular', minZoom: 17 }),
-].flatMap((rule) => [rule, unnamed(rule, 14)]);
-
 export const RIDGE_NAMES = {
   match: { kind: 'ridgeName' },
   color: '#5E4C38',
@@ -177,15 +136,6 @@ export const RIDGE_NAMES = {
   every: 400,
   apart: 250,
 };
-
-export const spotHeights = (minZoom) => ({
-  match: { kind: 'spotHeight' },
-  minZoom,
-  color: peak,
-  face: 'italic',
-  size: 10,
-  symbol: { name: 'dot', size: 3 },
-});
 
 export const contourHeights = (color) => ({
   color,

@@ -1,6 +1,7 @@
 import { OUTDOOR, PISTES, WAYMARK_COLORS } from '@tarnway/core/cartography/symbols';
 import { contours, landCover, shading, structures, waters } from './groundCoats.js';
 import * as labels from './labelRules.js';
+import * as landmarks from './landmarkRules.js';
 import {
   groundworks,
   LANDSCAPE_LINES,
@@ -13,19 +14,23 @@ import {
 
 /** How far the first waymark runs from the middle of its way. Roads widen faster than trails. */
 const WAYMARK_OFFSETS = {
-  trail: { 13: 2.1 },
+  trail: { 13: 2.3 },
   minor: { 13: 2.8, 15: 3.3, 18: 4.8 },
   major: { 13: 3.6, 15: 4.3, 18: 7 },
 };
 
+/** Routes that share a way run in lanes beside it, and each lane waits for a zoom with room for it. */
+const LANE_ZOOMS = [13, 15, 16];
+const LANE_WIDTH = OUTDOOR.waymark.width + 0.4;
+
 function waymark(color, beside, lane) {
   const offsets = Object.entries(WAYMARK_OFFSETS[beside]).map(([zoom, first]) => [
     zoom,
-    first + lane * OUTDOOR.waymark.width,
+    first + lane * LANE_WIDTH,
   ]);
   return thin({ kind: 'waymark', color, beside, lane }, OUTDOOR.waymark, {
     color: WAYMARK_COLORS[color],
-    minZoom: 13 + lane,
+    minZoom: LANE_ZOOMS[lane],
     offset: Object.fromEntries(offsets),
   });
 }
@@ -38,7 +43,7 @@ const WAYMARKS = Object.entries(WAYMARK_COLORS).flatMap(([name, color]) => [
     maxZoom: 12,
   }),
   ...Object.keys(WAYMARK_OFFSETS).flatMap((beside) =>
-    [0, 1, 2].map((lane) => waymark(name, beside, lane)),
+    LANE_ZOOMS.map((_, lane) => waymark(name, beside, lane)),
   ),
 ]);
 
@@ -75,12 +80,12 @@ export const outdoor = {
       contours: labels.contourHeights('#7D5C2C'),
       rules: [
         ...labels.towns(inks),
-        ...labels.PEAKS,
-        ...labels.HUTS_AND_PASSES,
+        ...landmarks.PEAKS,
+        ...landmarks.HUTS_AND_PASSES,
         ...labels.greatWaters(inks),
-        ...labels.CASTLES,
+        ...landmarks.CASTLES,
         ...labels.districts(inks),
-        ...labels.STATIONS,
+        ...landmarks.STATIONS,
         ...labels.ROAD_NUMBERS,
         {
           ...labels.shields(
@@ -91,7 +96,7 @@ export const outdoor = {
           minZoom: 14,
         },
         { match: { kind: 'liftName' }, color: '#2E2E38', size: 9, lift: 8, every: 400, apart: 200 },
-        ...labels.SIGHTS,
+        ...landmarks.SIGHTS,
         labels.RIDGE_NAMES,
         ...labels.notBefore(15, labels.roadNames(inks)),
         labels.trailNames(inks),
@@ -105,7 +110,7 @@ export const outdoor = {
           every: 300,
           apart: 200,
         },
-        labels.spotHeights(15),
+        landmarks.spotHeights(15),
       ],
     },
   ],

@@ -13,7 +13,11 @@ export const roadsOverlay = {
         thin({ kind: 'path', closed: false }, ROADS.footpath, { minZoom: 14 }),
         thin({ kind: 'track' }, ROADS.track, { minZoom: 14 }),
         ...roads(ROADS),
-      ].map((rule) => ({ ...rule, casingOpacity: 0.5, parapet: undefined })),
+      ].map((rule) => ({
+        ...rule,
+        casingOpacity: 0.5,
+        parapet: rule.dash ? undefined : rule.casing,
+      })),
     },
     {
       type: 'labels',

@@ -1,6 +1,7 @@
 import { TOPOGRAPHIC } from '@tarnway/core/cartography/symbols';
 import { contours, landCover, shading, structures, waters } from './groundCoats.js';
 import * as labels from './labelRules.js';
+import * as landmarks from './landmarkRules.js';
 import {
   groundworks,
   LANDSCAPE_LINES,
@@ -16,7 +17,7 @@ export const topographic = {
   ground: TOPOGRAPHIC.land.ground,
   coats: [
     landCover(TOPOGRAPHIC, { textured: true }),
-    shading(1.5),
+    shading(1.7),
     contours(TOPOGRAPHIC, 0.85),
     ...waters(TOPOGRAPHIC),
     ...structures(TOPOGRAPHIC, { minZoom: 14 }),
@@ -37,15 +38,15 @@ export const topographic = {
       contours: labels.contourHeights('#8A5019'),
       rules: [
         ...labels.towns(inks),
-        ...labels.PEAKS,
-        ...labels.HUTS_AND_PASSES,
+        ...landmarks.PEAKS,
+        ...landmarks.HUTS_AND_PASSES,
         ...labels.greatWaters(inks),
-        ...labels.CASTLES,
+        ...landmarks.CASTLES,
         ...labels.districts(inks),
-        labels.spotHeights(14),
+        landmarks.spotHeights(14),
         labels.RIDGE_NAMES,
-        ...labels.STATIONS,
-        ...labels.SIGHTS,
+        ...landmarks.STATIONS,
+        ...landmarks.SIGHTS,
         labels.streamNames(inks),
         ...labels.localNames(inks),
         ...labels.notBefore(16, [...labels.roadNames(inks), labels.trailNames(inks)]),

@@ -1,6 +1,7 @@
 import { VECTOR } from '@tarnway/core/cartography/symbols';
 import { landCover, structures, waters } from './groundCoats.js';
 import * as labels from './labelRules.js';
+import * as landmarks from './landmarkRules.js';
 import { groundworks, LIFTS, RAILWAYS, roads, trail } from './lineRules.js';
 
 const inks = { ...labels.PAPER_INKS, place: '#2A2E38', minorPlace: '#5A5F6B', road: '#474B54' };
@@ -29,11 +30,11 @@ export const vector = {
         ...labels.districts(inks),
         ...labels.greatWaters(inks),
         ...labels.ROAD_NUMBERS,
-        ...labels.STATIONS,
-        ...labels.CASTLES,
+        ...landmarks.STATIONS,
+        ...landmarks.CASTLES,
         ...labels.roadNames(inks),
-        ...labels.notBefore(12, labels.PEAKS),
-        ...labels.SIGHTS,
+        ...labels.notBefore(12, landmarks.PEAKS),
+        ...landmarks.SIGHTS,
         { ...labels.trailNames(inks), minZoom: 16 },
         labels.streamNames(inks),
         ...labels.localNames(inks),
