@@ -13,6 +13,7 @@ import { tileFiles } from './tileFiles';
 /** Everything that the app needs from the phone. Each driver's file states its contract. */
 export const phoneDrivers = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
+  appVersion: Constants.expoConfig.version,
   newId: randomUUID,
   now: () => Date.now(),
   backgroundLocation,

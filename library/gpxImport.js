@@ -1,7 +1,7 @@
 import { checkGpxSize } from '@tarnway/core/gpx/limits';
 import { readGpx } from '@tarnway/core/gpx/readGpx';
 import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
-import { countText } from '../ui/quantities';
+import { countText, listText } from '../ui/quantities';
 
 /** More waypoints than this crowd the map, so the user is asked first. */
 const MANY_WAYPOINTS = 200;
@@ -66,7 +66,6 @@ export function importedText({ tracks, routes, bookmarks }) {
   const counts = Object.entries({ track: tracks, route: routes, bookmark: bookmarks })
     .filter(([, list]) => list.length > 0)
     .map(([noun, list]) => countText(list.length, noun));
-  const last = counts.pop();
-  if (!last) return 'Nothing was imported: the file holds only waypoints.';
-  return `Imported ${counts.length > 0 ? `${counts.join(', ')} and ${last}` : last}.`;
+  if (counts.length === 0) return 'Nothing was imported: the file holds only waypoints.';
+  return `Imported ${listText(counts)}.`;
 }

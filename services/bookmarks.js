@@ -1,10 +1,9 @@
+import { isOnEarth } from '@tarnway/core/geo/bbox';
 import { MIN_CORNERS } from '@tarnway/core/places/outline';
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { indexBookmarks } from '@tarnway/core/places/bookmarkIndex';
 import { z } from 'zod';
 import { createStore } from 'zustand';
-
-const isOnEarth = (point) => Math.abs(point[0]) <= 180 && Math.abs(point[1]) <= 90;
 
 /** A point has one `[lon, lat, ele?]` in `coords`, and a polygon its corners. */
 export const bookmarkSchema = z

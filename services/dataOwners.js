@@ -29,14 +29,17 @@ import { runInSlices } from '@tarnway/core/jobs/runInSlices';
  * @property {Attachment} [attachment]
  * @property {(record: object) => unknown[]} [traitsOf] What makes two records with different ids
  *   the same thing, as when one GPX file was imported on two phones.
- * @property {(record: object) => [kind: string, id: string][]} [needs] What it is useless without.
  *
- * @typedef {object} Attachment The file that belongs to a record, as lines of JSON.
- * @property {(record: object) => Promise<string[]>} read Rejects if the file can't be read.
- * @property {(record: object, lines: string[]) => Promise<object>} write Makes a file with a new
- *   name, and answers the record that points to it. Rejects with a SyntaxError for bad lines.
+ * @typedef {object} Attachment The file that belongs to a record, as lines of JSON. Long work
+ *   awaits `pace()` between its steps.
+ * @property {(record: object, pace: Function) => Promise<string[]>} read Rejects if it is damaged.
+ * @property {(record: object, lines: string[], pace: Function) => Promise<object>} write Makes a
+ *   file with a new name, and answers the record that points to it. Bad lines are a SyntaxError.
  * @property {(record: object) => Promise<unknown>} remove Undoes `write`.
  */
+
+/** @returns {BackedUpKind[]} */
+export const backedUpKinds = (dataOwners) => dataOwners.flatMap((owner) => owner.backup ?? []);
 
 /**
  * The Attachment for a file of bytes, such as an image. `read` answers a Uint8Array and `write`

@@ -17,6 +17,8 @@ export const settingsSchema = z.object({
   voice: z.enum(['on', 'voiceOnly', 'off']).default('on'),
 });
 
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
 /**
  * The store of settings. Beside them it holds `deviceId`, the secret that owns this phone's
  * uploads, and `chosen`, the names of the settings that the user has set.
@@ -41,7 +43,24 @@ export function createSettings({ storage, newId }) {
   // If this fails, the id's first use tries again.
   Promise.allSettled([storedDeviceId()]);
 
-  return { ...store, setState, storedDeviceId };
+  return {
+    ...store,
+    setState,
+    storedDeviceId,
+
+    /** What the user has set, for a backup. */
+    choices: () => pick(store.getState(), store.getState().chosen),
+
+    /** Takes those of a backup's choices that were never made on this phone. Answers how many. */
+    adoptChoices(choices) {
+      const checked = settingsSchema.parse(choices);
+      const names = Object.keys(checked).filter(
+        (name) => name in choices && !store.getState().chosen.includes(name),
+      );
+      setState(pick(checked, names));
+      return names.length;
+    },
+  };
 }
 
 /** One of the user's settings. Change it with `settings.setState({ name: value })`. */

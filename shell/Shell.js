@@ -6,8 +6,10 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
+import { useStore } from 'zustand';
 import { ServicesContext } from '../services/ServicesContext';
 import NoticeToast from '../ui/components/NoticeToast';
+import Spinner from '../ui/components/Spinner';
 import { darkTheme } from '../ui/theme';
 import MainTabs from './MainTabs';
 
@@ -20,6 +22,7 @@ const navigationTheme = {
 /** The whole app, on the services of an entry point. */
 export default function Shell({ services }) {
   const [isLoaded, setIsLoaded] = useState(false);
+  const isErasing = useStore(services.eraser.store, (state) => state.isErasing);
 
   useEffect(() => {
     services.storage.statesLoaded().then(() => setIsLoaded(true));
@@ -39,7 +42,8 @@ export default function Shell({ services }) {
           <QueryClientProvider client={services.queries}>
             <ThemeProvider theme={darkTheme}>
               <StatusBar style="light" />
-              {isLoaded && (
+              {isErasing && <MiddleSpinner />}
+              {isLoaded && !isErasing && (
                 <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
                   <MainTabs />
                 </NavigationContainer>
@@ -56,4 +60,8 @@ export default function Shell({ services }) {
 const Root = styled(GestureHandlerRootView)`
   flex: 1;
   background-color: ${page};
+`;
+
+const MiddleSpinner = styled(Spinner)`
+  flex: 1;
 `;

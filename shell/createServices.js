@@ -18,6 +18,7 @@ import { routeLayout, trackLayout } from '../services/savedLines';
 import { createSettings } from '../services/settings';
 import { createStorage } from '../services/storage/createStorage';
 import { knownRegionSchema } from '../services/useRegion';
+import { createEraser } from '../settings/createEraser';
 import { listDataOwners } from './listDataOwners';
 
 /**
@@ -57,5 +58,6 @@ export function createServices(drivers) {
     poiCache: createPoiCache({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
-  return { ...services, dataOwners: listDataOwners(services) };
+  const dataOwners = listDataOwners(services);
+  return { ...services, dataOwners, eraser: createEraser(services, dataOwners) };
 }

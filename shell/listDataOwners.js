@@ -13,13 +13,40 @@ const usageOf = (collection, label, icon) => ({
  * @returns {import('../services/dataOwners').DataOwner[]}
  */
 export function listDataOwners(services) {
-  const { routes, tracks, bookmarks, tileCache } = services;
+  const { routes, tracks, bookmarks, comparisons, poiCache, tileCache } = services;
+  const clearMapCache = () => Promise.all([tileCache.clear(), poiCache.clear()]);
   return [
+    { erase: services.drivers.documents.removeCopies },
     { erase: services.recorder.erase },
     { erase: services.planner.forgetHistory },
-    { usage: usageOf(routes, 'Routes', 'trail-sign-outline') },
-    { usage: usageOf(tracks, 'Tracks', 'footsteps-outline') },
-    { usage: usageOf(bookmarks, 'Bookmarks', 'bookmark-outline') },
-    { erase: tileCache.clear },
+    {
+      usage: usageOf(routes, 'Routes', 'material:route'),
+      backup: { name: 'routes', noun: ['route', 'routes'], ...routes.forBackup },
+    },
+    {
+      usage: usageOf(tracks, 'Tracks', 'footsteps-outline'),
+      backup: { name: 'tracks', noun: ['track', 'tracks'], ...tracks.forBackup },
+    },
+    {
+      usage: usageOf(bookmarks, 'Bookmarks', 'bookmark-outline'),
+      backup: {
+        name: 'bookmarks',
+        noun: ['bookmark', 'bookmarks'],
+        collection: bookmarks,
+        traitsOf: ({ name, coords }) => [name, coords],
+      },
+    },
+    {
+      backup: { name: 'comparisons', noun: ['comparison', 'comparisons'], collection: comparisons },
+    },
+    {
+      erase: clearMapCache,
+      usage: {
+        label: 'Map cache',
+        icon: 'map-outline',
+        measure: async () => ({ bytes: (await tileCache.size()) + (await poiCache.size()) }),
+        clear: clearMapCache,
+      },
+    },
   ];
 }

@@ -8,6 +8,7 @@ import TrimScreen from '../library/TrimScreen';
 import BookmarksScreen from '../places/BookmarksScreen';
 import PlannerScreen from '../planner/PlannerScreen';
 import RecordingScreen from '../recording/RecordingScreen';
+import SettingsScreen from '../settings/SettingsScreen';
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
 export const TABS = {
@@ -31,6 +32,13 @@ export const TABS = {
       Trim: { component: TrimScreen },
       Partner: { component: PartnerScreen, title: 'Compare' },
       Compare: { component: CompareScreen },
+    },
+  },
+  SettingsTab: {
+    title: 'Settings',
+    icon: 'settings',
+    screens: {
+      Settings: { component: SettingsScreen, title: 'Settings' },
     },
   },
 };

@@ -73,3 +73,13 @@ export const coordinateText = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixe
 
 /** Such as `1 route` or `2,000 routes`. */
 export const countText = (count, noun) => `${wholeText(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Such as `a, b and c`. */
+export const listText = (texts) =>
+  texts.length > 1 ? `${texts.slice(0, -1).join(', ')} and ${texts.at(-1)}` : texts.join('');
+
+/** Such as `12 kB` or `1.50 GB`, in thousands, as the phone's own settings count. */
+export const bytesText = orUnknown((bytes) => {
+  if (bytes <= 999_000) return `${Math.ceil(bytes / 1e3)} kB`;
+  return bytes < 999.5e6 ? `${threeDigits(bytes / 1e6)} MB` : `${threeDigits(bytes / 1e9)} GB`;
+});

@@ -40,3 +40,5 @@ export function growBbox([west, south, east, north], marginM) {
     Math.min(north + latMargin, 90),
   ];
 }
+
+export const isOnEarth = (point) => Math.abs(point[0]) <= 180 && Math.abs(point[1]) <= 90;

@@ -1,4 +1,6 @@
 const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+const keepsNoCopy = async () => {};
 
 function chooseFile() {
   return new Promise((resolve) => {
@@ -15,8 +17,13 @@ export const documents = {
   async pick() {
     const file = await chooseFile();
     if (!file) return null;
-    const readBytes = async () => new Uint8Array(await file.arrayBuffer());
-    return { name: file.name, size: file.size, readBytes };
+    return {
+      name: file.name,
+      size: file.size,
+      readBytes: () => bytesOf(file),
+      readRange: (start, length) => bytesOf(file.slice(start, start + length)),
+      discard: keepsNoCopy,
+    };
   },
 
   async share({ name, mimeType }, write) {
@@ -26,4 +33,6 @@ export const documents = {
     element('a', { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+
+  removeCopies: keepsNoCopy,
 };

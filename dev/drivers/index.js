@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { keyValue } from '../../drivers/keyValue';
 import { network } from '../../drivers/network';
+import manifest from '../../package.json';
 import { apiUrl } from '../apiUrl';
 import { devices } from '../devices';
 import { backgroundLocation } from './backgroundLocation';
@@ -14,6 +15,7 @@ import { tileFiles } from './tileFiles';
 /** The phone's own drivers where they work in a browser, and stand-ins for the rest. */
 export const browserDrivers = {
   apiUrl,
+  appVersion: manifest.version,
   newId: randomUUID,
   now: devices.gps.now,
   backgroundLocation,

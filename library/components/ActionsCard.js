@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import ActionRow from '../../ui/components/ActionRow';
 import { Card } from '../../ui/components/layout';
 import useGpxExport from '../hooks/useGpxExport';
 import useSaveAsRoute from '../hooks/useSaveAsRoute';
-import ActionRow from './ActionRow';
 import ActivityDialog from './ActivityDialog';
 import DeleteDialog from './DeleteDialog';
 import EditRouteRow from './EditRouteRow';

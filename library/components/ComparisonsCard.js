@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { comparisonsOf } from '../../services/comparisons';
 import { useServices } from '../../services/ServicesContext';
+import ActionRow from '../../ui/components/ActionRow';
 import { Card } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
 import ShortList from '../../ui/components/ShortList';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { percentText, timeDeltaText } from '../../ui/quantities';
-import ActionRow from './ActionRow';
 
 /** The stored comparisons of a route or track. Figures of a route that has changed are held back. */
 export default function ComparisonsCard({ kind, id }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
+import ActionRow from '../../ui/components/ActionRow';
 import ConfirmDialog from '../../ui/components/ConfirmDialog';
-import ActionRow from './ActionRow';
 
 const REPLACES_DRAFT = 'The planner holds a plan that you have not saved. This route replaces it.';
 const NOT_PLANNED_HERE =

@@ -62,6 +62,7 @@ export function createCollection({ keyValue, name, schema }) {
 
   return {
     store,
+    schema,
     stage,
 
     load() {
@@ -69,11 +70,16 @@ export function createCollection({ keyValue, name, schema }) {
       return loading;
     },
 
-    /** The state, once it has loaded. */
+    /** The state, once it has loaded. Rejects if that failed, lest it pass for empty. */
     async loadedState() {
       await loading;
+      if (store.getState().status === 'failed') throw new Error(`The ${name} could not be read.`);
       return store.getState();
     },
+
+    /** Those of unreadable records too. */
+    storedIds: async () =>
+      (await keysUnder(keyValue, name)).map((key) => key.slice(keyOf('').length)),
 
     sizeInBytes: async () =>
       (await readTexts()).reduce((sum, text) => sum + (text?.length ?? 0), 0),

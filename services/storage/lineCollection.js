@@ -4,10 +4,13 @@ import { bboxOfLine } from '@tarnway/core/geo/bbox';
 import { thinLine } from '@tarnway/core/geo/simplify';
 import { z } from 'zod';
 import { createCollection } from './collection';
+import { createPointAttachment } from './pointAttachment';
 import { readPointFile, writePointFile } from './pointFile';
 import { putTogether } from './putTogether';
 
 const OUTLINE_POINTS = 40;
+
+const timeSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
 
 /** What a list shows of a route or track. `outline` is an encoded polyline. */
 const summarySchema = z.looseObject({
@@ -15,7 +18,8 @@ const summarySchema = z.looseObject({
   name: z.string(),
   activity: z.enum(ACTIVITIES),
   distanceM: z.number(),
-  createdAt: z.string(),
+  createdAt: timeSchema,
+  startedAt: timeSchema.nullish(),
   bbox: z.array(z.number()),
   outline: z.string(),
   file: z.string(),
@@ -38,6 +42,7 @@ export const outlineOf = (summary) => polyline.toGeoJSON(summary.outline).coordi
 export function createLineCollection({ keyValue, files, newId, name, split, join }) {
   const summaries = createCollection({ keyValue, name, schema: summarySchema });
   const pathOf = (file) => `${name}/${file}`;
+  const newFileName = () => `${newId()}.jsonl`;
   const summaryOf = (id) => summaries.store.getState().records.get(id);
   const filesOf = (ids) => ids.flatMap((id) => summaryOf(id)?.file ?? []);
   const discard = (names) => Promise.allSettled(names.map((file) => files.remove(pathOf(file))));
@@ -68,7 +73,7 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
     try {
       const list = [];
       for (const [index, item] of items.entries()) {
-        newFiles.push(`${newId()}.jsonl`);
+        newFiles.push(newFileName());
         list.push(await writeItem(item, newFiles[index], (share) => pace(index + share)));
       }
       const { entries, finish: showSummaries } = await summaries.stage(list, () =>
@@ -88,6 +93,13 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
   return {
     store: summaries.store,
     stage,
+
+    /** Most of a BackedUpKind. */
+    forBackup: {
+      collection: summaries,
+      attachment: createPointAttachment({ files, pathOf, newFileName, split, join }),
+      traitsOf: (item) => [item.name, item.activity, item.startedAt, item.distanceM, item.outline],
+    },
 
     load() {
       loading = summaries.load().then(() => Promise.allSettled([clearStrayFiles()]));

@@ -38,3 +38,19 @@ export async function readPointFile(files, path) {
   if (end !== points.length) throw new Error(`${path} holds ${points.length} of ${end} points.`);
   return { details, parts };
 }
+
+/** Rejects with a SyntaxError unless these are the lines of a whole file of valid points. */
+export async function checkPointLines([header, ...lines], areValid, pace) {
+  try {
+    let missing = unpack(header, headerSchema).lengths.reduce((sum, length) => sum + length, 0);
+    for (const line of lines) {
+      const points = JSON.parse(line);
+      if (!areValid(points)) throw new Error('A point is not valid.');
+      missing -= points.length;
+      await pace();
+    }
+    if (missing !== 0) throw new Error(`${missing} points are missing.`);
+  } catch (error) {
+    throw error.name === 'AbortError' ? error : new SyntaxError(error.message);
+  }
+}

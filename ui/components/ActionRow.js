@@ -1,10 +1,10 @@
 import styled from 'styled-components/native';
-import Icon from '../../ui/components/Icon';
-import Label from '../../ui/components/Label';
-import { Grow } from '../../ui/components/layout';
-import Spinner from '../../ui/components/Spinner';
-import Touchable from '../../ui/components/Touchable';
-import { size, space } from '../../ui/theme';
+import Icon from './Icon';
+import Label from './Label';
+import { Grow } from './layout';
+import Spinner from './Spinner';
+import Touchable from './Touchable';
+import { size, space } from '../theme';
 
 export default function ActionRow({ icon, label, hint, tone, isBusy, onPress }) {
   return (
