@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import useMapDriver from '../../map/hooks/useMapDriver';
+import { STACKING } from '../../map/stacking';
+import { useServices } from '../../services/ServicesContext';
+import Label from '../../ui/components/Label';
+import { countText } from '../../ui/quantities';
+import { color, ink, radius, space } from '../../ui/theme';
+import Picture from '../components/Picture';
+import { titleOf } from '../photoWords';
+
+const shortCount = (count) => (count < 1000 ? count : `${Math.floor(count / 1000)}k`);
+
+/** A thumbnail on the map, which stands for `count` photos. A trail condition has an amber rim. */
+export default function PhotoPin({ photo, count, onPress }) {
+  const { api } = useServices();
+  const { Pin } = useMapDriver();
+  const [isLoaded, setIsLoaded] = useState(false);
+  return (
+    <Pin
+      place={photo}
+      label={count === 1 ? `Photo: ${titleOf(photo)}` : countText(count, 'photo')}
+      look={`${count} ${isLoaded}`}
+      zIndex={STACKING.photoPin}
+      onPress={onPress}
+    >
+      <Target collapsable={false}>
+        <Rim $isWarning={photo.category === 'trailCondition'}>
+          <Thumbnail uri={api.urlOf(photo.thumbnailUrl)} onLoad={() => setIsLoaded(true)} />
+        </Rim>
+        {count > 1 && (
+          <Count>
+            <Label variant="badge" tone="onPrimary" allowFontScaling={false}>
+              {shortCount(count)}
+            </Label>
+          </Count>
+        )}
+      </Target>
+    </Pin>
+  );
+}
+
+const Target = styled.View`
+  padding: ${space.hair}px;
+`;
+
+const Rim = styled.View`
+  padding: 2px;
+  border-radius: ${radius.button}px;
+  border: 0.5px solid ${color('outline')};
+  background-color: ${({ $isWarning, theme }) => ($isWarning ? theme.warningBorder : ink.casing)};
+`;
+
+const Thumbnail = styled(Picture)`
+  width: 36px;
+  height: 36px;
+  border-radius: ${radius.field}px;
+`;
+
+const Count = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  padding: 1px 5px;
+  border-radius: ${radius.button}px;
+  border: 1px solid ${ink.casing};
+  background-color: ${color('primary')};
+`;
