@@ -97,7 +97,8 @@ export async function openLineReader(file, pace) {
       await readPiece();
     }
     if (linesLastFirst.length > 0) return linesLastFirst.pop();
-    if (lineStart || checksum !== (await statedChecksum(file))) throw new BackupError('damaged');
+    if (checksum !== (await statedChecksum(file))) throw new BackupError('damaged');
+    if (lineStart) throw new BackupError('foreign');
     return null;
   };
 }

@@ -13,11 +13,12 @@ export function backupFileName(date) {
   return `backup-${day.map((part) => String(part).padStart(2, '0')).join('-')}.tarnway`;
 }
 
-export const backupOutcome = ({ counts, unreadableCount }) => ({
+export const backupOutcome = ({ counts, unreadableCount, isRecording }) => ({
   title: unreadableCount > 0 ? 'Backup made, with gaps' : 'Backup made',
   text: sentences(
     `It holds ${listText([...countTexts(counts), 'your settings'])}.`,
     unreadableCount > 0 && `It lacks ${countText(unreadableCount, 'item')} that can’t be read.`,
+    isRecording && 'It lacks your unsaved recording.',
     'Check that you saved it in a private place, away from this phone.',
   ),
 });

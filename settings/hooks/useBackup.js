@@ -17,7 +17,10 @@ async function backUp(services, options) {
     written = await writeBackup(services, append, options);
     options.onProgress(1);
   });
-  return backupOutcome(written);
+  return backupOutcome({
+    ...written,
+    isRecording: services.recorder.store.getState().status !== 'idle',
+  });
 }
 
 async function restore(services, options) {
