@@ -26,9 +26,9 @@ function isJump(from, to) {
   return placeGapM(from, to) > Math.max(reachM, WORST_ACCURACY_M);
 }
 
-function storedPoint(fix, { lat, lon }) {
+function storedPoint(fix, { lat, lon, ele }) {
   const point = { lat, lon, t: new Date(fix.timeMs).toISOString() };
-  if (fix.ele != null) point.ele = fix.ele;
+  if (fix.ele != null) point.ele = ele ?? fix.ele;
   if (fix.speedMs != null && fix.speedMs >= 0) point.speedMs = fix.speedMs;
   if (fix.accuracyM > 0) point.accuracyM = fix.accuracyM;
   return point;
@@ -50,6 +50,7 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   const trail = resumed ? [resumed] : [];
   let steady = resumed && createSteadier(resumed);
   let isUnderWay = false;
+  let wasJump = false;
   /** A first fix may be a stale position under a fresh time. Only the next one can tell. */
   let unconfirmed = null;
 
@@ -66,8 +67,16 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
     return storedPoint(fix, place);
   }
 
+  /** One wild fix is stored where the last one was. If the next agrees with it, the track follows. */
+  function placeOf(fix) {
+    const isJumping = isJump(trail.at(-1), fix);
+    const isWild = isJumping && !wasJump;
+    wasJump = isJumping;
+    return isWild ? trail.at(-1) : steady(fix);
+  }
+
   function store(fix) {
-    const place = steady ? steady(fix) : fix;
+    const place = steady ? placeOf(fix) : fix;
     steady ??= createSteadier(fix);
     isUnderWay = true;
     return storeAt(trail.length, fix, place);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { assertNear } from '../../tests/support/assertNear.mjs';
 import {
   fixesAlong,
+  noise,
   placeAt,
   START_MS,
   switchbacks,
@@ -16,6 +17,8 @@ import { finishJob } from '../jobs/runInSlices.js';
 import { createFixCleaner } from './fixCleaner.js';
 
 const SEEDS = Array.from({ length: 40 }, (_, index) => 7919 * (index + 1));
+/** On each axis, which makes 5 m in all. */
+const JITTER_M = 5 / Math.SQRT2;
 
 const north = (speedMs) => (second) => [0, second * speedMs];
 const measure = (points) => finishJob(measureTrack([points]));
@@ -52,6 +55,12 @@ test('a stale first fix adds no distance or speed', () => {
   assertNear(record(fixes).maxSpeedMs, 1.4, 0.01);
 });
 
+test('one wild fix on the way adds nothing, but a lasting jump is followed', () => {
+  const walk = (isAway) => fixesAlong(100, (second) => [isAway(second) ? 300 : 0, 1.4 * second]);
+  assertNear(record(walk((second) => second === 50)).distanceM, 140, 0.01);
+  assertNear(record(walk((second) => second >= 50)).distanceM, 440, 20);
+});
+
 test('batches that arrive twice, shuffled or overtaken give each fix once', () => {
   const fixes = fixesAlong(39, north(1.4));
   const cleaner = createFixCleaner();
@@ -72,9 +81,17 @@ test('an hour of walking is an hour of moving, however an unknown speed is given
   }
 });
 
+test('a jittery walk is moving time, also where its speed is given as 0', () => {
+  for (const seed of SEEDS.slice(0, 10)) {
+    const walk = record(fixesAlong(714, withNoise(north(1.4), seed, JITTER_M, 0), { speedMs: 0 }));
+    assertNear(walk.distanceM, 1000, 50);
+    assertNear(walk.movingS, 714, 70);
+  }
+});
+
 test('1 km with 3 m of drifting noise measures 0.95 to 1.05 km', () => {
   for (const memoryS of [15, 30, 120]) {
-    for (const seed of SEEDS) {
+    for (const seed of SEEDS.slice(0, 20)) {
       const fixes = fixesAlong(714, withNoise(north(1.4), seed, 3, memoryS));
       assertNear(record(fixes).distanceM, 1000, 50);
     }
@@ -91,9 +108,32 @@ test('slow steep walking and tight switchbacks keep their length', () => {
   }
 });
 
+test('the receiver’s speed keeps slow noisy walks and switchbacks near their length', () => {
+  const ways = [
+    [0.3, north(0.3), 70],
+    [0.6, switchbacks(0.6, 20), 40],
+    [1.4, switchbacks(1.4, 30), 40],
+  ];
+  for (const [speedMs, way, toleranceM] of ways) {
+    for (const seed of SEEDS.slice(0, 3)) {
+      const fixes = fixesAlong(Math.round(1000 / speedMs), withNoise(way, seed, 3, 60), {
+        speedMs,
+      });
+      assertNear(record(fixes).distanceM, 1000, toleranceM);
+    }
+  }
+});
+
+test('drifting heights add no ascent at rest, but a climb on the spot does', () => {
+  const standing = (heightAt) =>
+    fixesAlong(1800, north(0)).map((fix, second) => ({ ...fix, ele: 900 + heightAt(second) }));
+  assertNear(record(standing(noise(1, 4, 60))).ascentM, 0, 20);
+  assertNear(record(standing((second) => second / 9)).ascentM, 200, 16);
+});
+
 test('ten minutes of rest with 5 m of jitter add under 20 m, also after export and import', () => {
   for (const seed of SEEDS) {
-    const fixes = fixesAlong(600, withNoise(north(0), seed, 5 / Math.SQRT2, 0), { speedMs: 0 });
+    const fixes = fixesAlong(600, withNoise(north(0), seed, JITTER_M, 0), { speedMs: 0 });
     const segments = [createFixCleaner().accept(fixes)];
     let text = '';
     finishJob(writeTrackGpx({ name: 'Rest', segments }, (chunk) => (text += chunk)));

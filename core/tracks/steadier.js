@@ -1,104 +1,92 @@
-import { longitudeScale, placeGapM } from '../geo/distance.js';
-import { createWobbleGauge } from './wobble.js';
+import { MOVING_SPEED_MS } from '../figures/paceMeter.js';
+import { placeGapM } from '../geo/distance.js';
+import { createFollower, partWay, secondsBetween } from './follower.js';
+import { createMotionGauge, UNKNOWN_MOTION } from './motionGauge.js';
 
 /** No usable fix is wrong by more than this, so a longer step is taken as it is. */
 const SURE_STEP_M = 30;
 /** Noise can add this many wobbles to a gap. */
 const DOUBT_PER_WOBBLE = 3;
 
-/**
- * Rest begins after 20 s within 4 m, which is slower than the steepest walking, or when the fixes
- * scatter. It ends when four fixes in a row lie over 10 m away, or 20 m if they report a speed of 0.
- */
-const REST = { afterMs: 20_000, withinM: 4, fixesToLeave: 4, radiusM: 10, stillRadiusM: 20 };
+/** Rest begins without progress for a while. With pace, that may be a hairpin, so it takes longer. */
+const PROGRESS = { leastM: 3, stillS: 30, longestS: 45 };
+/** A rest ends when enough fixes in a row lie outside a circle about its first ones. */
+const REST = { fixesForMiddle: 10, fixesToLeave: 4, radiusM: 13, heightM: 15 };
+const SCATTER = { leastMs: 2, firstStepsMs: 3, timesWobble: 6, timesPace: 1.5, samplesToKnow: 8 };
 
-/** How far the stored position trails the fixes. Wobble at speed is real: bends and ski turns. */
-const LAG = { perWobble: 12, longestM: 11, noneAboveMs: 4 };
+const reportsMotion = (fix) => fix.speedMs > MOVING_SPEED_MS;
 
-/** The speed by which a lag in metres becomes one in seconds. */
-const PACE = { firstMs: 1, slowestMs: 0.3, memoryFixes: 20 };
-/** The share of its speed that the weight keeps when it has swung past the fix. */
-const BRAKING = 0.5;
-/** Longitudes leap from 180 to -180 here, so they cannot be averaged. */
-const BY_THE_DATE_LINE_DEG = 179.99;
-
-/**
- * Follows fixes like a weight on a damped spring. A plain average would cut every bend short; the
- * weight swings through it, so switchbacks keep their length.
- */
-function createFollower(start) {
-  let place = start;
-  let lastFix = start;
-  let paceMs = PACE.firstMs;
-  let step = { lat: 0, lon: 0 };
-
-  function swingTowards(fix, pull) {
-    const ahead = { lat: fix.lat - place.lat, lon: fix.lon - place.lon };
-    const isLeaving =
-      ahead.lat * step.lat + ahead.lon * step.lon * longitudeScale(fix.lat) ** 2 < 0;
-    const kept = (1 - pull) * (isLeaving ? BRAKING : 1);
-    step = {
-      lat: step.lat * kept + ahead.lat * pull * pull,
-      lon: step.lon * kept + ahead.lon * pull * pull,
-    };
-    return pull === 1 ? fix : { lat: place.lat + step.lat, lon: place.lon + step.lon };
+/** Fixes scatter when their receiver stops: a leap that neither the usual noise nor a bend explains. */
+function scatters(last, fix, usual, { lastWobbleM }) {
+  if (reportsMotion(fix)) return false;
+  const stepS = secondsBetween(last, fix);
+  const isLeap = lastWobbleM > SCATTER.leastMs * stepS;
+  if (usual.sampleCount < SCATTER.samplesToKnow) {
+    return isLeap || placeGapM(last, fix) > SCATTER.firstStepsMs * stepS;
   }
+  const bendM = SCATTER.timesPace * usual.paceMs * stepS;
+  return isLeap && lastWobbleM > Math.max(SCATTER.timesWobble * usual.wobbleM, bendM);
+}
 
-  return function follow(fix, wobbleM) {
-    const stepS = (fix.timeMs - lastFix.timeMs) / 1000;
-    const sureSpeedMs = (placeGapM(lastFix, fix) - 2 * DOUBT_PER_WOBBLE * wobbleM) / stepS;
-    const isFast = Math.max(fix.speedMs ?? 0, sureSpeedMs) > LAG.noneAboveMs;
-    const lagM = isFast ? 0 : Math.min(LAG.perWobble * wobbleM, LAG.longestM);
-    const pull = Math.min((stepS * Math.max(paceMs, PACE.slowestMs)) / lagM, 1);
-    const next = swingTowards(fix, Math.abs(fix.lon) > BY_THE_DATE_LINE_DEG ? 1 : pull);
-    paceMs += (placeGapM(place, next) / stepS - paceMs) / PACE.memoryFixes;
-    place = next;
-    lastFix = fix;
-    return place;
+function createRest(firstFix) {
+  let middle = firstFix;
+  let fixCount = 0;
+  let outsideCount = 0;
+  return {
+    endsWith(fix, doubtM) {
+      if (++fixCount <= REST.fixesForMiddle) middle = partWay(middle, fix, 1 / fixCount);
+      const radiusM = reportsMotion(fix) ? PROGRESS.leastM : REST.radiusM;
+      outsideCount = placeGapM(middle, fix) - doubtM > radiusM ? outsideCount + 1 : 0;
+      return outsideCount === REST.fixesToLeave;
+    },
   };
 }
 
 /**
- * Keeps receiver noise out of a track's distance. On the move, fixes are smoothed as much as they
- * wobble, so clean ones pass unchanged. At rest, the position is held.
+ * Keeps receiver noise out of a track's figures. On the move, fixes are smoothed as much as they
+ * wobble. At rest, the position and the height are held. A reported speed of 0 counts for nothing,
+ * since Android gives it for an unknown one.
  *
  * @param {import('./fixCleaner.js').Fix} start
- * @returns {(fix: import('./fixCleaner.js').Fix) => {lat: number, lon: number}} Where to store it.
+ * @returns {(fix: import('./fixCleaner.js').Fix) => {lat: number, lon: number, ele?: number}}
  */
 export function createSteadier(start) {
-  const gauge = createWobbleGauge(start);
-  let place, follow, lastProgress, isResting, fixesOutside;
+  const gauge = createMotionGauge(start);
+  const follower = createFollower(start);
+  let [lastFix, place, lastProgress] = [start, start, start];
+  let usual = UNKNOWN_MOTION;
+  let rest = null;
 
-  function setOffFrom(fix) {
-    place = fix;
-    follow = createFollower(fix);
-    lastProgress = { place, timeMs: fix.timeMs };
-    isResting = false;
-    fixesOutside = 0;
+  function hold({ ele }) {
+    // A ladder or a tower is climbed on the spot.
+    if (place.ele == null || Math.abs(ele - place.ele) > REST.heightM) place = { ...place, ele };
   }
 
-  function rest(fix, gapM, isScattering) {
-    const radiusM = fix.speedMs === 0 ? REST.stillRadiusM : REST.radiusM;
-    fixesOutside = gapM > radiusM && !isScattering ? fixesOutside + 1 : 0;
-    if (fixesOutside === REST.fixesToLeave) setOffFrom(fix);
+  function setOff(from, { timeMs }) {
+    rest = null;
+    place = from;
+    lastProgress = { ...from, timeMs };
   }
 
-  function move(fix, wobbleM) {
-    place = follow(fix, wobbleM);
-    if (placeGapM(lastProgress.place, place) > REST.withinM) {
-      lastProgress = { place, timeMs: fix.timeMs };
-    }
-    isResting = fix.timeMs - lastProgress.timeMs >= REST.afterMs;
+  function move(fix, paceMs) {
+    place = follower.stepFrom(place);
+    if (placeGapM(lastProgress, place) > PROGRESS.leastM) lastProgress = place;
+    const patienceS = paceMs === 0 ? PROGRESS.stillS : PROGRESS.longestS;
+    if (secondsBetween(lastProgress, fix) >= patienceS) rest = createRest(fix);
   }
 
-  setOffFrom(start);
   return function steady(fix) {
-    const { usualM, isScattering } = gauge(fix);
-    const sureGapM = placeGapM(place, fix) - Math.min(DOUBT_PER_WOBBLE * usualM, SURE_STEP_M);
-    if (sureGapM > SURE_STEP_M) setOffFrom(fix);
-    else if (isResting) rest(fix, sureGapM, isScattering);
-    else if (isScattering) isResting = true;
-    else move(fix, usualM);
+    const motion = gauge(fix);
+    const doubtM = Math.min(DOUBT_PER_WOBBLE * motion.wobbleM, SURE_STEP_M);
+    const isSure = placeGapM(place, fix) - doubtM > SURE_STEP_M;
+    const paceMs = follower.watch(fix, isSure ? 0 : motion.jitterMs);
+    if (!rest && scatters(lastFix, fix, usual, motion)) rest = createRest(fix);
+    [lastFix, usual] = [fix, motion];
+
+    if (isSure) setOff(fix, fix);
+    else if (rest?.endsWith(fix, doubtM)) setOff(place, fix);
+    if (rest) hold(fix);
+    else move(fix, paceMs);
     return place;
   };
 }
