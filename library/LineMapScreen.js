@@ -18,7 +18,7 @@ export default function LineMapScreen({ route }) {
   if (!summary) return <LineGoneState />;
 
   const sheet = (
-    <Sheet title={summary.name} peekHeight={SHEET_HEIGHT}>
+    <Sheet title={summary.name}>
       {item && <HeightsChart item={item} onScrub={scrubbed.set} />}
     </Sheet>
   );

@@ -22,8 +22,9 @@ export async function changeActivity({ routes, tracks }, kind, id, activity) {
 export async function deleteLine(services, kind, id) {
   const { comparisons } = services;
   const own = comparisonsOf(comparisons.store.getState().records, kind, id);
-  await comparisons.remove(own.map((comparison) => comparison.id));
   await services[kind].remove([id]);
+  // A comparison that outlasts its line is never shown.
+  await Promise.allSettled([comparisons.remove(own.map((comparison) => comparison.id))]);
 }
 
 /** Stores the part of a track between two distances as a new track, and answers its id. */

@@ -4,12 +4,12 @@ export const KIND_LOOKS = {
     noun: 'route',
     title: 'Route',
     icon: 'material:route',
-    howToGetOne: 'Plan a route on the map, or import a GPX file.',
+    howToGetOne: 'Plan one on the map, or import a GPX file.',
   },
   tracks: {
     noun: 'track',
     title: 'Track',
     icon: 'footsteps',
-    howToGetOne: 'Record an outing on the map, or import a GPX file.',
+    howToGetOne: 'Record one on the map, or import a GPX file.',
   },
 };

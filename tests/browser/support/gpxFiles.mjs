@@ -1,0 +1,51 @@
+import { readFile } from 'node:fs/promises';
+import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
+import { readGpx } from '@tarnway/core/gpx/readGpx';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import { noise, timeAt } from '../../support/simulatedFixes.mjs';
+
+/** Presses Import on the shelf in front, and chooses a file. */
+export async function chooseFile(app, file) {
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.button('Import GPX').click();
+  await (await choosing).setFiles(file);
+}
+
+export const chooseGpx = (app, content) =>
+  chooseFile(app, {
+    name: 'file.gpx',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+
+/** Exports the item in front: `{name, bytes}`. */
+export async function exportGpx(app) {
+  const downloading = app.page.waitForEvent('download');
+  await app.button('Export GPX').click();
+  const download = await downloading;
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/**
+ * A noisy walk at 1 m/s along the route in a GPX file, with a point every 5 s. Half way, it swings
+ * `detourM` to the east and back, over 300 m of the route.
+ */
+export function walkAlongGpx(bytes, detourM) {
+  const { geometry } = finishJob(readGpx(bytes, 'route.gpx')).routes[0];
+  const distances = distancesAlong(geometry);
+  const [east, north] = [noise(1, 3, 12), noise(2, 3, 12)];
+  const points = [];
+  for (let atM = 0, next = 1; atM < distances.at(-1); atM += 5) {
+    while (distances[next] <= atM) next++;
+    const share = (atM - distances[next - 1]) / (distances[next] - distances[next - 1]);
+    const blend = (axis) => geometry[next - 1][axis] * (1 - share) + geometry[next][axis] * share;
+    const offM = detourM * Math.max(1 - Math.abs(atM - distances.at(-1) / 2) / 150, 0);
+    points.push({
+      lon: blend(0) + (east() + offM) / METRES_PER_DEGREE / longitudeScale(blend(1)),
+      lat: blend(1) + north() / METRES_PER_DEGREE,
+      ele: blend(2),
+      t: timeAt(atM),
+    });
+  }
+  return points;
+}
