@@ -1,28 +1,24 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { iso1A2Code } from '@rapideditor/country-coder';
+import { createClock, DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
 import OpeningHours from 'opening_hours';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const DAY_MS = DAY_MINUTES * MINUTE_MS;
 const LOOK_AHEAD_MS = 366 * DAY_MS;
 const WEEKDAY_WITHIN_MS = 6 * DAY_MS;
 const FOLLOWS_SUN = /sunrise|sunset|dawn|dusk/i;
 
-const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-const CALENDAR = { year: 'numeric', month: 'numeric', day: 'numeric' };
-
 /** The library reads dates in the phone's zone, so it gets one that reads like the place's clock. */
 function clockAt({ lat, lon }, instant) {
-  const options = { ...CALENDAR, ...CLOCK, timeZone: zoneAt(lat, lon) };
-  const parts = new Intl.DateTimeFormat('en-GB', options).formatToParts(instant);
-  const part = (name) => Number(parts.find(({ type }) => type === name).value);
-  return new Date(part('year'), part('month') - 1, part('day'), part('hour'), part('minute'));
+  const stamp = createClock(zoneAt(lat, lon), lon).stampText(instant.getTime());
+  return new Date(stamp.replace(' ', 'T'));
 }
 
 function whenText(change, clock) {
   const write = (options) => new Intl.DateTimeFormat('en-GB', options).format(change);
-  if (change.toDateString() === clock.toDateString()) return write(CLOCK);
-  if (change - clock < WEEKDAY_WITHIN_MS) return `${write({ weekday: 'short' })} ${write(CLOCK)}`;
+  const time = change.toTimeString().slice(0, 5);
+  if (change.toDateString() === clock.toDateString()) return time;
+  if (change - clock < WEEKDAY_WITHIN_MS) return `${write({ weekday: 'short' })} ${time}`;
   return write({ day: 'numeric', month: 'short' });
 }
 
@@ -63,12 +59,13 @@ export function openingState(rules, { lat, lon }, instant) {
   function stateBy(text, ignoresHolidays) {
     try {
       const hours = new OpeningHours(text, { lat: `${lat}`, lon: `${lon}`, address });
-      return { ...stateAt(hours, clock), ignoresHolidays };
+      const state = stateAt(hours, clock);
+      return state && { ...state, ignoresHolidays };
     } catch {
       // It throws on free text, and on the holidays of a country that it has no list for.
-      return null;
+      return ignoresHolidays ? null : stateBy(withoutHolidays(text), true);
     }
   }
 
-  return stateBy(rules, false) ?? stateBy(withoutHolidays(rules), true);
+  return stateBy(rules, false);
 }

@@ -38,6 +38,13 @@ export function createPoiCache({ api, files }) {
     return Promise.all(unwanted.map((name) => files.remove(pathOf(name))));
   }
 
+  async function download(cell, version, clearsAtStart) {
+    const params = { bbox: cell.bbox.join(','), category: cell.category };
+    const pois = await api.get('/pois', { params });
+    if (clearCount === clearsAtStart) await write(cell, { version, pois });
+    return pois;
+  }
+
   return {
     size: () => files.sizeOf(FOLDER),
 
@@ -50,16 +57,12 @@ export function createPoiCache({ api, files }) {
     async load(cell, version) {
       const clearsAtStart = clearCount;
       const stored = await read(cell).catch(() => null);
-      if (stored?.version === version && stored.ageMs < FRESH_FOR_MS) return stored.pois;
-      try {
-        const params = { bbox: cell.bbox.join(','), category: cell.category };
-        const pois = await api.get('/pois', { params });
-        if (clearCount === clearsAtStart) await write(cell, { version, pois });
-        return pois;
-      } catch (error) {
-        if (stored) return stored.pois;
-        throw error;
-      }
+      if (!stored) return download(cell, version, clearsAtStart);
+      const renew = () => download(cell, version, clearsAtStart).catch(() => stored.pois);
+      if (stored.version !== version) return renew();
+      // Places outside the region change without a new version. A weak signal must not hold up pins.
+      if (stored.ageMs > FRESH_FOR_MS) renew();
+      return stored.pois;
     },
   };
 }

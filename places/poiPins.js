@@ -10,12 +10,16 @@ const LEAST_RANK_BY_ZOOM = { 10: 60, 11: 56, 12: 50, 13: 40, 14: 30 };
 
 const byImportance = (a, b) => b.rank - a.rank || (a.osmId < b.osmId ? -1 : 1);
 
-/** The points of interest that get a pin in a view: those of a `category`, or the best of all. */
+/**
+ * The points of interest that get a pin in a view: those of a `category`, or else the best of
+ * those that leave the map's names readable.
+ */
 export function choosePois(pois, viewport, category) {
   const zoom = pinZoom(viewport.camera);
   const leastRank = LEAST_RANK_BY_ZOOM[zoom] ?? 0;
+  const suitsZoom = ({ rank, clearZoom = 0 }) => rank >= leastRank && zoom >= clearZoom;
   const points = pois
-    .filter((poi) => (category ? poi.category === category : poi.rank >= leastRank))
+    .filter((poi) => (category ? poi.category === category : suitsZoom(poi)))
     .sort(byImportance)
     .map((poi) => ({ ...worldPoint(poi), poi }));
   return groupPins(points, viewport, zoom < MAX_ZOOM ? POI_SQUARE : PIN_GAP)

@@ -8,6 +8,7 @@
  * @property {number} lon
  * @property {number | null} ele Metres above sea level.
  * @property {number} rank From 0 to 100. The higher one matters more.
+ * @property {number} [clearZoom] Below this zoom its pin would cover a name on the map.
  * @property {Record<string, string>} tags
  *
  * @typedef {object} SearchHit A place, as `GET /search` answers it.

@@ -1,5 +1,7 @@
 import { latToWorldY, lonToWorldX, worldSize } from '../geo/mercator.js';
 
+/** The width of a pin's disc, in screen points. */
+export const PIN_SIZE = 22;
 /** No two pins stand closer than this many screen points, so that each can be tapped. */
 export const PIN_GAP = 44;
 /** Places this many squares outside the view still decide what shows inside it. */

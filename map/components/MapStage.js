@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import styled, { ThemeProvider } from 'styled-components/native';
+import { useSetting } from '../../services/settings';
 import { color, mapTheme } from '../../ui/theme';
 
 /** A screen that a map fills. All that is in it takes the white look. */
 export default function MapStage({ children }) {
+  const statusStyle = useSetting('baseLayer') === 'satellite' ? 'light' : 'dark';
   return (
     <ThemeProvider theme={mapTheme}>
       <Stage>
-        {useIsFocused() && <StatusBar style="dark" />}
+        {useIsFocused() && <StatusBar style={statusStyle} />}
         {children}
       </Stage>
     </ThemeProvider>

@@ -1,21 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+import { useSetting } from '../../services/settings';
 import Sheet from '../../ui/components/Sheet';
 import BaseChoices from './BaseChoices';
 import FocusSection from './FocusSection';
 import LegendSection from './LegendSection';
 import OverlaySection from './OverlaySection';
 
-/** Enough for the bases and overlays, and low enough to watch the map change. */
-const PEEK_HEIGHT = 440;
+/** Shares of the screen that leave room to watch the map change. A focus needs more controls. */
+const PEEK_SHARES = { plain: 0.56, focusing: 0.72 };
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
 export default function LayerSheet({ onShow, onClose }) {
+  const share = useSetting('focusMode') === 'off' ? PEEK_SHARES.plain : PEEK_SHARES.focusing;
+  const peekHeight = Math.round(share * useWindowDimensions().height);
+
   function handleShow(bbox) {
     onClose();
     onShow(bbox);
   }
 
   return (
-    <Sheet title="Map layers" peekHeight={PEEK_HEIGHT} onClose={onClose}>
+    <Sheet title="Map layers" peekHeight={peekHeight} onClose={onClose}>
       <BaseChoices />
       <OverlaySection />
       <FocusSection onShow={handleShow} />

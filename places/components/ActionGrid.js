@@ -16,7 +16,9 @@ export default function ActionGrid({ actions }) {
     <Grid $gap={6}>
       {actions.map(({ label, icon, tone = 'accent', onPress }) => (
         <Tile key={label} aria-label={label} $tone={tone} $basis={basis} onPress={() => onPress()}>
-          <Icon name={icon} size={20} tone={tone} />
+          <Glyph>
+            <Icon name={icon} size={20} tone={tone} />
+          </Glyph>
           <Name variant="caption" tone={tone} isCentered>
             {label}
           </Name>
@@ -38,6 +40,12 @@ const Tile = styled(Touchable)`
   padding: ${space.gap}px 2px;
   border-radius: ${radius.button}px;
   background-color: ${({ $tone, theme }) => theme[`${$tone}Fill`]};
+`;
+
+// The two icon fonts differ in line height, which would set the names at different heights.
+const Glyph = styled.View`
+  height: 22px;
+  justify-content: center;
 `;
 
 const Name = styled(Label)`

@@ -8,7 +8,7 @@ import EmptyState from '../../ui/components/EmptyState';
 import Label from '../../ui/components/Label';
 import { Row } from '../../ui/components/layout';
 import SearchField from '../../ui/components/SearchField';
-import { countText } from '../../ui/quantities';
+import { countText, wholeText } from '../../ui/quantities';
 import { space } from '../../ui/theme';
 import BookmarkDialog from './BookmarkDialog';
 import BookmarkRow from './BookmarkRow';
@@ -35,7 +35,7 @@ export default function BookmarkList({ entries, onOpen }) {
       </Label>
       <Button
         kind="plain"
-        label={listed.length === 1 ? 'Delete it' : 'Delete these'}
+        label={listed.length === 1 ? 'Delete it' : `Delete all ${wholeText(listed.length)}`}
         onPress={() => setUnwanted(listed)}
       />
     </Summary>

@@ -1,10 +1,9 @@
+import { PIN_SIZE } from '@tarnway/core/places/pinGroups';
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { ink, size } from '../../ui/theme';
-
-const DISC_SIZE = 22;
 
 /** The face of a pin: an `icon` or a short `text` on a small disc, inside a full-sized target. */
 function PinDisc({ icon, text, color }) {
@@ -33,11 +32,11 @@ const Target = styled.View`
 `;
 
 const Disc = styled.View`
-  min-width: ${DISC_SIZE}px;
-  height: ${DISC_SIZE}px;
+  min-width: ${PIN_SIZE}px;
+  height: ${PIN_SIZE}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${DISC_SIZE / 2}px;
+  border-radius: ${PIN_SIZE / 2}px;
   border: 1.5px solid ${ink.casing};
   background-color: ${({ $color }) => $color};
 `;

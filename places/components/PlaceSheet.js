@@ -7,6 +7,7 @@ import Sheet from '../../ui/components/Sheet';
 import useQuantities from '../../ui/hooks/useQuantities';
 import useBookmarkActions from '../hooks/useBookmarkActions';
 import useHeight from '../hooks/useHeight';
+import usePoiOf from '../hooks/usePoiOf';
 import { isArea, placeDetails } from '../place';
 import ActionGrid from './ActionGrid';
 import CoordinatesRow from './CoordinatesRow';
@@ -25,6 +26,7 @@ export default function PlaceSheet(props) {
   const { shapeFocus, notices } = useServices();
   const quantities = useQuantities();
   const place = { ...props.place, ele: useHeight(props.place) };
+  const poi = usePoiOf(place);
   const bookmarking = useBookmarkActions(place, { onSaved, onDeleted: onClose });
   const focusing = useMutation({
     mutationFn: (shapeId) => shapeFocus.focusLayerShape(shapeId),
@@ -55,7 +57,7 @@ export default function PlaceSheet(props) {
         onClose={onClose}
       >
         <Column>
-          {place.poi && <PoiNotes poi={place.poi} />}
+          {poi && <PoiNotes poi={poi} />}
           <CoordinatesRow place={place} />
           <ActionGrid actions={[...actions, areaAction(), ...bookmarking.actions]} />
           {isBarePoint && <ShapeChips place={place} onPick={focusShape} />}

@@ -1,4 +1,6 @@
 import { MAX_QUERY_LENGTH } from '@tarnway/core/places/nameMatch';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -43,6 +45,7 @@ export default function SearchPanel({ label, onPick, onClose }) {
 
   return (
     <Cover $insets={insets} role="dialog" aria-label={label} aria-modal>
+      {useIsFocused() && <StatusBar style="dark" />}
       <SearchField
         label={label}
         value={text}

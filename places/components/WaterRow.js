@@ -1,6 +1,6 @@
 import NoteRow from './NoteRow';
 
-const DRINKABLE = { title: 'Drinkable', tone: 'success' };
+const DRINKABLE = { title: 'Drinkable water', tone: 'success' };
 const UNKNOWN = {
   title: 'Not known if drinkable',
   text: 'Treat the water before you drink it.',

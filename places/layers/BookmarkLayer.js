@@ -1,7 +1,7 @@
 import { groupPins } from '@tarnway/core/places/pinGroups';
 import { useMemo } from 'react';
-import useMapDriver from '../../map/hooks/useMapDriver';
 import useViewport from '../../map/hooks/useViewport';
+import PlacePinLayer from '../../map/layers/PlacePinLayer';
 import { STACKING } from '../../map/stacking';
 import { placeIcon } from '../../ui/placeLooks';
 import { countText } from '../../ui/quantities';
@@ -15,7 +15,6 @@ const SQUARE = 96;
 
 /** `onPress` gets the Place of a lone bookmark, and `onPressCluster` a list of bookmarks. */
 export default function BookmarkLayer({ onPress, onPressCluster }) {
-  const { Pin } = useMapDriver();
   const viewport = useViewport();
   const entries = useBookmarkEntries();
   const groups = useMemo(() => groupPins(entries, viewport, SQUARE), [entries, viewport]);
@@ -25,7 +24,7 @@ export default function BookmarkLayer({ onPress, onPressCluster }) {
     const { id, color } = place.bookmark;
     const isLone = group.length === 1;
     return (
-      <Pin
+      <PlacePinLayer
         key={id}
         place={place}
         label={isLone ? `Bookmark ${place.name}` : countText(group.length, 'bookmark')}
@@ -36,7 +35,7 @@ export default function BookmarkLayer({ onPress, onPressCluster }) {
         }
       >
         <PinDisc icon={isLone && placeIcon(place)} text={group.length} color={color} />
-      </Pin>
+      </PlacePinLayer>
     );
   }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import useMapDriver from '../../map/hooks/useMapDriver';
+import PlacePinLayer from '../../map/layers/PlacePinLayer';
 import { STACKING } from '../../map/stacking';
 import { placeIcon } from '../../ui/placeLooks';
 import { ink } from '../../ui/theme';
@@ -8,7 +8,6 @@ import usePoisInView from '../hooks/usePoisInView';
 import { placeOfPoi } from '../place';
 
 export default function PoiPinsLayer({ category, onPress, onNone }) {
-  const { Pin } = useMapDriver();
   const { pois, whyNone } = usePoisInView(category);
 
   useEffect(() => {
@@ -16,7 +15,7 @@ export default function PoiPinsLayer({ category, onPress, onNone }) {
   }, [onNone, whyNone]);
 
   return pois.map((poi) => (
-    <Pin
+    <PlacePinLayer
       key={poi.osmId}
       place={poi}
       label={poi.name}
@@ -24,6 +23,6 @@ export default function PoiPinsLayer({ category, onPress, onNone }) {
       onPress={() => onPress(placeOfPoi(poi))}
     >
       <PinDisc icon={placeIcon(poi)} color={ink.pois[poi.category]} />
-    </Pin>
+    </PlacePinLayer>
   ));
 }
