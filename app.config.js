@@ -40,6 +40,7 @@ module.exports = {
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
       },
     ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-location',
       {

@@ -3,11 +3,15 @@ import { randomUUID } from 'expo-crypto';
 import { documents } from './documents';
 import { backgroundLocation } from './backgroundLocation';
 import { files } from './files';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { keyValue } from './keyValue';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
 import { shareText } from './shareText';
+import { sound } from './sound';
+import { speech } from './speech';
 import { tileFiles } from './tileFiles';
 
 /** Everything that the app needs from the phone. Each driver's file states its contract. */
@@ -19,10 +23,14 @@ export const phoneDrivers = {
   backgroundLocation,
   documents,
   files,
+  haptics,
+  keepAwake,
   keyValue,
   location,
   map,
   network,
   shareText,
+  sound,
+  speech,
   tileFiles,
 };

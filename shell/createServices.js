@@ -1,3 +1,4 @@
+import { createGuide } from '../guidance/createGuide';
 import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createTileCache } from '../map/tiles/createTileCache';
@@ -54,6 +55,7 @@ export function createServices(drivers) {
     tileCache: createTileCache({ drivers, storage, api, connection, notices }),
     comparisons: storage.collection('comparisons', comparisonSchema),
     recorder: createRecorder({ drivers, fixStream, tracks, notices }),
+    guide: createGuide({ drivers, storage, settings, api, fixStream, notices }),
     recentSearches: createRecentSearches(storage),
     poiCache: createPoiCache({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),

@@ -18,6 +18,7 @@ export function listDataOwners(services) {
   return [
     { erase: services.drivers.documents.removeCopies },
     { erase: services.recorder.erase },
+    { erase: services.guide.stop },
     { erase: services.planner.forgetHistory },
     {
       usage: usageOf(routes, 'Routes', 'material:route'),

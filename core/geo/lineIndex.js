@@ -42,6 +42,13 @@ export function indexLine(line) {
   }
 
   return {
+    /** The few stretches that lie about nearest to a place, each as its first and last point. */
+    stretchesNearest: ({ lat, lon }, count) =>
+      boxes.neighbors(lon, lat, count).map((box) => ({
+        first: box * SEGMENTS_PER_BOX,
+        last: Math.min((box + 1) * SEGMENTS_PER_BOX, line.length - 1),
+      })),
+
     /** @returns {Pass[]} One for each stretch of the line within reach of the place, in order. */
     passesNear(place, withinM) {
       const passes = [];

@@ -1,10 +1,16 @@
 import { createStore } from 'zustand';
 import { createSimulatedGps } from './simulatedGps';
+import { createSimulatedOutputs } from './simulatedOutputs';
 import { createWalker } from './walker';
 
 function createDevices() {
   const gps = createSimulatedGps();
-  return { gps, walker: createWalker(gps), disk: createStore(() => ({ isFull: false })) };
+  return {
+    gps,
+    walker: createWalker(gps),
+    outputs: createSimulatedOutputs(),
+    disk: createStore(() => ({ isFull: false })),
+  };
 }
 
 /**

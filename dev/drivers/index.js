@@ -9,6 +9,7 @@ import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
 import { map } from './map';
+import { haptics, keepAwake, sound, speech } from './outputs';
 import { shareText } from './shareText';
 import { tileFiles } from './tileFiles';
 
@@ -21,10 +22,14 @@ export const browserDrivers = {
   backgroundLocation,
   documents,
   files,
+  haptics,
+  keepAwake,
   keyValue,
   location,
   map,
   network,
   shareText,
+  sound,
+  speech,
   tileFiles,
 };

@@ -21,12 +21,14 @@ const PACE_CHOICES = {
   noiseM: { label: 'Noise', choices: [0, 3, 10, 30].map((metres) => [metres, `${metres} m`]) },
 };
 
-/** The planner's route, which is the latest that the server answered, and the saved ones. */
-function routesOf({ queries, routes }) {
+/** The guided route, the planner's, which is the server's latest answer, and the saved ones. */
+function routesOf({ guide, queries, routes }) {
+  const guided = guide.store.getState().route;
   const answers = queries.getQueryCache().findAll({ queryKey: ['route'], type: 'active' });
   const planned = answers.find((query) => query.state.data)?.state.data;
   const saved = [...routes.store.getState().records.values()];
   return [
+    ...(guided ? [{ name: 'The guided route', open: async () => guided }] : []),
     ...(planned ? [{ name: 'The planned route', open: async () => planned }] : []),
     ...saved.map(({ id, name }) => ({ name, open: () => routes.open(id) })),
   ];

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import DiskControls from './DiskControls';
 import GpsControls from './GpsControls';
 import ServerControls from './ServerControls';
+import VoiceControls from './VoiceControls';
 import WalkControls from './WalkControls';
 import './workbench.css';
 
@@ -21,6 +22,7 @@ export default function Workbench() {
         </header>
         <GpsControls appServices={appServices} />
         <WalkControls appServices={appServices} />
+        <VoiceControls />
         <ServerControls />
         <DiskControls />
       </aside>

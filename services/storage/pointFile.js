@@ -26,13 +26,11 @@ export async function writePointFile(files, path, { details, parts }, pace) {
 }
 
 /** @returns {Promise<PointFile>} Rejects if the file is missing, damaged or cut short. */
-export async function readPointFile(files, path) {
+export async function readPointFile(files, path, runJob = runInSlices) {
   const [header, ...lines] = (await files.readText(path)).split('\n');
   const { details, lengths } = unpack(header, headerSchema);
   const points = [];
-  await runInSlices(
-    inBatches(lines.length, 1, (index) => points.push(...JSON.parse(lines[index]))),
-  );
+  await runJob(inBatches(lines.length, 1, (index) => points.push(...JSON.parse(lines[index]))));
   let end = 0;
   const parts = lengths.map((length) => points.slice(end, (end += length)));
   if (end !== points.length) throw new Error(`${path} holds ${points.length} of ${end} points.`);

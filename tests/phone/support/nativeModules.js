@@ -1,7 +1,17 @@
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+
 const modules = new Map();
 
 /** What a native module answers before a test says otherwise, where jest-expo's mock is silent. */
 const DEFAULTS = {
+  ExpoAudio(audio) {
+    Object.assign(audio, { AudioPlayer: FakeAudioPlayer, AudioRecorder: class {} });
+  },
+  ExpoSpeech(speech) {
+    // The mock's own hides the one that works.
+    delete speech.addListener;
+    speech.speak.mockImplementation((id) => speech.emit('Exponent.speakingDone', { id }));
+  },
   ExpoLocation(location) {
     location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
   },

@@ -25,6 +25,7 @@ globalThis.TextDecoder = TextDecoder;
 
 const expoModules = require('expo-modules-core');
 expoModules.requireNativeModule = remembering(expoModules.requireNativeModule);
+expoModules.requireOptionalNativeModule = remembering(expoModules.requireOptionalNativeModule);
 
 // Under Jest no view has a native handle, which the sheet and the sortable list keep pointing out.
 const MISSING_HANDLE = /scrollable node handle|animatedRef is not initialized/;

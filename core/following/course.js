@@ -1,0 +1,131 @@
+import { estimateTimeS } from '../activities.js';
+import { createLineMeter } from '../figures/lineMeter.js';
+import { bearingDeg, haversineM } from '../geo/distance.js';
+import { indexLine } from '../geo/lineIndex.js';
+import { asStage, inBatches } from '../jobs/runInSlices.js';
+import { stepsFromShape } from './stepsFromShape.js';
+
+/**
+ * @typedef {object} Step A route's step, or one read from the shape of a line.
+ * @property {string} type One of STEP_TYPES, `switchbacks` or `bends`.
+ * @property {number} atM
+ * @property {string} [name]
+ * @property {number} [exit]
+ * @property {number} [number] Which waypoint it is, counted from 1.
+ *
+ * @typedef {object} Hazard Anything to warn of ahead: a ford, an unrouted leg, a traffic jam.
+ * @property {string} id It is announced once for each id.
+ * @property {number} atM
+ * @property {number} lengthM 0 for a single spot.
+ * @property {string} text Such as "Roadworks".
+ * @property {number} [delayS] What it adds to the time left, until it is passed.
+ *
+ * @typedef {object} Course A route, made ready for following.
+ * @property {import('../routing/routeRequest.js').RoutingActivity} activity
+ * @property {number[][]} line The route's points, less those that crowd together.
+ * @property {number[]} distances How far along the whole route each point of `line` lies.
+ * @property {number[] | null} ascents The climb up to each point. Null without heights.
+ * @property {ReturnType<typeof indexLine>} index
+ * @property {number} lengthM
+ * @property {number} timeS
+ * @property {Step[]} steps In order. The last is `arrive`.
+ * @property {Hazard[]} hazards In order. They may be replaced on the way.
+ */
+
+const MIN_SPACING_M = 6;
+const POINTS_PER_BATCH = 1000;
+
+function* measureThinned(geometry) {
+  const meter = createLineMeter();
+  const [line, distances, ascents] = [[], [], []];
+  let kept = null;
+  yield* inBatches(geometry.length, POINTS_PER_BATCH, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const point = geometry[i];
+      meter.add(point[0], point[1], point[2]);
+      const isCrowded = kept && haversineM(kept[0], kept[1], point[0], point[1]) < MIN_SPACING_M;
+      if (isCrowded && i < geometry.length - 1) continue;
+      const { distanceM, ascentM } = meter.read();
+      kept = point;
+      line.push(point);
+      distances.push(distanceM);
+      ascents.push(ascentM);
+    }
+  });
+  return { line, distances, ascents: line.some((point) => point[2] != null) ? ascents : null };
+}
+
+function orderSteps(steps, lengthM) {
+  let number = 1;
+  const onTheWay = steps
+    .filter(({ type }) => type !== 'depart' && type !== 'arrive')
+    .sort((a, b) => a.atM - b.atM)
+    .map((step) => (step.type === 'waypoint' ? { number: ++number, ...step } : step));
+  return [...onTheWay, { type: 'arrive', atM: lengthM }];
+}
+
+/**
+ * A job that makes the Course of a route with two or more points. A route with no `steps` gets
+ * them from its shape, beside any `stops`, which are the steps of its waypoints.
+ */
+export function* prepareCourse({ activity, geometry, steps, stops = [], estTimeS, climbTimeS }) {
+  const { line, distances, ascents } = yield* asStage(measureThinned(geometry), 0, 0.7);
+  const turns = steps ?? (yield* asStage(stepsFromShape(line, distances), 0.7, 1));
+  const lengthM = distances.at(-1);
+  const movingS = estTimeS ?? estimateTimeS(activity, lengthM, ascents?.at(-1) ?? 0);
+  return {
+    activity,
+    line,
+    distances,
+    ascents,
+    index: indexLine(line),
+    lengthM,
+    timeS: movingS + (climbTimeS ?? 0),
+    steps: orderSteps([...turns, ...stops], lengthM),
+    hazards: [],
+  };
+}
+
+/** The first index below `count` at which `isPast` holds, or `count`. It holds from there on. */
+function firstWhere(count, isPast) {
+  let [low, high] = [0, count];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isPast(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Which step is the first beyond a distance. Beyond the end, it is still the last. */
+export const stepIndexAfter = ({ steps }, atM) =>
+  firstWhere(steps.length - 1, (i) => steps[i].atM > atM);
+
+/** A value that each point of the line has, at a distance between two of them. */
+function valueAt({ distances }, atM, valueOf) {
+  const from = firstWhere(distances.length - 2, (i) => distances[i + 1] > atM);
+  const share = (atM - distances[from]) / (distances[from + 1] - distances[from]) || 0;
+  return valueOf(from) + (valueOf(from + 1) - valueOf(from)) * Math.min(Math.max(share, 0), 1);
+}
+
+export const placeAlong = (course, atM) => ({
+  lat: valueAt(course, atM, (i) => course.line[i][1]),
+  lon: valueAt(course, atM, (i) => course.line[i][0]),
+});
+
+export function bearingAlongDeg(course, fromM, toM) {
+  const [from, to] = [placeAlong(course, fromM), placeAlong(course, toM)];
+  return bearingDeg(from.lon, from.lat, to.lon, to.lat);
+}
+
+/** What is left from a distance on. The climb is null without heights. */
+export function leftFrom(course, atM) {
+  const { activity, ascents, lengthM, timeS } = course;
+  const ascentM = ascents?.at(-1) ?? 0;
+  const remainingM = lengthM - atM;
+  const ascentLeftM = ascents && Math.max(ascentM - valueAt(course, atM, (i) => ascents[i]), 0);
+  const shareLeft =
+    estimateTimeS(activity, remainingM, ascentLeftM ?? 0) /
+    estimateTimeS(activity, lengthM, ascentM);
+  return { remainingM, ascentLeftM, remainingS: timeS * shareLeft || 0 };
+}

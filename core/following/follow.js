@@ -1,0 +1,195 @@
+import { estimateTimeS } from '../activities.js';
+import { bearingDeg, placeGapM } from '../geo/distance.js';
+import { isWeakFix } from '../tracks/fixCleaner.js';
+import { placeAlong } from './course.js';
+import { calledBefore, giveCues } from './cues.js';
+import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
+import { guessAgain } from './guesses.js';
+import { spotsNear } from './spots.js';
+
+/**
+ * @typedef {object} Progress All that following remembers. It is plain JSON.
+ * @property {'joining' | 'following' | 'offRoute' | 'arrived'} status `joining` lasts until the user
+ *   first reaches the line.
+ * @property {number | null} slackM See `beginFollowing`.
+ * @property {object | null} fix The latest good one.
+ * @property {number} speedMs
+ * @property {number} atM
+ * @property {number} nearestM Where the line is nearest, be it ahead or behind.
+ * @property {import('./guesses.js').Guess[]} guesses
+ * @property {{fromM: number, toM: number} | null} leap A jump along the line that may yet turn out
+ *   to be a mere crossing of it.
+ * @property {number} followedM The distance gone along the line, less the leaps.
+ * @property {import('./direction.js').Direction} direction
+ * @property {number | null} doubtS For how long the fixes have contradicted `status`.
+ * @property {{turn: number, early: number, atM: number}} called The last steps that were cued.
+ * @property {string[]} warnedIds
+ *
+ * @typedef {object} GuidanceEvent
+ * @property {'started' | 'away' | 'turn' | 'hazard' | 'wrongWay' | 'offRoute' | 'backOnRoute'
+ *   | 'arrived'} type
+ * @property {import('./course.js').Step} [step] Of a turn, and `after` if another follows at once.
+ * @property {import('./course.js').Hazard} [hazard]
+ * @property {number} [inM] How far ahead the turn or hazard is. 0 means now.
+ * @property {ReturnType<typeof wayBackOf>} [wayBack] With `away` and `offRoute`.
+ */
+
+export const OFF_ROUTE_M = 40;
+const OFF_ROUTE_S = 10;
+const SURELY_BACK_M = 25;
+/** One stray fix on each side of a tunnel is not ten seconds off the route. */
+const LONGEST_DOUBT_STEP_S = 5;
+const ARRIVAL = { withinM: 20, withinS: 2 };
+const LEAP = { leastM: 200, provenAfterM: 100 };
+/** A round trip is not over until this much of it was followed. */
+const ROUND_TRIP = { endsWithinM: 80, leastShare: 0.25, enoughM: 1000 };
+const SPEED_MEMORY_S = { reported: 3, derived: 15 };
+
+const usualSpeedMs = ({ activity }) => 1 / estimateTimeS(activity, 1, 0);
+
+/**
+ * @param {import('./course.js').Course} course
+ * @param {number | null} [slackM] For a route that was planned from where the user stands: how far
+ *   that is from its line. Without it, nobody is off a route that they have not yet reached.
+ * @returns {Progress}
+ */
+export const beginFollowing = (course, slackM = null) => ({
+  status: 'joining',
+  slackM,
+  fix: null,
+  speedMs: usualSpeedMs(course),
+  atM: 0,
+  nearestM: 0,
+  guesses: [{ index: 0, atM: 0, cost: 0 }],
+  leap: null,
+  followedM: 0,
+  direction: forwardsFrom(0),
+  doubtS: null,
+  called: { turn: -1, early: -1, atM: 0 },
+  warnedIds: [],
+});
+
+/** The straight line from the user to the nearest place on the route. */
+export function wayBackOf(course, { fix, nearestM }) {
+  const place = placeAlong(course, nearestM);
+  const directionDeg = bearingDeg(fix.lon, fix.lat, place.lon, place.lat);
+  return { place, distanceM: placeGapM(fix, place), directionDeg };
+}
+
+function strideTo(course, { fix: last, speedMs }, fix) {
+  if (!last) return { movedM: 1, elapsedS: 1, reachM: 0 };
+  const elapsedS = (fix.timeMs - last.timeMs) / 1000;
+  const reachM = 2 * Math.max(speedMs, usualSpeedMs(course)) * elapsedS;
+  return { movedM: placeGapM(last, fix), elapsedS, reachM };
+}
+
+function isAway({ status, slackM }, { accuracyM }, gapM) {
+  const allowedM = status === 'joining' ? (slackM ?? Infinity) : 0;
+  return gapM > allowedM + Math.max(OFF_ROUTE_M, 2 * (accuracyM ?? 0));
+}
+
+function judgeStatus(progress, fix, gapM, { elapsedS }) {
+  const { status } = progress;
+  const isOff = status === 'offRoute';
+  if (gapM <= (isOff ? SURELY_BACK_M : OFF_ROUTE_M)) return { status: 'following', doubtS: null };
+  const isInDoubt = isOff ? gapM <= OFF_ROUTE_M : isAway(progress, fix, gapM);
+  if (!isInDoubt) return { status, doubtS: null };
+  const doubtS =
+    progress.doubtS === null ? 0 : progress.doubtS + Math.min(elapsedS, LONGEST_DOUBT_STEP_S);
+  if (doubtS < OFF_ROUTE_S) return { status, doubtS };
+  return { status: isOff ? 'following' : 'offRoute', doubtS: null };
+}
+
+function speedAfter({ speedMs, fix }, alongM, { elapsedS }) {
+  const isReported = fix.speedMs != null;
+  const latestMs = isReported ? fix.speedMs : alongM / elapsedS;
+  const memoryS = SPEED_MEMORY_S[isReported ? 'reported' : 'derived'];
+  return speedMs + (latestMs - speedMs) * Math.min(elapsedS / memoryS, 1);
+}
+
+function moveAlong(progress, spots, stride, wasFollowing) {
+  const guesses = guessAgain(progress.guesses, spots, stride);
+  const { atM } = guesses[0];
+  const hasLeapt = Math.abs(atM - progress.atM) > LEAP.leastM + stride.reachM;
+  const leap = hasLeapt ? { fromM: progress.atM, ...progress.leap, toM: atM } : progress.leap;
+  const isOnward = wasFollowing && !hasLeapt;
+  const alongM = isOnward ? atM - progress.atM : 0;
+  return {
+    ...progress,
+    guesses,
+    atM,
+    leap: leap && atM < leap.toM + LEAP.provenAfterM ? leap : null,
+    followedM: progress.followedM + alongM,
+    direction: isOnward ? directionAt(progress.direction, atM) : forwardsFrom(atM),
+    speedMs: speedAfter(progress, alongM, stride),
+  };
+}
+
+function isAtEnd(course, { atM, speedMs }) {
+  return course.lengthM - atM <= Math.max(ARRIVAL.withinM, ARRIVAL.withinS * speedMs);
+}
+
+/** Whoever comes to the start of a round trip along its last stretch has not finished it. */
+function isYetToSetOff(course, { followedM }) {
+  const { lengthM } = course;
+  return (
+    lengthM > LEAP.leastM &&
+    followedM < Math.min(lengthM * ROUND_TRIP.leastShare, ROUND_TRIP.enoughM) &&
+    placeGapM(placeAlong(course, 0), placeAlong(course, lengthM)) <= ROUND_TRIP.endsWithinM
+  );
+}
+
+function whileAway(course, before, progress) {
+  const tell = (type) => [{ type, wayBack: wayBackOf(course, progress) }];
+  if (progress.status === before.status)
+    return { progress, events: before.fix ? [] : tell('away') };
+  const atM = progress.leap?.fromM ?? progress.atM;
+  const guesses = [{ ...progress.guesses[0], atM }];
+  return { progress: { ...progress, atM, guesses, leap: null }, events: tell('offRoute') };
+}
+
+function whileOnLine(course, before, progress) {
+  if (before.status !== 'following') {
+    const cued = giveCues(course, { ...progress, called: calledBefore(course, progress.atM) });
+    const type = before.status === 'joining' ? 'started' : 'backOnRoute';
+    return { ...cued, events: [{ type }, ...cued.events] };
+  }
+  if (!isBackwards(progress.direction)) return giveCues(course, progress);
+  const isNews = isWrongWay(progress.direction) && !isWrongWay(before.direction);
+  return { progress, events: isNews ? [{ type: 'wrongWay' }] : [] };
+}
+
+const isUsable = (fix, last) =>
+  Number.isFinite(fix.lat + fix.lon + fix.timeMs) &&
+  !isWeakFix(fix) &&
+  !(fix.timeMs <= last?.timeMs);
+
+/**
+ * Takes one fix. A vague one, or one that is no newer than the last, changes nothing.
+ *
+ * @param {import('./course.js').Course} course
+ * @param {Progress} before
+ * @param {import('../tracks/fixCleaner.js').Fix} fix
+ * @returns {{progress: Progress, events: GuidanceEvent[]}}
+ */
+export function follow(course, before, fix) {
+  if (before.status === 'arrived' || !isUsable(fix, before.fix)) {
+    return { progress: before, events: [] };
+  }
+  const stride = strideTo(course, before, fix);
+  const spots = spotsNear(course, fix, before.guesses[0].index);
+  const { gapM, atM: nearestM } = spots[0];
+  let progress = { ...before, ...judgeStatus(before, fix, gapM, stride), fix, nearestM };
+  if (progress.status !== 'following') return whileAway(course, before, progress);
+  if (gapM > OFF_ROUTE_M) return { progress, events: [] };
+
+  progress = moveAlong(progress, spots, stride, before.status === 'following');
+  if (!isAtEnd(course, progress)) return whileOnLine(course, before, progress);
+  if (isYetToSetOff(course, progress)) {
+    return whileOnLine(course, before, { ...beginFollowing(course), status: 'following', fix });
+  }
+  return {
+    progress: { ...progress, status: 'arrived', atM: course.lengthM },
+    events: [{ type: 'arrived' }],
+  };
+}

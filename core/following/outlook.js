@@ -1,0 +1,67 @@
+import { bearingAlongDeg, leftFrom, stepIndexAfter } from './course.js';
+import { isWrongWay } from './direction.js';
+import { wayBackOf } from './follow.js';
+import { isBeforeStart } from './rejoin.js';
+
+/**
+ * @typedef {object} Outlook What a screen shows of the way ahead.
+ * @property {{lat: number, lon: number} | null} place The user's. Null before the first good fix.
+ * @property {number} headingDeg The line's direction while following it, and otherwise north.
+ * @property {number} speedMs
+ * @property {number} atM
+ * @property {number} remainingM
+ * @property {number} remainingS With the delays ahead.
+ * @property {number} delayS
+ * @property {number | null} ascentLeftM
+ * @property {number} stepIndex Which of the course's steps comes next.
+ * @property {import('./course.js').Step & {inM: number}} next
+ * @property {import('./course.js').Step & {inM: number} | null} after Its `inM` counts from `next`.
+ * @property {import('./course.js').Hazard & {inM: number} | null} hazard The next one, once it is
+ *   near. Otherwise the one that the user is in, whose `inM` is 0.
+ * @property {boolean} isWrongWay
+ * @property {boolean} isBeforeStart Whether a reroute would lead to the start.
+ * @property {ReturnType<typeof wayBackOf> | null} wayBack While the user is not on the line.
+ */
+
+const HEADING_OVER = { behindM: 10, aheadM: 35 };
+const HAZARD_SHOWN = { seconds: 120, leastM: 300 };
+
+function hazardToShow(ahead, { atM, speedMs }) {
+  const horizonM = atM + Math.max(HAZARD_SHOWN.seconds * speedMs, HAZARD_SHOWN.leastM);
+  const near = ahead.filter((hazard) => hazard.atM <= horizonM);
+  const hazard = near.find((candidate) => candidate.atM > atM) ?? near.at(-1);
+  return hazard ? { ...hazard, inM: Math.max(hazard.atM - atM, 0) } : null;
+}
+
+function delayLeftS({ atM: startM, lengthM, delayS = 0 }, atM) {
+  return atM <= startM ? delayS : delayS * (1 - (atM - startM) / lengthM);
+}
+
+/** @returns {Outlook} */
+export function outlookOf(course, progress) {
+  const { status, fix, atM, speedMs } = progress;
+  const isAway = status === 'joining' || status === 'offRoute';
+  const stepIndex = stepIndexAfter(course, atM);
+  const [next, after] = [course.steps[stepIndex], course.steps[stepIndex + 1]];
+  const hazards = course.hazards.filter((hazard) => hazard.atM + hazard.lengthM >= atM);
+  const delayS = hazards.reduce((sum, hazard) => sum + delayLeftS(hazard, atM), 0);
+  const left = leftFrom(course, atM);
+  return {
+    place: fix && { lat: fix.lat, lon: fix.lon },
+    headingDeg: isAway
+      ? 0
+      : bearingAlongDeg(course, atM - HEADING_OVER.behindM, atM + HEADING_OVER.aheadM),
+    speedMs: Math.max(speedMs, 0),
+    atM,
+    ...left,
+    remainingS: left.remainingS + delayS,
+    delayS,
+    stepIndex,
+    next: { ...next, inM: next.atM - atM },
+    after: after ? { ...after, inM: after.atM - next.atM } : null,
+    hazard: hazardToShow(hazards, progress),
+    isWrongWay: !isAway && isWrongWay(progress.direction),
+    isBeforeStart: isBeforeStart(progress),
+    wayBack: isAway && fix ? wayBackOf(course, progress) : null,
+  };
+}
