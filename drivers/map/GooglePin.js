@@ -20,6 +20,7 @@ export default function GooglePin(props) {
       coordinate={fromPlace(place)}
       anchor={anchor}
       zIndex={zIndex}
+      opacity={props.opacity ?? 1}
       accessibilityLabel={label}
       tracksViewChanges={drawnLook !== look}
       draggable={Boolean(onMove)}

@@ -27,8 +27,8 @@ import IosTiles from './IosTiles';
  * @property {Function} Area Props: `outline`, `holes`, `fillColor`, `strokeColor`, `strokeWidth`,
  *   `zIndex`.
  * @property {Function} Pin Draws its children at a place. Props: `place`, `anchor` (`{x, y}`, from
- *   0 to 1), `label` for screen readers, `zIndex`, `onPress()`, `onMove(place)` to make it
- *   draggable, and `look`, which must change whenever the children look different.
+ *   0 to 1), `label` for screen readers, `zIndex`, `opacity`, `onPress()`, `onMove(place)` to make
+ *   it draggable, and `look`, which must change whenever the children look different.
  */
 
 const isAndroid = Platform.OS === 'android';

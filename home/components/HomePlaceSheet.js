@@ -1,14 +1,12 @@
 import PlaceSheet from '../../places/components/PlaceSheet';
 import { placeOfBookmark } from '../../places/place';
+import { CLEAR_OF_CHROME } from '../clearance';
 import usePlaceActions from '../hooks/usePlaceActions';
-
-/** What the search field, the chips and the dock cover. */
-const CHROME = { top: 130, bottom: 80 };
 
 export default function HomePlaceSheet({ home, place, onClose }) {
   function handleFocused(bbox) {
     onClose();
-    home.mapRef.current.fit(bbox, CHROME);
+    home.mapRef.current.fit(bbox, CLEAR_OF_CHROME);
   }
 
   return (

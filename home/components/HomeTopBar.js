@@ -1,13 +1,18 @@
 import MapChrome from '../../map/components/MapChrome';
 import RegionEdgeBanner from '../../map/components/RegionEdgeBanner';
+import FocusChip from '../../map/focus/FocusChip';
 import LayersButton from '../../map/picker/LayersButton';
 import PoiChips from '../../places/components/PoiChips';
 import SearchButton from '../../places/components/SearchButton';
 import { Row } from '../../ui/components/layout';
 import OfflineBanner from '../../ui/components/OfflineBanner';
+import { CLEAR_OF_CHROME } from '../clearance';
 import { SEARCH_LABEL } from './HomeSearchPanel';
 
 export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } }) {
+  const handleShow = (bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME);
+  // Opening another sheet would throw the drawing away.
+  if (sheet?.name === 'drawing') return null;
   return (
     <MapChrome>
       <Row>
@@ -15,8 +20,9 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
         <LayersButton onPress={() => open('layers')} />
       </Row>
       {!sheet && <PoiChips filter={poiFilter} />}
+      {!sheet && <FocusChip onShow={handleShow} />}
       <OfflineBanner text="Search and routing need a connection." />
-      {!sheet && <RegionEdgeBanner onShow={(bbox) => mapRef.current.fit(bbox)} />}
+      {!sheet && <RegionEdgeBanner onShow={handleShow} />}
     </MapChrome>
   );
 }

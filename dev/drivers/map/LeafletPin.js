@@ -39,7 +39,9 @@ export default function LeafletPin(props) {
 
   const style = {
     position: 'absolute',
+    display: 'flex',
     width: 'max-content',
+    opacity: props.opacity,
     translate: `${-100 * anchor.x}% ${-100 * anchor.y}%`,
   };
   return createPortal(
