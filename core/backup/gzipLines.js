@@ -97,7 +97,10 @@ export async function openLineReader(file, pace) {
       await readPiece();
     }
     if (linesLastFirst.length > 0) return linesLastFirst.pop();
-    if (checksum !== (await statedChecksum(file))) throw new BackupError('damaged');
+    if (checksum !== (await statedChecksum(file))) {
+      // fflate does not notice a cut that falls between two of its symbols.
+      throw new BackupError(lineStart ? 'cutOff' : 'damaged');
+    }
     if (lineStart) throw new BackupError('foreign');
     return null;
   };

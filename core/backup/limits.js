@@ -12,7 +12,7 @@ const MESSAGES = {
   foreign: 'This file is not a Tarnway backup. Choose one whose name ends in .tarnway.',
   newer: 'This backup was made by a newer version of Tarnway. Update the app, and try again.',
   cutOff: 'This backup is cut off. Copy or download the whole file, and try again.',
-  damaged: 'This backup is damaged. Try another copy of it.',
+  damaged: 'This backup is damaged or incomplete. Try another copy of it.',
   fileTooLarge: 'A backup can be at most 1 GB.',
   itemTooLarge: 'One item is too large for a backup.',
   tooManyItems: 'There are too many items for one backup.',

@@ -10,7 +10,7 @@ export default function AboutCard() {
   const region = useRegion();
   const facts = [
     ['Tarnway', `Version ${appVersion}`],
-    ...(region ? [[`Map of ${region.name}`, region.attribution]] : []),
+    ...(region ? [[`Region: ${region.name}`, region.attribution]] : []),
     [
       'Map credits',
       'OpenStreetMap’s data is under the Open Database License: openstreetmap.org/copyright. The map view and its satellite images are Google’s.',

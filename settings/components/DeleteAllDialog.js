@@ -23,14 +23,14 @@ export default function DeleteAllDialog({ onClose }) {
   return (
     <ConfirmDialog
       title="Delete all data?"
-      text="Your routes, tracks, bookmarks, photos, maps and settings go from this phone for good. Only a backup can bring them back."
+      text="Your routes, tracks, bookmarks, photos, maps and settings go from this phone for good. Back up first if you may want them again."
       action="Delete all"
       isBusy={removing.isPending}
       onConfirm={handleConfirm}
       onClose={onClose}
     >
       {isRecording && (
-        <Banner icon="radio-button-on" text="Your unsaved recording ends, and is deleted too." />
+        <Banner icon="radio-button-on" text="Your unsaved recording ends, and goes too." />
       )}
       {publishedCount > 0 && (
         <SwitchRow
