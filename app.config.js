@@ -42,6 +42,14 @@ module.exports = {
     ],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Tarnway takes the photos that you add to the map.',
+        photosPermission: 'Tarnway reads the photos that you choose to add to the map.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PURPOSE,

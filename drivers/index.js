@@ -9,10 +9,14 @@ import { keyValue } from './keyValue';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { shareText } from './shareText';
 import { sound } from './sound';
 import { speech } from './speech';
 import { tileFiles } from './tileFiles';
+import { toJpeg } from './toJpeg';
+import { uploadJpeg } from './uploadJpeg';
 
 /** Everything that the app needs from the phone. Each driver's file states its contract. */
 export const phoneDrivers = {
@@ -29,8 +33,12 @@ export const phoneDrivers = {
   location,
   map,
   network,
+  photoFiles,
+  photoPicker,
   shareText,
   sound,
   speech,
   tileFiles,
+  toJpeg,
+  uploadJpeg,
 };

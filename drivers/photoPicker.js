@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -11,9 +12,11 @@ import {
  * @property {() => Promise<boolean>} mayUseCamera Prompts, if the system still allows.
  * @property {(source: 'camera' | 'gallery') => Promise<PickedImage | null>} pick Null if the user
  *   chose none.
+ * @property {() => Promise<void>} removeCopies Removes what `pick` and `toJpeg` left in the cache.
  */
 
 const LAUNCHERS = { camera: launchCameraAsync, gallery: launchImageLibraryAsync };
+const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 /** @type {PhotoPickerDriver} */
 export const photoPicker = {
@@ -22,5 +25,10 @@ export const photoPicker = {
   async pick(source) {
     const { canceled, assets } = await LAUNCHERS[source]({ mediaTypes: ['images'], exif: true });
     return canceled ? null : { uri: assets[0].uri, exif: assets[0].exif ?? {} };
+  },
+
+  async removeCopies() {
+    const folders = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name));
+    folders.filter((folder) => folder.exists).forEach((folder) => folder.delete());
   },
 };

@@ -13,6 +13,7 @@ export const STACKING = {
   route: 21,
   track: 31,
   placePin: 40,
+  photoPin: 42,
   bookmarkPin: 45,
   positionPin: 45,
   waypointPin: 50,

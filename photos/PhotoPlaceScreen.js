@@ -25,7 +25,6 @@ export default function PhotoPlaceScreen({ navigation, route }) {
   const [isSearching, setIsSearching] = useState(false);
 
   function handleFound({ lat, lon }) {
-    setIsSearching(false);
     setPlace({ lat, lon });
     mapRef.current.show({ lat, lon });
   }

@@ -33,6 +33,9 @@ const ownPhotoSchema = z.object({
   deviceId: z.string(),
 });
 
+/** The user may have deleted it since the backup, so a restore publishes nothing by itself. */
+const HELD_BACK = { status: 'failed', trouble: 'It came from a backup. Retry to share it.' };
+
 /** The records of the user's own photos, kept in step with their image files. */
 export function createAlbum({ storage, drivers: { photoFiles, newId } }) {
   const collection = storage.collection('photos', ownPhotoSchema);
@@ -102,7 +105,7 @@ export function createAlbum({ storage, drivers: { photoFiles, newId } }) {
       async write(photo, bytes) {
         const localUri = bytes && newFileName();
         if (bytes) await photoFiles.writeBytes(localUri, bytes);
-        return { ...photo, localUri };
+        return { ...photo, localUri, ...(photo.status === 'queued' && HELD_BACK) };
       },
       remove: removeFile,
     }),

@@ -53,6 +53,7 @@ export function createOwnPhotos(parts) {
       const photos = album.list();
       await album.clear();
       photos.forEach(({ id }) => queue.interrupt(id));
+      await drivers.photoPicker.removeCopies();
     },
     usage: {
       label: 'Photos',

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 /** A failed call. Its `code` is the server's own, or `offline` when no usable answer came. */
 export class ApiError extends Error {
@@ -36,6 +36,7 @@ export function createApi({ baseUrl, connection }) {
   return {
     get: (url, { params, signal } = {}) => call({ url, params, signal }),
     post: (url, data, { signal } = {}) => call({ method: 'post', url, data, signal }),
+    delete: (url, headers) => call({ method: 'delete', url, headers }),
     /** One file of many: that it fails says too little to tell `connection`. */
     async getBytes(url) {
       const { data } = await http.get(url, { responseType: 'arraybuffer' });

@@ -2,6 +2,7 @@ import { createGuide } from '../guidance/createGuide';
 import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createTileCache } from '../map/tiles/createTileCache';
+import { createOwnPhotos } from '../photos/createOwnPhotos';
 import { createPoiCache } from '../places/poiCache';
 import { createRecentSearches } from '../places/recentSearches';
 import { createPlanner } from '../planner/createPlanner';
@@ -31,6 +32,7 @@ export function createServices(drivers) {
   const storage = createStorage(drivers, notices);
   const connection = createConnection(drivers.network);
   const api = createApi({ baseUrl: drivers.apiUrl, connection });
+  const queries = createQueries(connection);
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
   const settings = createSettings({ storage, newId: drivers.newId });
@@ -42,7 +44,7 @@ export function createServices(drivers) {
     connection,
     fixStream,
     api,
-    queries: createQueries(connection),
+    queries,
     position: createPosition(drivers.location),
     settings,
     knownRegion: storage.state('region', knownRegionSchema),
@@ -56,6 +58,7 @@ export function createServices(drivers) {
     comparisons: storage.collection('comparisons', comparisonSchema),
     recorder: createRecorder({ drivers, fixStream, tracks, notices }),
     guide: createGuide({ drivers, storage, settings, api, fixStream, notices }),
+    ownPhotos: createOwnPhotos({ drivers, storage, api, connection, queries, notices, settings }),
     recentSearches: createRecentSearches(storage),
     poiCache: createPoiCache({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),

@@ -40,6 +40,7 @@ export function listDataOwners(services) {
     {
       backup: { name: 'comparisons', noun: ['comparison', 'comparisons'], collection: comparisons },
     },
+    services.ownPhotos.dataOwner,
     {
       erase: clearMapCache,
       usage: {

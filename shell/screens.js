@@ -5,6 +5,11 @@ import DetailScreen from '../library/DetailScreen';
 import LibraryScreen from '../library/LibraryScreen';
 import LineMapScreen from '../library/LineMapScreen';
 import TrimScreen from '../library/TrimScreen';
+import OwnPhotosScreen from '../photos/OwnPhotosScreen';
+import PhotoClusterScreen from '../photos/PhotoClusterScreen';
+import PhotoPlaceScreen from '../photos/PhotoPlaceScreen';
+import PhotoScreen from '../photos/PhotoScreen';
+import PhotoUploadScreen from '../photos/PhotoUploadScreen';
 import BookmarksScreen from '../places/BookmarksScreen';
 import PlannerScreen from '../planner/PlannerScreen';
 import RecordingScreen from '../recording/RecordingScreen';
@@ -20,6 +25,11 @@ export const TABS = {
       Planner: { component: PlannerScreen },
       Bookmarks: { component: BookmarksScreen, title: 'Bookmarks' },
       Recording: { component: RecordingScreen },
+      OwnPhotos: { component: OwnPhotosScreen, title: 'Your photos' },
+      PhotoUpload: { component: PhotoUploadScreen, title: 'Share a photo' },
+      PhotoPlace: { component: PhotoPlaceScreen },
+      PhotoCluster: { component: PhotoClusterScreen, title: 'Photos here' },
+      Photo: { component: PhotoScreen, title: 'Photo' },
     },
   },
   LibraryTab: {

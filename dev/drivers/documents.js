@@ -1,16 +1,8 @@
+import { chooseFile } from './chooseFile';
+
 const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 const keepsNoCopy = async () => {};
-
-function chooseFile() {
-  return new Promise((resolve) => {
-    element('input', {
-      type: 'file',
-      onchange: ({ target }) => resolve(target.files[0]),
-      oncancel: () => resolve(null),
-    }).click();
-  });
-}
 
 /** @type {import('../../drivers/documents').DocumentsDriver} */
 export const documents = {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
+import PhotosButton from '../../photos/components/PhotosButton';
 import LiveBar from '../../recording/components/LiveBar';
 import RecordButton from '../../recording/components/RecordButton';
 import RoundButton from '../../ui/components/RoundButton';
@@ -16,6 +17,7 @@ export default function HomeButtons({ home: { mapRef } }) {
   const openRecording = () => navigation.navigate('Recording');
   return (
     <MapChrome bottom={0}>
+      <PhotosButton onPress={() => navigation.navigate('OwnPhotos')} />
       <RoundButton
         icon="bookmarks-outline"
         label="Bookmarks"

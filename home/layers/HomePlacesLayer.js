@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { bookmarkSpot } from '@tarnway/core/places/bookmarkIndex';
 import { pinZoom } from '@tarnway/core/places/pinGroups';
 import { MAX_ZOOM } from '../../map/camera';
+import PhotoLayer from '../../photos/layers/PhotoLayer';
 import BookmarkLayer from '../../places/layers/BookmarkLayer';
 import ChosenPlaceLayer from '../../places/layers/ChosenPlaceLayer';
 import DrawnAreaLayer from '../../places/layers/DrawnAreaLayer';
@@ -35,6 +36,7 @@ export default function HomePlacesLayer({ home }) {
   return (
     <>
       <PoiLayer filter={poiFilter} onPress={select} />
+      <PhotoLayer onZoom={(camera) => mapRef.current.move(camera)} />
       <BookmarkLayer onPress={select} onPressCluster={handlePressCluster} />
       {sheet?.place && <ChosenPlaceLayer place={sheet.place} />}
     </>

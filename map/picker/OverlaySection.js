@@ -11,6 +11,7 @@ export default function OverlaySection() {
       <Column $gap={0}>
         <OverlayRow overlay="roads" icon="material:signpost" hint="Made for the satellite map" />
         <OverlayRow overlay="pois" icon="material:place" />
+        <OverlayRow overlay="photos" icon="material:photo-camera" />
         <OverlayRow
           overlay="slope"
           icon="material:landslide"

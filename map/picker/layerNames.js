@@ -7,4 +7,5 @@ export const LAYER_NAMES = {
   roads: 'Roads and labels',
   slope: 'Slope angle',
   pois: 'Points of interest',
+  photos: 'Photos',
 };

@@ -1,26 +1,37 @@
 import styled from 'styled-components/native';
-import LocationNeededDialog from '../../map/components/LocationNeededDialog';
+import { useServices } from '../../services/ServicesContext';
 import Button from '../../ui/components/Button';
+import ConfirmDialog from '../../ui/components/ConfirmDialog';
 import { Wrap } from '../../ui/components/layout';
 import { color, space } from '../../ui/theme';
 import usePhotoPicking from '../hooks/usePhotoPicking';
 
 /** The camera and gallery buttons. `onPicked` gets a PhotoDraft. */
 export default function AddPhotoBar({ onPicked }) {
+  const { drivers } = useServices();
   const { pick, busySource, isCameraRefused, dismissRefusal } = usePhotoPicking(onPicked);
   const picking = (source) => ({
     isBusy: busySource === source,
     disabled: Boolean(busySource),
     onPress: () => pick(source),
   });
+
+  function handleOpenSettings() {
+    dismissRefusal();
+    drivers.location.openSettings();
+  }
+
   return (
     <Frame>
       <Wide kind="secondary" icon="images-outline" label="Gallery" {...picking('gallery')} />
       <Wide icon="camera" label="Take photo" {...picking('camera')} />
       {isCameraRefused && (
-        <LocationNeededDialog
+        <ConfirmDialog
           title="The camera is off"
           text="To take a photo, Tarnway needs the camera. Allow it in the phone’s settings."
+          kind="primary"
+          action="Open settings"
+          onConfirm={handleOpenSettings}
           onClose={dismissRefusal}
         />
       )}

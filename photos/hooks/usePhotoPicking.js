@@ -19,6 +19,7 @@ export default function usePhotoPicking(onPicked) {
     const isJustTaken = source === 'camera';
     if (isJustTaken && !(await drivers.photoPicker.mayUseCamera()))
       return { isCameraRefused: true };
+    await drivers.photoPicker.removeCopies();
     const picked = await drivers.photoPicker.pick(source);
     if (!picked) return {};
     const image = await drivers.toJpeg(picked.uri, {

@@ -31,7 +31,13 @@ export function launchHeadless() {
  * The entry runs once for each test file, so its tests share what is stored.
  */
 export async function launchApp() {
-  Object.assign(answers, { '/region': REGION, '/health': null, '/pois': [], ...answers });
+  Object.assign(answers, {
+    '/region': REGION,
+    '/health': null,
+    '/pois': [],
+    '/photos': [],
+    ...answers,
+  });
   if (!Root) launchHeadless();
   render(<Root />);
   await screen.findByText(REGION.attribution);
