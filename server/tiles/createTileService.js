@@ -25,6 +25,8 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     workerData: { file: region.file, info: region.info, grid: region.terrain.grid, styles },
     minThreads: threads,
     maxThreads: threads,
+    // Otherwise a thread's event loop never turns, and the canvas's native memory is never freed.
+    atomics: 'disabled',
   });
   const router = createTileRouter({
     prefix,

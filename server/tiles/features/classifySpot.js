@@ -61,6 +61,10 @@ function textOf(kind, tags, heightM) {
   return [name, heightM === null ? '' : Math.round(heightM)].join('\n').trimEnd();
 }
 
+const FIRST_NAMELESS_ZOOM = 14;
+
+const firstZoomOf = (kind, { name }) => Math.max(SPOTS[kind].zoom, name ? 0 : FIRST_NAMELESS_ZOOM);
+
 /** A capital is named before a neighbour of up to this many times its size. */
 const CAPITAL_WEIGHT = 10;
 
@@ -75,12 +79,12 @@ const weightOfTown = ({ population, capital }) =>
 export function classifySpot(tags, groundM) {
   const kind = spotKindOf(tags);
   if (!kind) return undefined;
-  const { zoom, hasSymbol, showsHeight } = SPOTS[kind];
+  const { hasSymbol, showsHeight } = SPOTS[kind];
   const heightM = showsHeight ? taggedHeightM(tags) : null;
   const text = textOf(kind, tags, heightM);
   if (!text && !hasSymbol) return undefined;
   const size = showsHeight ? (heightM ?? groundM) : weightOfTown(tags);
-  return { traits: { kind, zoom }, text, rank: Math.max(size | 0, 0) };
+  return { traits: { kind, zoom: firstZoomOf(kind, tags) }, text, rank: Math.max(size | 0, 0) };
 }
 
 /** An area is named from the zoom at which it is about `fromPx` across. */

@@ -69,7 +69,7 @@ function plainMarksOf(tags, level) {
   const { kind, zoom, nameKind, nameZoom } = found;
   const text = nameKind && mapNameOf(tags);
   return [
-    kind && { traits: { kind, zoom, level, seasonal: isSet(tags.intermittent) } },
+    kind && { traits: { kind, zoom, level, seasonal: Boolean(isSet(tags.intermittent)) } },
     text && { traits: { kind: nameKind, zoom: nameZoom }, text },
   ];
 }

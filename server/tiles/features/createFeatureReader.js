@@ -51,8 +51,9 @@ export function createFeatureReader(db) {
       return (pixelBox, view) => {
         const box = pixelBox.map((side) => side * unitsPerPixel(view.zoom));
         const found = [];
-        for (const bundle of shelves(shelf)(box, view.zoom))
+        for (const bundle of shelves(shelf)(box, view.zoom)) {
           bundle.collect(wanted, box, view, found);
+        }
         return found;
       };
     },

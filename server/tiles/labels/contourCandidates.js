@@ -20,9 +20,8 @@ function settleOn(surface, heightM, { x, y }, stepsLeft = MOST_STEPS) {
   const gap = (heightM + CONTOUR_LIFT_M - here) / rise;
   if (stepsLeft === 0 || !(Math.abs(gap) < SEED_SPACING_PX)) return null;
   const next = { x: x + (gap * eastRise) / rise, y: y + (gap * southRise) / rise };
-  if (Math.abs(gap) < CLOSE_ENOUGH_PX)
-    return { ...next, cos: -southRise / rise, sin: eastRise / rise };
-  return settleOn(surface, heightM, next, stepsLeft - 1);
+  if (Math.abs(gap) >= CLOSE_ENOUGH_PX) return settleOn(surface, heightM, next, stepsLeft - 1);
+  return { ...next, cos: -southRise / rise, sin: eastRise / rise };
 }
 
 function layOutOnContour(row, look, surface, heightM, middle) {

@@ -84,8 +84,8 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
     const { layout, look, x, y } = candidate;
     if (!layout) return false;
     const { bounds } = layout;
-    if (!encloses(regionBox, bounds) || !encloses(squareAround(x, y, MOST_REACH_PX), bounds))
-      return false;
+    if (!encloses(regionBox, bounds)) return false;
+    if (!encloses(squareAround(x, y, MOST_REACH_PX), bounds)) return false;
     const lists = new Set([
       ...candidatesAround(bounds, MOST_REACH_PX),
       ...candidatesAround([x, y, x, y], look.apart),

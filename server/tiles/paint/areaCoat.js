@@ -1,8 +1,9 @@
-import { fillRings } from '../raster/fills.js';
+import { fillAreas, texturedBrush } from '../raster/fills.js';
 import { inkOf } from '../raster/pixels.js';
 import { inkTrace, traceLines } from '../raster/strokes.js';
+import { remember } from '../remember.js';
 import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
-import { textureMask } from './textures.js';
+import { drawTexture } from './textures.js';
 
 /**
  * @typedef {object} Fill
@@ -11,14 +12,12 @@ import { textureMask } from './textures.js';
  * @property {{name: string, color: string, minZoom: number}} [texture] Named in textures.js.
  */
 
+/** An edge can show on a tile that its area just misses. */
+const MARGIN_PX = 4;
+
 function brushOf({ color, texture }, zoom) {
   const isTextured = texture && zoom >= texture.minZoom;
-  return {
-    ink: inkOf(color),
-    texture: isTextured
-      ? { mask: textureMask(texture.name), color: inkOf(texture.color).color }
-      : null,
-  };
+  return isTextured ? texturedBrush(drawTexture(texture, color)) : color;
 }
 
 /**
@@ -35,8 +34,7 @@ export function areaCoat({ fills, shore, outline }, { zoom, features }) {
     Object.hasOwn(fills, traits.kind) &&
     zoom >= Math.max(traits.zoom, fills[traits.kind].minZoom ?? 0);
   const areasIn = features.select('areas', isShown);
-  const brushes = new Map(Object.entries(fills).map(([kind, fill]) => [kind, brushOf(fill, zoom)]));
-  const margin = 2 * PIXELS_PER_POINT;
+  const brushOfKind = remember((kind) => brushOf(fills[kind], zoom));
 
   function paintEdges(pixels, areas, edge) {
     if (!edge || zoom < edge.minZoom) return;
@@ -45,13 +43,10 @@ export function areaCoat({ fills, shore, outline }, { zoom, features }) {
   }
 
   return ({ pixels, view }) => {
-    const areas = areasIn(boxOfView(view, margin), view);
-    if (brushes.size > 1) areas.sort((a, b) => b.rank - a.rank);
+    const areas = areasIn(boxOfView(view, MARGIN_PX), view).sort((a, b) => b.rank - a.rank);
+    if (areas.length === 0) return;
     paintEdges(pixels, areas, shore);
-    for (const { traits, parts } of areas) {
-      const { ink, texture } = brushes.get(traits.kind);
-      fillRings(pixels, parts, ink, texture);
-    }
+    fillAreas(pixels, areas, brushOfKind);
     paintEdges(pixels, areas, outline);
   };
 }

@@ -1,8 +1,8 @@
-import { Path2D } from '@napi-rs/canvas';
-import { TEXTURE_PIXELS } from '../raster/fills.js';
-import { drawMask } from '../raster/stamps.js';
-import { remember } from '../remember.js';
+import { createCanvas, Path2D } from '@napi-rs/canvas';
 import { scatter } from '../scatter.js';
+
+/** The side of a texture. It divides a tile's, so textures run on from one tile to the next. */
+const TEXTURE_PIXELS = 128;
 
 const circle = (r) => `M${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
@@ -39,12 +39,22 @@ function drawMark(context, { mark, pen, across, stray = 0, vary = 0, turn = 0 },
   context.restore();
 }
 
-export const textureMask = remember((name) => {
+/** A square of marks on a ground colour, which can be repeated without a seam. */
+export function drawTexture({ name, color }, ground) {
   const texture = TEXTURES[name];
-  return drawMask(TEXTURE_PIXELS, TEXTURE_PIXELS, (context) => {
-    for (let row = -1; row <= texture.across; row++) {
-      for (let column = -1; column <= texture.across; column++)
-        drawMark(context, texture, column, row);
-    }
+  const context = createCanvas(TEXTURE_PIXELS, TEXTURE_PIXELS).getContext('2d');
+  context.fillStyle = ground;
+  context.fillRect(0, 0, TEXTURE_PIXELS, TEXTURE_PIXELS);
+  Object.assign(context, {
+    fillStyle: color,
+    strokeStyle: color,
+    lineCap: 'round',
+    lineJoin: 'round',
   });
-});
+  for (let row = -1; row <= texture.across; row++) {
+    for (let column = -1; column <= texture.across; column++) {
+      drawMark(context, texture, column, row);
+    }
+  }
+  return context.canvas;
+}

@@ -20,7 +20,7 @@ const FRACTION_BITS = 16;
 const ONE_GRAIN = 1 << FRACTION_BITS;
 
 /** How much of each pixel a drawing covers, up to 255, row by row. */
-export function drawMask(width, height, draw) {
+function drawMask(width, height, draw) {
   const context = createCanvas(width, height).getContext('2d');
   context.lineJoin = 'round';
   context.lineCap = 'round';

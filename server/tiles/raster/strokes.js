@@ -1,5 +1,6 @@
 // Lines are drawn by each pixel's distance from their middle. That gives round joins for nothing,
 // lets a road and its casing share one pass, and makes a pixel the same whichever tile it is in.
+// The canvas takes several times as long over the same roads.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { blend, FULL, shareOf } from './pixels.js';
 
@@ -60,10 +61,8 @@ function traceSegment(xy, at, reach, dashes, travelled) {
     for (let x = Math.ceil(Math.max(middle - halfSpan, left)) | 0; x <= last; x++) {
       const along = (x - startX) * cos + down * sin;
       const across = (x - startX) * sin - down * cos;
-      let gap = Math.abs(across);
-      if (along < 0) gap = Math.sqrt(across * across + along * along);
-      else if (along > length)
-        gap = Math.sqrt(across * across + (along - length) * (along - length));
+      const pastEnd = along < 0 ? -along : along - length;
+      const gap = pastEnd > 0 ? Math.sqrt(across * across + pastEnd * pastEnd) : Math.abs(across);
       let depth = ((reach - gap) * FULL) | 0;
       if (dashes !== null) {
         const step = (Math.abs(travelled + along) * DASH_STEPS_PER_PIXEL) | 0;

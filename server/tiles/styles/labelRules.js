@@ -26,7 +26,7 @@ export function towns({ place }) {
   return [
     town('city', { 6: 10.5, 10: 13.5, 13: 17 }, { maxZoom: 14 }),
     town('town', { 8: 10, 11: 11.5, 14: 15.5 }, { maxZoom: 15 }),
-    town('village', { 10: 10, 15: 14 }, { maxZoom: 13, face: 'medium', padding: 4 }),
+    town('village', { 10: 10, 15: 14 }, { maxZoom: 13, face: 'medium' }),
     town('village', { 10: 10, 15: 14 }, { minZoom: 14, maxZoom: 16 }),
   ];
 }

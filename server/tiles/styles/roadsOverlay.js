@@ -10,7 +10,7 @@ export const roadsOverlay = {
     {
       type: 'lines',
       rules: [
-        thin({ kind: 'path', closed: false }, ROADS.footpath, { minZoom: 14 }),
+        thin({ kind: ['path', 'cycleway'], closed: false }, ROADS.footpath, { minZoom: 14 }),
         thin({ kind: 'track' }, ROADS.track, { minZoom: 14 }),
         ...roads(ROADS),
       ].map((rule) => ({
