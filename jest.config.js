@@ -12,6 +12,7 @@ const UNCOMPILED = [
   'flatbush',
   'flatqueue',
   'kdbush',
+  'pbf',
   'supercluster',
 ];
 

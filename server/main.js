@@ -24,7 +24,8 @@ async function serve() {
   const settings = readSettings(process.env);
   const region = openRegion(settings.dataDir);
   const logger = pino({ level: settings.logLevel });
-  const { app, close } = createApp({ region, settings, logger });
+  const { app, warmUp, close } = createApp({ region, settings, logger });
+  await warmUp();
   // The listeners stay, because under npm one Ctrl-C arrives twice.
   const stopSignal = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 

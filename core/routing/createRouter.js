@@ -17,11 +17,13 @@ import { rateWays } from './profiles/rateWays.js';
  * @property {(lane: number) => import('./profiles/rateWays.js').Rating} ratingOf
  */
 
+const countUnrouted = (legs) => legs.filter(({ remark }) => remark?.unrouted).length;
+
 /**
  * Plans routes for one activity under one choice of options. Keep it for as long as those stay.
  *
  * @example
- * const network = prepareNetwork(graph, chooseNetwork(request));
+ * const network = finishJob(prepareNetwork(graph, chooseNetwork(request)));
  * const answer = createRouter({ graph, network, terrain }).plan(request.waypoints);
  */
 export function createRouter({ graph, network, terrain }) {
@@ -29,7 +31,7 @@ export function createRouter({ graph, network, terrain }) {
   const profile = PROFILES[activity];
   const ratingOf = rateWays(graph, profile, options);
   const setting = { graph, network, activity, profile, ratingOf };
-  const snap = createSnapper(setting);
+  const { snap, leaveTraps } = createSnapper(setting);
   const search = createSearch(network.hierarchy);
 
   function whyNoCourse(fromSpot, toSpot) {
@@ -54,15 +56,22 @@ export function createRouter({ graph, network, terrain }) {
     return { course, start, end: courseEnd(graph, lanes[lanes.length - 1], toAt, to) };
   }
 
+  function solveLegs(waypoints) {
+    const solveVia = (spots) =>
+      waypoints.slice(1).map((to, i) => solveLeg(waypoints[i], to, spots[i], spots[i + 1]));
+    const spots = snap(waypoints);
+    const first = solveVia(spots);
+    if (countUnrouted(first) === 0) return first;
+    const second = solveVia(leaveTraps(waypoints, spots));
+    return countUnrouted(second) < countUnrouted(first) ? second : first;
+  }
+
   /**
    * @param {import('./routeRequest.js').Waypoint[]} waypoints
    * @returns {import('./routeAnswer.js').RouteAnswer}
    */
   function plan(waypoints) {
-    const spots = snap(waypoints);
-    const solved = waypoints
-      .slice(1)
-      .map((to, i) => solveLeg(waypoints[i], to, spots[i], spots[i + 1]));
+    const solved = solveLegs(waypoints);
     const geometry = solved[0].start ? [solved[0].start] : [];
 
     /** A straight leg runs through its own waypoints, and joins up with the ways beside them. */

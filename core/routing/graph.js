@@ -1,3 +1,5 @@
+import Flatbush from 'flatbush';
+
 /**
  * Every way that any activity can use. It is plain data, so it can be stored, downloaded and posted
  * to a worker.
@@ -15,15 +17,15 @@
  * @property {number[][]} bans Sequences of lanes that cars may not drive one after the other.
  * @property {Uint32Array} edgeWays Indexes into `ways`.
  * @property {Uint32Array} edgeNames Indexes into `names`.
- * @property {Float32Array} edgeLengthsM
+ * @property {Uint32Array} edgeLengthsCm
  * @property {Uint8Array} edgeBoxes A Flatbush index of the edges.
  * @property {Uint32Array} pointStarts Where each edge's points start. They include both its ends.
  * @property {Int32Array} lons In GRAPH_UNITS_PER_DEGREE, like `lats`.
  * @property {Int32Array} lats
- * @property {Float32Array} heightsM NaN where unknown.
+ * @property {Int32Array} heightsDm NO_HEIGHT where unknown.
  * @property {Uint32Array} laneOrigins The junction that each lane leaves.
  * @property {Uint8Array} laneBearings The direction in which it leaves, in BEARING_STEP_DEG.
- * @property {Float32Array} laneAscentsM
+ * @property {Uint32Array} laneAscentsCm
  * @property {Uint32Array} exitStarts Where each junction's exits start.
  * @property {Uint32Array} exits The lanes that leave each junction.
  * @property {Uint8Array} junctionHurdles Indexes into `hurdles`.
@@ -32,6 +34,9 @@
 /** About 10 cm. */
 export const GRAPH_UNITS_PER_DEGREE = 1e6;
 export const BEARING_STEP_DEG = 2;
+export const CM_PER_M = 100;
+export const DM_PER_M = 10;
+export const NO_HEIGHT = -(2 ** 20);
 
 /** Where there is terrain, points are at most this far apart: 30 m, less room for rounding. */
 export const POINT_SPACING_M = 29.5;
@@ -61,4 +66,11 @@ export function originPoint({ pointStarts }, lane) {
 export function turnDeg({ laneBearings }, fromLane, toLane) {
   const steps = laneBearings[toLane] - laneBearings[oppositeLane(fromLane)];
   return ((steps * BEARING_STEP_DEG + 360) % 360) - 180;
+}
+
+/** @returns {(box: number[]) => number[]} Finds the edges that may touch a box in graph units. */
+export function openEdgeIndex({ edgeBoxes }) {
+  if (edgeBoxes.length === 0) return () => [];
+  const index = Flatbush.from(edgeBoxes.buffer);
+  return (box) => index.search(...box);
 }

@@ -1,43 +1,30 @@
 import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
+import { PbfReader, PbfWriter } from 'pbf';
+import { asStage, inBatches } from '../jobs/runInSlices.js';
 
 /**
- * A graph as one run of bytes: its format version, the size of a JSON header, the header, and then
- * each array. Reading it copies none of the arrays.
+ * A graph as one run of bytes: its format version, a JSON header, the index of its edges, and then
+ * each array. An array holds the step from each value to the next, which mostly fits in a byte.
  */
-const FORMAT_VERSION = 1;
-const PREAMBLE_BYTES = 8;
+const FORMAT_VERSION = 2;
+const VALUES_PER_BATCH = 20_000;
 
 const ARRAY_TYPES = {
   edgeWays: Uint32Array,
   edgeNames: Uint32Array,
-  edgeLengthsM: Float32Array,
-  edgeBoxes: Uint8Array,
+  edgeLengthsCm: Uint32Array,
   pointStarts: Uint32Array,
   lons: Int32Array,
   lats: Int32Array,
-  heightsM: Float32Array,
+  heightsDm: Int32Array,
   laneOrigins: Uint32Array,
   laneBearings: Uint8Array,
-  laneAscentsM: Float32Array,
+  laneAscentsCm: Uint32Array,
   exitStarts: Uint32Array,
   exits: Uint32Array,
   junctionHurdles: Uint8Array,
 };
-
-/** Flatbush wants its bytes to start at a multiple of 8. */
-const aligned = (offset) => Math.ceil(offset / 8) * 8;
-
-/** Where each array lies in the file, and how long the file is. */
-function layOut(headerBytes, lengths) {
-  let end = PREAMBLE_BYTES + headerBytes;
-  const sections = Object.entries(ARRAY_TYPES).map(([name, ArrayType]) => {
-    const start = aligned(end);
-    end = start + lengths[name] * ArrayType.BYTES_PER_ELEMENT;
-    const viewIn = (bytes) => new ArrayType(bytes.buffer, bytes.byteOffset + start, lengths[name]);
-    return { name, viewIn };
-  });
-  return { sections, size: end };
-}
+const ARRAY_NAMES = Object.keys(ARRAY_TYPES);
 
 /** JSON leaves undefined fields out, and engines read records of many shapes several times slower. */
 function withSameFields(records) {
@@ -46,36 +33,52 @@ function withSameFields(records) {
   return records.map((record) => ({ ...blank, ...record }));
 }
 
+function writeArray(writer, values) {
+  writer.writeVarint(values.length);
+  for (let i = 0, last = 0; i < values.length; last = values[i++]) {
+    writer.writeSVarint(values[i] - last);
+  }
+}
+
+function* readArray(reader, ArrayType) {
+  const values = new ArrayType(reader.readVarint());
+  yield* inBatches(values.length, VALUES_PER_BATCH, (start, end) => {
+    let value = start > 0 ? values[start - 1] : 0;
+    for (let i = start; i < end; i++) values[i] = value += reader.readSVarint();
+  });
+  return values;
+}
+
 /** @type {(graph: import('./graph.js').Graph) => Uint8Array} */
 export function encodeGraph(graph) {
   const { bbox, ways, hurdles, names, bans } = graph;
-  const arrayNames = Object.keys(ARRAY_TYPES);
-  const lengths = Object.fromEntries(arrayNames.map((name) => [name, graph[name].length]));
-  const json = JSON.stringify({ lengths, bbox, ways, hurdles, names, bans });
-  const header = new TextEncoder().encode(json);
-  const { sections, size } = layOut(header.length, lengths);
-
-  const bytes = new Uint8Array(size);
-  new Uint32Array(bytes.buffer, 0, 2).set([FORMAT_VERSION, header.length]);
-  bytes.set(header, PREAMBLE_BYTES);
-  for (const { name, viewIn } of sections) viewIn(bytes).set(graph[name]);
-  return bytes;
+  const writer = new PbfWriter();
+  writer.writeVarint(FORMAT_VERSION);
+  writer.writeBytes(new TextEncoder().encode(JSON.stringify({ bbox, ways, hurdles, names, bans })));
+  writer.writeBytes(graph.edgeBoxes);
+  for (const name of ARRAY_NAMES) writeArray(writer, graph[name]);
+  return writer.finish();
 }
 
 /**
- * @param {Uint8Array} bytes They must start at a multiple of 8 within their buffer.
- * @returns {import('./graph.js').Graph}
+ * @param {Uint8Array} bytes
+ * @returns {import('../jobs/runInSlices.js').Job<import('./graph.js').Graph>}
  */
-export function decodeGraph(bytes) {
-  const [version, headerBytes] = new Uint32Array(bytes.buffer, bytes.byteOffset, 2);
+export function* decodeGraph(bytes) {
+  const reader = new PbfReader(bytes);
+  const version = reader.readVarint();
   if (version !== FORMAT_VERSION) {
     throw new Error(
       `The routing graph has format ${version}, and this Tarnway reads format ${FORMAT_VERSION}.`,
     );
   }
-  const header = bytes.slice(PREAMBLE_BYTES, PREAMBLE_BYTES + headerBytes);
-  const { lengths, ...tables } = JSON.parse(new TextDecoder().decode(header));
-  const { sections } = layOut(headerBytes, lengths);
-  const arrays = sections.map(({ name, viewIn }) => [name, viewIn(bytes)]);
-  return { ...tables, ways: withSameFields(tables.ways), ...Object.fromEntries(arrays) };
+  const graph = JSON.parse(new TextDecoder().decode(new Uint8Array(reader.readBytes())));
+  graph.ways = withSameFields(graph.ways);
+  graph.edgeBoxes = new Uint8Array(reader.readBytes());
+  const share = 1 / ARRAY_NAMES.length;
+  for (const [i, name] of ARRAY_NAMES.entries()) {
+    graph[name] = yield* asStage(readArray(reader, ARRAY_TYPES[name]), i * share, (i + 1) * share);
+  }
+  if (reader.pos !== bytes.length) throw new Error('The routing graph is damaged.');
+  return graph;
 }

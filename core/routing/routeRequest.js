@@ -32,6 +32,18 @@ export const DEFAULT_OPTIONS = {
   car: {},
 };
 
+export const OPTION_VALUES = {
+  maxSacScale: [1, 2, 3, 4, 5, 6],
+  viaFerrata: [false, true],
+  maxMtbScale: [0, 1, 2, 3, 4, 5, 6],
+  avoidUnpaved: [false, true],
+};
+
+const optionSchemas = Object.entries(OPTION_VALUES).map(([name, values]) => [
+  name,
+  z.literal(values).optional(),
+]);
+
 const waypointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
@@ -44,13 +56,5 @@ export const routeRequestSchema = z.object({
     .array(waypointSchema)
     .min(MIN_WAYPOINTS, `A route needs at least ${MIN_WAYPOINTS} waypoints`)
     .max(MAX_WAYPOINTS, `A route has at most ${MAX_WAYPOINTS} waypoints`),
-  options: z
-    .strictObject({
-      maxSacScale: z.int().min(1).max(6),
-      viaFerrata: z.boolean(),
-      maxMtbScale: z.int().min(0).max(6),
-      avoidUnpaved: z.boolean(),
-    })
-    .partial()
-    .optional(),
+  options: z.strictObject(Object.fromEntries(optionSchemas)).optional(),
 });

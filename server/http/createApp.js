@@ -25,7 +25,8 @@ const ONE_ROUND_TRIP_BYTES = 14_000;
  * @param {import('../region/openRegion.js').Region} parts.region The caller closes it.
  * @param {import('../settings.js').Settings} parts.settings
  * @param {import('pino').Logger} [parts.logger]
- * @returns {{app: import('express').Express, close: () => Promise<void>}} `close` ends the workers.
+ * @returns {{app: import('express').Express, warmUp: Function, close: () => Promise<void>}}
+ *   `warmUp` does now what first requests would have to wait for, and `close` ends the workers.
  */
 export function createApp({ region, settings, logger = pino({ level: settings.logLevel }) }) {
   const photos = createPhotoService(settings);
@@ -60,5 +61,5 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
     photos.close();
     await Promise.all([tiles.close(), routing.close()]);
   }
-  return { app, close };
+  return { app, warmUp: routing.warmUp, close };
 }

@@ -3,14 +3,18 @@ import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
 import { lineLengthM } from '@tarnway/core/geo/distance';
 import { createRouter } from '@tarnway/core/routing/createRouter';
-import { decodeGraph } from '@tarnway/core/routing/graphFile';
-import { chooseNetwork } from '@tarnway/core/routing/network/prepareNetwork';
+import { chooseNetwork, listChoices } from '@tarnway/core/routing/network/choices';
 import { routeRequestSchema } from '@tarnway/core/routing/routeRequest';
+import { HttpError } from '../http/HttpError.js';
 import { validate } from '../http/validate.js';
-import { readGraphBytes } from './storedGraph.js';
+import { routeJson } from './routeJson.js';
+import { share } from './share.js';
+import { readGraph } from './storedGraph.js';
 
-/** Every activity with its usual options, and a few other choices beside them. */
-const NETWORKS_KEPT = 12;
+/** The networks are kept within this, unless a region is too large for even the fewest. */
+const NETWORK_MEMORY_BYTES = 2 ** 30;
+const NETWORK_BYTES_PER_EDGE = 130;
+const FEWEST_NETWORKS = 9;
 
 /**
  * A route takes time in proportion to its length. Up to this distance as the crow flies it takes a
@@ -18,45 +22,61 @@ const NETWORKS_KEPT = 12;
  */
 const QUICK_ROUTE_M = 100_000;
 
+export const MOST_WAITING_TASKS = 40;
+const RETRY_AFTER_S = 2;
 const WORKER_THREADS = 2;
 const WORKER_IDLE_MS = 60_000;
 
 /** `POST /route`. Whatever takes long runs in worker threads, and holds up no other request. */
 export function createRoutingService({ region }) {
   const { terrain } = region;
-  const graphBytes = readGraphBytes(region.db);
-  const graph = decodeGraph(graphBytes);
+  const graph = share(readGraph(region.db));
   const workers = new Piscina({
     filename: new URL('routingWorker.js', import.meta.url).href,
-    workerData: { graphBytes, terrainGrid: terrain.grid },
+    workerData: { graph, terrainGrid: terrain.grid },
     minThreads: 1,
     maxThreads: WORKER_THREADS,
     idleTimeout: WORKER_IDLE_MS,
   });
 
+  function inWorker(name, task) {
+    if (workers.queueSize < MOST_WAITING_TASKS) return workers.run(task, { name });
+    throw new HttpError(503, 'busy', 'Too many routes are waiting to be planned. Try again soon.');
+  }
+
+  const fitting = NETWORK_MEMORY_BYTES / (graph.edgeWays.length * NETWORK_BYTES_PER_EDGE);
+  const likelyChoices = listChoices().slice(0, Math.max(fitting, FEWEST_NETWORKS));
   const planners = new LRUCache({
-    max: NETWORKS_KEPT,
+    max: likelyChoices.length,
     // A request that waits for a network gets it, even if others have pushed it out by then.
     ignoreFetchAbort: true,
     async fetchMethod(choiceJson) {
-      const network = await workers.run(JSON.parse(choiceJson), { name: 'prepare' });
+      const network = await inWorker('prepare', JSON.parse(choiceJson));
       return { network, ...createRouter({ graph, network, terrain }) };
     },
   });
+  const plannerFor = (choice) => planners.fetch(JSON.stringify(choice));
 
   async function answerAsJson({ waypoints, ...wishes }) {
-    const { network, plan } = await planners.fetch(JSON.stringify(chooseNetwork(wishes)));
+    const { network, plan } = await plannerFor(chooseNetwork(wishes));
     const isQuick = lineLengthM(waypoints.map(({ lon, lat }) => [lon, lat])) <= QUICK_ROUTE_M;
-    return isQuick
-      ? JSON.stringify(plan(waypoints))
-      : workers.run({ network, waypoints }, { name: 'planAsJson' });
+    return isQuick ? routeJson(plan(waypoints)) : inWorker('planAsJson', { network, waypoints });
   }
 
   const router = Router().post('/route', async (request, response) => {
-    const json = await answerAsJson(validate(routeRequestSchema, request.body));
+    const json = await answerAsJson(validate(routeRequestSchema, request.body)).catch((error) => {
+      if (error.code === 'busy') response.setHeader('Retry-After', RETRY_AFTER_S);
+      throw error;
+    });
     // `send` would hash the whole answer for an ETag, which is of no use on a POST.
     response.type('json').end(json);
   });
 
-  return { router, close: () => workers.destroy() };
+  return {
+    router,
+    graph,
+    /** Prepares the networks that are kept, so that no request has to wait for one. */
+    warmUp: () => Promise.all(likelyChoices.toReversed().map(plannerFor)),
+    close: () => workers.destroy(),
+  };
 }

@@ -1,4 +1,5 @@
-import { encodeGraph } from '@tarnway/core/routing/graphFile';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import { decodeGraph, encodeGraph } from '@tarnway/core/routing/graphFile';
 import { readBlob, writeBlob } from '../region/blobs.js';
 import { buildGraph } from './graph/buildGraph.js';
 
@@ -11,5 +12,5 @@ export function storeRoutingGraph({ db, extract, terrain }) {
   return { routableEdges: graph.edgeWays.length, bannedTurns: graph.bans.length };
 }
 
-/** The encoded graph, in memory that worker threads can share. */
-export const readGraphBytes = (db) => readBlob(db, BLOB_NAME);
+/** @returns {import('@tarnway/core/routing/graph').Graph} */
+export const readGraph = (db) => finishJob(decodeGraph(readBlob(db, BLOB_NAME)));

@@ -1,8 +1,10 @@
 // Small maps to route on, drawn in metres east and north of one spot.
 import { longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { createRouter } from '@tarnway/core/routing/createRouter';
 import { decodeGraph, encodeGraph } from '@tarnway/core/routing/graphFile';
-import { chooseNetwork, prepareNetwork } from '@tarnway/core/routing/network/prepareNetwork';
+import { chooseNetwork } from '@tarnway/core/routing/network/choices';
+import { prepareNetwork } from '@tarnway/core/routing/network/prepareNetwork';
 import { readExtract } from '@tarnway/server/region/extract/readExtract';
 import { buildGraph } from '@tarnway/server/routing/graph/buildGraph';
 import { regionSources } from './testRegion.mjs';
@@ -38,10 +40,11 @@ export const inMetres = (draw) => (sketch) =>
 export async function routingMap(draw, heightAt = () => null) {
   const terrain = { heightAt: (lon, lat) => heightAt(...toMetres([lon, lat])) };
   const { extract } = regionSources({ bbox: MAP_BBOX, draw: inMetres(draw) });
-  const graph = decodeGraph(encodeGraph(buildGraph(await readExtract(extract), terrain)));
+  const bytes = encodeGraph(buildGraph(await readExtract(extract), terrain));
+  const graph = finishJob(decodeGraph(bytes));
 
   function plan(activity, points, options) {
-    const network = prepareNetwork(graph, chooseNetwork({ activity, options }));
+    const network = finishJob(prepareNetwork(graph, chooseNetwork({ activity, options })));
     return createRouter({ graph, network, terrain }).plan(waypointsAt(points));
   }
   return { graph, plan };

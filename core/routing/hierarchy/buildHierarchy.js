@@ -1,3 +1,5 @@
+import { asStage } from '../../jobs/runInSlices.js';
+import { forEachIndex } from '../forEachIndex.js';
 import { NONE } from '../graph.js';
 import { groupByKey } from '../groupByKey.js';
 
@@ -38,7 +40,7 @@ function insertSorted(list, start, value) {
 }
 
 /** A vertex links to its own higher neighbours, and to those of each vertex whose parent it is. */
-function findLinks({ vertexCount, tails, heads }) {
+function* findLinks({ vertexCount, tails, heads }) {
   const lowerEnds = tails.map((tail, arc) => Math.min(tail, heads[arc]));
   const { starts, items: arcs } = groupByKey(lowerEnds, vertexCount);
   const linkStarts = new Uint32Array(vertexCount + 1);
@@ -53,7 +55,7 @@ function findLinks({ vertexCount, tails, heads }) {
     insertSorted(linkTops, linkStarts[vertex], top);
   }
 
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
+  yield* forEachIndex(vertexCount, (vertex) => {
     for (let child = firstChildren[vertex]; child !== NONE; child = nextSiblings[child]) {
       const end = linkStarts[child + 1];
       for (let link = linkStarts[child] + 1; link < end; link++) addLink(vertex, linkTops[link]);
@@ -62,27 +64,27 @@ function findLinks({ vertexCount, tails, heads }) {
       addLink(vertex, Math.max(tails[arcs[at]], heads[arcs[at]]));
     }
     linkStarts[vertex + 1] = linkTops.length;
-    if (linkTops.length === linkStarts[vertex]) continue;
+    if (linkTops.length === linkStarts[vertex]) return;
     const parent = linkTops[linkStarts[vertex]];
     nextSiblings[vertex] = firstChildren[parent];
     firstChildren[parent] = vertex;
-  }
+  });
   return { linkStarts, linkTops: new Int32Array(linkTops) };
 }
 
 function priceArcs(hierarchy, { tails, heads, costs, lanes }) {
   const { upCosts, downCosts, upVias, downVias } = hierarchy;
-  for (let arc = 0; arc < tails.length; arc++) {
+  return forEachIndex(tails.length, (arc) => {
     const tail = tails[arc];
     const head = heads[arc];
-    if (tail === head) continue;
+    if (tail === head) return;
     const isUp = tail < head;
     const link = isUp ? linkBetween(hierarchy, tail, head) : linkBetween(hierarchy, head, tail);
     const linkCosts = isUp ? upCosts : downCosts;
-    if (costs[arc] >= linkCosts[link]) continue;
+    if (costs[arc] >= linkCosts[link]) return;
     linkCosts[link] = costs[arc];
     (isUp ? upVias : downVias)[link] = ~lanes[arc];
-  }
+  });
 }
 
 /** Offers each pair of a vertex's higher neighbours the path through it. */
@@ -109,9 +111,12 @@ function priceShortcutsOver(hierarchy, vertex) {
   }
 }
 
-/** @type {(arcs: import('../network/arcs.js').Arcs) => Hierarchy} */
-export function buildHierarchy(arcs) {
-  const links = findLinks(arcs);
+/**
+ * @param {import('../network/arcs.js').Arcs} arcs
+ * @returns {import('../../jobs/runInSlices.js').Job<Hierarchy>}
+ */
+export function* buildHierarchy(arcs) {
+  const links = yield* asStage(findLinks(arcs), 0, 0.4);
   const linkCount = links.linkTops.length;
   const hierarchy = {
     ...links,
@@ -120,7 +125,8 @@ export function buildHierarchy(arcs) {
     upVias: new Int32Array(linkCount),
     downVias: new Int32Array(linkCount),
   };
-  priceArcs(hierarchy, arcs);
-  for (let vertex = 0; vertex < arcs.vertexCount; vertex++) priceShortcutsOver(hierarchy, vertex);
+  yield* asStage(priceArcs(hierarchy, arcs), 0.4, 0.5);
+  const priceShortcuts = (vertex) => priceShortcutsOver(hierarchy, vertex);
+  yield* asStage(forEachIndex(arcs.vertexCount, priceShortcuts), 0.5, 1);
   return hierarchy;
 }

@@ -2,31 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomLcg } from 'd3-random';
 import FlatQueue from 'flatqueue';
-import { readGraphBytes } from '@tarnway/server/routing/storedGraph';
-import { routingMap } from '../../../tests/support/routingMap.mjs';
+import { jumbleOfWays } from '../../../tests/support/jumbleOfWays.mjs';
 import { withoutSampleData } from '../../../tests/support/sampleData.mjs';
-import { importTestRegion } from '../../../tests/support/testRegion.mjs';
-import { decodeGraph } from '../graphFile.js';
+import { sampleGraph } from '../../../tests/support/sampleGraph.mjs';
+import { finishJob } from '../../jobs/runInSlices.js';
+import { listChoices } from '../network/choices.js';
 import { priceGraph } from '../network/prepareNetwork.js';
-import { DEFAULT_OPTIONS } from '../routeRequest.js';
 import { buildHierarchy } from './buildHierarchy.js';
 import { createSearch } from './createSearch.js';
-
-const OPTION_VALUES = {
-  maxSacScale: [1, 2, 3, 4, 5, 6],
-  viaFerrata: [false, true],
-  maxMtbScale: [0, 1, 2, 3, 4, 5, 6],
-  avoidUnpaved: [false, true],
-};
-
-const withEachValue = (choices, name) =>
-  choices.flatMap((options) => OPTION_VALUES[name].map((value) => ({ ...options, [name]: value })));
-
-const EVERY_CHOICE = Object.entries(DEFAULT_OPTIONS).flatMap(([activity, defaults]) =>
-  Object.keys(defaults)
-    .reduce(withEachValue, [{}])
-    .map((options) => ({ activity, options })),
-);
 
 const random = randomLcg(5);
 const pick = (items) => items[Math.floor(random() * items.length)];
@@ -66,9 +49,9 @@ function walk(arcsFrom, { source, lanes, target }) {
 }
 
 function assertEqualsDijkstra(graph, choice, { starts, endsEach }) {
-  const { arcs } = priceGraph(graph, choice);
+  const { arcs } = finishJob(priceGraph(graph, choice));
   const arcsFrom = listArcsFrom(arcs);
-  const search = createSearch(buildHierarchy(arcs));
+  const search = createSearch(finishJob(buildHierarchy(arcs)));
   const anySeeds = () =>
     Array.from({ length: pick([1, 2, 3]) }, () => ({
       vertex: pick(arcs.tails),
@@ -92,45 +75,14 @@ function assertEqualsDijkstra(graph, choice, { starts, endsEach }) {
   assert.ok(found > 0, `No pair had a path for ${JSON.stringify(choice)}`);
 }
 
-const LAND = [
-  'highway=residential',
-  'highway=residential oneway=yes',
-  'highway=residential access=destination',
-  'highway=primary oneway=-1',
-  'highway=tertiary',
-  'highway=unclassified surface=gravel',
-  'highway=via_ferrata',
-  ...[1, 2, 3, 4, 5, 6].map((level) => `highway=path sac_scale=T${level} mtb:scale=${level}`),
-];
-const OFF_LAND = ['waterway=river', 'waterway=canal', 'piste:type=downhill', 'aerialway=t-bar'];
-const GRID_SIZE = 14;
-
-function drawJumble(map) {
-  for (let cell = 0; cell < GRID_SIZE ** 2; cell++) {
-    const [x, y] = [(cell % GRID_SIZE) * 200, Math.floor(cell / GRID_SIZE) * 200];
-    const sides = [`${x + 200},${y}`, `${x},${y + 200}`, `${x + 200},${y + 200}`];
-    const [from, to] = sides.map((end) => map.way(`${x},${y} ${end}`, pick(LAND)));
-    sides.forEach((end) => map.way(`${x},${y} ${end}`, pick(OFF_LAND)));
-    const via = map.node(`${x},${y}`, random() < 0.1 && pick(['barrier=stile', 'waterway=weir']));
-    const members = [
-      { type: 'way', ref: from, role: 'from' },
-      { type: 'node', ref: via, role: 'via' },
-      { type: 'way', ref: to, role: 'to' },
-    ];
-    map.relation(members, `type=restriction restriction=${pick(['no', 'only'])}_right_turn`);
-  }
-}
-
 test("costs equal plain Dijkstra's for every activity and option, on a jumble of ways", async () => {
-  const { graph } = await routingMap(drawJumble, (x, y) => 900 + 80 * Math.sin(x / 400) + y / 10);
-  for (const choice of EVERY_CHOICE)
+  const graph = await jumbleOfWays(14);
+  for (const choice of listChoices())
     assertEqualsDijkstra(graph, choice, { starts: 20, endsEach: 20 });
 });
 
-test('and on Liechtenstein', { skip: withoutSampleData }, async (t) => {
-  const { region, close } = await importTestRegion({ sample: 'liechtenstein' });
-  t.after(close);
-  const graph = decodeGraph(readGraphBytes(region.db));
-  for (const choice of EVERY_CHOICE)
+test('and on Liechtenstein', { skip: withoutSampleData }, async () => {
+  const graph = await sampleGraph('liechtenstein');
+  for (const choice of listChoices())
     assertEqualsDijkstra(graph, choice, { starts: 4, endsEach: 50 });
 });

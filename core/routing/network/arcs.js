@@ -1,3 +1,4 @@
+import { forEachIndex } from '../forEachIndex.js';
 import { junctionAfter } from '../graph.js';
 import { CLOSED } from '../hierarchy/buildHierarchy.js';
 
@@ -13,33 +14,37 @@ import { CLOSED } from '../hierarchy/buildHierarchy.js';
  * @property {Int32Array} costs
  */
 
-export function createArcList() {
-  const [tails, heads, lanes, costs] = [[], [], [], []];
+/** @param {number} capacity The most arcs that may be added. */
+export function createArcList(capacity) {
+  const column = () => new Int32Array(capacity);
+  const [tails, heads, lanes, costs] = [column(), column(), column(), column()];
+  let count = 0;
   return {
     add(tail, head, lane, cost) {
       if (cost >= CLOSED) return;
-      tails.push(tail);
-      heads.push(head);
-      lanes.push(lane);
-      costs.push(cost);
+      tails[count] = tail;
+      heads[count] = head;
+      lanes[count] = lane;
+      costs[count++] = cost;
     },
     finish: () => ({
-      tails: new Int32Array(tails),
-      heads: new Int32Array(heads),
-      lanes: new Int32Array(lanes),
-      costs: new Int32Array(costs),
+      tails: tails.subarray(0, count),
+      heads: heads.subarray(0, count),
+      lanes: lanes.subarray(0, count),
+      costs: costs.subarray(0, count),
     }),
   };
 }
 
-/** @returns {Arcs} A vertex for each junction, for activities that may turn as they like. */
-export function junctionArcs({ graph, laneCosts, junctionCost }) {
-  const arcs = createArcList();
+/** A job that gives Arcs with a vertex for each junction, for those who may turn as they like. */
+export function* junctionArcs({ graph, laneCosts, junctionCost }) {
+  const arcs = createArcList(laneCosts.length);
   const laneEnds = new Int32Array(laneCosts.length);
-  for (let lane = 0; lane < laneCosts.length; lane++) {
+  yield* forEachIndex(laneCosts.length, (lane) => {
+    if (laneCosts[lane] === CLOSED) return;
     const origin = graph.laneOrigins[lane];
     laneEnds[lane] = junctionAfter(graph, lane);
     arcs.add(origin, laneEnds[lane], lane, junctionCost(origin) + laneCosts[lane]);
-  }
+  });
   return { vertexCount: graph.junctionHurdles.length, laneEnds, ...arcs.finish() };
 }

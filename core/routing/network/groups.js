@@ -1,4 +1,6 @@
-import { edgeOf, forwardLane, NONE, oppositeLane } from '../graph.js';
+import { asStage } from '../../jobs/runInSlices.js';
+import { forEachIndex } from '../forEachIndex.js';
+import { CM_PER_M, edgeOf, NONE } from '../graph.js';
 import { CLOSED } from '../hierarchy/buildHierarchy.js';
 
 /**
@@ -10,56 +12,57 @@ import { CLOSED } from '../hierarchy/buildHierarchy.js';
  * @property {number} longestM
  */
 
-function measureGroups({ edgeLengthsM }, ids, groupCount) {
+function measureGroups({ edgeLengthsCm }, ids, groupCount) {
   const lengthsM = new Float32Array(groupCount);
   for (let edge = 0; edge < ids.length; edge++) {
-    if (ids[edge] !== NONE) lengthsM[ids[edge]] += edgeLengthsM[edge];
+    if (ids[edge] !== NONE) lengthsM[ids[edge]] += edgeLengthsCm[edge] / CM_PER_M;
   }
   return { ids, lengthsM, longestM: lengthsM.reduce((a, b) => Math.max(a, b), 0) };
 }
 
-/** @returns {Groups} The edges that hang together, whatever their direction and difficulty. */
-export function findIslands({ graph, ratingOf, junctionCost }) {
-  const { exitStarts, exits, laneOrigins } = graph;
+/** A job that groups the edges that hang together, whatever their direction and difficulty. */
+export function* findIslands({ graph, ratingOf, junctionCost }) {
+  const { exitStarts, exits } = graph;
+  // A disjoint-set forest: each usable edge points to another of its island, and the root to itself.
   const ids = new Int32Array(graph.edgeWays.length).fill(NONE);
-  const isUsable = new Uint8Array(ids.length);
-  for (let lane = 0; lane < laneOrigins.length; lane++) {
+
+  function plant(lane) {
     const { isOpen, isTooHard } = ratingOf(lane);
-    if (isOpen || isTooHard) isUsable[edgeOf(lane)] = 1;
-  }
-  const isPassed = new Uint8Array(exitStarts.length);
-  const waiting = [];
-  let islandCount = 0;
-
-  function claim(edge) {
-    if (ids[edge] !== NONE || !isUsable[edge]) return;
-    ids[edge] = islandCount;
-    const lane = forwardLane(edge);
-    waiting.push(laneOrigins[lane], laneOrigins[oppositeLane(lane)]);
+    if (isOpen || isTooHard) ids[edgeOf(lane)] = edgeOf(lane);
   }
 
-  function pass(junction) {
-    if (isPassed[junction] || junctionCost(junction) === CLOSED) return;
-    isPassed[junction] = 1;
+  function rootOf(edge) {
+    let at = edge;
+    while (ids[at] !== at) at = ids[at] = ids[ids[at]];
+    return at;
+  }
+
+  function joinAt(junction) {
+    if (junctionCost(junction) === CLOSED) return;
+    let root = NONE;
     for (let at = exitStarts[junction]; at < exitStarts[junction + 1]; at++) {
-      claim(edgeOf(exits[at]));
+      const edge = edgeOf(exits[at]);
+      if (ids[edge] === NONE) continue;
+      if (root === NONE) root = rootOf(edge);
+      else ids[rootOf(edge)] = root;
     }
   }
 
-  for (let edge = 0; edge < ids.length; edge++) {
-    claim(edge);
-    if (waiting.length === 0) continue;
-    while (waiting.length > 0) pass(waiting.pop());
-    islandCount++;
+  function settle(edge) {
+    if (ids[edge] !== NONE) ids[edge] = rootOf(edge);
   }
-  return measureGroups(graph, ids, islandCount);
+
+  yield* asStage(forEachIndex(exits.length, plant), 0, 0.3);
+  yield* asStage(forEachIndex(exitStarts.length - 1, joinAt), 0.3, 0.8);
+  yield* asStage(forEachIndex(ids.length, settle), 0.8, 1);
+  return measureGroups(graph, ids, ids.length);
 }
 
 /**
  * The strongly connected components. From the top down, a vertex joins the component that it both
  * links to and is linked from, or else starts a new one.
  */
-function findVertexCircuits({ linkStarts, linkTops, upCosts, downCosts }) {
+function* findVertexCircuits({ linkStarts, linkTops, upCosts, downCosts }) {
   const circuits = new Int32Array(linkStarts.length - 1);
   const lastReachedFrom = new Int32Array(circuits.length).fill(NONE);
   let count = 0;
@@ -76,25 +79,27 @@ function findVertexCircuits({ linkStarts, linkTops, upCosts, downCosts }) {
     return count++;
   }
 
-  for (let vertex = circuits.length - 1; vertex >= 0; vertex--) {
+  yield* forEachIndex(circuits.length, (fromTop) => {
+    const vertex = circuits.length - 1 - fromTop;
     circuits[vertex] = circuitOf(vertex);
-  }
+  });
   return { circuits, count };
 }
 
-/** @returns {Groups} The edges from which one can travel to each other and back. */
-export function findCircuits({ graph, laneCosts }, { laneEnds }, hierarchy) {
-  const { circuits, count } = findVertexCircuits(hierarchy);
+/** A job that groups the edges from which one can travel to each other and back. */
+export function* findCircuits({ graph, laneCosts }, { laneEnds }, hierarchy) {
+  const { circuits, count } = yield* asStage(findVertexCircuits(hierarchy), 0, 0.5);
   const vertexCounts = new Uint32Array(count);
   for (let vertex = 0; vertex < circuits.length; vertex++) vertexCounts[circuits[vertex]]++;
 
   // An edge that ends at a barrier leads to two circuits, and belongs to the larger one.
   const ids = new Int32Array(graph.edgeWays.length).fill(NONE);
-  for (let lane = 0; lane < laneCosts.length; lane++) {
-    if (laneCosts[lane] === CLOSED) continue;
+  function assign(lane) {
+    if (laneCosts[lane] === CLOSED) return;
     const edge = edgeOf(lane);
     const circuit = circuits[laneEnds[lane]];
     if (ids[edge] === NONE || vertexCounts[circuit] > vertexCounts[ids[edge]]) ids[edge] = circuit;
   }
+  yield* asStage(forEachIndex(laneCosts.length, assign), 0.5, 1);
   return measureGroups(graph, ids, count);
 }

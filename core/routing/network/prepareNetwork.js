@@ -1,8 +1,9 @@
+import { asStage } from '../../jobs/runInSlices.js';
+import { forEachIndex } from '../forEachIndex.js';
 import { groupByKey } from '../groupByKey.js';
 import { buildHierarchy } from '../hierarchy/buildHierarchy.js';
 import { PROFILES } from '../profiles/profiles.js';
 import { rateWays } from '../profiles/rateWays.js';
-import { DEFAULT_OPTIONS } from '../routeRequest.js';
 import { junctionArcs } from './arcs.js';
 import { priceJunctions, priceLanes } from './costs.js';
 import { findCircuits, findIslands } from './groups.js';
@@ -12,7 +13,7 @@ import { turnArcs } from './turnArcs.js';
  * The graph as one activity sees it under one choice of options. Like the graph, it is plain data.
  *
  * @typedef {object} Network
- * @property {NetworkChoice} choice
+ * @property {import('./choices.js').NetworkChoice} choice
  * @property {Int32Array} laneCosts
  * @property {Int32Array} laneEnds The vertex reached by setting out on each open lane.
  * @property {{starts: Uint32Array, vertices: Uint32Array, costs: Uint32Array}} entrances By lane,
@@ -20,52 +21,47 @@ import { turnArcs } from './turnArcs.js';
  * @property {import('../hierarchy/buildHierarchy.js').Hierarchy} hierarchy
  * @property {import('./groups.js').Groups} islands
  * @property {import('./groups.js').Groups} circuits
- *
- * @typedef {Required<Pick<import('../routeRequest.js').RouteRequest, 'activity' | 'options'>>}
- *   NetworkChoice
  */
 
-/**
- * Which network a request needs. Requests that need the same one give the same JSON.
- * @returns {NetworkChoice}
- */
-export function chooseNetwork({ activity, options }) {
-  const defaults = Object.entries(DEFAULT_OPTIONS[activity]);
-  const chosen = defaults.map(([name, usual]) => [name, options?.[name] ?? usual]);
-  return { activity, options: Object.fromEntries(chosen) };
-}
-
-/** What each lane, junction and turn costs: the whole problem, before anything makes it fast. */
-export function priceGraph(graph, { activity, options }) {
+/** A job that prices each lane, junction and turn: the whole problem, before it is made fast. */
+export function* priceGraph(graph, { activity, options }) {
   const profile = PROFILES[activity];
   const ratingOf = rateWays(graph, profile, options);
-  const laneCosts = priceLanes(graph, profile, ratingOf);
+  const laneCosts = yield* asStage(priceLanes(graph, profile, ratingOf), 0, 0.5);
   const junctionCost = priceJunctions(graph, profile);
   const pricing = { graph, profile, ratingOf, laneCosts, junctionCost };
-  return { ...pricing, arcs: profile.turnsS ? turnArcs(pricing) : junctionArcs(pricing) };
+  const listArcs = profile.turnsS ? turnArcs : junctionArcs;
+  return { ...pricing, arcs: yield* asStage(listArcs(pricing), 0.5, 1) };
 }
 
-function listEntrances({ tails, lanes, costs }, laneCosts) {
-  const { starts, items } = groupByKey(lanes, laneCosts.length);
-  return {
-    starts,
-    vertices: items.map((arc) => tails[arc]),
-    costs: items.map((arc) => costs[arc] - laneCosts[lanes[arc]]),
-  };
+function* listEntrances(arcs, laneCosts) {
+  const { starts, items } = groupByKey(arcs.lanes, laneCosts.length);
+  const vertices = new Uint32Array(items.length);
+  const costs = new Uint32Array(items.length);
+  yield* forEachIndex(items.length, (entrance) => {
+    const arc = items[entrance];
+    vertices[entrance] = arcs.tails[arc];
+    costs[entrance] = arcs.costs[arc] - laneCosts[arcs.lanes[arc]];
+  });
+  return { starts, vertices, costs };
 }
 
-/** @type {(graph: import('../graph.js').Graph, choice: NetworkChoice) => Network} */
-export function prepareNetwork(graph, choice) {
-  const pricing = priceGraph(graph, choice);
+/**
+ * @param {import('../graph.js').Graph} graph
+ * @param {import('./choices.js').NetworkChoice} choice
+ * @returns {import('../../jobs/runInSlices.js').Job<Network>}
+ */
+export function* prepareNetwork(graph, choice) {
+  const pricing = yield* asStage(priceGraph(graph, choice), 0, 0.2);
   const { arcs, laneCosts } = pricing;
-  const hierarchy = buildHierarchy(arcs);
+  const hierarchy = yield* asStage(buildHierarchy(arcs), 0.2, 0.8);
   return {
     choice,
     laneCosts,
     laneEnds: arcs.laneEnds,
-    entrances: listEntrances(arcs, laneCosts),
     hierarchy,
-    islands: findIslands(pricing),
-    circuits: findCircuits(pricing, arcs, hierarchy),
+    entrances: yield* asStage(listEntrances(arcs, laneCosts), 0.8, 0.85),
+    islands: yield* asStage(findIslands(pricing), 0.85, 0.95),
+    circuits: yield* asStage(findCircuits(pricing, arcs, hierarchy), 0.95, 1),
   };
 }

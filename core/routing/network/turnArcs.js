@@ -1,3 +1,5 @@
+import { asStage } from '../../jobs/runInSlices.js';
+import { forEachIndex } from '../forEachIndex.js';
 import { junctionAfter, NONE, oppositeLane, turnDeg, wayOfLane } from '../graph.js';
 import { groupByKey } from '../groupByKey.js';
 import { CLOSED } from '../hierarchy/buildHierarchy.js';
@@ -41,24 +43,31 @@ function priceTurns({ graph, profile: { turnsS }, laneCosts, junctionCost }) {
  * A vertex for each way of arriving at a junction, so that each turn has its own cost or is banned.
  * A vertex is as important as its junction.
  *
- * @returns {import('./arcs.js').Arcs}
+ * @returns {import('../../jobs/runInSlices.js').Job<import('./arcs.js').Arcs>}
  */
-export function turnArcs(pricing) {
+export function* turnArcs(pricing) {
   const { graph, laneCosts } = pricing;
   const { exitStarts, exits } = graph;
   const { extraStateLanes, stateAfter } = trackBans(graph.bans, laneCosts.length);
   const laneOf = (state) =>
     state < laneCosts.length ? state : extraStateLanes[state - laneCosts.length];
-  const stateJunctions = new Int32Array(laneCosts.length + extraStateLanes.length).map(
-    (_, state) => (laneCosts[laneOf(state)] < CLOSED ? junctionAfter(graph, laneOf(state)) : NONE),
-  );
+  const stateJunctions = new Int32Array(laneCosts.length + extraStateLanes.length).fill(NONE);
+  let turnCount = 0;
+  function placeState(state) {
+    if (laneCosts[laneOf(state)] === CLOSED) return;
+    const junction = junctionAfter(graph, laneOf(state));
+    stateJunctions[state] = junction;
+    turnCount += exitStarts[junction + 1] - exitStarts[junction];
+  }
+  yield* asStage(forEachIndex(stateJunctions.length, placeState), 0, 0.2);
   const states = groupByKey(stateJunctions, graph.junctionHurdles.length).items;
   const vertices = new Int32Array(stateJunctions.length).fill(NONE);
   states.forEach((state, vertex) => (vertices[state] = vertex));
 
   const turnCost = priceTurns(pricing);
-  const arcs = createArcList();
-  states.forEach((state, vertex) => {
+  const arcs = createArcList(turnCount);
+  function addTurnsFrom(vertex) {
+    const state = states[vertex];
     const junction = stateJunctions[state];
     for (let at = exitStarts[junction]; at < exitStarts[junction + 1]; at++) {
       const lane = exits[at];
@@ -66,6 +75,7 @@ export function turnArcs(pricing) {
       if (next === NONE) continue;
       arcs.add(vertex, vertices[next], lane, turnCost(laneOf(state), lane) + laneCosts[lane]);
     }
-  });
+  }
+  yield* asStage(forEachIndex(states.length, addTurnsFrom), 0.2, 1);
   return { vertexCount: states.length, laneEnds: vertices, ...arcs.finish() };
 }

@@ -1,7 +1,12 @@
-import Flatbush from 'flatbush';
 import { longitudeScale, METRES_PER_DEGREE } from '../../geo/distance.js';
 import { nearestFraction, squaredGapToSegment } from '../../geo/segment.js';
-import { edgeOf, GRAPH_UNITS_PER_DEGREE, isBackward, originPoint } from '../graph.js';
+import {
+  edgeOf,
+  GRAPH_UNITS_PER_DEGREE,
+  isBackward,
+  openEdgeIndex,
+  originPoint,
+} from '../graph.js';
 
 /**
  * @typedef {object} Spot A position on an edge.
@@ -19,6 +24,9 @@ const RADIUS_GROWTH = 3;
 export function spotAtOrigin(graph, lane) {
   return { edge: edgeOf(lane), at: originPoint(graph, lane), share: isBackward(lane) ? 1 : 0 };
 }
+
+/** Ties go to the first edge, so that a part of the graph chooses as the whole does. */
+const isNearer = (a, b) => a.gapM < b.gapM || (a.gapM === b.gapM && a.edge < b.edge);
 
 /** Measures edges on a flat map in metres, which has the place at its origin. */
 function viewFrom({ lons, lats, pointStarts }, place) {
@@ -67,17 +75,16 @@ function viewFrom({ lons, lats, pointStarts }, place) {
  *   `snapTimes` multiplies each edge's distance. Infinity rules the edge out.
  */
 export function createSpotFinder(graph) {
-  if (graph.edgeWays.length === 0) return () => null;
-  const edgeBoxes = Flatbush.from(graph.edgeBoxes.buffer, graph.edgeBoxes.byteOffset);
+  const edgesIn = openEdgeIndex(graph);
 
   function nearestWithin(view, radiusM, snapTimes) {
     let best = null;
-    for (const edge of edgeBoxes.search(...view.boxAround(radiusM))) {
+    for (const edge of edgesIn(view.boxAround(radiusM))) {
       const times = snapTimes(edge);
       if (times === Infinity) continue;
       const segment = view.nearestSegment(edge);
       segment.gapM *= times;
-      if (segment.gapM <= (best?.gapM ?? radiusM)) best = segment;
+      if (best ? isNearer(segment, best) : segment.gapM <= radiusM) best = segment;
     }
     return best && view.spotOn(best);
   }

@@ -20,10 +20,7 @@ const STRAY_RATIO = 3;
 
 const shareGroup = ({ ids }, a, b) => ids[a.edge] !== NONE && ids[a.edge] === ids[b.edge];
 
-/**
- * @param {import('../createRouter.js').Setting} setting
- * @returns {(waypoints: object[]) => (import('./nearestSpot.js').Spot | null)[]}
- */
+/** @param {import('../createRouter.js').Setting} setting */
 export function createSnapper({ graph, network, profile, ratingOf }) {
   const nearestSpot = createSpotFinder(graph);
   const { reachM, straySlackM, trapSlackM } = profile.snapping ?? USUAL_SNAPPING;
@@ -49,9 +46,10 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
 
   /** Nobody boards or leaves a lift between its stations. */
   function keepToStations(spot) {
+    if (!spot) return null;
     const lane = forwardLane(spot.edge);
     if (wayOfLane(graph, lane).type !== 'lift') return spot;
-    return spotAtOrigin(graph, spot.share < 0.5 ? lane : oppositeLane(lane));
+    return { ...spot, ...spotAtOrigin(graph, spot.share < 0.5 ? lane : oppositeLane(lane)) };
   }
 
   /** A route that lies wholly on one small group of ways stays on it. */
@@ -61,13 +59,18 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
     return spots.map((spot, i) => spot && leaveStray(waypoints[i], spot, groups, slackM));
   }
 
-  return (waypoints) => {
-    const nearest = waypoints.map((waypoint) => {
-      const isInside = bboxContains(graph.bbox, waypoint);
-      return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, snapTimes);
-    });
-    const connected = leaveStrays(waypoints, nearest, network.islands, straySlackM);
-    if (profile.flowsOneWay) return connected.map((spot) => spot && keepToStations(spot));
-    return leaveStrays(waypoints, connected, network.circuits, trapSlackM);
+  return {
+    /** @returns {(import('./nearestSpot.js').Spot | null)[]} */
+    snap(waypoints) {
+      const nearest = waypoints.map((waypoint) => {
+        const isInside = bboxContains(graph.bbox, waypoint);
+        return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, snapTimes);
+      });
+      return leaveStrays(waypoints, nearest, network.islands, straySlackM).map(keepToStations);
+    },
+
+    /** Other spots to try, when no course joins the first ones. */
+    leaveTraps: (waypoints, spots) =>
+      leaveStrays(waypoints, spots, network.circuits, trapSlackM).map(keepToStations),
   };
 }

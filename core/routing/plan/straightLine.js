@@ -1,6 +1,6 @@
 import { haversineM } from '../../geo/distance.js';
 import { pointBetween } from '../crossings.js';
-import { GRAPH_UNITS_PER_DEGREE, POINT_SPACING_M } from '../graph.js';
+import { DM_PER_M, GRAPH_UNITS_PER_DEGREE, POINT_SPACING_M } from '../graph.js';
 
 /** Enough for a height every 30 m along 59 km. A longer line spreads them out. */
 const MAX_POINTS = 2000;
@@ -8,9 +8,8 @@ const MAX_POINTS = 2000;
 export const roundDegrees = (degrees) =>
   Math.round(degrees * GRAPH_UNITS_PER_DEGREE) / GRAPH_UNITS_PER_DEGREE;
 
-/** To a decimetre. The graph keeps an unknown height as NaN, and a line keeps it as null. */
-export const roundHeight = (heightM) =>
-  Number.isFinite(heightM) ? Math.round(heightM * 10) / 10 : null;
+const roundHeight = (heightM) =>
+  heightM === null ? null : Math.round(heightM * DM_PER_M) / DM_PER_M;
 
 /**
  * Extends a line straight to a point, with as many points on the way as its heights need.

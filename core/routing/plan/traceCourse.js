@@ -1,7 +1,15 @@
 import { polygonsContain } from '../../geo/polygon.js';
 import { staysInside } from '../crossings.js';
-import { edgeOf, GRAPH_UNITS_PER_DEGREE, oppositeLane, originPoint, wayOfLane } from '../graph.js';
-import { extendStraight, roundDegrees, roundHeight } from './straightLine.js';
+import {
+  DM_PER_M,
+  edgeOf,
+  GRAPH_UNITS_PER_DEGREE,
+  NO_HEIGHT,
+  oppositeLane,
+  originPoint,
+  wayOfLane,
+} from '../graph.js';
+import { extendStraight, roundDegrees } from './straightLine.js';
 
 /**
  * @typedef {object} Stretch The part of a route's geometry that follows one lane, or crosses a lake.
@@ -12,11 +20,11 @@ import { extendStraight, roundDegrees, roundHeight } from './straightLine.js';
  * @property {boolean} isFromJunction False where a leg starts part of the way along the lane.
  */
 
-function wholePoint({ lons, lats, heightsM }, point) {
+function wholePoint({ lons, lats, heightsDm }, point) {
   return [
     lons[point] / GRAPH_UNITS_PER_DEGREE,
     lats[point] / GRAPH_UNITS_PER_DEGREE,
-    roundHeight(heightsM[point]),
+    heightsDm[point] === NO_HEIGHT ? null : heightsDm[point] / DM_PER_M,
   ];
 }
 
@@ -24,11 +32,12 @@ function wholePoint({ lons, lats, heightsM }, point) {
 function pointAt(graph, at) {
   const point = Math.floor(at);
   if (point === at) return wholePoint(graph, point);
+  const hasHeight = !graph.heightsDm.subarray(point, point + 2).includes(NO_HEIGHT);
   const mix = (values) => values[point] + (values[point + 1] - values[point]) * (at - point);
   return [
     Math.round(mix(graph.lons)) / GRAPH_UNITS_PER_DEGREE,
     Math.round(mix(graph.lats)) / GRAPH_UNITS_PER_DEGREE,
-    roundHeight(mix(graph.heightsM)),
+    hasHeight ? Math.round(mix(graph.heightsDm)) / DM_PER_M : null,
   ];
 }
 
@@ -36,7 +45,7 @@ function pointAt(graph, at) {
 function followLane(graph, line, { lanes, fromAt, toAt }, i) {
   const from = i === 0 ? fromAt : originPoint(graph, lanes[i]);
   const to = i === lanes.length - 1 ? toAt : originPoint(graph, oppositeLane(lanes[i]));
-  if (from === to || graph.edgeLengthsM[edgeOf(lanes[i])] === 0) return;
+  if (from === to || graph.edgeLengthsCm[edgeOf(lanes[i])] === 0) return;
   if (from < to) {
     for (let point = Math.floor(from) + 1; point < to; point++) line.push(wholePoint(graph, point));
   } else {
@@ -45,12 +54,22 @@ function followLane(graph, line, { lanes, fromAt, toAt }, i) {
   line.push(pointAt(graph, to));
 }
 
+/** Each look costs a walk round the whole shore, so the line is searched by halves. */
+function lastInSight(line, from, shore) {
+  let seen = from + 1;
+  let hidden = line.length;
+  for (let to = hidden - 1; to > seen; to = (seen + hidden) >> 1) {
+    if (staysInside(shore, line[from], line[to])) seen = to;
+    else hidden = to;
+  }
+  return seen;
+}
+
 /** Pulls a line across a lake taut, so that it bends only at headlands and islands. */
 function crossLake(geometry, line, shore) {
   const levelM = line[line.length - 1][2];
   for (let from = 0; from < line.length - 1;) {
-    let to = line.length - 1;
-    while (to > from + 1 && !staysInside(shore, line[from], line[to])) to--;
+    const to = lastInSight(line, from, shore);
     extendStraight(geometry, line[to], () => levelM);
     from = to;
   }

@@ -7,7 +7,6 @@ const isUpstream = (way, trip) => way.type === 'river' && trip.direction === -1;
 export const kayak = {
   mode: 'boat',
   scale: 'whitewater',
-  flowsOneWay: true,
   effort: {
     river: 0.85,
     lake: 1,

@@ -16,7 +16,6 @@ import { ski } from './ski.js';
  * @property {Record<string, number>} hurdlesM The cost of each kind of hurdle that matters to it.
  * @property {string} [scale] The one of GRADE_NAMES on which it is graded.
  * @property {import('../plan/snapWaypoints.js').Snapping} [snapping]
- * @property {boolean} [flowsOneWay] It is normal that no way leads back.
  * @property {(way: import('./way.js').Way) => number} [speedKmh] Makes cost and time follow speed.
  * @property {Record<string, number>} [turnsS] Makes turns cost time, and turn restrictions apply.
  *

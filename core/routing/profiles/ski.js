@@ -8,7 +8,6 @@ const isOnFoot = (way) => way.surface !== 'snow' && !isLift(way);
 export const ski = {
   mode: 'foot',
   scale: 'piste',
-  flowsOneWay: true,
   effort: {
     downhill: 1,
     connection: 1.2,

@@ -1,16 +1,18 @@
-import Flatbush from 'flatbush';
-import { bboxOfLine } from '@tarnway/core/geo/bbox';
 import { bearingDeg, distancesAlong } from '@tarnway/core/geo/distance';
 import { pointBetween } from '@tarnway/core/routing/crossings';
 import {
   BEARING_STEP_DEG,
+  CM_PER_M,
+  DM_PER_M,
   forwardLane,
   GRAPH_UNITS_PER_DEGREE,
+  NO_HEIGHT,
   oppositeLane,
   POINT_SPACING_M,
 } from '@tarnway/core/routing/graph';
 import { NumberList } from '../../region/extract/NumberList.js';
 import { pointAlong } from '../draft/Draft.js';
+import { indexEdges } from './indexEdges.js';
 import { junctionHeights, runsStraight } from './junctionHeights.js';
 
 /** A lane's direction is judged over this distance, so that a kink at the junction does not count. */
@@ -20,6 +22,7 @@ const BEARING_REACH_M = 20;
 const ASCENT_SPACING_M = 90;
 
 const toUnits = (degrees) => Math.round(degrees * GRAPH_UNITS_PER_DEGREE);
+const toCm = (metres) => Math.round(metres * CM_PER_M);
 
 function bearingSteps(from, to) {
   return Math.floor(bearingDeg(from[0], from[1], to[0], to[1]) / BEARING_STEP_DEG);
@@ -29,12 +32,12 @@ function bearingSteps(from, to) {
 function createPointWriter() {
   const lons = new NumberList(Int32Array);
   const lats = new NumberList(Int32Array);
-  const heightsM = new NumberList(Float32Array);
+  const heightsDm = new NumberList(Int32Array);
 
   function write(point, heightM) {
     lons.push(toUnits(point[0]));
     lats.push(toUnits(point[1]));
-    heightsM.push(heightM);
+    heightsDm.push(Number.isNaN(heightM) ? NO_HEIGHT : Math.round(heightM * DM_PER_M));
   }
 
   /** @returns {number} How many points there are now. */
@@ -53,7 +56,11 @@ function createPointWriter() {
     return lons.length;
   }
 
-  const finish = () => ({ lons: lons.finish(), lats: lats.finish(), heightsM: heightsM.finish() });
+  const finish = () => ({
+    lons: lons.finish(),
+    lats: lats.finish(),
+    heightsDm: heightsDm.finish(),
+  });
   return { writeEdge, finish };
 }
 
@@ -89,10 +96,9 @@ export function shapeEdges(draft, topology, terrain) {
 
   const writer = createPointWriter();
   const pointStarts = new Uint32Array(edgeLines.length + 1);
-  const edgeLengthsM = new Float32Array(edgeLines.length);
+  const edgeLengthsCm = new Uint32Array(edgeLines.length);
   const laneBearings = new Uint8Array(laneOrigins.length);
-  const laneAscentsM = new Float32Array(laneOrigins.length);
-  const boxes = edgeLines.length > 0 ? new Flatbush(edgeLines.length, undefined, Int32Array) : null;
+  const laneAscentsCm = new Uint32Array(laneOrigins.length);
 
   edgeLines.forEach(({ way }, edge) => {
     const points = edgePoints(edge);
@@ -107,14 +113,12 @@ export function shapeEdges(draft, topology, terrain) {
     const along = (alongM) => pointAlong(points, distances, alongM);
 
     pointStarts[edge + 1] = writer.writeEdge(points, distances, heightOf);
-    edgeLengthsM[edge] = lengthM;
+    edgeLengthsCm[edge] = toCm(lengthM);
     laneBearings[forward] = bearingSteps(points[0], along(BEARING_REACH_M));
     laneBearings[backward] = bearingSteps(points.at(-1), along(lengthM - BEARING_REACH_M));
-    [laneAscentsM[forward], laneAscentsM[backward]] = measureAscents(points, distances, heightOf);
-    boxes.add(...bboxOfLine(points).map(toUnits));
+    laneAscentsCm.set(measureAscents(points, distances, heightOf).map(toCm), forward);
   });
-  boxes?.finish();
 
-  const edgeBoxes = new Uint8Array(boxes?.data ?? 0);
-  return { ...writer.finish(), pointStarts, edgeLengthsM, laneBearings, laneAscentsM, edgeBoxes };
+  const shapes = { ...writer.finish(), pointStarts };
+  return { ...shapes, edgeLengthsCm, laneBearings, laneAscentsCm, edgeBoxes: indexEdges(shapes) };
 }
