@@ -21,6 +21,7 @@ import { createSettings } from '../services/settings';
 import { createStorage } from '../services/storage/createStorage';
 import { knownRegionSchema } from '../services/useRegion';
 import { createEraser } from '../settings/createEraser';
+import { createKeptHorizons } from '../sky/keptHorizons';
 import { listDataOwners } from './listDataOwners';
 
 /**
@@ -61,6 +62,7 @@ export function createServices(drivers) {
     ownPhotos: createOwnPhotos({ drivers, storage, api, connection, queries, notices, settings }),
     recentSearches: createRecentSearches(storage),
     poiCache: createPoiCache({ api, files: drivers.files }),
+    horizons: createKeptHorizons({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
   const dataOwners = listDataOwners(services);

@@ -20,6 +20,7 @@ export function listDataOwners(services) {
     { erase: services.recorder.erase },
     { erase: services.guide.stop },
     { erase: services.planner.forgetHistory },
+    { erase: services.horizons.clear },
     {
       usage: usageOf(routes, 'Routes', 'material:route'),
       backup: { name: 'routes', noun: ['route', 'routes'], ...routes.forBackup },

@@ -14,6 +14,7 @@ import BookmarksScreen from '../places/BookmarksScreen';
 import PlannerScreen from '../planner/PlannerScreen';
 import RecordingScreen from '../recording/RecordingScreen';
 import SettingsScreen from '../settings/SettingsScreen';
+import SkyScreen from '../sky/SkyScreen';
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
 export const TABS = {
@@ -30,6 +31,7 @@ export const TABS = {
       PhotoPlace: { component: PhotoPlaceScreen },
       PhotoCluster: { component: PhotoClusterScreen, title: 'Photos here' },
       Photo: { component: PhotoScreen, title: 'Photo' },
+      Sky: { component: SkyScreen, title: 'Sun & moon' },
     },
   },
   LibraryTab: {

@@ -86,6 +86,30 @@ export const ink = {
   },
   /** From on the route to farthest off it. */
   deviations: ['#1B9E4B', '#F2C230', '#F4511E', '#8E24AA'],
+  /** Along a route and through the year, from bright to dark. */
+  lights: {
+    sun: '#FFC933',
+    daylight: '#CFE3F5',
+    shade: '#7C9CC9',
+    twilight: '#4A4F94',
+    dark: '#11152E',
+  },
+  /** The horizon chart. */
+  sky: {
+    sun: '#FFD54F',
+    moon: '#DCE3FF',
+    unlitMoon: '#31364A',
+    /** At night, at dusk, at sunset and by day. */
+    overhead: ['#070B1E', '#101A45', '#1B3272', '#124A9E'],
+    low: ['#22305E', '#54407C', '#A8522E', '#2F74C0'],
+    /** From the crest down. */
+    ground: ['#262D3B', '#0E1016'],
+    canopy: '#1E7A4C',
+    crests: { forest: '#4ADE80', open: '#E3D5BA', unmapped: '#767F93', partial: '#FF7A59' },
+    grid: 'rgba(255, 255, 255, 0.11)',
+    /** On the map. */
+    directions: { sun: '#E07B00', moon: '#4F56B8' },
+  },
   surfaces: {
     paved: '#607D8B',
     cobbles: '#9575CD',

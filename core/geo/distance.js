@@ -49,6 +49,15 @@ export function bearingDeg(lonA, latA, lonB, latB) {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** The place that lies a few kilometres away at most, on a bearing clockwise from north. */
+export function placeToward({ lat, lon }, headingDeg, distanceM) {
+  const degrees = distanceM / METRES_PER_DEGREE;
+  return {
+    lat: lat + degrees * Math.cos(headingDeg * RADIANS_PER_DEGREE),
+    lon: lon + (degrees * Math.sin(headingDeg * RADIANS_PER_DEGREE)) / longitudeScale(lat),
+  };
+}
+
 /** How long a degree of longitude is at a latitude, compared with a degree of latitude. */
 export function longitudeScale(lat) {
   return Math.cos(lat * RADIANS_PER_DEGREE);

@@ -18,8 +18,8 @@ export const ABSENCE_TEXTS = {
   upAllDay: 'Up all day',
   downAllDay: 'Down all day',
   hiddenByTerrain: 'Hidden by terrain',
-  alreadyUp: 'Already up at midnight',
-  stillUp: 'Still up at midnight',
+  alreadyUp: 'Rose the day before',
+  stillUp: 'Sets after midnight',
 };
 
 /** The same, for first and last light. */

@@ -65,7 +65,8 @@ function weighTrees(place, { path, terrain }, skyline) {
 
 /**
  * @typedef {object} Outlook A place, and what is needed to tell its times.
- * @property {{lat: number, lon: number, name?: string}} place
+ * @property {{lat: number, lon: number, name: string}} place
+ * @property {number | null} elevationM
  * @property {import('./clock.js').Clock} clock
  * @property {import('./skyline.js').Skyline | null} skyline
  *
@@ -84,4 +85,18 @@ export function skyDayAt({ place, clock, skyline }, date) {
     trees: skyline && weighTrees(place, sun, skyline),
     phase: phaseDuring(span),
   };
+}
+
+/**
+ * Where a body stands at one instant. It is `up` when the terrain that may hide it is unknown.
+ *
+ * @returns {import('./paths.js').SkyPoint & {body: string, isShining: boolean,
+ *   standing: 'inView' | 'behindTerrain' | 'up' | 'down'}} A Sighting.
+ */
+export function sightingOf({ place, skyline }, body, atMs) {
+  const point = skyPointOf(body, place, atMs);
+  const as = (standing, isShining) => ({ ...point, body, standing, isShining });
+  if (skyline && point.altitudeDeg > skyline.altitudeAt(point.azimuth)) return as('inView', true);
+  if (point.altitudeDeg <= PLAIN_HORIZON_DEG) return as('down', false);
+  return skyline ? as('behindTerrain', false) : as('up', true);
 }

@@ -12,11 +12,17 @@ export default function usePlaceActions(home, place) {
     navigation.navigate('Planner');
   };
 
+  function showSky() {
+    const { lat, lon, ele, name = 'Map point' } = place;
+    navigation.navigate('Sky', { lat, lon, ele, name });
+  }
+
   return {
     onNavigate: planWith(planner.planTo),
     actions: [
       { label: 'Plan from here', icon: 'material:route', onPress: planWith(planner.planFrom) },
       { label: 'Plan to here', icon: 'flag-outline', onPress: planWith(planner.planTo) },
+      { label: 'Sun & moon', icon: 'sunny-outline', onPress: showSky },
     ],
   };
 }

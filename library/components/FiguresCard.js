@@ -1,9 +1,9 @@
 import Banner from '../../ui/components/Banner';
 import { Card } from '../../ui/components/layout';
 import Spinner from '../../ui/components/Spinner';
-import RouteFigures from '../../ui/route/RouteFigures';
 import { space } from '../../ui/theme';
 import HeightsChart from './HeightsChart';
+import RouteProfile from './RouteProfile';
 import TrackFigures from './TrackFigures';
 
 export default function FiguresCard({ kind, item, isUnreadable, onScrub }) {
@@ -20,8 +20,14 @@ export default function FiguresCard({ kind, item, isUnreadable, onScrub }) {
   if (!item) return <Spinner />;
   return (
     <Card $gap={space.edge}>
-      <HeightsChart item={item} onScrub={onScrub} />
-      {kind === 'routes' ? <RouteFigures route={item} /> : <TrackFigures track={item} />}
+      {kind === 'routes' ? (
+        <RouteProfile route={item} onScrub={onScrub} />
+      ) : (
+        <>
+          <HeightsChart item={item} onScrub={onScrub} />
+          <TrackFigures track={item} />
+        </>
+      )}
     </Card>
   );
 }

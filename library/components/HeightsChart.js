@@ -8,7 +8,7 @@ function* linesOf({ geometry, segments }) {
 }
 
 /** The elevation chart of a saved route or track. */
-export default function HeightsChart({ item, onScrub }) {
+export default function HeightsChart({ item, ...props }) {
   const lines = useJob(linesOf, item);
-  return lines ? <ElevationChart lines={lines} onScrub={onScrub} /> : <Spinner />;
+  return lines ? <ElevationChart lines={lines} {...props} /> : <Spinner />;
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
+import useRouteLight from '../../services/useRouteLight';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
 import Button from '../../ui/components/Button';
 import Sheet from '../../ui/components/Sheet';
@@ -13,14 +14,15 @@ import SaveDialog from './SaveDialog';
 import StartHint from './StartHint';
 import WaypointSection from './WaypointSection';
 
-export const PEEK_HEIGHT = 234;
+export const PEEK_HEIGHT = 258;
 
-function statusText(draft, { route, isRouting }) {
+function statusText(draft, { route, isRouting }, light) {
   if (isRouting) return 'Finding the way…';
   if (!route) return needsStart(draft) ? 'Where do you start?' : 'Now choose the next waypoint';
   const { hardestGrade, warnings = [] } = route;
   return [
     countText(draft.waypoints.length, 'waypoint'),
+    light.endsInDark && 'ends after dark',
     hardestGrade && gradeName(hardestGrade),
     warnings.length > 0 && countText(warnings.length, 'warning'),
   ]
@@ -33,6 +35,7 @@ export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSa
   const scrollRef = useAnimatedRef();
   const [isSaving, setIsSaving] = useState(false);
   const { route } = plan;
+  const light = useRouteLight(route, draft.activity);
 
   function handleInsert(index) {
     sheet.current.collapse();
@@ -46,14 +49,14 @@ export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSa
         scrollRef={scrollRef}
         peekHeight={PEEK_HEIGHT}
         title={route ? ACTIVITY_LOOKS[draft.activity].label : 'Plan a route'}
-        subtitle={statusText(draft, plan)}
+        subtitle={statusText(draft, plan, light)}
         action={
           draft.waypoints.length > 1 && (
             <Button label="Save" isBusy={!plan.isSettled} onPress={() => setIsSaving(true)} />
           )
         }
       >
-        {route && <PlanSummary plan={plan} onScrub={onScrub} />}
+        {route && <PlanSummary plan={plan} light={light} onScrub={onScrub} />}
         {needsStart(draft) && <StartHint onPick={onPick} />}
         {draft.waypoints.length > 0 && (
           <WaypointSection

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import Label from '../components/Label';
@@ -13,8 +14,9 @@ import ProfilePlot, { ceilingOf } from './ProfilePlot';
 /**
  * Heights along `lines`, coloured by gradient. Dragging along it calls `onScrub` with the place
  * under the finger, and with null when the finger lifts. `markedM` marks a distance from the start.
+ * Children lie under it, as wide as its plot.
  */
-export default function ElevationChart({ lines, height = 80, markedM, onScrub }) {
+export default function ElevationChart({ lines, height = 80, markedM, onScrub, children }) {
   const quantities = useQuantities();
   const profile = useJob(profileOf, lines);
   const [width, setWidth] = useState(0);
@@ -23,9 +25,12 @@ export default function ElevationChart({ lines, height = 80, markedM, onScrub })
   if (profile === undefined) return <Plot $height={height} />;
   if (profile === null) {
     return (
-      <Label variant="secondary" tone="muted">
-        No heights are known along this line.
-      </Label>
+      <View>
+        <Label variant="secondary" tone="muted">
+          No heights are known along this line.
+        </Label>
+        {children}
+      </View>
     );
   }
 
@@ -75,6 +80,7 @@ export default function ElevationChart({ lines, height = 80, markedM, onScrub })
             <Tick>{quantities.distance(profile.lengthM)}</Tick>
           </DistanceAxis>
         )}
+        {children}
       </Grow>
     </Frame>
   );

@@ -36,6 +36,7 @@ export async function launchApp() {
     '/health': null,
     '/pois': [],
     '/photos': [],
+    '/sunlight': null,
     ...answers,
   });
   if (!Root) launchHeadless();

@@ -1,0 +1,80 @@
+import { estimateTimeS } from '../activities.js';
+import { distancesAlong } from '../geo/distance.js';
+import { DAY_MINUTES, MINUTE_MS } from './clock.js';
+import { DARK_BELOW_DEG, skyPointOf } from './paths.js';
+
+/**
+ * @typedef {{lat: number, lon: number, afterS: number}} Stop
+ *
+ * @typedef {object} LightRun A stretch of a route in one light.
+ * @property {import('./sunlight.js').Light} light
+ * @property {number} share Of the route's length.
+ * @property {number} afterS When it begins, from the start.
+ * @property {number} durationS
+ */
+
+const STOP_COUNT = 241;
+const MORNING_START_MINUTES = 8 * 60;
+const START_STEP_MINUTES = 5;
+
+const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
+
+function evenPoints(line) {
+  const distances = distancesAlong(line);
+  let next = 1;
+  return Array.from({ length: STOP_COUNT }, (_, index) => {
+    const atM = (distances[line.length - 1] * index) / (STOP_COUNT - 1);
+    while (next < line.length - 1 && distances[next] < atM) next++;
+    const [from, to = from] = [line[next - 1], line[next]];
+    const share = (atM - distances[next - 1]) / (distances[next] - distances[next - 1]) || 0;
+    const blend = (axis) => from[axis] + (to[axis] - from[axis]) * share;
+    return [blend(0), blend(1), from[2] == null || to[2] == null ? NaN : blend(2)];
+  });
+}
+
+/**
+ * Evenly spaced places on a route, and when each is reached. The route's time for climbing is
+ * spent where it climbs.
+ *
+ * @returns {Stop[]}
+ */
+export function scheduleStops({ geometry, distanceM, estTimeS, climbTimeS = 0 }, activity) {
+  const points = evenPoints(geometry);
+  let ascentM = 0;
+  const ascentsM = points.map((point, index) => {
+    const gainM = point[2] - points[index - 1]?.[2];
+    if (gainM > 0) ascentM += gainM;
+    return ascentM;
+  });
+  const totalS = estTimeS + climbTimeS;
+  const levelS = ascentM > 0 ? Math.min(estimateTimeS(activity, distanceM, 0), totalS) : totalS;
+  return points.map(([lon, lat], index) => {
+    const climbedS = ((totalS - levelS) * ascentsM[index]) / (ascentM || 1);
+    const afterS = Math.round((levelS * index) / (STOP_COUNT - 1) + climbedS);
+    return { lat: toMetre(lat), lon: toMetre(lon), afterS };
+  });
+}
+
+/** @returns {LightRun[]} The way from one stop to the next is in the light of the next. */
+export function lightRuns(stops, lights) {
+  const runs = [];
+  for (let i = 1; i < stops.length; i++) {
+    const { afterS } = stops[i - 1];
+    if (lights[i] !== runs.at(-1)?.light) {
+      runs.push({ light: lights[i], share: 0, afterS, durationS: 0 });
+    }
+    runs.at(-1).share += 1 / (stops.length - 1);
+    runs.at(-1).durationS += stops[i].afterS - afterS;
+  }
+  return runs;
+}
+
+/** Whoever plans by day likely means now, and whoever plans in the dark means the morning. */
+export function likelyStartMs(place, clock, nowMs) {
+  const stepMs = START_STEP_MINUTES * MINUTE_MS;
+  if (skyPointOf('sun', place, nowMs).altitudeDeg > DARK_BELOW_DEG) {
+    return Math.ceil(nowMs / stepMs) * stepMs;
+  }
+  const isPast = clock.minutesAt(nowMs) > MORNING_START_MINUTES;
+  return clock.instantOf(clock.dateAt(nowMs), MORNING_START_MINUTES + (isPast ? DAY_MINUTES : 0));
+}
