@@ -118,11 +118,11 @@ export const LEGENDS = {
   }),
 };
 
-/** What must be said beside the slope legend. It takes the region's `terrainResolutionM`. */
-export function slopeCaveat(terrainResolutionM) {
+/** What must be said beside the slope legend. `heightText` writes metres in the user's units. */
+export function slopeCaveat(terrainResolutionM, heightText) {
   if (!terrainResolutionM) return 'This region has no terrain, so it has no slope angles.';
   return (
-    `Worked out from heights ${terrainResolutionM} m apart. ` +
+    `Worked out from heights ${heightText(terrainResolutionM)} apart. ` +
     'Short slopes can be much steeper than shown, so judge them on the spot.'
   );
 }

@@ -2,10 +2,12 @@ import { slopeCaveat } from '@tarnway/core/cartography/legends';
 import useRegion from '../../services/useRegion';
 import { Column } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
+import useQuantities from '../../ui/hooks/useQuantities';
 import OverlayRow from './OverlayRow';
 
 export default function OverlaySection() {
   const region = useRegion();
+  const { height } = useQuantities();
   return (
     <Section title="Overlays">
       <Column $gap={0}>
@@ -15,7 +17,9 @@ export default function OverlaySection() {
         <OverlayRow
           overlay="slope"
           icon="material:landslide"
-          hint={region ? slopeCaveat(region.terrainResolutionM) : 'Needs a connection at first.'}
+          hint={
+            region ? slopeCaveat(region.terrainResolutionM, height) : 'Needs a connection at first.'
+          }
           disabled={!region?.terrainResolutionM}
         />
       </Column>
