@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from 'react-error-boundary';
 import { type } from '../ui/theme';
+import BrokenScreen from './BrokenScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -10,9 +12,13 @@ const OPTIONS = {
   headerShadowVisible: false,
 };
 
+const guarded = ({ children }) => (
+  <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>
+);
+
 export default function TabStack({ screens }) {
   return (
-    <Stack.Navigator screenOptions={OPTIONS}>
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
       {Object.entries(screens).map(([name, { component, title }]) => (
         <Stack.Screen
           key={name}
