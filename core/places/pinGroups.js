@@ -1,7 +1,8 @@
+import { PIN_CLEARANCE } from '../cartography/symbols.js';
 import { latToWorldY, lonToWorldX, worldSize } from '../geo/mercator.js';
 
 /** The width of a pin's disc, in screen points. */
-export const PIN_SIZE = 22;
+export const PIN_SIZE = 2 * PIN_CLEARANCE;
 /** No two pins stand closer than this many screen points, so that each can be tapped. */
 export const PIN_GAP = 44;
 /** Places this many squares outside the view still decide what shows inside it. */

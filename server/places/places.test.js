@@ -81,6 +81,7 @@ test('an area becomes a point within it', async () => {
     osmId: 'relation/1',
     name: 'Burg <Eck>',
     category: 'castle',
+    clearZoom: 0,
     kind: 'castle',
     ele: 900,
     rank: 63,

@@ -8,6 +8,9 @@ import { pngBytes } from '../support/pngBytes.mjs';
 import { answers, REGION } from './support/fakeNetwork';
 import { launchApp, tapMap } from './support/launchApp';
 
+const mockLoaded = jest.fn();
+jest.mock('opening_hours', () => mockLoaded('opening_hours'));
+jest.mock('@rapideditor/country-coder', () => mockLoaded('country-coder'));
 jest.useFakeTimers();
 answers['/tiles/*'] = ({ url }) => pngBytes(url);
 
@@ -20,7 +23,7 @@ const tilesOn = (map) =>
     .sort((a, b) => a.zIndex - b.zIndex);
 const templatesOn = (map) => tilesOn(map).map((tiles) => tiles.urlTemplate);
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
-const flip = (name, isOn) => fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+const flip = (name, isOn) => fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
 
 const setNetwork = (isConnected) =>
   act(async () => NetInfo.addEventListener.mock.calls.forEach(([tell]) => tell({ isConnected })));
@@ -31,6 +34,11 @@ async function launchWithSlopes() {
   flip('Slope angle', true);
   return map;
 }
+
+test('the app starts without loading the holidays and borders of the world', async () => {
+  await launchApp();
+  expect(mockLoaded).not.toHaveBeenCalled();
+});
 
 if (Platform.OS === 'android') {
   test('Android saves each layer in its own folder, and reads only that when offline', async () => {
@@ -80,7 +88,7 @@ test('satellite is Google’s own, with only the chosen overlays on it', async (
 
 test('a focused lake is a hole in a mask that Google can draw, above the tiles', async () => {
   const lake = { id: 'way-1', name: 'Blue lake', kind: 'lake' };
-  const shore = boxRing(9.54, 47.14, 9.56, 47.16);
+  const shore = boxRing([9.54, 47.14, 9.56, 47.16]);
   Object.assign(answers, { '/shapes': [lake], '/shapes/way-1': { ...lake, polygons: [[shore]] } });
   const map = await launchApp();
   tapMap(map, REGION.center, 'longPress');

@@ -54,6 +54,14 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  /** A long press on the map, held until the point's sheet opens. */
+  async holdMap(x, y) {
+    await this.page.mouse.move(x, y);
+    await this.page.mouse.down();
+    await expect(this.role('heading', 'Map point')).toBeVisible();
+    await this.page.mouse.up();
+  }
+
   async openTab(name) {
     await this.role('tab', name).click();
   }
