@@ -7,6 +7,8 @@ const UNCOMPILED = [
   'standard-navigation',
   '@gorhom',
   '@exodus',
+  '@rapideditor',
+  'opening_hours',
   'd3-random',
   'encoding-sniffer',
   'flatbush',
