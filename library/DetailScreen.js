@@ -14,6 +14,7 @@ import DetailButtons from './components/DetailButtons';
 import DetailHeading from './components/DetailHeading';
 import FactsCard from './components/FactsCard';
 import FiguresCard from './components/FiguresCard';
+import FollowButtons from './components/FollowButtons';
 
 /** One saved route or track. Its params are `{kind, id}`. */
 export default function DetailScreen({ navigation, route }) {
@@ -40,6 +41,7 @@ export default function DetailScreen({ navigation, route }) {
       </MapPreviewCard>
       <UnroutedBanner legs={item?.legs} />
       <FiguresCard {...line} onScrub={scrubbed.set} />
+      {item?.distanceM > 0 && <FollowButtons kind={kind} item={item} />}
       {item && <DetailButtons kind={kind} item={item} />}
       <ComparisonsCard kind={kind} id={id} />
       {item && <FactsCard route={item} />}

@@ -26,6 +26,7 @@ import RoundButton from '../ui/components/RoundButton';
 import { floating } from '../ui/theme';
 import HistoryButtons from './components/HistoryButtons';
 import IntentBanner from './components/IntentBanner';
+import NavigateButton from './components/NavigateButton';
 import PlanSheet, { PEEK_HEIGHT } from './components/PlanSheet';
 import usePlacing from './hooks/usePlacing';
 import usePlan from './hooks/usePlan';
@@ -79,6 +80,7 @@ export default function PlannerScreen({ navigation }) {
       <MapChrome bottom={PEEK_HEIGHT}>
         <HistoryButtons />
         <LocateButton onLocate={(place) => mapRef.current.show(place)} />
+        {plan.route && <NavigateButton draft={draft} plan={plan} />}
       </MapChrome>
       <MapChrome>
         <Row>

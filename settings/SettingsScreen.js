@@ -1,4 +1,5 @@
 import { ScrollPage } from '../ui/components/layout';
+import { VOICE_CHOICES } from '../ui/voiceChoices';
 import AboutCard from './components/AboutCard';
 import BackupCard from './components/BackupCard';
 import DisplayNameCard from './components/DisplayNameCard';
@@ -10,18 +11,12 @@ const UNITS = [
   { value: 'imperial', label: 'Imperial', hint: 'Miles, feet and mph.' },
 ];
 
-const VOICES = [
-  { value: 'on', label: 'On', hint: 'Guidance speaks and beeps.' },
-  { value: 'voiceOnly', label: 'Voice only', hint: 'Guidance speaks, with no beeps.' },
-  { value: 'off', label: 'Off', hint: 'Guidance is silent.' },
-];
-
 export default function SettingsScreen() {
   return (
     <ScrollPage>
       <DisplayNameCard />
       <SettingCard name="units" title="Units" choices={UNITS} />
-      <SettingCard name="voice" title="Voice and beeps" choices={VOICES} />
+      <SettingCard name="voice" title="Voice and beeps" choices={VOICE_CHOICES} />
       <BackupCard />
       <StorageCard />
       <AboutCard />

@@ -1,5 +1,7 @@
 import CompareScreen from '../compare/CompareScreen';
 import PartnerScreen from '../compare/PartnerScreen';
+import DestinationScreen from '../guidance/DestinationScreen';
+import GuidanceScreen from '../guidance/GuidanceScreen';
 import HomeScreen from '../home/HomeScreen';
 import DetailScreen from '../library/DetailScreen';
 import LibraryScreen from '../library/LibraryScreen';
@@ -26,6 +28,8 @@ export const TABS = {
       Planner: { component: PlannerScreen },
       Bookmarks: { component: BookmarksScreen, title: 'Bookmarks' },
       Recording: { component: RecordingScreen },
+      Destination: { component: DestinationScreen },
+      Guidance: { component: GuidanceScreen },
       OwnPhotos: { component: OwnPhotosScreen, title: 'Your photos' },
       PhotoUpload: { component: PhotoUploadScreen, title: 'Share a photo' },
       PhotoPlace: { component: PhotoPlaceScreen },

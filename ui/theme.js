@@ -50,6 +50,8 @@ export const mapTheme = {
 /** What is drawn on the map and in charts, the same on both grounds. */
 export const ink = {
   route: '#1E88E5',
+  /** The piece of a guided route that runs through the next turn. */
+  turn: '#0B2A6B',
   unrouted: '#777777',
   track: '#FF5A5F',
   casing: '#FFFFFF',

@@ -3,7 +3,7 @@ import { createLineMeter } from '../figures/lineMeter.js';
 import { bearingDeg, haversineM } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
-import { stepsFromShape } from './stepsFromShape.js';
+import { ONE_TURN_M, stepsFromShape, turnAt } from './stepsFromShape.js';
 
 /**
  * @typedef {object} Step A route's step, or one read from the shape of a line.
@@ -12,6 +12,7 @@ import { stepsFromShape } from './stepsFromShape.js';
  * @property {string} [name]
  * @property {number} [exit]
  * @property {number} [number] Which waypoint it is, counted from 1.
+ * @property {string | null} [turn] The turn to make at a waypoint, as a type of step.
  *
  * @typedef {object} Hazard Anything to warn of ahead: a ford, an unrouted leg, a traffic jam.
  * @property {string} id It is announced once for each id.
@@ -55,13 +56,19 @@ function* measureThinned(geometry) {
   return { line, distances, ascents: line.some((point) => point[2] != null) ? ascents : null };
 }
 
-function orderSteps(steps, lengthM) {
+function orderSteps(steps, line, distances) {
   let number = 1;
+  const pointAt = (atM) => firstWhere(line.length - 1, (i) => distances[i] >= atM - MIN_SPACING_M);
+  const describeStop = (stop) => ({
+    number: ++number,
+    ...stop,
+    turn: turnAt(line, pointAt(stop.atM)),
+  });
   const onTheWay = steps
     .filter(({ type }) => type !== 'depart' && type !== 'arrive')
     .sort((a, b) => a.atM - b.atM)
-    .map((step) => (step.type === 'waypoint' ? { number: ++number, ...step } : step));
-  return [...onTheWay, { type: 'arrive', atM: lengthM }];
+    .map((step) => (step.type === 'waypoint' ? describeStop(step) : step));
+  return [...onTheWay, { type: 'arrive', atM: distances.at(-1) }];
 }
 
 /**
@@ -71,6 +78,7 @@ function orderSteps(steps, lengthM) {
 export function* prepareCourse({ activity, geometry, steps, stops = [], estTimeS, climbTimeS }) {
   const { line, distances, ascents } = yield* asStage(measureThinned(geometry), 0, 0.7);
   const turns = steps ?? (yield* asStage(stepsFromShape(line, distances), 0.7, 1));
+  const isClearOfStops = (turn) => stops.every(({ atM }) => Math.abs(atM - turn.atM) > ONE_TURN_M);
   const lengthM = distances.at(-1);
   const movingS = estTimeS ?? estimateTimeS(activity, lengthM, ascents?.at(-1) ?? 0);
   return {
@@ -81,7 +89,7 @@ export function* prepareCourse({ activity, geometry, steps, stops = [], estTimeS
     index: indexLine(line),
     lengthM,
     timeS: movingS + (climbTimeS ?? 0),
-    steps: orderSteps([...turns, ...stops], lengthM),
+    steps: orderSteps([...turns.filter(isClearOfStops), ...stops], line, distances),
     hazards: [],
   };
 }

@@ -1,16 +1,18 @@
 import { stepIndexAfter } from './course.js';
+import { thereWithinM } from './doubt.js';
 
-/** How far ahead each cue comes: so many seconds of travel, and at least so many metres. */
+const TURN_LEAD_S = 6;
+
+/** How far ahead the other cues come: so many seconds of travel, and at least so many metres. */
 const LEADS = {
-  turn: { seconds: 6, leastM: 20 },
   /** A step nearer than this to the one before is announced with it, and has no early cue. */
   chained: { seconds: 14, leastM: 50 },
   early: { seconds: 30, leastM: 100 },
   hazard: { seconds: 60, leastM: 150 },
 };
 
-/** A turn that was passed between two fixes is still called within this distance. */
-const LATE_M = 25;
+/** A turn that was passed between two fixes is still called, while it may not truly be passed. */
+const LATE_SHARE = 1.5;
 /** After going back this far, the turns ahead are called again. */
 const CALL_AGAIN_M = 100;
 
@@ -22,18 +24,23 @@ function turnEvent({ steps }, index, speedMs, inM) {
   return { type: 'turn', step, inM, after: isChained ? following : null };
 }
 
-function cueTurn(course, { atM, speedMs }, called) {
-  const index = Math.max(called.turn + 1, stepIndexAfter(course, atM - LATE_M));
+function cueTurn(course, { atM, speedMs, fix }, called) {
+  const index = Math.max(
+    called.turn + 1,
+    stepIndexAfter(course, atM - LATE_SHARE * thereWithinM(fix)),
+  );
   const { type, atM: stepM } = course.steps[index];
   const inM = stepM - atM;
   if (atM < course.steps[index - 1]?.atM) return null;
-  if (inM <= leadM('turn', speedMs) && type !== 'arrive') {
+  if (inM <= Math.max(TURN_LEAD_S * speedMs, thereWithinM(fix)) && type !== 'arrive') {
     return { event: turnEvent(course, index, speedMs, 0), turn: index, early: index };
   }
   const isDue = inM <= leadM('early', speedMs) && inM >= leadM('chained', speedMs);
   if (!isDue || called.early >= index) return null;
   return { event: turnEvent(course, index, speedMs, inM), turn: index - 1, early: index };
 }
+
+export const NONE_CALLED = { turn: -1, early: -1, atM: 0 };
 
 /** What has been called on coming to a place afresh: the steps behind it, and no others. */
 export function calledBefore(course, atM) {

@@ -2,8 +2,9 @@ import { estimateTimeS } from '../activities.js';
 import { bearingDeg, placeGapM } from '../geo/distance.js';
 import { isWeakFix } from '../tracks/fixCleaner.js';
 import { placeAlong } from './course.js';
-import { calledBefore, giveCues } from './cues.js';
+import { calledBefore, giveCues, NONE_CALLED } from './cues.js';
 import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
+import { OFF_ROUTE_M, offRouteFromM, steadyPlace, thereWithinM } from './doubt.js';
 import { guessAgain } from './guesses.js';
 import { spotsNear } from './spots.js';
 
@@ -13,6 +14,7 @@ import { spotsNear } from './spots.js';
  *   first reaches the line.
  * @property {number | null} slackM See `beginFollowing`.
  * @property {object | null} fix The latest good one.
+ * @property {{lat: number, lon: number} | null} place The fixes, steadied.
  * @property {number} speedMs
  * @property {number} atM
  * @property {number} nearestM Where the line is nearest, be it ahead or behind.
@@ -34,12 +36,11 @@ import { spotsNear } from './spots.js';
  * @property {ReturnType<typeof wayBackOf>} [wayBack] With `away` and `offRoute`.
  */
 
-export const OFF_ROUTE_M = 40;
 const OFF_ROUTE_S = 10;
 const SURELY_BACK_M = 25;
 /** One stray fix on each side of a tunnel is not ten seconds off the route. */
 const LONGEST_DOUBT_STEP_S = 5;
-const ARRIVAL = { withinM: 20, withinS: 2 };
+const ARRIVAL_WITHIN_S = 2;
 const LEAP = { leastM: 200, provenAfterM: 100 };
 /** A round trip is not over until this much of it was followed. */
 const ROUND_TRIP = { endsWithinM: 80, leastShare: 0.25, enoughM: 1000 };
@@ -57,6 +58,7 @@ export const beginFollowing = (course, slackM = null) => ({
   status: 'joining',
   slackM,
   fix: null,
+  place: null,
   speedMs: usualSpeedMs(course),
   atM: 0,
   nearestM: 0,
@@ -65,7 +67,7 @@ export const beginFollowing = (course, slackM = null) => ({
   followedM: 0,
   direction: forwardsFrom(0),
   doubtS: null,
-  called: { turn: -1, early: -1, atM: 0 },
+  called: NONE_CALLED,
   warnedIds: [],
 });
 
@@ -76,16 +78,17 @@ export function wayBackOf(course, { fix, nearestM }) {
   return { place, distanceM: placeGapM(fix, place), directionDeg };
 }
 
-function strideTo(course, { fix: last, speedMs }, fix) {
-  if (!last) return { movedM: 1, elapsedS: 1, reachM: 0 };
+function strideTo(course, { fix: last, place: from, speedMs }, fix) {
+  if (!last) return { place: fix, movedM: 1, elapsedS: 1, reachM: 0 };
   const elapsedS = (fix.timeMs - last.timeMs) / 1000;
-  const reachM = 2 * Math.max(speedMs, usualSpeedMs(course)) * elapsedS;
-  return { movedM: placeGapM(last, fix), elapsedS, reachM };
+  const likelyM = Math.max(speedMs, usualSpeedMs(course)) * elapsedS;
+  const place = steadyPlace(from, fix, likelyM);
+  return { place, movedM: placeGapM(from, place), elapsedS, reachM: 2 * likelyM };
 }
 
-function isAway({ status, slackM }, { accuracyM }, gapM) {
+function isAway({ status, slackM }, fix, gapM) {
   const allowedM = status === 'joining' ? (slackM ?? Infinity) : 0;
-  return gapM > allowedM + Math.max(OFF_ROUTE_M, 2 * (accuracyM ?? 0));
+  return gapM > allowedM + offRouteFromM(fix);
 }
 
 function judgeStatus(progress, fix, gapM, { elapsedS }) {
@@ -107,12 +110,12 @@ function speedAfter({ speedMs, fix }, alongM, { elapsedS }) {
   return speedMs + (latestMs - speedMs) * Math.min(elapsedS / memoryS, 1);
 }
 
-function moveAlong(progress, spots, stride, wasFollowing) {
+function moveAlong(progress, spots, stride, lastStatus) {
   const guesses = guessAgain(progress.guesses, spots, stride);
   const { atM } = guesses[0];
   const hasLeapt = Math.abs(atM - progress.atM) > LEAP.leastM + stride.reachM;
   const leap = hasLeapt ? { fromM: progress.atM, ...progress.leap, toM: atM } : progress.leap;
-  const isOnward = wasFollowing && !hasLeapt;
+  const isOnward = lastStatus === 'following' && !hasLeapt;
   const alongM = isOnward ? atM - progress.atM : 0;
   return {
     ...progress,
@@ -125,8 +128,8 @@ function moveAlong(progress, spots, stride, wasFollowing) {
   };
 }
 
-function isAtEnd(course, { atM, speedMs }) {
-  return course.lengthM - atM <= Math.max(ARRIVAL.withinM, ARRIVAL.withinS * speedMs);
+function isAtEnd(course, { atM, speedMs, fix }) {
+  return course.lengthM - atM <= Math.max(thereWithinM(fix), ARRIVAL_WITHIN_S * speedMs);
 }
 
 /** Whoever comes to the start of a round trip along its last stretch has not finished it. */
@@ -150,13 +153,27 @@ function whileAway(course, before, progress) {
 
 function whileOnLine(course, before, progress) {
   if (before.status !== 'following') {
-    const cued = giveCues(course, { ...progress, called: calledBefore(course, progress.atM) });
+    const isAtStart = progress.atM <= 2 * thereWithinM(progress.fix);
+    const called = isAtStart ? NONE_CALLED : calledBefore(course, progress.atM);
+    const cued = giveCues(course, { ...progress, called });
     const type = before.status === 'joining' ? 'started' : 'backOnRoute';
     return { ...cued, events: [{ type }, ...cued.events] };
   }
   if (!isBackwards(progress.direction)) return giveCues(course, progress);
   const isNews = isWrongWay(progress.direction) && !isWrongWay(before.direction);
   return { progress, events: isNews ? [{ type: 'wrongWay' }] : [] };
+}
+
+function afterMoving(course, before, progress) {
+  if (!isAtEnd(course, progress)) return whileOnLine(course, before, progress);
+  if (isYetToSetOff(course, progress)) {
+    const { status, fix, place } = progress;
+    return whileOnLine(course, before, { ...beginFollowing(course), status, fix, place });
+  }
+  return {
+    progress: { ...progress, status: 'arrived', atM: course.lengthM },
+    events: [{ type: 'arrived' }],
+  };
 }
 
 const isUsable = (fix, last) =>
@@ -177,19 +194,14 @@ export function follow(course, before, fix) {
     return { progress: before, events: [] };
   }
   const stride = strideTo(course, before, fix);
-  const spots = spotsNear(course, fix, before.guesses[0].index);
+  const { place } = stride;
+  const spotsAround = (centre) => spotsNear(course, centre, before.guesses[0].index);
+  const spots = spotsAround(fix);
   const { gapM, atM: nearestM } = spots[0];
-  let progress = { ...before, ...judgeStatus(before, fix, gapM, stride), fix, nearestM };
+  const progress = { ...before, ...judgeStatus(before, fix, gapM, stride), fix, place, nearestM };
   if (progress.status !== 'following') return whileAway(course, before, progress);
   if (gapM > OFF_ROUTE_M) return { progress, events: [] };
 
-  progress = moveAlong(progress, spots, stride, before.status === 'following');
-  if (!isAtEnd(course, progress)) return whileOnLine(course, before, progress);
-  if (isYetToSetOff(course, progress)) {
-    return whileOnLine(course, before, { ...beginFollowing(course), status: 'following', fix });
-  }
-  return {
-    progress: { ...progress, status: 'arrived', atM: course.lengthM },
-    events: [{ type: 'arrived' }],
-  };
+  const steadySpots = place === fix ? spots : spotsAround(place);
+  return afterMoving(course, before, moveAlong(progress, steadySpots, stride, before.status));
 }

@@ -1,7 +1,7 @@
 /**
  * Where a line passes one place twice, a single fix can't tell which pass the user is on. So
  * several guesses are kept, each with the cost of the likeliest story that leads to it: the Viterbi
- * algorithm, a fix at a time. Costs are in metres of line skipped.
+ * algorithm, a fix at a time. A cost of 1 is outweighed by a metre's walk in the other direction.
  *
  * @typedef {{index: number, atM: number, cost: number}} Guess
  *
@@ -13,12 +13,14 @@
 
 const MAX_GUESSES = 6;
 const GUESS_WITHIN_M = 80;
-/** A second spent this far from the line costs as much as skipping a metre of it. */
-const USUAL_GAP_M = 28;
+/** A second spent this far from the line costs 1. */
+const USUAL_GAP_M = 40;
 const LONGEST_WEIGHED_S = 10;
-/** Longer skips cost little more, so that a real shortcut is believed after about this far. */
-const FULL_SKIP_M = 100;
-const LONG_SKIP_COST = 8;
+/**
+ * A short skip is cheap, since both noise and walkers cut the tip off a hairpin. Beyond `fullM` it
+ * costs little more, so that a real shortcut is believed after a hundred metres or so.
+ */
+const SKIP = { fullM: 180, fullCost: 100, growth: 1.7, costOfLength: 10 };
 /** The share of its cost that a skip keeps when there was time to go all the way round. */
 const WITHIN_REACH_SHARE = 0.3;
 /** Each metre forwards earns this and each one backwards costs it, which tells two legs apart. */
@@ -28,8 +30,9 @@ function moveCost(alongM, { movedM, reachM }) {
   const lengthM = Math.abs(alongM);
   const directedM = Math.sign(alongM) * Math.min(lengthM, movedM, DIRECTION.longestM);
   const skippedM = Math.max(lengthM - movedM, 0);
+  const size = skippedM / SKIP.fullM;
   const skipCost =
-    Math.min(skippedM, FULL_SKIP_M) + LONG_SKIP_COST * Math.log1p(skippedM / FULL_SKIP_M);
+    SKIP.fullCost * Math.min(size, 1) ** SKIP.growth + SKIP.costOfLength * Math.log1p(size);
   const share = alongM > 0 && skippedM <= reachM ? WITHIN_REACH_SHARE : 1;
   return skipCost * share - directedM * DIRECTION.costPerM;
 }

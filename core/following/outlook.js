@@ -1,4 +1,4 @@
-import { bearingAlongDeg, leftFrom, stepIndexAfter } from './course.js';
+import { bearingAlongDeg, leftFrom, placeAlong, stepIndexAfter } from './course.js';
 import { isWrongWay } from './direction.js';
 import { wayBackOf } from './follow.js';
 import { isBeforeStart } from './rejoin.js';
@@ -18,6 +18,7 @@ import { isBeforeStart } from './rejoin.js';
  * @property {import('./course.js').Step & {inM: number} | null} after Its `inM` counts from `next`.
  * @property {import('./course.js').Hazard & {inM: number} | null} hazard The next one, once it is
  *   near. Otherwise the one that the user is in, whose `inM` is 0.
+ * @property {number[][]} turnLine The short piece of the line that runs through the next step.
  * @property {boolean} isWrongWay
  * @property {boolean} isBeforeStart Whether a reroute would lead to the start.
  * @property {ReturnType<typeof wayBackOf> | null} wayBack While the user is not on the line.
@@ -25,6 +26,12 @@ import { isBeforeStart } from './rejoin.js';
 
 const HEADING_OVER = { behindM: 10, aheadM: 35 };
 const HAZARD_SHOWN = { seconds: 120, leastM: 300 };
+const TURN_LINE_OFFSETS_M = [-30, -20, -10, -5, 0, 5, 10, 20, 30];
+
+function lineThrough(course, step) {
+  const places = TURN_LINE_OFFSETS_M.map((offsetM) => placeAlong(course, step.atM + offsetM));
+  return places.map(({ lon, lat }) => [lon, lat]);
+}
 
 function hazardToShow(ahead, { atM, speedMs }) {
   const horizonM = atM + Math.max(HAZARD_SHOWN.seconds * speedMs, HAZARD_SHOWN.leastM);
@@ -59,6 +66,7 @@ export function outlookOf(course, progress) {
     stepIndex,
     next: { ...next, inM: next.atM - atM },
     after: after ? { ...after, inM: after.atM - next.atM } : null,
+    turnLine: lineThrough(course, next),
     hazard: hazardToShow(hazards, progress),
     isWrongWay: !isAway && isWrongWay(progress.direction),
     isBeforeStart: isBeforeStart(progress),

@@ -2,7 +2,8 @@ import { distancesAlong, placeGapM } from '../geo/distance.js';
 import { finishJob } from '../jobs/runInSlices.js';
 import { turnType } from '../routing/plan/judgeTurn.js';
 import { bearingAlongDeg, leftFrom, placeAlong, prepareCourse } from './course.js';
-import { OFF_ROUTE_M, wayBackOf } from './follow.js';
+import { OFF_ROUTE_M } from './doubt.js';
+import { wayBackOf } from './follow.js';
 import { turnBetweenDeg } from './stepsFromShape.js';
 
 const LEAST_AHEAD_M = 150;
@@ -13,11 +14,12 @@ const ARM_M = 20;
 /** Whether the user is yet to come to a route that starts somewhere else. */
 export const isBeforeStart = ({ status, slackM }) => status === 'joining' && slackM === null;
 
+const nextStopM = ({ steps, lengthM }, fromM) =>
+  steps.find(({ type, atM }) => type === 'waypoint' && atM > fromM)?.atM ?? lengthM;
+
 /** The farthest that a detour may lead without leaving out the start or a waypoint. */
-function limitM({ steps, lengthM }, progress) {
-  if (isBeforeStart(progress)) return 0;
-  return steps.find(({ type, atM }) => type === 'waypoint' && atM > progress.atM)?.atM ?? lengthM;
-}
+const limitM = (course, progress) =>
+  isBeforeStart(progress) ? 0 : nextStopM(course, progress.atM);
 
 /** Outdoors the line itself is the aim. A driver wants only the best way to the next stop. */
 function rejoinAtM(course, progress) {
@@ -58,7 +60,8 @@ function findMeeting(course, progress, { geometry }) {
 }
 
 function turnOntoLine(course, detourCourse, { detourM, lineM }) {
-  if (detourM < ARM_M || course.lengthM - lineM < ARM_M) return [];
+  // A waypoint tells its own turn.
+  if (detourM < ARM_M || nextStopM(course, lineM - 1) - lineM < 1) return [];
   const arrivingDeg = bearingAlongDeg(detourCourse, detourM - ARM_M, detourM);
   const type = turnType(turnBetweenDeg(arrivingDeg, bearingAlongDeg(course, lineM, lineM + ARM_M)));
   return type ? [{ type, atM: detourM }] : [];

@@ -9,7 +9,7 @@ const WOBBLE_M = 9;
 const ARM_M = 25;
 const MAX_ARM_POINTS = 50;
 /** Corners this close together are one turn, such as the two of a hairpin. */
-const ONE_TURN_M = 30;
+export const ONE_TURN_M = 30;
 const LEAST_TURN_DEG = 45;
 const HAIRPIN_DEG = 115;
 const U_TURN_DEG = 168;
@@ -71,6 +71,13 @@ function groupIntoSeries(turns, distances) {
     else groups.push([turn]);
   });
   return groups;
+}
+
+/** The turn that a line makes at one of its points, if any. */
+export function turnAt(line, index) {
+  const deg = turnDeg(line, index, index);
+  if (Math.abs(deg) < LEAST_TURN_DEG) return null;
+  return typeOfTurn(line, { first: index, last: index, deg });
 }
 
 /** A job that finds the steps of a line that came with none, such as an imported track. */

@@ -19,7 +19,14 @@ const INSTRUCTIONS = {
 };
 
 /** What joins an instruction to the name of its way, where that is not "onto". */
-const LINKS = { straight: ' along ', lift: ': ', ferry: ': ', takeOut: ' along ', putIn: ': ' };
+const LINKS = {
+  straight: ' along ',
+  waypoint: ' on ',
+  lift: ': ',
+  ferry: ': ',
+  takeOut: ' along ',
+  putIn: ': ',
+};
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
 const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
 
@@ -46,7 +53,8 @@ export function spokenDistance(metres, units) {
 export const compassText = (directionDeg) => COMPASS[Math.round(directionDeg / 45) % 8];
 
 /** Such as "Turn left". */
-export function instructionText({ type, exit, number }) {
+export function instructionText({ type, exit, number, turn }) {
+  if (turn) return `At waypoint ${number}, ${midSentence(INSTRUCTIONS[turn])}`;
   if (type === 'waypoint') return `Pass waypoint ${number}`;
   if (type !== 'roundabout') return INSTRUCTIONS[type];
   const which = exit <= ORDINALS.length ? `the ${ORDINALS[exit - 1]} exit` : `exit ${exit}`;

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
+import GuidanceBar from '../../guidance/components/GuidanceBar';
 import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
 import PhotosButton from '../../photos/components/PhotosButton';
 import LiveBar from '../../recording/components/LiveBar';
 import RecordButton from '../../recording/components/RecordButton';
+import DockButton from '../../ui/components/DockButton';
 import RoundButton from '../../ui/components/RoundButton';
 import { color, floating, radius, space } from '../../ui/theme';
 import { CLEAR_OF_CHROME } from '../clearance';
@@ -12,7 +14,7 @@ import ActiveLineCard from './ActiveLineCard';
 import PlanButton from './PlanButton';
 
 /** From the top: round buttons along the right edge, cards, and the dock of main actions. */
-export default function HomeButtons({ home: { mapRef } }) {
+export default function HomeButtons({ home: { mapRef, open } }) {
   const navigation = useNavigation();
   const openRecording = () => navigation.navigate('Recording');
   return (
@@ -25,9 +27,15 @@ export default function HomeButtons({ home: { mapRef } }) {
       />
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
       <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
+      <GuidanceBar onPress={() => navigation.navigate('Guidance')} />
       <LiveBar onPress={openRecording} />
       <Dock style={floating}>
         <RecordButton onStarted={openRecording} />
+        <DockButton
+          icon="material:navigation"
+          label="Where to?"
+          onPress={() => open('destination')}
+        />
         <PlanButton onPress={() => navigation.navigate('Planner')} />
       </Dock>
     </MapChrome>

@@ -1,3 +1,4 @@
+import HomeDestinationPanel from './HomeDestinationPanel';
 import HomeDrawingSheet from './HomeDrawingSheet';
 import HomeLayerSheet from './HomeLayerSheet';
 import HomePlaceSheet from './HomePlaceSheet';
@@ -6,6 +7,7 @@ import HomeSearchPanel from './HomeSearchPanel';
 /** Each gets `home`, `onClose` and the props that it was opened with. */
 const SHEETS = {
   search: HomeSearchPanel,
+  destination: HomeDestinationPanel,
   layers: HomeLayerSheet,
   place: HomePlaceSheet,
   drawing: HomeDrawingSheet,

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../services/ServicesContext';
+import useGoThere from './useGoThere';
 
 /** What other features can do with a place: its sheet's Navigate, and its further `actions`. */
 export default function usePlaceActions(home, place) {
   const { planner } = useServices();
   const navigation = useNavigation();
+  const goThere = useGoThere(home);
 
   const planWith = (edit) => () => {
     edit(place);
@@ -18,7 +20,7 @@ export default function usePlaceActions(home, place) {
   }
 
   return {
-    onNavigate: planWith(planner.planTo),
+    onNavigate: () => goThere(place),
     actions: [
       { label: 'Plan from here', icon: 'material:route', onPress: planWith(planner.planFrom) },
       { label: 'Plan to here', icon: 'flag-outline', onPress: planWith(planner.planTo) },

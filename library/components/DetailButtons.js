@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
 import { useServices } from '../../services/ServicesContext';
-import Button from '../../ui/components/Button';
 import { Wrap } from '../../ui/components/layout';
+import WideButton from './WideButton';
 
 /** The main things to do with a saved route or track. */
 export default function DetailButtons({ kind, item }) {
@@ -17,7 +16,7 @@ export default function DetailButtons({ kind, item }) {
 
   return (
     <Wrap>
-      <WideButton label="Show on map" icon="map-outline" onPress={handleShow} />
+      <WideButton kind="secondary" label="Show on map" icon="map-outline" onPress={handleShow} />
       <WideButton
         kind="secondary"
         label="Compare"
@@ -27,7 +26,3 @@ export default function DetailButtons({ kind, item }) {
     </Wrap>
   );
 }
-
-const WideButton = styled(Button)`
-  flex-grow: 1;
-`;

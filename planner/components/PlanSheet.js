@@ -5,11 +5,11 @@ import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
 import Button from '../../ui/components/Button';
 import Sheet from '../../ui/components/Sheet';
 import { countText } from '../../ui/quantities';
+import PlanSummary from '../../ui/route/PlanSummary';
 import RouteFacts from '../../ui/route/RouteFacts';
-import { gradeName } from '../../ui/route/routeWords';
+import { cautionTexts } from '../../ui/route/routeWords';
 import { needsStart } from '../draft';
 import OptionsSection from './OptionsSection';
-import PlanSummary from './PlanSummary';
 import SaveDialog from './SaveDialog';
 import StartHint from './StartHint';
 import WaypointSection from './WaypointSection';
@@ -19,15 +19,7 @@ export const PEEK_HEIGHT = 258;
 function statusText(draft, { route, isRouting }, light) {
   if (isRouting) return 'Finding the way…';
   if (!route) return needsStart(draft) ? 'Where do you start?' : 'Now choose the next waypoint';
-  const { hardestGrade, warnings = [] } = route;
-  return [
-    countText(draft.waypoints.length, 'waypoint'),
-    light.endsInDark && 'ends after dark',
-    hardestGrade && gradeName(hardestGrade),
-    warnings.length > 0 && countText(warnings.length, 'warning'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return [countText(draft.waypoints.length, 'waypoint'), ...cautionTexts(route, light)].join(' · ');
 }
 
 export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSaved }) {

@@ -1,9 +1,7 @@
 import styled from 'styled-components/native';
-import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { Wrap } from '../../ui/components/layout';
-import Touchable from '../../ui/components/Touchable';
-import { color, floating, radius, size, space } from '../../ui/theme';
+import ReturnBar from '../../ui/components/ReturnBar';
 import useLiveFigures from '../hooks/useLiveFigures';
 import useRecorder from '../hooks/useRecorder';
 import StatusLine from './StatusLine';
@@ -13,10 +11,9 @@ export default function LiveBar({ onPress }) {
   const status = useRecorder('status');
   if (status === 'idle') return null;
   return (
-    <Frame style={floating} onPress={onPress}>
+    <ReturnBar onPress={onPress}>
       <Summary status={status} />
-      <Icon name="chevron-forward" size={20} tone="muted" />
-    </Frame>
+    </ReturnBar>
   );
 }
 
@@ -32,17 +29,6 @@ function Summary({ status }) {
     </Spread>
   );
 }
-
-const Frame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  align-self: stretch;
-  gap: ${space.hair}px;
-  min-height: ${size.mapButton}px;
-  padding: ${space.gap}px ${space.gap}px ${space.gap}px ${space.edge}px;
-  border-radius: ${radius.card}px;
-  background-color: ${color('card')};
-`;
 
 const Spread = styled(Wrap)`
   flex: 1;

@@ -1,12 +1,7 @@
-import { useSyncExternalStore } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import useIsInView from '../../ui/hooks/useIsInView';
+import useStoreInView from '../../ui/hooks/useStoreInView';
 
-const ignoreChanges = () => () => {};
-
-/** One field of the recorder's state. A screen that nobody sees is not drawn for each fix. */
+/** One field of the recorder's state. */
 export default function useRecorder(field) {
-  const { store } = useServices().recorder;
-  const subscribe = useIsInView() ? store.subscribe : ignoreChanges;
-  return useSyncExternalStore(subscribe, () => store.getState()[field]);
+  return useStoreInView(useServices().recorder.store, (state) => state[field]);
 }

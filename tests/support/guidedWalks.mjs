@@ -35,7 +35,8 @@ export function fixesOn(line, options) {
       lon: lon + east() / METRES_PER_DEGREE / longitudeScale(lat),
       timeMs: START_MS + second * 1000,
       speedMs: null,
-      accuracyM: Math.max(noiseM, 5),
+      // A phone reports the radius that holds two fixes in three.
+      accuracyM: Math.max(1.5 * noiseM, 5),
       trueM,
       ...fields,
     };

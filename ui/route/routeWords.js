@@ -1,4 +1,5 @@
 import { GRADE_NAMES } from '@tarnway/core/routing/routeAnswer';
+import { countText } from '../quantities';
 
 const GRADE_MEANINGS = {
   sac: {
@@ -58,6 +59,14 @@ export const WARNING_TEXTS = {
 };
 
 export const warningText = ({ kind, grade }) => (grade ? gradeText(grade) : WARNING_TEXTS[kind]);
+
+/** What to know before setting off, in a few words each. `light` is that of `useRouteLight`. */
+export const cautionTexts = ({ hardestGrade, warnings = [] }, light) =>
+  [
+    light.endsInDark && 'ends after dark',
+    hardestGrade && gradeName(hardestGrade),
+    warnings.length > 0 && countText(warnings.length, 'warning'),
+  ].filter(Boolean);
 
 export const SURFACE_NAMES = {
   paved: 'Paved',

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import ElevationChart from '../../ui/chart/ElevationChart';
-import Button from '../../ui/components/Button';
-import LightSection from '../../ui/route/LightSection';
-import LightStrip from '../../ui/route/LightStrip';
-import RouteFigures from '../../ui/route/RouteFigures';
-import UnroutedBanner from '../../ui/route/UnroutedBanner';
+import ElevationChart from '../chart/ElevationChart';
+import Button from '../components/Button';
+import LightSection from './LightSection';
+import LightStrip from './LightStrip';
+import RouteFigures from './RouteFigures';
+import UnroutedBanner from './UnroutedBanner';
 
 export default function PlanSummary({ plan: { route, hasFailed, retry }, light, onScrub }) {
   const lines = useMemo(() => [route.geometry], [route.geometry]);

@@ -1,0 +1,32 @@
+import { placeGapM } from '../geo/distance.js';
+
+/** What a fix is taken to be worth if it doesn't say, as in a replayed file. */
+const UNKNOWN_ACCURACY_M = 13;
+const SHARP_ACCURACY_M = 5;
+const LAG_PER_ACCURACY = 0.6;
+/** No noise jumps this far. */
+const SURE_STEP_M = 70;
+
+export const OFF_ROUTE_M = 40;
+
+const accuracyOf = (fix) => fix.accuracyM ?? UNKNOWN_ACCURACY_M;
+
+/** How far from the line a fix must lie to show that the user is off it. */
+export const offRouteFromM = (fix) => Math.max(OFF_ROUTE_M, 3 * accuracyOf(fix));
+
+/** How far before a turn, or the end, the user may in truth be there already. */
+export const thereWithinM = (fix) => Math.min(Math.max(2 * accuracyOf(fix), 20), OFF_ROUTE_M);
+
+/**
+ * Averages the scatter out of vague fixes, at the price of trailing them by a few metres. A sharp
+ * fix, or one that comes after a long stride, is answered as it is.
+ */
+export function steadyPlace(last, fix, strideM) {
+  const lagM = (accuracyOf(fix) - SHARP_ACCURACY_M) * LAG_PER_ACCURACY;
+  if (!last || strideM >= lagM || placeGapM(last, fix) > SURE_STEP_M) return fix;
+  const pull = strideM / lagM;
+  return {
+    lat: last.lat + (fix.lat - last.lat) * pull,
+    lon: last.lon + (fix.lon - last.lon) * pull,
+  };
+}

@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PLACE_ZOOM } from '../../map/camera';
+import MapChrome from '../../map/components/MapChrome';
+import OutdoorMap from '../../map/components/OutdoorMap';
+import PositionLayer from '../../map/layers/PositionLayer';
+import PillButton from '../../ui/components/PillButton';
+import RoundButton from '../../ui/components/RoundButton';
+import useLeadingCamera from '../hooks/useLeadingCamera';
+import GuidedLayer from '../layers/GuidedLayer';
+import DirectionsPanel from './DirectionsPanel';
+import ProgressSheet from './ProgressSheet';
+import VoiceButton from './VoiceButton';
+
+const TURN_CARD_HEIGHT = 140;
+/** On a short screen the map needs the room, and the profile waits for the sheet to be pulled up. */
+const PEEK = { tall: 204, short: 84, tallFrom: 700 };
+
+export default function GuidedMap({ state, onLeave }) {
+  const { route, outlook } = state;
+  const mapRef = useRef(null);
+  const camera = useLeadingCamera(mapRef, outlook);
+  const insets = useSafeAreaInsets();
+  const peekHeight = useWindowDimensions().height >= PEEK.tallFrom ? PEEK.tall : PEEK.short;
+  const [lon, lat] = route.geometry[0];
+
+  return (
+    <>
+      <OutdoorMap
+        ref={mapRef}
+        initialCamera={{ center: outlook.place ?? { lat, lon }, zoom: PLACE_ZOOM }}
+        covered={{ top: insets.top + TURN_CARD_HEIGHT, bottom: peekHeight }}
+        onPan={camera.yieldToUser}
+      >
+        <GuidedLayer route={route} outlook={outlook} />
+        <PositionLayer />
+      </OutdoorMap>
+      <DirectionsPanel state={state} />
+      <MapChrome bottom={peekHeight}>
+        {!camera.isLeading && (
+          <PillButton icon="material:navigation" label="Recentre" onPress={camera.resume} />
+        )}
+        <VoiceButton />
+        <RoundButton icon="arrow-back" label="Back, and keep guiding" onPress={onLeave} />
+      </MapChrome>
+      <ProgressSheet state={state} peekHeight={peekHeight} />
+    </>
+  );
+}

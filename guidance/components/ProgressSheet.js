@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import ElevationChart from '../../ui/chart/ElevationChart';
+import { Column } from '../../ui/components/layout';
+import ProgressBar from '../../ui/components/ProgressBar';
+import Sheet from '../../ui/components/Sheet';
+import useQuantities from '../../ui/hooks/useQuantities';
+import { space } from '../../ui/theme';
+import { arrivalText, leftText } from '../directions';
+import EndButton from './EndButton';
+import StepList from './StepList';
+import SuppliesRow from './SuppliesRow';
+
+const CHART_HEIGHT = 44;
+
+export default function ProgressSheet({ state: { status, route, steps, outlook }, peekHeight }) {
+  const { drivers } = useServices();
+  const quantities = useQuantities();
+  const lines = useMemo(() => [route.geometry], [route.geometry]);
+  const { atM, remainingM, remainingS, stepIndex } = outlook;
+  const hasArrived = status === 'arrived';
+  return (
+    <Sheet
+      peekHeight={peekHeight}
+      title={hasArrived ? 'You have arrived' : `Arrive ${arrivalText(drivers.now(), remainingS)}`}
+      subtitle={hasArrived ? 'Guidance is over' : leftText(outlook, quantities)}
+      action={<EndButton hasArrived={hasArrived} />}
+    >
+      <Column $gap={space.edge}>
+        <ProgressBar label="Progress along the route" share={atM / (atM + remainingM) || 0} />
+        <SuppliesRow route={route} atM={atM} />
+        <ElevationChart lines={lines} height={CHART_HEIGHT} markedM={atM} />
+      </Column>
+      {!hasArrived && <StepList steps={steps} firstIndex={stepIndex} />}
+    </Sheet>
+  );
+}
