@@ -1,5 +1,5 @@
-import { longitudeScale, RADIANS_PER_DEGREE } from '@tarnway/core/geo/distance';
-import { worldSize } from '@tarnway/core/geo/mercator';
+import { placeToward } from '@tarnway/core/geo/distance';
+import { metresPerPoint } from '@tarnway/core/geo/mercator';
 
 /** Up to a jog the map is closest. Each doubling of the speed then shows more of the way ahead. */
 const ZOOM = { closest: 16.5, widest: 14, upToMs: 3, perDoubling: 0.7 };
@@ -8,11 +8,6 @@ const ZOOM = { closest: 16.5, widest: 14, upToMs: 3, perDoubling: 0.7 };
 export function cameraAhead({ place, headingDeg, speedMs }, aheadPoints) {
   const doublings = Math.log2(Math.max(speedMs / ZOOM.upToMs, 1));
   const zoom = Math.max(ZOOM.closest - doublings * ZOOM.perDoubling, ZOOM.widest);
-  const aheadLon = (aheadPoints / worldSize(zoom)) * 360;
-  const heading = headingDeg * RADIANS_PER_DEGREE;
-  const center = {
-    lat: place.lat + aheadLon * longitudeScale(place.lat) * Math.cos(heading),
-    lon: place.lon + aheadLon * Math.sin(heading),
-  };
+  const center = placeToward(place, headingDeg, aheadPoints * metresPerPoint(place.lat, zoom));
   return { center, zoom, headingDeg };
 }

@@ -1,4 +1,6 @@
 import { compassText, instructionText, stepText } from '@tarnway/core/following/words';
+import { clockAt } from '../services/clockAt';
+import { weekdayText } from '../ui/calendar/dateWords';
 import { durationText } from '../ui/quantities';
 
 const MATERIAL_ICONS = {
@@ -34,15 +36,13 @@ export function countdownText(metres, { distance, system: { shortM, longM, longF
   return metres < 10 * longM ? `${(metres / longM).toFixed(1)} ${long}` : distance(metres);
 }
 
-const CLOCK = { hour: 'numeric', minute: '2-digit' };
-const clock = new Intl.DateTimeFormat(undefined, CLOCK);
-const clockWithDay = new Intl.DateTimeFormat(undefined, { weekday: 'short', ...CLOCK });
-
-/** The time of arrival on the phone's clock, with its weekday if that is not today. */
-export function arrivalText(nowMs, remainingS) {
-  const arrival = new Date(nowMs + remainingS * 1000);
-  const isToday = arrival.toDateString() === new Date(nowMs).toDateString();
-  return (isToday ? clock : clockWithDay).format(arrival);
+/** The time of arrival by the clock at the route's end, after its weekday if that is not today. */
+export function arrivalText({ route, outlook }, nowMs) {
+  const [lon, lat] = route.geometry.at(-1);
+  const clock = clockAt({ lat, lon });
+  const arrivalMs = nowMs + outlook.remainingS * 1000;
+  const [date, time] = [clock.dateAt(arrivalMs), clock.timeText(arrivalMs)];
+  return date === clock.dateAt(nowMs) ? time : `${weekdayText(date)} ${time}`;
 }
 
 /** Such as `48 min · 3.2 km · 220 m up`. */

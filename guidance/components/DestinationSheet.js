@@ -17,6 +17,7 @@ export default function DestinationSheet(props) {
   const { route } = way;
   const light = useRouteLight(route, activity);
   const guidance = useStartGuidance(onStarted);
+  const cautions = route ? cautionTexts(route, light) : [];
   const isLost = location && !location.isWaiting;
   const handleStart = () => guidance.start(() => route, { isFromHere: true });
 
@@ -24,7 +25,7 @@ export default function DestinationSheet(props) {
     <Sheet
       peekHeight={PEEK_HEIGHT}
       title={place.name}
-      subtitle={['From your position', ...cautionTexts(route ?? {}, light)].join(' · ')}
+      subtitle={['From your position', ...cautions].join(' · ')}
       action={route && <Button label="Start" isBusy={guidance.isStarting} onPress={handleStart} />}
     >
       <ActivityBar value={activity} onChange={onActivityChange} />

@@ -13,16 +13,17 @@ import SuppliesRow from './SuppliesRow';
 
 const CHART_HEIGHT = 44;
 
-export default function ProgressSheet({ state: { status, route, steps, outlook }, peekHeight }) {
+export default function ProgressSheet({ state, peekHeight }) {
+  const { status, route, steps, outlook } = state;
   const { drivers } = useServices();
   const quantities = useQuantities();
   const lines = useMemo(() => [route.geometry], [route.geometry]);
-  const { atM, remainingM, remainingS, stepIndex } = outlook;
+  const { atM, remainingM, stepIndex } = outlook;
   const hasArrived = status === 'arrived';
   return (
     <Sheet
       peekHeight={peekHeight}
-      title={hasArrived ? 'You have arrived' : `Arrive ${arrivalText(drivers.now(), remainingS)}`}
+      title={hasArrived ? 'You have arrived' : `Arrive ${arrivalText(state, drivers.now())}`}
       subtitle={hasArrived ? 'Guidance is over' : leftText(outlook, quantities)}
       action={<EndButton hasArrived={hasArrived} />}
     >

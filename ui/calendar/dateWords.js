@@ -6,6 +6,8 @@ const writerOf = (fields) => {
 
 const DAY = { weekday: 'short', day: 'numeric', month: 'short' };
 
+/** `Sun` */
+export const weekdayText = writerOf({ weekday: 'short' });
 /** `Sun 28 Mar` */
 export const shortDateText = writerOf(DAY);
 /** `Sun 28 Mar 2027` */
