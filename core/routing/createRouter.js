@@ -89,7 +89,7 @@ export function createRouter({ graph, network, terrain }) {
       if (geometry.length - 1 === startIndex) geometry.push([...geometry[startIndex]]);
       return { startIndex, endIndex: geometry.length - 1, ...remark, stretches };
     });
-    return describeRoute(setting, geometry, legs);
+    return describeRoute(setting, waypoints, geometry, legs);
   }
 
   return { plan };

@@ -43,6 +43,7 @@
  * @property {number} atM
  * @property {number} lengthM 0 for a single spot, such as a ford.
  * @property {Grade} [grade]
+ * @property {number} [gapM] How far from a waypoint the route passes or ends.
  *
  * @typedef {{scale: keyof GRADE_NAMES, level: number}} Grade
  */
@@ -79,7 +80,10 @@ export const STEP_TYPES = [
 export const WARNING_KINDS = [
   'difficult', // always with a grade
   'viaFerrata',
+  'ladder',
   'ford',
+  'closedAtTimes', // in some season, or at some hours
+  'waypointMissed', // always with gapM
   'busyRoad',
   'push', // the bike must be pushed or carried
   'unpaved', // by car; by bike, on a trail or despite `avoidUnpaved`

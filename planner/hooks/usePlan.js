@@ -6,10 +6,13 @@ import useSavedLine from '../../services/useSavedLine';
 import useSupplies from '../../services/useSupplies';
 import { isSameRequest, requestOf } from '../draft';
 
+/** A route that was saved while no router answered gets another try. */
+const lacksRouting = ({ legs }) => legs?.some((leg) => leg.unrouted === 'unavailable');
+
 /** The saved route that a draft came from, for as long as the draft asks for the same. */
 function useUnchangedRoute(routeId, request) {
   const { summary, item, isUnreadable } = useSavedLine('routes', routeId);
-  const isSame = item && isSameRequest(requestOf(item), request);
+  const isSame = item && isSameRequest(requestOf(item), request) && !lacksRouting(item);
   return { unchanged: isSame ? item : null, isOpening: Boolean(summary) && !item && !isUnreadable };
 }
 

@@ -2,12 +2,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { measureRoute } from '@tarnway/core/figures/routeFigures';
 import { distancesAlong } from '@tarnway/core/geo/distance';
+import { encodeGraph } from '@tarnway/core/routing/graphFile';
+import { openAreaRouter } from '@tarnway/core/routing/openAreaRouter';
 import { STEP_TYPES, SURFACES, WARNING_KINDS, WAY_TYPES } from '@tarnway/core/routing/routeAnswer';
 import { DEFAULT_OPTIONS } from '@tarnway/core/routing/routeRequest';
 import { assertNear } from '../../tests/support/assertNear.mjs';
 import { inMetres, MAP_BBOX, waypointsAt } from '../../tests/support/routingMap.mjs';
 import { withoutSampleData } from '../../tests/support/sampleData.mjs';
+import { sampleGraph } from '../../tests/support/sampleGraph.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
+import { MOST_WAITING_TASKS } from './createRoutingService.js';
 
 const server = await serveTestRegion({
   bbox: MAP_BBOX,
@@ -19,7 +23,7 @@ const server = await serveTestRegion({
 });
 after(server.close);
 
-const plan = async (request, { post } = server) => (await post('/route', request)).json();
+const plan = async (request) => (await server.post('/route', request)).json();
 const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 const assertAmong = (values, known) =>
   assert.deepEqual(
@@ -89,7 +93,7 @@ test('a route around the world is answered, with a bounded number of points', as
   assert.ok(route.geometry.length < 5000);
 });
 
-test('more choices of options at once than are kept all get their answer', async () => {
+test('many choices of options at once all get their answer', async () => {
   const waypoints = waypointsAt('0,0 3000,0');
   const requests = ['hike', 'run', 'mtb'].flatMap((activity) =>
     [1, 2, 3, 4, 5, 6].map((level) => {
@@ -97,6 +101,20 @@ test('more choices of options at once than are kept all get their answer', async
     }),
   );
   for (const route of await Promise.all(requests)) assertNear(route.distanceM, 3000, 1);
+});
+
+test('a flood of long routes is refused in part, and a short one is answered meanwhile', async () => {
+  const [west, east] = waypointsAt('-25000,0 25000,900');
+  const zigzag = Array.from({ length: 8 }, (_, i) => (i % 2 ? west : east));
+  const ask = (waypoints) => server.post('/route', { activity: 'kayak', waypoints });
+  const flood = Array.from({ length: MOST_WAITING_TASKS * 3 }, () => ask(zigzag));
+  assert.equal((await ask(waypointsAt('0,0 900,0'))).status, 200);
+
+  const answers = await Promise.all(flood);
+  assert.deepEqual(new Set(answers.map(({ status }) => status)), new Set([200, 503]));
+  const refusal = answers.find(({ status }) => status === 503);
+  assert.equal(refusal.headers.get('Retry-After'), '2');
+  assert.equal((await refusal.json()).error.code, 'busy');
 });
 
 test('a bad request is refused with its cause', async () => {
@@ -116,21 +134,21 @@ test('a bad request is refused with its cause', async () => {
 });
 
 test('on Liechtenstein', { skip: withoutSampleData }, async (t) => {
-  const real = await serveTestRegion({ sample: 'liechtenstein' });
-  t.after(real.close);
+  const { graph, terrain } = await sampleGraph('liechtenstein');
+  const planThere = await openAreaRouter(encodeGraph(graph), terrain);
   const malbun = { lat: 47.1027, lon: 9.6083 };
   const pfaelzerhuette = { lat: 47.0713, lon: 9.6133 };
   const vaduz = { lat: 47.1392, lon: 9.5227 };
 
   await t.test('the hike from Malbun to the Pfälzerhütte follows trails', async () => {
-    const route = await plan({ activity: 'hike', waypoints: [malbun, pfaelzerhuette] }, real);
+    const route = await planThere({ activity: 'hike', waypoints: [malbun, pfaelzerhuette] });
     assertNear(route.distanceM, 5600, 400);
     assert.ok(route.wayTypes.path + route.wayTypes.track > 0.8 * route.distanceM);
   });
 
   await t.test('every activity gets a well-formed answer', async () => {
     for (const activity of Object.keys(DEFAULT_OPTIONS)) {
-      assertWellFormed(await plan({ activity, waypoints: [vaduz, malbun, pfaelzerhuette] }, real));
+      assertWellFormed(await planThere({ activity, waypoints: [vaduz, malbun, pfaelzerhuette] }));
     }
   });
 });

@@ -51,6 +51,6 @@ test('an area without ways says so, and a place beyond it is outside', async () 
 });
 
 test("Liechtenstein's south routes as the whole does", { skip: withoutSampleData }, async () => {
-  const graph = await sampleGraph('liechtenstein');
+  const { graph } = await sampleGraph('liechtenstein');
   await assertRoutesAsTheWhole(graph, [[9.5, 47.06, 9.63, 47.15]], ['hike', 'mtb', 'ski', 'car']);
 });

@@ -13,12 +13,17 @@ export default function RouteFacts({ route }) {
   const { hardestGrade, warnings, supplies, surfaces, wayTypes } = route;
   const { distance } = useQuantities();
 
+  function extentText({ atM, lengthM, gapM }) {
+    if (gapM) return `at ${distance(atM)}, by ${distance(gapM)}`;
+    return lengthM >= 1 ? `at ${distance(atM)}, for ${distance(lengthM)}` : `at ${distance(atM)}`;
+  }
+
   const renderWarning = (warning, index) => (
     <FactRow
       key={index}
       mark={<Icon name="warning-outline" size={18} tone="warning" />}
       label={warningText(warning)}
-      value={`at ${distance(warning.atM)}${warning.lengthM >= 1 ? `, for ${distance(warning.lengthM)}` : ''}`}
+      value={extentText(warning)}
     />
   );
   const renderSupply = (supply, index) => (

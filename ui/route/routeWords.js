@@ -41,7 +41,10 @@ export const UNROUTED_REASONS = {
 export const WARNING_TEXTS = {
   difficult: 'Difficult ground',
   viaFerrata: 'Via ferrata: gear needed',
+  ladder: 'Ladder',
   ford: 'Ford',
+  closedAtTimes: 'Closed at certain times',
+  waypointMissed: 'Waypoint off the route',
   busyRoad: 'Busy road',
   push: 'Push or carry the bike',
   unpaved: 'Unpaved',

@@ -39,10 +39,10 @@ function hardestOn(scale, stretches) {
  * @param {{startIndex: number, endIndex: number, stretches: object[]}[]} legs
  * @returns {import('../routeAnswer.js').RouteAnswer}
  */
-export function describeRoute(setting, geometry, legs) {
+export function describeRoute(setting, waypoints, geometry, legs) {
   const { scale } = setting.profile;
   const stretches = [].concat(...legs.map((leg) => leg.stretches));
-  const traced = { geometry, legs, stretches, ...measureAlong(geometry) };
+  const traced = { waypoints, geometry, legs, stretches, ...measureAlong(geometry) };
   return {
     geometry,
     ...measureLegs(setting, traced),

@@ -28,18 +28,31 @@ function shareName({ edgeNames }, lane, otherLane) {
   return name !== 0 && name === edgeNames[edgeOf(otherLane)];
 }
 
-/** The turn onto the straightest other way that one might take by mistake, or null for none. */
-function rivalTurnDeg({ graph, ratingOf }, before, after) {
-  const junction = graph.laneOrigins[after.lane];
+/** One keeps to a named way unasked, past any that bends away. A trail's name shows nowhere. */
+function branchesOffNamedWay(graph, before, after, lane) {
+  const bendDeg = (onto) => Math.abs(turnDeg(graph, before.lane, onto));
+  const staysOnWay = after.way.type !== 'path' && shareName(graph, before.lane, after.lane);
+  return staysOnWay && !shareName(graph, before.lane, lane) && bendDeg(lane) > bendDeg(after.lane);
+}
+
+/** Whether one might take a lane by mistake, in place of the route's. */
+function isRival({ graph, ratingOf }, before, after, lane) {
+  if (lane === after.lane || lane === oppositeLane(before.lane)) return false;
+  if (!ratingOf(lane).isTempting) return false;
+  const way = wayOfLane(graph, lane);
   const stature = Math.min(statureOf(before.way), statureOf(after.way));
+  if (statureOf(way) <= stature - CLEAR_STATURE_GAP || isExitPassed(way, after.way)) return false;
+  return after.way.isSlipRoad || !branchesOffNamedWay(graph, before, after, lane);
+}
+
+/** The turn onto the straightest rival, or null for none. */
+function rivalTurnDeg(setting, before, after) {
+  const { graph } = setting;
+  const junction = graph.laneOrigins[after.lane];
   let rivalDeg = null;
   for (let at = graph.exitStarts[junction]; at < graph.exitStarts[junction + 1]; at++) {
-    const lane = graph.exits[at];
-    if (lane === after.lane || lane === oppositeLane(before.lane)) continue;
-    if (!ratingOf(lane).isTempting) continue;
-    const way = wayOfLane(graph, lane);
-    if (statureOf(way) <= stature - CLEAR_STATURE_GAP || isExitPassed(way, after.way)) continue;
-    const deg = turnDeg(graph, before.lane, lane);
+    if (!isRival(setting, before, after, graph.exits[at])) continue;
+    const deg = turnDeg(graph, before.lane, graph.exits[at]);
     if (rivalDeg === null || Math.abs(deg) < Math.abs(rivalDeg)) rivalDeg = deg;
   }
   return rivalDeg;

@@ -25,7 +25,7 @@ function hasRoundaboutExit({ graph, ratingOf }, junction) {
 
 /**
  * @param {import('../createRouter.js').Setting} setting
- * @param {import('./traceCourse.js').Stretch[]} stretches Those of one leg.
+ * @param {import('./traceCourse.js').Stretch[]} stretches Each starts where the last one ends.
  * @returns {{index: number, type: string, onto: number, exit?: number}[]} `onto` is a lane.
  */
 function listManoeuvres(setting, stretches, distances) {
@@ -35,7 +35,8 @@ function listManoeuvres(setting, stretches, distances) {
   /** @returns {number} Which stretch leaves the roundabout. */
   function addRoundabout(first) {
     let exit = 1;
-    let i = first + 1;
+    // A route that starts within the roundabout may pass an exit at its very first junction.
+    let i = stretches[first - 1].way.isRoundabout ? first : first + 1;
     for (; i < stretches.length && stretches[i].way.isRoundabout; i++) {
       if (hasRoundaboutExit(setting, graph.laneOrigins[stretches[i].lane])) exit++;
     }
@@ -63,6 +64,8 @@ function listManoeuvres(setting, stretches, distances) {
   for (let i = 1; i < stretches.length; i++) {
     const before = stretches[i - 1];
     const after = stretches[i];
+    // A waypoint on the way cuts a lane in two.
+    if (after.lane === before.lane) continue;
     const change = changeType(before.way, after.way);
     if (change) manoeuvres.push({ index: after.startIndex, type: change, onto: after.lane });
     // Walkers go round either way, so counting exits would not help them.
@@ -72,24 +75,32 @@ function listManoeuvres(setting, stretches, distances) {
   return manoeuvres;
 }
 
-/** @returns {import('../routeAnswer.js').RouteStep[]} */
+/** The route's stretches, in the runs that its straight legs leave. */
+function unbrokenRuns(legs) {
+  const runs = [[]];
+  for (const leg of legs) {
+    if (leg.straight || leg.unrouted) runs.push([]);
+    else runs.push(runs.pop().concat(leg.stretches));
+  }
+  return runs;
+}
+
+/** @returns {import('../routeAnswer.js').RouteStep[]} A turn at a waypoint comes after it. */
 export function listSteps(setting, { legs, distances }) {
   const { names, edgeNames } = setting.graph;
-  const steps = [];
 
-  function add({ index, type, onto, exit }) {
+  function toStep({ index, type, onto, exit }) {
     const step = { index, atM: distances[index], type };
     const name = onto !== undefined && names[edgeNames[edgeOf(onto)]];
     if (name) step.name = name;
     if (exit) step.exit = exit;
-    steps.push(step);
+    return step;
   }
 
-  for (const { startIndex, stretches } of legs) {
-    const type = steps.length === 0 ? 'depart' : 'waypoint';
-    add({ index: startIndex, type, onto: stretches[0]?.lane });
-    listManoeuvres(setting, stretches, distances).forEach(add);
-  }
-  add({ index: distances.length - 1, type: 'arrive' });
-  return steps;
+  const stops = legs.map(({ startIndex, stretches }, i) => {
+    return { index: startIndex, type: i === 0 ? 'depart' : 'waypoint', onto: stretches[0]?.lane };
+  });
+  const manoeuvres = unbrokenRuns(legs).flatMap((run) => listManoeuvres(setting, run, distances));
+  const arrival = { index: distances.length - 1, type: 'arrive' };
+  return [...stops, ...manoeuvres, arrival].sort((a, b) => a.index - b.index).map(toStep);
 }

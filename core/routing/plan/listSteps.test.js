@@ -46,6 +46,13 @@ const CASES = {
     to: '200,250',
     expected: [],
   },
+  'nor does a ramp that leaves a named way': {
+    from: 'cycleway name=Damm',
+    ways: { '0,0 0,900': 'cycleway name=Damm', '0,0 60,300': 'cycleway' },
+    activity: 'cycle',
+    to: '0,900',
+    expected: [],
+  },
   'a motorway exit that is passed needs no word': {
     from: 'motorway',
     ways: { '0,0 0,900': 'motorway', '0,0 100,600': 'motorway_link' },
@@ -75,3 +82,12 @@ for (const [title, { from = 'path', ways, activity = 'hike', to, expected }] of 
     assert.deepEqual(directions(route), expected);
   });
 }
+
+test('a turn at a waypoint is told, and so is turning back there', async () => {
+  const { plan } = await routingMap((map) => {
+    map.way('0,-900 0,0 0,900', 'highway=path');
+    map.way('0,0 900,0', 'highway=path');
+  });
+  const route = plan('hike', '0,-900 0,-400 0,0 500,0 200,0');
+  assert.deepEqual(directions(route), ['waypoint', 'waypoint', 'right', 'waypoint', 'uTurn']);
+});

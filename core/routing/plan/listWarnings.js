@@ -1,13 +1,18 @@
+import { haversineM } from '../../geo/distance.js';
 import { hurdleAt } from '../graph.js';
 import { WARNING_KINDS } from '../routeAnswer.js';
 
 /** Warnings of one kind with no more than this between them are one warning. */
 const JOIN_GAP_M = 60;
+const CLIMB_JOIN_GAP_M = 400;
 
 /** Shorter stretches of these kinds are not worth a word. Hazards are flagged however short. */
 const MIN_LENGTHS_M = { busyRoad: 100, climb: 100, upstream: 50, walk: 30 };
 
 const CLIMB_GRADIENT = 0.04;
+
+/** More than a careless tap, or than half the width of a river. */
+const MISSED_BY_M = 150;
 
 /** @returns {import('../routeAnswer.js').Grade | null} On the activity's scale, or else a hiker's. */
 function gradeOf(way, { scale }) {
@@ -18,8 +23,7 @@ function gradeOf(way, { scale }) {
 /** The little rises that coarse terrain shows on a downhill piste are not climbs. */
 export const isSelfPropelled = ({ way }) => way.type !== 'lift' && way.type !== 'piste';
 
-/** @returns {import('../routeAnswer.js').RouteWarning[]} */
-export function listWarnings(setting, { stretches, geometry, distances }) {
+function warnOfWays(setting, { stretches, geometry, distances }) {
   const { graph, activity, profile, ratingOf } = setting;
   const flaggedHurdles = WARNING_KINDS.filter((kind) => kind in profile.hurdlesM);
   const warnings = [];
@@ -28,7 +32,8 @@ export function listWarnings(setting, { stretches, geometry, distances }) {
   function warn(kind, index, endIndex, grade) {
     const atM = distances[index];
     const last = latest.get(kind);
-    if (last && atM - last.atM - last.lengthM <= JOIN_GAP_M && last.grade?.level === grade?.level) {
+    const joinGapM = kind === 'climb' ? CLIMB_JOIN_GAP_M : JOIN_GAP_M;
+    if (last && atM - last.atM - last.lengthM <= joinGapM && last.grade?.level === grade?.level) {
       last.lengthM = distances[endIndex] - last.atM;
       return;
     }
@@ -55,4 +60,21 @@ export function listWarnings(setting, { stretches, geometry, distances }) {
     if (isSkiClimb(stretch)) warn('climb', startIndex, endIndex);
   });
   return warnings.filter(({ kind, lengthM }) => lengthM >= (MIN_LENGTHS_M[kind] ?? 0));
+}
+
+/** A straight leg runs through its waypoints. Any other keeps to the ways. */
+function warnOfMissedWaypoints({ waypoints, legs, geometry, distances }) {
+  return waypoints.flatMap(({ lon, lat }, i) => {
+    if ([legs[i - 1], legs[i]].some((leg) => leg?.straight || leg?.unrouted)) return [];
+    const index = legs[i - 1]?.endIndex ?? 0;
+    const gapM = haversineM(lon, lat, geometry[index][0], geometry[index][1]);
+    const warning = { kind: 'waypointMissed', index, atM: distances[index], lengthM: 0, gapM };
+    return gapM > MISSED_BY_M ? [warning] : [];
+  });
+}
+
+/** @returns {import('../routeAnswer.js').RouteWarning[]} */
+export function listWarnings(setting, traced) {
+  const warnings = [...warnOfMissedWaypoints(traced), ...warnOfWays(setting, traced)];
+  return warnings.sort((a, b) => a.index - b.index);
 }

@@ -23,7 +23,7 @@ const shareGroup = ({ ids }, a, b) => ids[a.edge] !== NONE && ids[a.edge] === id
 /** @param {import('../createRouter.js').Setting} setting */
 export function createSnapper({ graph, network, profile, ratingOf }) {
   const nearestSpot = createSpotFinder(graph);
-  const { reachM, straySlackM, trapSlackM } = profile.snapping ?? USUAL_SNAPPING;
+  const { reachM, straySlackM, trapSlackM } = { ...USUAL_SNAPPING, ...profile.snapping };
 
   function snapTimes(edge) {
     const lane = forwardLane(edge);

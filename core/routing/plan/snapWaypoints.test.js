@@ -62,3 +62,20 @@ test('the same waypoint twice is a line of no length', () => {
   const { geometry, distanceM } = plan('hike', '100,0 100,0');
   assert.deepEqual([geometry.length, distanceM], [2, 0]);
 });
+
+test('a route that stops well short of a waypoint says by how much', () => {
+  const [warning, ...others] = plan('hike', '0,100 2000,-600').warnings;
+  assert.deepEqual([warning.kind, others], ['waypointMissed', []]);
+  assertNear(warning.atM, 2000, 1);
+  assertNear(warning.gapM, 600, 1);
+});
+
+test('a castle above a tunnel is reached by its own street', async () => {
+  const hill = await routingMap((map) => {
+    map.way('0,0 2000,0', 'highway=tertiary tunnel=yes');
+    map.way('0,0 0,100 1000,100', 'highway=residential');
+  });
+  for (const activity of ['hike', 'cycle', 'car']) {
+    assert.deepEqual(Object.keys(hill.plan(activity, '0,0 1000,30').wayTypes), ['street']);
+  }
+});

@@ -13,6 +13,7 @@ const WAY_CASES = {
   'access=no foot=designated motorcar=yes': 'hike car',
   'motor_vehicle=agricultural;forestry': 'hike cycle',
   'vehicle=no bicycle=permissive': 'hike cycle',
+  'access=agricultural;forestry': 'hike',
   'motorroad=yes': 'car',
   'access=constructor surface=constructor': 'hike cycle car',
 };
@@ -48,6 +49,9 @@ const ONEWAY_CASES = {
   'oneway=-1 oneway:bicycle=no': ['hike cycle', 'hike cycle car'],
   'oneway=yes cycleway=opposite_lane': ['hike cycle car', 'hike cycle'],
   'junction=roundabout': ['hike cycle car', 'hike'],
+  'vehicle:backward=no': ['hike cycle car', 'hike'],
+  'vehicle:forward=no bicycle=yes': ['hike cycle', 'hike cycle car'],
+  'oneway=yes bicycle:backward=yes': ['hike cycle car', 'hike cycle'],
   'oneway:foot=yes': ['hike cycle car', 'cycle car'],
 };
 for (const [tags, outAndBack] of Object.entries(ONEWAY_CASES)) {
@@ -78,4 +82,29 @@ test('a stile is flagged to cyclists only, and a ford to everyone', async () => 
   assert.deepEqual(warningKinds(plan('hike', '0,0 900,0')), ['ford']);
   assert.deepEqual(warningKinds(plan('hike', '0,0 600,0 900,0')), ['ford']);
   assert.deepEqual(warningKinds(plan('hike', '700,0 900,0')), []);
+});
+
+const CLOSURE_CASES = {
+  'access:conditional=no@(Mar-Sep)': 'hike cycle car',
+  'access:conditional=no@(Mar-Sep) foot=yes': 'cycle car',
+  'motor_vehicle:conditional=no@(Su)': 'car',
+  'access:conditional=no@(weight>7.5)': '',
+};
+for (const [tags, warned] of Object.entries(CLOSURE_CASES)) {
+  test(`a street with ${tags} is flagged to: ${warned || 'nobody'}`, async () => {
+    const { plan } = await routingMap((map) => map.way('0,0 90,0', `highway=residential ${tags}`));
+    const isWarned = (one) => warningKinds(plan(one, '0,0 90,0')).includes('closedAtTimes');
+    assert.equal(ACTIVITIES.filter(isWarned).join(' '), warned);
+  });
+}
+
+test('a ladder is flagged to walkers and stops a bike, as a node or as a way', async () => {
+  for (const mapping of [
+    { direct: 'highway=path', more: (map) => map.node('500,0', 'ladder=yes') },
+    { direct: 'highway=ladder' },
+  ]) {
+    const { route, takes } = await directOrDetour({ ...mapping, detourM: 5000 });
+    assert.deepEqual(warningKinds(route('hike')), ['ladder']);
+    assert.equal(takes('mtb'), 'detour');
+  }
 });

@@ -1,30 +1,36 @@
-import { isBusy, isType, isUnpaved } from './way.js';
+import { isBusy, isClosedAtTimesTo, isType, isUnpaved } from './way.js';
 
 /** How hard a hiking trail is to ride, for those that have no grade for mountain bikes. */
 const MTB_LEVEL_BY_SAC = { 1: 1, 2: 2, 3: 4, 4: 6, 5: Infinity, 6: Infinity };
 
 const mtbLevel = (way) => way.mtb ?? MTB_LEVEL_BY_SAC[way.sac] ?? 0;
 const isPath = isType('path');
+const isNarrow = isType('path', 'footway', 'steps');
+const needsMtb = (way) => way.mtb >= 2 || (isNarrow(way) && mtbLevel(way) >= 2);
 const mustPush = (way, trip) => !way.bike || way.bikeOneway === -trip.direction;
 
 const SHARED_RULES = [
   { when: (way, trip) => mustPush(way, trip) && !way.foot, closed: true },
+  { when: (way) => way.isLadder, closed: true },
   { when: mustPush, times: 5, snapTimes: 4, warn: 'push' },
   { when: (way, trip) => mustPush(way, trip) && isBusy(way), times: 2 },
   { when: (way) => way.bike === 'destination', times: 1.2 },
   { when: (way) => way.bike === 'discouraged', times: 2.5 },
   { when: (way) => way.isDriveway, times: 1.4 },
   { when: (way) => way.isFaint, times: 2 },
+  { when: isClosedAtTimesTo('bike'), times: 1.5, warn: 'closedAtTimes' },
   { when: (way) => way.isFord, times: 3, warn: 'ford' },
   { when: isType('ferry'), warn: 'ferry' },
   { when: (way) => isBusy(way) && !way.hasCycleLane, times: 1.4, warn: 'busyRoad' },
   { when: (way) => isBusy(way) && way.isTunnel, times: 1.5 },
+  { when: (way) => way.isTunnel, snapTimes: 5 },
 ];
 
 /** @type {import('./profiles.js').Profile} */
 export const cycle = {
   mode: 'bike',
   scale: 'mtb',
+  snapping: { trapSlackM: 400 },
   effort: {
     cycleway: 1,
     unclassified: 1.15,
@@ -45,7 +51,7 @@ export const cycle = {
   },
   rules: [
     ...SHARED_RULES,
-    { when: (way) => way.mtb >= 2 || (isPath(way) && mtbLevel(way) >= 2), closed: true },
+    { when: needsMtb, tooHard: true, snapTimes: Infinity },
     { when: (way) => way.isCycleRoute, times: 0.8 },
     { when: (way) => way.hasCycleLane, times: 0.9 },
     { when: (way) => way.surface === 'cobbles', times: 1.3 },
@@ -56,7 +62,7 @@ export const cycle = {
     { when: (way) => way.isRough || way.mtb >= 1, times: 1.8 },
     { when: (way, trip) => trip.avoidUnpaved && isUnpaved(way), times: 10, warn: 'unpaved' },
   ],
-  slope: { ascent: 15, steepGradient: 0.08, steepAscent: 40, steepDescent: 5 },
+  slope: { ascent: 15, steepGradient: 0.08, steepAscent: 20, steepDescent: 5 },
   hurdlesM: { ford: 200, push: 150, signals: 40 },
 };
 

@@ -57,3 +57,12 @@ test('riders climb on the track and come down the trail', async () => {
   const { takes, returnsBy } = await directOrDetour({ ...ways, heightAt: (x) => 1000 + x / 8 });
   assert.deepEqual([takes('mtb'), returnsBy('mtb')], ['detour', 'direct']);
 });
+
+test('a touring bike is told that the only link is too difficult', async () => {
+  const { plan } = await routingMap((map) => {
+    map.way('0,0 900,0', 'highway=track');
+    map.way('900,0 2000,0', 'highway=footway sac_scale=mountain_hiking');
+    map.way('2000,0 2900,0', 'highway=track');
+  });
+  assert.equal(plan('cycle', '0,0 2900,0').legs[0].unrouted, 'tooDifficult');
+});

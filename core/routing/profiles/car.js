@@ -1,4 +1,4 @@
-import { isType, isUnpaved } from './way.js';
+import { isClosedAtTimesTo, isType, isUnpaved } from './way.js';
 
 /** The average speed on each kind of road, with no limit mapped and at best. */
 const SPEEDS_KMH = {
@@ -57,6 +57,8 @@ export const car = {
     { when: isUnpaved, times: 2.5, warn: 'unpaved' },
     // A car is sent up a track only to a goal that lies right on it.
     { when: isType('track'), snapTimes: 10 },
+    { when: (way) => way.isTunnel, snapTimes: 10 },
+    { when: isClosedAtTimesTo('car'), times: 1.5, warn: 'closedAtTimes' },
     { when: (way) => way.isRough, times: 2 },
     { when: (way) => way.isFord, times: 5, warn: 'ford' },
     { when: isType('ferry'), warn: 'ferry' },

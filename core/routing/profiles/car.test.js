@@ -128,4 +128,13 @@ test('a waypoint beside a one-way road that leads nowhere moves to one with a wa
     map.way('500,0 600,80 800,80', 'highway=motorway_link oneway=yes');
   });
   assertNear(plan('car', '700,70 0,0').distanceM, 700, 1);
+  assertNear(plan('car', '0,0 700,70').wayTypes.motorway, 228, 1);
+});
+
+test('a drive that starts within a roundabout counts the first exit that it passes', async () => {
+  const { plan } = await routingMap((map) => {
+    map.way('0,-30 30,0 0,30 -30,0 0,-30', 'highway=tertiary junction=roundabout');
+    for (const arm of ['30,0 300,0', '0,30 0,300']) map.way(arm, 'highway=tertiary');
+  });
+  assert.deepEqual(directions(plan('car', '15,-15 0,300')), ['roundabout 2']);
 });

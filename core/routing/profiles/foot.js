@@ -1,4 +1,4 @@
-import { isBusy, isType } from './way.js';
+import { isBusy, isClosedAtTimesTo, isType } from './way.js';
 
 const isViaFerrata = isType('viaFerrata');
 const isRoad = isType('road', 'mainRoad');
@@ -13,6 +13,8 @@ const SHARED_RULES = [
   { when: (way) => way.sac >= 3, times: 1.15, warn: 'difficult' },
   { when: (way) => way.sac >= 5, times: 1.3 },
   { when: (way) => way.isFaint, times: 1.6 },
+  { when: isClosedAtTimesTo('foot'), times: 1.5, warn: 'closedAtTimes' },
+  { when: (way) => way.isLadder, times: 3, warn: 'ladder' },
   { when: (way) => way.isFord, times: 2, warn: 'ford' },
   { when: (way) => way.foot === 'destination', times: 1.5 },
   { when: (way) => way.foot === 'discouraged', times: 2.5 },
@@ -20,6 +22,8 @@ const SHARED_RULES = [
   { when: (way) => isRoad(way) && !way.hasSidewalk, times: 1.15 },
   { when: (way) => isBusy(way) && !way.hasSidewalk, times: 1.5, warn: 'busyRoad' },
   { when: (way) => isRoad(way) && way.isTunnel && !way.hasSidewalk, times: 2 },
+  // A waypoint above a tunnel means the ground.
+  { when: (way) => way.isTunnel, snapTimes: 5 },
 ];
 
 /** @type {import('./profiles.js').Profile} */
@@ -47,7 +51,7 @@ export const hike = {
   },
   rules: [...SHARED_RULES, { when: (way) => way.isHikingRoute, times: 0.8 }],
   slope: { ascent: 4, steepGradient: 0.3, steepAscent: 4, steepDescent: 4 },
-  hurdlesM: { ford: 50 },
+  hurdlesM: { ford: 50, ladder: 50 },
 };
 
 /** @type {import('./profiles.js').Profile} */
@@ -60,5 +64,5 @@ export const run = {
     { when: (way) => way.sac >= 2 || way.surface === 'rock', times: 1.15 },
   ],
   slope: { ascent: 6, steepGradient: 0.15, steepAscent: 6, steepDescent: 4 },
-  hurdlesM: { ford: 100 },
+  hurdlesM: { ford: 100, ladder: 200 },
 };

@@ -1,4 +1,4 @@
-import { isType } from './way.js';
+import { isClosedAtTimesTo, isType } from './way.js';
 
 const isPortage = isType('portage');
 const isUpstream = (way, trip) => way.type === 'river' && trip.direction === -1;
@@ -22,6 +22,7 @@ export const kayak = {
     { when: isUpstream, times: 3, warn: 'upstream' },
     { when: (way) => way.whitewater >= 2, warn: 'difficult' },
     { when: (way) => way.whitewater >= 4, times: 10 },
+    { when: isClosedAtTimesTo('boat'), times: 1.5, warn: 'closedAtTimes' },
     { when: (way) => way.isLock, times: 10, warn: 'lock' },
     { when: (way) => way.around === 'weir', warn: 'weir' },
     { when: (way) => way.around === 'dam', warn: 'dam' },

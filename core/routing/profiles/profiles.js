@@ -15,7 +15,7 @@ import { ski } from './ski.js';
  * @property {Slope} slope
  * @property {Record<string, number>} hurdlesM The cost of each kind of hurdle that matters to it.
  * @property {string} [scale] The one of GRADE_NAMES on which it is graded.
- * @property {import('../plan/snapWaypoints.js').Snapping} [snapping]
+ * @property {Partial<import('../plan/snapWaypoints.js').Snapping>} [snapping]
  * @property {(way: import('./way.js').Way) => number} [speedKmh] Makes cost and time follow speed.
  * @property {Record<string, number>} [turnsS] Makes turns cost time, and turn restrictions apply.
  *
@@ -23,7 +23,7 @@ import { ski } from './ski.js';
  * @property {(way: import('./way.js').Way, trip: object) => unknown} when `trip` holds the
  *   request's options, and `direction`: 1 as the way is drawn, -1 against it.
  * @property {boolean} [closed]
- * @property {boolean} [tooHard] Closed, but another choice of options would open it.
+ * @property {boolean} [tooHard] Closed for its difficulty alone, which a failed leg then says.
  * @property {number} [times] Multiplies the cost of the distance.
  * @property {number} [climbTimes] Multiplies the cost of the ascent.
  * @property {number} [snapTimes] Waypoints treat the way as this many times as far off.

@@ -1,4 +1,4 @@
-import { isType } from './way.js';
+import { isClosedAtTimesTo, isType } from './way.js';
 
 const isLift = isType('lift');
 const isBackcountry = isType('skiTour', 'path', 'track');
@@ -34,16 +34,17 @@ export const ski = {
   rules: [
     { when: (way) => !way.foot, closed: true },
     { when: (way, trip) => !isOnFoot(way) && way.oneway === -trip.direction, closed: true },
-    { when: (way) => way.sac >= 3, closed: true },
+    { when: (way) => way.sac >= 3 || way.isLadder, closed: true },
     { when: isLift, climbTimes: 0, snapTimes: 5 },
     { when: (way, trip) => isLift(way) && trip.direction === -1, times: 5 },
     { when: (way) => way.kind === 'pisteArea' || way.kind === 'skiLink', snapTimes: 3 },
     { when: isOnFoot, snapTimes: 5 },
+    { when: isClosedAtTimesTo('foot'), times: 1.5, warn: 'closedAtTimes' },
     { when: isBackcountry, warn: 'offPiste' },
     { when: (way) => isOnFoot(way) && !isBackcountry(way), warn: 'walk' },
     { when: (way) => way.piste >= 4, times: 2.5, warn: 'difficult' },
     { when: (way) => way.piste >= 6, times: 2, warn: 'offPiste' },
   ],
   slope: { ascent: 40, steepGradient: 0.4, steepAscent: 40, steepDescent: 0 },
-  hurdlesM: { ford: 200 },
+  hurdlesM: { ford: 200, ladder: 1000 },
 };

@@ -10,6 +10,7 @@
  * @property {Access} [bike]
  * @property {Access} [car]
  * @property {Access} [boat]
+ * @property {Mode[]} [closedAtTimesTo] In some season, or at some hours.
  * @property {1 | -1} [oneway] The only direction open to cars and on lifts: 1 is as drawn.
  * @property {1 | -1} [bikeOneway]
  * @property {1 | -1} [footOneway]
@@ -29,6 +30,7 @@
  * @property {boolean} [isDriveway] Or a parking aisle.
  * @property {boolean} [isSlipRoad]
  * @property {boolean} [isRoundabout]
+ * @property {boolean} [isLadder]
  * @property {boolean} [isFord]
  * @property {boolean} [isLock]
  * @property {boolean} [isTunnel]
@@ -41,7 +43,7 @@
  *
  * @typedef {object} Hurdle Something at one spot of a way: a gate, a stile, a ford, a weir.
  * @property {Mode[]} closedTo
- * @property {'ford' | 'lock' | 'push' | 'signals'} [kind] What those who may pass have to deal with.
+ * @property {'ford' | 'ladder' | 'lock' | 'push' | 'signals'} [kind] What those who may pass have to deal with.
  */
 
 const UNPAVED = new Set(['gravel', 'ground', 'rock']);
@@ -51,7 +53,9 @@ export const isType =
   (way) =>
     types.includes(way.type);
 
-export const isTrail = isType('path', 'track');
+export const isClosedAtTimesTo = (mode) => (way) => way.closedAtTimesTo?.includes(mode);
+
+const isTrail = isType('path', 'track');
 
 export const isUnpaved = (way) =>
   UNPAVED.has(way.surface) || (way.surface === 'unknown' && isTrail(way));

@@ -15,7 +15,35 @@ const VALUES = Object.entries({
   no: /\b(no|private|permit|dismount|agricultural|forestry|delivery|emergency|military|bus|psv)\b/,
 });
 
-const readValue = (text) => VALUES.find(([, pattern]) => pattern.test(text))?.[0];
+/** These say which vehicles may pass. Waymarked trails run over such ways. */
+const ABOUT_VEHICLES = /^((agricultural|forestry|delivery);? ?)+$/;
+
+const CLOSURE = /(^|;) *(no|private) *@/;
+const ABOUT_LORRIES = /weight|length|height|width/;
+
+function readValue(text, mode) {
+  if (!text || (mode === 'foot' && ABOUT_VEHICLES.test(text))) return undefined;
+  return VALUES.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** The value of a key such as `vehicle:backward`, unless a more specific key overrules it. */
+function qualifiedTag(tags, mode, qualifier) {
+  const key = ACCESS_KEYS[mode].find((one) => tags[`${one}:${qualifier}`] ?? tags[one]);
+  return tags[`${key}:${qualifier}`];
+}
+
+/** @param {'forward' | 'backward'} direction */
+export const readDirectedAccess = (tags, mode, direction) =>
+  readValue(qualifiedTag(tags, mode, direction), mode);
+
+/** The modes that are shut out in some season or at some hours, or undefined for none. */
+export function readClosures(tags) {
+  const modes = Object.keys(ACCESS_KEYS).filter((mode) => {
+    const condition = qualifiedTag(tags, mode, 'conditional');
+    return CLOSURE.test(condition) && !ABOUT_LORRIES.test(condition);
+  });
+  return modes.length > 0 ? modes : undefined;
+}
 
 /**
  * @param {import('@tarnway/core/routing/profiles/way').Mode} mode
@@ -24,7 +52,7 @@ const readValue = (text) => VALUES.find(([, pattern]) => pattern.test(text))?.[0
  */
 export function readAccess(tags, mode, isUsuallyOpen) {
   for (const key of ACCESS_KEYS[mode]) {
-    const access = tags[key] && readValue(tags[key]);
+    const access = readValue(tags[key], mode);
     if (!access) continue;
     // `access=yes` on a footway welcomes walkers, not cars.
     const isClosed = access === 'no' || (key === 'access' && !isUsuallyOpen);

@@ -1,5 +1,5 @@
 import { readAccess } from './access.js';
-import { isSet, wordTable } from './values.js';
+import { isLadder, isSet, wordTable } from './values.js';
 
 /** The largest thing that gets past each barrier. Any other, such as a bare gate, passes a car. */
 const LARGEST_PASSING = wordTable({
@@ -32,11 +32,12 @@ function isOftenRed({ highway, crossing, traffic_signals: purpose = 'signal' }) 
 }
 
 /** A node with none of these is no hurdle. */
-export const HURDLE_KEYS = ['highway', 'barrier', 'ford'];
+export const HURDLE_KEYS = ['highway', 'barrier', 'ford', 'ladder'];
 
 /** @returns {import('@tarnway/core/routing/profiles/way').Hurdle | null} */
 export function readHurdle(tags) {
   if (isSet(tags.barrier)) return readBarrier(tags);
   if (isSet(tags.ford)) return { closedTo: [], kind: 'ford' };
+  if (isLadder(tags)) return { closedTo: ['bike', 'car'], kind: 'ladder' };
   return isOftenRed(tags) ? { closedTo: [], kind: 'signals' } : null;
 }

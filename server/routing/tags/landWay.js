@@ -1,6 +1,6 @@
-import { readAccess } from './access.js';
+import { readAccess, readClosures, readDirectedAccess } from './access.js';
 import { readSurface } from './surface.js';
-import { flag, isSet, readLevel, readOneway, wordTable } from './values.js';
+import { flag, isLadder, isSet, readLevel, readOneway, wordTable } from './values.js';
 
 const TYPES = wordTable({
   motorway: 'motorway',
@@ -17,7 +17,7 @@ const TYPES = wordTable({
 });
 const SAME_KINDS = wordTable({
   unclassified: 'road',
-  footway: 'platform corridor elevator',
+  footway: 'platform corridor elevator access_ramp',
   path: 'ladder',
 });
 
@@ -37,6 +37,8 @@ const SAC_LEVELS = wordTable(
   Number,
 );
 const FAINT_VISIBILITY = new Set(['bad', 'horrible', 'no']);
+const UNKEPT_KEYS = ['informal', 'disused', 'abandoned'];
+const YES = new Set(['yes']);
 const DRIVEWAYS = new Set(['driveway', 'parking_aisle', 'drive-through']);
 
 const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
@@ -104,14 +106,24 @@ function readBikeOneway(tags, oneway) {
   return readOneway(tags['oneway:bicycle']) ?? (hasContraflow ? 0 : oneway);
 }
 
+/** Access that differs by direction makes a way one-way, or lifts its one-way rule. */
+function onewayFor(mode, tags, signedOneway) {
+  const forward = readDirectedAccess(tags, mode, 'forward');
+  const backward = readDirectedAccess(tags, mode, 'backward');
+  if (backward === 'no') return 1;
+  if (forward === 'no') return -1;
+  const isLifted = signedOneway === 1 ? backward : forward;
+  return isLifted ? undefined : signedOneway || undefined;
+}
+
 function readDirections(tags) {
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   const oneway = readOneway(tags.oneway) ?? Number(isRoundabout || tags.highway === 'motorway');
   return {
     isRoundabout: flag(isRoundabout),
-    oneway: oneway || undefined,
-    bikeOneway: readBikeOneway(tags, oneway) || undefined,
-    footOneway: readOneway(tags['oneway:foot']) || undefined,
+    oneway: onewayFor('car', tags, oneway),
+    bikeOneway: onewayFor('bike', tags, readBikeOneway(tags, oneway)),
+    footOneway: onewayFor('foot', tags, readOneway(tags['oneway:foot'])),
   };
 }
 
@@ -144,15 +156,17 @@ export function readLandWay(tags, routes) {
     ...waymarks,
     ...readModes(tags, kind, type, { surface, isSignposted: waymarks.isCycleRoute }),
     ...readDirections(tags),
+    closedAtTimesTo: readClosures(tags),
     sac: readSacLevel(tags.sac_scale),
     mtb: readLevel(tags['mtb:scale']),
-    maxSpeedKmh: readSpeedKmh(tags.maxspeed),
+    maxSpeedKmh: readSpeedKmh(tags.maxspeed ?? tags['maxspeed:forward']),
     hasSidewalk: hasAny(tags, SIDEWALK_KEYS, SIDEWALKS),
     hasCycleLane: hasAny(tags, CYCLEWAY_KEYS, CYCLE_LANES),
-    isFaint: flag(FAINT_VISIBILITY.has(tags.trail_visibility) || tags.informal === 'yes'),
+    isFaint: FAINT_VISIBILITY.has(tags.trail_visibility) || hasAny(tags, UNKEPT_KEYS, YES),
     isSidewalk: flag(tags.footway === 'sidewalk'),
     isDriveway: flag(DRIVEWAYS.has(tags.service)),
     isSlipRoad: flag(tags.highway?.endsWith('_link')),
+    isLadder: isLadder(tags),
     isFord: isSet(tags.ford),
     isTunnel: isSet(tags.tunnel),
     isBridge: isSet(tags.bridge),

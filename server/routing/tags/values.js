@@ -14,6 +14,8 @@ export const flag = (condition) => (condition ? true : undefined);
 
 export const isSet = (value) => flag(value !== undefined && value !== 'no');
 
+export const isLadder = (tags) => tags.highway === 'ladder' || isSet(tags.ladder);
+
 const DIRECTIONS = wordTable({ 1: 'yes true 1', [-1]: '-1 reverse', 0: 'no false 0' }, Number);
 
 /** 1 or -1 for a one-way tag's direction, 0 for both ways, and undefined if it does not say. */

@@ -1,4 +1,4 @@
-import { readAccess } from './access.js';
+import { readAccess, readClosures } from './access.js';
 import { isSet, readLevel, wordTable } from './values.js';
 
 const WATER_TYPES = wordTable({ river: 'river stream', canal: 'canal' });
@@ -26,6 +26,7 @@ export function readWaterWay(tags) {
     type: WATER_TYPES.get(kind),
     surface: 'water',
     boat,
+    closedAtTimesTo: readClosures(tags),
     whitewater,
     isLock: isSet(tags.lock),
     isTunnel: isSet(tags.tunnel),
