@@ -1,4 +1,4 @@
-import { durationText, quantitiesIn } from './quantities';
+import { bytesText, durationText, quantitiesIn } from './quantities';
 
 test.each([
   [0, '0 m', '0 ft'],
@@ -25,4 +25,10 @@ test('a duration never shows 60 of a smaller unit', () => {
     '2 h 05 min',
     '–',
   ]);
+});
+
+test('a size has three digits at most, and only nothing is 0', () => {
+  expect([0, 1, 999_001, 5e8, 999.6e6].map(bytesText).join()).toBe(
+    '0 kB,1 kB,1.00 MB,500 MB,1.00 GB',
+  );
 });

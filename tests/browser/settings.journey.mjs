@@ -13,6 +13,12 @@ async function expectImperial(app) {
   await expect(app.text(/\d\s?k?m\b|^km\/h$|^k?m$/)).toHaveCount(0);
 }
 
+async function backUp(app) {
+  const downloading = app.page.waitForEvent('download');
+  await app.button(/^Back up everything/).click();
+  return (await downloading).path();
+}
+
 async function restore(app, file) {
   const choosing = app.page.waitForEvent('filechooser');
   await app.button(/^Restore a backup/).click();
@@ -22,6 +28,19 @@ async function restore(app, file) {
 async function expectReport(app, text) {
   await expect(app.page.getByRole('dialog')).toContainText(text);
   await app.button('OK').click();
+}
+
+function queuePhoto(page, caption) {
+  const facts = { lat: hut.lat, lon: hut.lon, caption, category: 'landmark', takenAt: null };
+  return page.evaluate(
+    async (photo) => {
+      const canvas = new OffscreenCanvas(photo.width, photo.height);
+      canvas.getContext('2d').fillRect(0, 0, 9, 9);
+      const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
+      await window.tarnwayServices.ownPhotos.add({ ...photo, uri });
+    },
+    { ...facts, displayName: 'Zoë', width: 400, height: 300 },
+  );
 }
 
 test('settings apply everywhere, and a backup undoes the deleting of all data', async ({
@@ -62,9 +81,7 @@ test('settings apply everywhere, and a backup undoes the deleting of all data', 
 
   await app.openTab('Settings');
   await expect(app.role('group', 'Routes')).toContainText(/Routes1[1-9]\d* kB/);
-  const downloading = page.waitForEvent('download');
-  await app.button(/^Back up everything/).click();
-  const backup = await (await downloading).path();
+  const backup = await backUp(app);
   await expectReport(app, 'It holds 1 route and your settings. It lacks your unsaved recording.');
 
   await app.button('Delete all data').click();
@@ -88,4 +105,42 @@ test('settings apply everywhere, and a backup undoes the deleting of all data', 
   await app.openTab('Library');
   await app.button(/^To the hut/).click();
   await expect(app.role('img', /^Elevation profile/)).toBeVisible();
+});
+
+test('a backup keeps the right to remove published photos', async ({ app, page, server }) => {
+  const caption = 'Owned through a backup';
+  async function isPublic() {
+    const bbox = [hut.lon - 0.01, hut.lat - 0.01, hut.lon + 0.01, hut.lat + 0.01];
+    const answer = await page.request.get(new URL(`/photos?bbox=${bbox}`, server.url).href);
+    return (await answer.json()).some((photo) => photo.caption === caption);
+  }
+  await app.openTab('Settings');
+  await queuePhoto(page, caption);
+  await page.waitForFunction(() =>
+    [...window.tarnwayServices.ownPhotos.store.getState().records.values()].some(
+      (photo) => photo.remoteId,
+    ),
+  );
+  await page.context().setOffline(true);
+  await queuePhoto(page, 'Still waiting');
+  const backup = await backUp(app);
+  await expectReport(app, 'It holds 2 photos');
+
+  await app.button('Delete all data').click();
+  await app.button('Delete all').click();
+  await expect(app.text(/so your data was kept/)).toBeVisible();
+  await app.role('switch', 'Remove my 1 published photo').click();
+  await app.button('Delete all').click();
+  await expect(app.button('Record')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await app.openTab('Settings');
+  await expect(app.role('group', 'Photos')).toContainText('Photos0 kB');
+  await restore(app, backup);
+  await expectReport(app, 'Added 2 photos.');
+  expect(await isPublic()).toBe(true);
+  await app.button('Delete all data').click();
+  await app.button('Delete all').click();
+  await expect(app.button('Record')).toBeVisible();
+  expect(await isPublic()).toBe(false);
 });
