@@ -7,20 +7,27 @@ const usageOf = (collection, label, icon) => ({
   }),
 });
 
+function mapCacheOwner(caches) {
+  const clear = () => Promise.all(caches.map((cache) => cache.clear()));
+  async function measure() {
+    const sizes = await Promise.all(caches.map((cache) => cache.size()));
+    return { bytes: sizes.reduce((sum, bytes) => sum + bytes) };
+  }
+  return { erase: clear, usage: { label: 'Map cache', icon: 'map-outline', measure, clear } };
+}
+
 /**
  * Who keeps data on the phone, in the order that Settings shows them.
  *
  * @returns {import('../services/dataOwners').DataOwner[]}
  */
 export function listDataOwners(services) {
-  const { routes, tracks, bookmarks, comparisons, poiCache, tileCache } = services;
-  const clearMapCache = () => Promise.all([tileCache.clear(), poiCache.clear()]);
+  const { routes, tracks, bookmarks, comparisons } = services;
   return [
     { erase: services.drivers.documents.removeCopies },
     { erase: services.recorder.erase },
     { erase: services.guide.stop },
     { erase: services.planner.forgetHistory },
-    { erase: services.horizons.clear },
     {
       usage: usageOf(routes, 'Routes', 'material:route'),
       backup: { name: 'routes', noun: ['route', 'routes'], ...routes.forBackup },
@@ -42,14 +49,6 @@ export function listDataOwners(services) {
       backup: { name: 'comparisons', noun: ['comparison', 'comparisons'], collection: comparisons },
     },
     services.ownPhotos.dataOwner,
-    {
-      erase: clearMapCache,
-      usage: {
-        label: 'Map cache',
-        icon: 'map-outline',
-        measure: async () => ({ bytes: (await tileCache.size()) + (await poiCache.size()) }),
-        clear: clearMapCache,
-      },
-    },
+    mapCacheOwner([services.tileCache, services.poiCache, services.horizons]),
   ];
 }
