@@ -1,7 +1,7 @@
-import zoneAt from '@photostructure/tz-lookup';
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { createClock, DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
+import { DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
 import OpeningHours from 'opening_hours';
+import { clockAt } from '../services/clockAt';
 
 const DAY_MS = DAY_MINUTES * MINUTE_MS;
 const LOOK_AHEAD_MS = 366 * DAY_MS;
@@ -9,8 +9,8 @@ const WEEKDAY_WITHIN_MS = 6 * DAY_MS;
 const FOLLOWS_SUN = /sunrise|sunset|dawn|dusk/i;
 
 /** The library reads dates in the phone's zone, so it gets one that reads like the place's clock. */
-function clockAt({ lat, lon }, instant) {
-  const stamp = createClock(zoneAt(lat, lon), lon).stampText(instant.getTime());
+function localDateAt(place, instant) {
+  const stamp = clockAt(place).stampText(instant.getTime());
   return new Date(stamp.replace(' ', 'T'));
 }
 
@@ -51,7 +51,7 @@ function withoutHolidays(rules) {
  *   the rules don't tell.
  */
 export function openingState(rules, { lat, lon }, instant) {
-  const clock = clockAt({ lat, lon }, instant);
+  const clock = localDateAt({ lat, lon }, instant);
   // The library would give the sun's times in the phone's zone.
   if (FOLLOWS_SUN.test(rules) && Math.abs(clock - instant) > MINUTE_MS) return null;
   const address = { country_code: iso1A2Code([lon, lat])?.toLowerCase() };

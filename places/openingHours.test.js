@@ -32,6 +32,8 @@ test('the clock is the place’s own', () => {
 });
 
 test('public holidays are the country’s own, and a country with no list says so', () => {
+  // The library asks on the console for the missing list to be written.
+  jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
   const rules = 'Mo-Su 09:00-17:00; PH off';
   const unityDay = new Date('2026-10-03T10:00:00Z');
   expect(openingState(rules, HEIDELBERG, unityDay)).toEqual(closed('Sun 09:00'));
