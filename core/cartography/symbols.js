@@ -270,4 +270,4 @@ export const LANDMARK_COLORS = {
 };
 
 /** Lettering stays this far from a landmark's middle, which leaves room for the app's pin. */
-export const PIN_CLEARANCE = 10;
+export const PIN_CLEARANCE = 11;

@@ -3,12 +3,13 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { BASE_TILE_LAYERS } from '@tarnway/core/cartography/layers';
 import { openRegion } from '@tarnway/server/region/openRegion';
-import { VILLAGES } from '../valley/gazetteer.mjs';
+import { at } from '../valley/frame.mjs';
 import { preparePracticeValley } from '../valley/preparePracticeValley.mjs';
 import { stitchMap } from './pictures/stitchMap.mjs';
 
 const FOLDER = path.join(import.meta.dirname, '../../assets/layers');
-const VIEW = { center: VILLAGES.main, zoom: 13, width: 240, height: 240 };
+/** The foot of the lake, where a hillside, a trail, a road and a cycle route come together. */
+const VIEW = { center: at(830, 1200), zoom: 13, width: 192, height: 192 };
 const PREVIEWS = [...BASE_TILE_LAYERS.map((layer) => [layer, layer]), ['satellite', 'aerial']];
 
 const region = openRegion(await preparePracticeValley({}));

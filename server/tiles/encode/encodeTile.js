@@ -1,6 +1,6 @@
 // Tiles go out with a palette, which makes them less than half the size: that counts on a weak
 // signal and in the phone's cache. sharp can do the same, but takes several times as long.
-import { crc32, deflateSync } from 'node:zlib';
+import { constants, crc32, deflateSync } from 'node:zlib';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { choosePalette } from './choosePalette.js';
 import { countShades } from './countShades.js';
@@ -65,11 +65,13 @@ export function encodeTile(pixels) {
   const shades = countShades(pixels);
   const { colors, colorOfShade } = choosePalette(shades);
   fillRows(shades, colorOfShade);
+  // An overlay is mostly runs of nothing, so looking for other repeats gains it little.
+  const strategy = pixels.includes(0) ? constants.Z_RLE : constants.Z_DEFAULT_STRATEGY;
   return Buffer.concat([
     PNG_SIGNATURE,
     ...chunk('IHDR', HEADER),
     ...paletteChunks(colors),
-    ...chunk('IDAT', deflateSync(rows)),
+    ...chunk('IDAT', deflateSync(rows, { strategy })),
     ...chunk('IEND', Buffer.alloc(0)),
   ]);
 }
