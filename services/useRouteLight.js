@@ -42,9 +42,9 @@ function useRuns(stops, startMs, wantsShade) {
 }
 
 /** @returns {RouteLight | null} The light that one meets along a route, or null without a route. */
-export default function useRouteLight(route, activity) {
+export default function useRouteLight(route, activity, firstStartMs = null) {
   const { drivers } = useServices();
-  const [chosenMs, setStartMs] = useState(null);
+  const [chosenMs, setStartMs] = useState(firstStartMs);
   const stops = useMemo(() => route && scheduleStops(route, activity), [route, activity]);
   const clock = stops && clockAt(stops[0]);
   const startMs = stops && (chosenMs ?? likelyStartMs(stops[0], clock, drivers.now()));

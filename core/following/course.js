@@ -56,19 +56,27 @@ function* measureThinned(geometry) {
   return { line, distances, ascents: line.some((point) => point[2] != null) ? ascents : null };
 }
 
+/** A waypoint and the turn that is made at it become one step. */
 function orderSteps(steps, line, distances) {
-  let number = 1;
   const pointAt = (atM) => firstWhere(line.length - 1, (i) => distances[i] >= atM - MIN_SPACING_M);
-  const describeStop = (stop) => ({
-    number: ++number,
-    ...stop,
-    turn: turnAt(line, pointAt(stop.atM)),
-  });
-  const onTheWay = steps
-    .filter(({ type }) => type !== 'depart' && type !== 'arrive')
-    .sort((a, b) => a.atM - b.atM)
-    .map((step) => (step.type === 'waypoint' ? describeStop(step) : step));
-  return [...onTheWay, { type: 'arrive', atM: distances.at(-1) }];
+  const onTheWay = steps.filter(({ type }) => type !== 'depart' && type !== 'arrive');
+  const ordered = [];
+  let number = 1;
+  for (const step of onTheWay.sort((a, b) => a.atM - b.atM)) {
+    const before = ordered.at(-1);
+    if (step.type === 'waypoint') {
+      ordered.push({
+        number: ++number,
+        ...step,
+        turn: step.turn ?? turnAt(line, pointAt(step.atM)),
+      });
+    } else if (before?.type === 'waypoint' && before.atM === step.atM) {
+      Object.assign(before, step, { type: 'waypoint', turn: step.type });
+    } else {
+      ordered.push(step);
+    }
+  }
+  return [...ordered, { type: 'arrive', atM: distances.at(-1) }];
 }
 
 /**

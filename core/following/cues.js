@@ -15,6 +15,8 @@ const LEADS = {
 const LATE_SHARE = 1.5;
 /** After going back this far, the turns ahead are called again. */
 const CALL_AGAIN_M = 100;
+/** These ask for no decision. */
+const NO_EARLY_CUE = ['switchbacks', 'bends'];
 
 const leadM = (cue, speedMs) => Math.max(LEADS[cue].seconds * speedMs, LEADS[cue].leastM);
 
@@ -36,7 +38,7 @@ function cueTurn(course, { atM, speedMs, fix }, called) {
     return { event: turnEvent(course, index, speedMs, 0), turn: index, early: index };
   }
   const isDue = inM <= leadM('early', speedMs) && inM >= leadM('chained', speedMs);
-  if (!isDue || called.early >= index) return null;
+  if (!isDue || NO_EARLY_CUE.includes(type) || called.early >= index) return null;
   return { event: turnEvent(course, index, speedMs, inM), turn: index - 1, early: index };
 }
 

@@ -115,6 +115,7 @@ export function withDetour(route, course, progress, detour) {
         ...(item.atM < lineM && { lengthM: item.atM + item.lengthM - lineM }),
       }));
   const isStillAhead = ({ type, atM }) => type === 'waypoint' || atM > lineM + 1;
+  const asNowReached = (step) => (step.atM > lineM + 1 ? step : { ...step, turn: null });
 
   const { name, activity, options, waypoints, warnings = [], supplies } = route;
   return {
@@ -127,9 +128,12 @@ export function withDetour(route, course, progress, detour) {
     steps: [
       ...onDetour(detour.steps),
       ...turnOntoLine(course, detourCourse, meeting),
-      ...onRest(course.steps.filter(isStillAhead)),
+      ...onRest(course.steps.filter(isStillAhead).map(asNowReached)),
     ],
-    warnings: [...onDetour(detour.warnings), ...onRest(warnings)],
+    warnings: [
+      ...onDetour(detour.warnings.filter(({ kind }) => kind !== 'waypointMissed')),
+      ...onRest(warnings),
+    ],
     supplies: supplies && onRest(supplies),
   };
 }

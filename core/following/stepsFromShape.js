@@ -10,7 +10,8 @@ const ARM_M = 25;
 const MAX_ARM_POINTS = 50;
 /** Corners this close together are one turn, such as the two of a hairpin. */
 export const ONE_TURN_M = 30;
-const LEAST_TURN_DEG = 45;
+/** A lesser bend is mostly the path's own, and calling each would make the voice a nuisance. */
+const LEAST_TURN_DEG = 56;
 const HAIRPIN_DEG = 115;
 const U_TURN_DEG = 168;
 /** Turns that follow each other within these distances are announced once, as a series. */

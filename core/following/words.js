@@ -22,6 +22,7 @@ const INSTRUCTIONS = {
 const LINKS = {
   straight: ' along ',
   waypoint: ' on ',
+  uTurn: ' on ',
   lift: ': ',
   ferry: ': ',
   takeOut: ' along ',
@@ -54,7 +55,7 @@ export const compassText = (directionDeg) => COMPASS[Math.round(directionDeg / 4
 
 /** Such as "Turn left". */
 export function instructionText({ type, exit, number, turn }) {
-  if (turn) return `At waypoint ${number}, ${midSentence(INSTRUCTIONS[turn])}`;
+  if (turn) return `At waypoint ${number}, ${midSentence(instructionText({ type: turn, exit }))}`;
   if (type === 'waypoint') return `Pass waypoint ${number}`;
   if (type !== 'roundabout') return INSTRUCTIONS[type];
   const which = exit <= ORDINALS.length ? `the ${ORDINALS[exit - 1]} exit` : `exit ${exit}`;
@@ -63,7 +64,8 @@ export function instructionText({ type, exit, number, turn }) {
 
 /** Such as "Turn left onto Mill Lane". */
 export const stepText = (step) =>
-  instructionText(step) + (step.name ? `${LINKS[step.type] ?? ' onto '}${step.name}` : '');
+  instructionText(step) +
+  (step.name ? `${LINKS[step.turn ?? step.type] ?? ' onto '}${step.name}` : '');
 
 const whereTheRouteIs = ({ wayBack }, say) =>
   `The route is ${say(wayBack.distanceM)} to the ${compassText(wayBack.directionDeg)}.`;

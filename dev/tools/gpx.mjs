@@ -1,14 +1,8 @@
-// Prints what the app's import finds in a GPX file.
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
-import { checkGpxSize } from '@tarnway/core/gpx/limits';
-import { readGpx } from '@tarnway/core/gpx/readGpx';
-import { finishJob } from '@tarnway/core/jobs/runInSlices';
+// Prints what the app's import { readGpxFile, runTool } from './gpxTool.mjs';
 
 function describe(file) {
   if (!file) throw new Error('Usage: node dev/tools/gpx.mjs FILE');
-  checkGpxSize(statSync(file).size);
-  const found = finishJob(readGpx(readFileSync(file), path.basename(file)));
+  const found = readGpxFile(file);
   return {
     tracks: found.tracks.map(({ name, pointCount, segments, distanceM, ascentM, durationS }) => ({
       name,
@@ -27,9 +21,4 @@ function describe(file) {
   };
 }
 
-try {
-  process.stdout.write(`${JSON.stringify(describe(process.argv[2]))}\n`);
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+runTool((file) => [describe(file)]);

@@ -1,4 +1,5 @@
 import useStartGuidance from '../../map/hooks/useStartGuidance';
+import { useServices } from '../../services/ServicesContext';
 import useRouteLight from '../../services/useRouteLight';
 import ActivityBar from '../../ui/components/ActivityBar';
 import Banner from '../../ui/components/Banner';
@@ -15,7 +16,7 @@ export const PEEK_HEIGHT = 326;
 export default function DestinationSheet(props) {
   const { place, way, activity, location, onActivityChange, onStarted } = props;
   const { route } = way;
-  const light = useRouteLight(route, activity);
+  const light = useRouteLight(route, activity, useServices().drivers.now());
   const guidance = useStartGuidance(onStarted);
   const cautions = route ? cautionTexts(route, light) : [];
   const isLost = location && !location.isWaiting;

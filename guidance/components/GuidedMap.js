@@ -5,6 +5,7 @@ import { PLACE_ZOOM } from '../../map/camera';
 import MapChrome from '../../map/components/MapChrome';
 import OutdoorMap from '../../map/components/OutdoorMap';
 import PositionLayer from '../../map/layers/PositionLayer';
+import { STACKING } from '../../map/stacking';
 import PillButton from '../../ui/components/PillButton';
 import RoundButton from '../../ui/components/RoundButton';
 import useLeadingCamera from '../hooks/useLeadingCamera';
@@ -34,7 +35,7 @@ export default function GuidedMap({ state, onLeave }) {
         onPan={camera.yieldToUser}
       >
         <GuidedLayer route={route} outlook={outlook} />
-        <PositionLayer />
+        <PositionLayer zIndex={STACKING.chosenPin} />
       </OutdoorMap>
       <DirectionsPanel state={state} />
       <MapChrome bottom={peekHeight}>

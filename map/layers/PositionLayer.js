@@ -21,19 +21,14 @@ function circleAround({ lat, lon, accuracyM }) {
   });
 }
 
-export default function PositionLayer() {
+export default function PositionLayer({ zIndex = STACKING.positionPin }) {
   const { Area } = useMapDriver();
   const fix = useLivePosition();
   const circle = useMemo(() => fix?.accuracyM > SURE_WITHIN_M && circleAround(fix), [fix]);
   return (
     <>
       {circle && <Area outline={circle} fillColor={ink.positionHalo} zIndex={STACKING.accuracy} />}
-      <DotLayer
-        place={fix}
-        color={ink.position}
-        label="Your position"
-        zIndex={STACKING.positionPin}
-      />
+      <DotLayer place={fix} color={ink.position} label="Your position" zIndex={zIndex} />
     </>
   );
 }

@@ -28,6 +28,11 @@ test('a release build without an https server address is refused', async () => {
   await assert.rejects(runExpo(['config'], env), /Set API_URL/);
 });
 
+test('guidance can speak with the screen off, and asks for no microphone', () => {
+  assert.ok(infoPlist.UIBackgroundModes.includes('audio'));
+  assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
+});
+
 test('fixes can go on with the screen off, under the while-in-use permission alone', () => {
   const names = manifest['uses-permission'].map(({ $ }) => $['android:name'].split('.').at(-1));
   const needed = [

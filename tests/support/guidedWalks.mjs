@@ -4,8 +4,9 @@ import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '../../core/ge
 import { finishJob } from '../../core/jobs/runInSlices.js';
 import { noise, placeAt, START_MS } from './simulatedFixes.mjs';
 
-/** A line through `[eastM, northM]` corners, with a point about every `spacingM`. */
-export function lineThrough(corners, spacingM = 10) {
+/** A line through corners such as `0,0 400,0 400,40`, in metres east and north. */
+export function lineThrough(text, spacingM = 10) {
+  const corners = text.split(' ').map((corner) => corner.split(',').map(Number));
   const points = corners.slice(1).flatMap(([east, north], i) => {
     const [fromEast, fromNorth] = corners[i];
     const count = Math.ceil(Math.hypot(east - fromEast, north - fromNorth) / spacingM);
@@ -17,6 +18,14 @@ export function lineThrough(corners, spacingM = 10) {
   return [corners[0], ...points]
     .map((point) => placeAt(...point))
     .map(({ lon, lat }) => [lon, lat]);
+}
+
+/** A hike through corners, as the router might answer it. */
+export function answerThrough(corners) {
+  const geometry = lineThrough(corners);
+  const waypoints = [geometry[0], geometry.at(-1)].map(([lon, lat]) => ({ lat, lon }));
+  const legs = [{ startIndex: 0, endIndex: geometry.length - 1 }];
+  return { name: 'Test', activity: 'hike', geometry, waypoints, legs, steps: [], warnings: [] };
 }
 
 export const courseOf = (route) => finishJob(prepareCourse({ activity: 'hike', ...route }));
