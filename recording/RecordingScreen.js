@@ -28,7 +28,7 @@ export default function RecordingScreen({ navigation }) {
   const { recorder, position, lastView, notices } = useServices();
   const status = useStore(recorder.store, (state) => state.status);
   const mapRef = useRef(null);
-  const setIsFollowing = useFollowing(mapRef);
+  const following = useFollowing(mapRef);
   const insets = useSafeAreaInsets();
   const [panelHeight, setPanelHeight] = useState(USUAL_HEIGHTS.panel);
   const [isStopping, setIsStopping] = useState(false);
@@ -41,7 +41,7 @@ export default function RecordingScreen({ navigation }) {
   async function handleStop() {
     await recorder.pause();
     setIsStopping(true);
-    setIsFollowing(false);
+    following.stop();
     const line = recorder.store.getState().lines.flat();
     const clearance = { bottom: USUAL_HEIGHTS.saveSheet - USUAL_HEIGHTS.panel };
     if (line.length > 0) mapRef.current.fit(bboxOfLine(line), clearance);
@@ -49,7 +49,7 @@ export default function RecordingScreen({ navigation }) {
 
   function handleCloseSheet() {
     setIsStopping(false);
-    setIsFollowing(true);
+    following.start({ zoom: TRAIL_ZOOM });
   }
 
   function handleSaved(id) {
@@ -64,7 +64,7 @@ export default function RecordingScreen({ navigation }) {
         ref={mapRef}
         initialCamera={{ center, zoom: TRAIL_ZOOM }}
         covered={{ top: insets.top + space.edge + size.mapButton, bottom: panelHeight }}
-        onPan={() => setIsFollowing(false)}
+        onPan={following.stop}
       >
         <ActiveLineLayer />
         <LiveTrackLayer />
@@ -85,7 +85,7 @@ export default function RecordingScreen({ navigation }) {
       {!isStopping && (
         <>
           <MapChrome bottom={panelHeight}>
-            <LocateButton onLocate={() => setIsFollowing(true)} />
+            <LocateButton onLocate={() => following.start()} />
           </MapChrome>
           <LivePanel
             isPaused={status === 'paused'}

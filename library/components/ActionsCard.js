@@ -17,15 +17,13 @@ export default function ActionsCard({ kind, summary, item }) {
   const [dialog, setDialog] = useState(null);
   const dialogProps = { kind, summary, onClose: () => setDialog(null) };
 
-  const trackRows = (
+  const trackRows = summary.distanceM > 0 && (
     <>
-      {summary.distanceM > 0 && (
-        <ActionRow
-          icon="cut-outline"
-          label="Trim the ends"
-          onPress={() => navigation.navigate('Trim', { id: summary.id })}
-        />
-      )}
+      <ActionRow
+        icon="cut-outline"
+        label="Trim the ends"
+        onPress={() => navigation.navigate('Trim', { id: summary.id })}
+      />
       <ActionRow
         icon="material:route"
         label="Save as a route"

@@ -32,7 +32,7 @@ export default function ShelfList({ kind, records, note, onImport }) {
           <SearchField label={`Search ${kind}`} value={query} onChange={setQuery} />
           <Tools>
             <SortChips order={order} onChange={setOrder} />
-            <Button kind="secondary" label="Import GPX" onPress={onImport} />
+            <Button kind="secondary" label="Import" aria-label="Import GPX" onPress={onImport} />
           </Tools>
           {note}
         </Column>

@@ -40,7 +40,7 @@ export default function SaveSheet({ isOpen, figures, onSaved, onClose }) {
         <FigureRow
           figures={[
             { label: 'Distance', value: distance(figures.distanceM) },
-            { label: 'Duration', value: durationText(figures.durationS) },
+            { label: 'Elapsed', value: durationText(figures.durationS) },
             { label: 'Moving', value: durationText(figures.movingS) },
             { label: 'Ascent', value: height(figures.ascentM) },
           ]}

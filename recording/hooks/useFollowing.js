@@ -1,12 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import useLivePosition from '../../map/hooks/useLivePosition';
 
-/** Keeps the user in the middle of the map. Returns what switches that off and on. */
+/** Keeps the user in the middle of the map, from the first until `stop`, and again after `start`. */
 export default function useFollowing(mapRef) {
   const [isFollowing, setIsFollowing] = useState(true);
+  const nextMove = useRef({});
   const { lat, lon } = useLivePosition() ?? {};
+
   useEffect(() => {
-    if (isFollowing && lat != null) mapRef.current.move({ center: { lat, lon } });
+    if (!isFollowing || lat == null) return;
+    mapRef.current.move({ ...nextMove.current, center: { lat, lon } });
+    nextMove.current = {};
   }, [isFollowing, lat, lon, mapRef]);
-  return setIsFollowing;
+
+  return {
+    stop: () => setIsFollowing(false),
+    start(firstMove = {}) {
+      nextMove.current = firstMove;
+      setIsFollowing(true);
+    },
+  };
 }
