@@ -11,15 +11,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * @property {(keys: string[]) => Promise<void>} remove
  */
 
+/** On a phone, `multiGet` compares each key with all before it, and holds the thread meanwhile. */
+const KEYS_PER_READ = 500;
+
 /** @type {KeyValueDriver} */
 export const keyValue = {
   keys: () => AsyncStorage.getAllKeys(),
   read: (key) => AsyncStorage.getItem(key),
 
-  // AsyncStorage refuses empty lists.
   async readMany(keys) {
-    return keys.length > 0 ? (await AsyncStorage.multiGet(keys)).map(([, text]) => text) : [];
+    const pairs = [];
+    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+      pairs.push(...(await AsyncStorage.multiGet(keys.slice(start, start + KEYS_PER_READ))));
+    }
+    return pairs.map(([, text]) => text);
   },
+
+  // AsyncStorage refuses empty lists.
   async write(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);
   },
