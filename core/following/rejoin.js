@@ -8,7 +8,7 @@ import { turnBetweenDeg } from './stepsFromShape.js';
 
 const LEAST_AHEAD_M = 150;
 /** A detour this close to the line runs on the same way. */
-const SAME_WAY_M = 15;
+const SAME_WAY_M = 7;
 const ARM_M = 20;
 
 /** Whether the user is yet to come to a route that starts somewhere else. */

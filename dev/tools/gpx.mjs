@@ -1,4 +1,5 @@
-// Prints what the app's import { readGpxFile, runTool } from './gpxTool.mjs';
+// Prints what the app's import finds in a GPX file.
+import { readGpxFile, runTool } from './gpxTool.mjs';
 
 function describe(file) {
   if (!file) throw new Error('Usage: node dev/tools/gpx.mjs FILE');
