@@ -14,7 +14,7 @@ import YearCard from './components/YearCard';
 import useCsvExport from './hooks/useCsvExport';
 import useOutlook from './hooks/useOutlook';
 
-/** Sun and moon behind the terrain. Its params are a place: `{lat, lon, name, ele?}`. */
+/** Sun and moon behind the terrain. Its params are a place: `{lat, lon, name, kind?, ele?}`. */
 export default function SkyScreen({ route: { params: place } }) {
   const { drivers } = useServices();
   const { outlook, query } = useOutlook(place);

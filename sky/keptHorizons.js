@@ -7,10 +7,10 @@ export function createKeptHorizons({ api, files }) {
   const kept = createKeptAnswers({ files, folder: 'horizons', limit: MAX_KEPT_HORIZONS });
   return {
     ...kept,
-    load(place, version) {
-      const params = { lat: place.lat.toFixed(5), lon: place.lon.toFixed(5) };
-      const ask = () => api.get('/horizon', { params });
-      return kept.load(`${params.lat}_${params.lon}`, version, ask);
+    load({ lat, lon, ele, kind }, version) {
+      const params = { lat, lon, ...(kind === 'peak' && { ele }) };
+      const key = [lat.toFixed(5), lon.toFixed(5), params.ele ?? 'ground'].join('_');
+      return kept.load(key, version, () => api.get('/horizon', { params }));
     },
   };
 }

@@ -7,7 +7,7 @@ const placeNumber = (number) => ({ lat: 47 + number / 1000, lon: -9.5 });
 
 test('the latest horizons stay for offline use, until they are cleared', async () => {
   const { files } = memoryDrivers();
-  const api = { get: jest.fn(async (_path, { params }) => ({ elevationM: Number(params.lat) })) };
+  const api = { get: jest.fn(async (_path, { params }) => ({ elevationM: params.lat })) };
   const horizons = createKeptHorizons({ api, files });
   for (let number = 0; number <= MAX_KEPT_HORIZONS; number++) {
     await horizons.load(placeNumber(number), 'v1');

@@ -9,7 +9,11 @@ export const BODY_LOOKS = {
 
 export const compassText = (azimuth) => COMPASS_POINTS[Math.round(azimuth / 45) % 8];
 
-export const degreesText = (degrees) => `${Math.round(degrees) || 0}°`.replace('-', '−');
+/** Such as `SW 207° · 18° high`. */
+export function skyPointText({ azimuth, altitudeDeg }) {
+  const height = `${Math.abs(Math.round(altitudeDeg))}° ${altitudeDeg < -0.5 ? 'below' : 'high'}`;
+  return `${compassText(azimuth)} ${Math.round(azimuth) % 360}° · ${height}`;
+}
 
 /** The terrain is too rough to speak of seconds. */
 export const minutesText = (seconds) =>

@@ -11,6 +11,7 @@ import { gridSpacingM, NO_HEIGHT } from '../terrain/terrain.js';
  * @property {boolean | null} forest
  * @property {true} [isPartial] Some terrain is missing this way, so the true ridge may be higher.
  *
+ * @typedef {{lat: number, lon: number, ele?: number}} Viewpoint `ele` is a summit's true height.
  * @typedef {{elevationM: number | null, horizon: Ridge[]}} HorizonAnswer
  */
 
@@ -20,12 +21,20 @@ export const TREE_HEIGHT_M = 20;
 export const EYE_HEIGHT_M = 2;
 /** No terrain grid says what the ground does nearer than this. */
 const NEAREST_M = 30;
+/** A summit that claims to be higher than this above the terrain has a wrong height, or feet. */
+const MAX_LIFT_M = 400;
 
 const IS_FOREST = { [COVER.unknown]: null, [COVER.open]: false, [COVER.forest]: true };
 const UNKNOWN_RIDGE = { altitudeDeg: null, bareAltitudeDeg: null, distanceM: null, forest: null };
 
 // `|| 0` turns −0 into 0, as JSON does.
 const angleOf = (slope) => Math.round((Math.atan(slope) / RADIANS_PER_DEGREE) * 100) / 100 || 0;
+
+/** A grid flattens a summit and shifts it aside, where it would hide the sun from itself. */
+function groundUnder(terrain, { lat, lon, ele }) {
+  const heightM = terrain.heightAt(lon, lat);
+  return heightM !== null && ele > heightM && ele < heightM + MAX_LIFT_M ? ele : heightM;
+}
 
 /**
  * Follows a ray over the grid's columns or rows, and notes the steepest sight line in `best`.
@@ -63,9 +72,10 @@ function crossGridLines(heights, eyeM, along, across, best) {
   }
 }
 
-/** @type {(land: import('../terrain/land.js').Land, place: object, azimuth: number) => Ridge} */
-export function ridgeToward({ terrain, cover }, { lat, lon }, azimuth) {
-  const groundM = terrain.heightAt(lon, lat);
+/** @type {(land: import('../terrain/land.js').Land, from: Viewpoint, azimuth: number) => Ridge} */
+export function ridgeToward({ terrain, cover }, viewpoint, azimuth) {
+  const { lat, lon } = viewpoint;
+  const groundM = groundUnder(terrain, viewpoint);
   if (groundM === null) return { azimuth, ...UNKNOWN_RIDGE };
   const { west, north, samplesPerDegree, columns, rows, heights } = terrain.grid;
   const spacingM = gridSpacingM(terrain.grid);
@@ -98,12 +108,12 @@ export function ridgeToward({ terrain, cover }, { lat, lon }, azimuth) {
 }
 
 /** @returns {HorizonAnswer} What `GET /horizon` answers. */
-export function traceHorizon(land, place) {
-  const groundM = land.terrain.heightAt(place.lon, place.lat);
+export function traceHorizon(land, viewpoint) {
+  const groundM = groundUnder(land.terrain, viewpoint);
   return {
     elevationM: groundM === null ? null : Math.round(groundM * 10) / 10,
     horizon: Array.from({ length: 360 / AZIMUTH_STEP_DEG }, (_, index) =>
-      ridgeToward(land, place, index * AZIMUTH_STEP_DEG),
+      ridgeToward(land, viewpoint, index * AZIMUTH_STEP_DEG),
     ),
   };
 }

@@ -48,6 +48,16 @@ test('from a summit the horizon is negative, but the sun still sets into the sea
   assertNear(skylineOf(answer).altitudeAt(91), -1.6, 0.02);
 });
 
+test('a summit is not hidden by the top of the grid beside it, once its height is known', () => {
+  const shifted = madeUpLand(
+    (east, north) => 2500 - 40 * Math.min(Math.hypot(east - 2, north), 40),
+  );
+  const eastFrom = (ele) => ridgeToward(shifted, { ...ORIGIN, ele }, 90).altitudeDeg;
+  assert.ok(eastFrom(undefined) > 30);
+  assert.ok(eastFrom(2550) < 0);
+  assert.deepEqual([255, 8366].map(eastFrom), [eastFrom(undefined), eastFrom(undefined)]);
+});
+
 test('missing terrain and missing land cover are unknown, not flat and bare', () => {
   const land = madeUpLand(
     (east, north) => (north === 50 && Math.abs(east) < 5 ? null : 500),

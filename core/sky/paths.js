@@ -30,6 +30,9 @@ export function tracePath(body, place, [fromMs, toMs], stepMinutes) {
   return path;
 }
 
+export const pointsEvery = (minutes, path) =>
+  path.filter(({ atMs }) => (atMs - path[0].atMs) % (minutes * MINUTE_MS) === 0);
+
 /** The spans in which a path runs above the line `altitudeAt(azimuth)`. */
 export function spansAbove(path, altitudeAt) {
   const spans = [];

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { MINUTE_MS } from './clock.js';
 import { ABSENCE_TEXTS, LIGHT_ABSENCE_TEXTS } from './passage.js';
+import { pointsEvery } from './paths.js';
 
 const COLUMNS = [
   'section',
@@ -17,7 +17,7 @@ const COLUMNS = [
   'forest',
   'terrain_complete',
 ];
-const PATH_STEP_MS = 5 * MINUTE_MS;
+const PATH_STEP_MINUTES = 5;
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START = /^\s*[=+\-@]/;
@@ -90,19 +90,17 @@ const ridgeRow = (ridge) => ({
 });
 
 function pathRows({ clock, skyline }, day, body) {
-  return day[body].path
-    .filter(({ atMs }) => (atMs - day.span[0]) % PATH_STEP_MS === 0)
-    .map(({ atMs, azimuth, altitudeDeg }) => ({
-      section: `${body}_path`,
-      ...timeCells(clock, atMs),
-      azimuth_deg: rounded(azimuth, 2),
-      altitude_deg: rounded(altitudeDeg, 2),
-      ...(skyline && {
-        horizon_deg: rounded(skyline.altitudeAt(azimuth), 2),
-        bare_horizon_deg: rounded(skyline.bareAltitudeAt(azimuth), 2),
-        visible: yesOrNo(altitudeDeg > skyline.altitudeAt(azimuth)),
-      }),
-    }));
+  return pointsEvery(PATH_STEP_MINUTES, day[body].path).map(({ atMs, azimuth, altitudeDeg }) => ({
+    section: `${body}_path`,
+    ...timeCells(clock, atMs),
+    azimuth_deg: rounded(azimuth, 2),
+    altitude_deg: rounded(altitudeDeg, 2),
+    ...(skyline && {
+      horizon_deg: rounded(skyline.altitudeAt(azimuth), 2),
+      bare_horizon_deg: rounded(skyline.bareAltitudeAt(azimuth), 2),
+      visible: yesOrNo(altitudeDeg > skyline.altitudeAt(azimuth)),
+    }),
+  }));
 }
 
 /** A SkyDay at an Outlook as one table: the times, and the horizon and paths that they come from. */

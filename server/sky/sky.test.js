@@ -55,6 +55,7 @@ describe('a valley between two walls, 300 m high and 1.5 km away', () => {
     const refusals = [
       ['lon', server.get('/horizon?lat=47.5')],
       ['lat', server.get('/horizon?lat=91&lon=11')],
+      ['ele', server.get('/horizon?lat=47.5&lon=11.5&ele=high')],
       ['startAt', server.post('/sunlight', { startAt: '2027-03-20T05:00', stops: [] })],
       ['stops[0].afterS', server.post('/sunlight', { startAt, stops: [place] })],
       [

@@ -8,7 +8,11 @@ import { validate } from '../http/validate.js';
 const MAX_STOPS = 1000;
 const YEAR_S = 366 * 24 * 3600;
 
-const horizonQuery = z.object({ lat: latitudeParam, lon: longitudeParam });
+const horizonQuery = z.object({
+  lat: latitudeParam,
+  lon: longitudeParam,
+  ele: z.coerce.number().optional(),
+});
 const stop = z.object({ lat: latitude, lon: longitude, afterS: z.number().min(0).max(YEAR_S) });
 const sunlightRequest = z.object({
   startAt: z.iso.datetime({ offset: true }),

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import styled from 'styled-components/native';
+import { ink } from '../../ui/theme';
 import BodyDiscs from './BodyDiscs';
 import Captions from './Captions';
 import Landscape from './Landscape';
 import SkyBackdrop from './SkyBackdrop';
 import { CHART_HEIGHT, frameSky } from './skyFrame';
-import { markSky } from './skyMarks';
+import { COMPASS_HEIGHT, markSky } from './skyMarks';
 
 /**
  * The skyline with the paths of sun and moon, as sheets that lie over each other. Only the backdrop
@@ -27,8 +28,9 @@ export default function HorizonChart({ outlook, day, view, sightings }) {
         <>
           <SkyBackdrop frame={frame} sunAltitudeDeg={sightings[0].altitudeDeg} />
           <Landscape frame={frame} day={day} skyline={skyline} dots={marks.dots} />
-          <Captions captions={marks.captions} />
           <BodyDiscs frame={frame} sightings={sightings} />
+          <CompassBand />
+          <Captions captions={marks.captions} />
         </>
       )}
     </Plot>
@@ -38,4 +40,12 @@ export default function HorizonChart({ outlook, day, view, sightings }) {
 const Plot = styled.View`
   height: ${CHART_HEIGHT}px;
   overflow: hidden;
+`;
+
+const CompassBand = styled.View`
+  position: absolute;
+  bottom: 0;
+  width: 100%;
+  height: ${COMPASS_HEIGHT}px;
+  background-color: ${ink.sky.ground[1]};
 `;

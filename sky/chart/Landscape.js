@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tarnway/core/sky/clock';
+import { pointsEvery } from '@tarnway/core/sky/paths';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -7,15 +7,14 @@ import Ground from './Ground';
 import { lineThrough } from './skyFrame';
 import { levelsIn } from './skyMarks';
 
-const DRAWN_STEP_MS = 5 * MINUTE_MS;
+const DRAWN_STEP_MINUTES = 5;
 const LINE_WIDTHS = { moon: 1.5, sun: 2.5 };
 
 /** The ground hides each path's solid line, and a dotted one shows where it runs behind. */
 function Landscape({ frame, day, skyline, dots }) {
-  const isDrawn = ({ atMs }) => (atMs - day.span[0]) % DRAWN_STEP_MS === 0;
   const arcs = ['moon', 'sun'].map((body) => ({
     body,
-    d: lineThrough(frame, day[body].path.filter(isDrawn)),
+    d: lineThrough(frame, pointsEvery(DRAWN_STEP_MINUTES, day[body].path)),
     stroke: ink.sky[body],
   }));
   const levelLine = (degrees) => `M0 ${frame.y(degrees)}H${frame.width}`;

@@ -12,7 +12,7 @@
 export const CHART_HEIGHT = 232;
 /** Points kept for labels: over the highest thing shown, and under the lowest. */
 const HEADROOM = 34;
-const FOOTROOM = 46;
+const FOOTROOM = 52;
 const SIDE_ROOM_DEG = 18;
 const MIN_REACH_DEG = 50;
 const MIN_TOP_DEG = 24;

@@ -1,6 +1,5 @@
-import { MINUTE_MS } from '@tarnway/core/sky/clock';
-import { skyPointOf } from '@tarnway/core/sky/paths';
-import { COMPASS_POINTS, degreesText } from '../skyWords';
+import { pointsEvery, skyPointOf } from '@tarnway/core/sky/paths';
+import { COMPASS_POINTS } from '../skyWords';
 import { spotIn } from './skyFrame';
 
 /**
@@ -12,9 +11,9 @@ import { spotIn } from './skyFrame';
  * @property {import('@tarnway/core/sky/paths').Body} [body]
  */
 
+export const COMPASS_HEIGHT = 22;
 export const CAPTION_HEIGHT = 18;
 export const CAPTION_WIDTHS = { compass: 26, event: 46, hour: 20, level: 28 };
-const HOUR_MS = 60 * MINUTE_MS;
 const HOUR_OFFSET = 13;
 const EVENT_OFFSET = 19;
 
@@ -24,16 +23,18 @@ export function levelsIn({ topDeg }) {
   return Array.from({ length: Math.floor(topDeg / stepDeg) + 1 }, (_, i) => i * stepDeg);
 }
 
-/** A dot for each full hour, with its caption on the outer side of the arc. */
-function hourMarks(frame, { clock }, day, body) {
-  const isOnHour = ({ atMs }) => (atMs - day.span[0]) % HOUR_MS === 0 && atMs < day.span[1];
-  const points = day[body].path.filter((point) => point.altitudeDeg > -1 && isOnHour(point));
+/** A dot for each full hour in the open sky, with its caption on the outer side of the arc. */
+function hourMarks(frame, { clock, skyline }, day, body) {
+  const points = pointsEvery(60, day[body].path).filter(
+    ({ azimuth, altitudeDeg }) => altitudeDeg > (skyline?.altitudeAt(azimuth) ?? 0),
+  );
   return points.map((point) => {
     const dot = spotIn(frame, point);
     const outward = Math.atan2(dot.y - frame.height, dot.x - frame.width / 2);
     const x = dot.x + HOUR_OFFSET * Math.cos(outward);
     const y = dot.y + HOUR_OFFSET * Math.sin(outward);
-    return { kind: 'hour', body, dot, x, y, text: clock.timeText(point.atMs).slice(0, 2) };
+    const text = point.atMs === day.span[1] ? '24' : clock.timeText(point.atMs).slice(0, 2);
+    return { kind: 'hour', body, dot, x, y, text };
   });
 }
 
@@ -72,11 +73,11 @@ export function markSky(frame, outlook, day, view) {
     kind: 'compass',
     text,
     x: frame.x(i * 45),
-    y: frame.height - 11,
+    y: frame.height - COMPASS_HEIGHT / 2,
   }));
   const levels = levelsIn(frame).map((degrees) => ({
     kind: 'level',
-    text: degreesText(degrees),
+    text: `${degrees}°`,
     x: 18,
     y: frame.y(degrees) - 8,
   }));

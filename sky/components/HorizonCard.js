@@ -13,14 +13,14 @@ import { ink, space } from '../../ui/theme';
 import CrestKey from '../chart/CrestKey';
 import HorizonChart from '../chart/HorizonChart';
 import DirectionLayer, { DIRECTION_LENGTH_M } from '../layers/DirectionLayer';
-import { BODY_LOOKS, compassText, degreesText } from '../skyWords';
+import { BODY_LOOKS, skyPointText } from '../skyWords';
 
 const VIEWS = [
   { value: 'all', label: 'All round' },
-  { value: 'sun', label: 'Sun’s arc' },
-  { value: 'moon', label: 'Moon’s arc' },
+  { value: 'sun', label: 'Sun' },
+  { value: 'moon', label: 'Moon' },
 ];
-const STANDINGS = { inView: 'in view', behindTerrain: 'behind terrain', up: 'up', down: 'down' };
+const STANDINGS = { inView: 'in view', behindTerrain: 'hidden', up: 'up', down: 'down' };
 
 /** The chart and the map, and the slider that moves the sun and the moon on both. */
 export default function HorizonCard({ outlook, day }) {
@@ -43,12 +43,12 @@ export default function HorizonCard({ outlook, day }) {
             minutes={minutes}
             onChange={setMinutes}
           />
-          {sightings.map(({ body, standing, azimuth, altitudeDeg }) => (
+          {sightings.map(({ body, standing, ...point }) => (
             <FactRow
               key={body}
               mark={<Icon name={BODY_LOOKS[body].icon} size={18} color={ink.sky[body]} />}
               label={`${BODY_LOOKS[body].name} ${STANDINGS[standing]}`}
-              value={`${compassText(azimuth)} ${degreesText(azimuth)} · ${degreesText(altitudeDeg)} high`}
+              value={skyPointText(point)}
             />
           ))}
           <ChoiceChips label="The chart shows" choices={VIEWS} value={view} onChange={setView} />

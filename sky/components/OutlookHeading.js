@@ -20,7 +20,7 @@ export default function OutlookHeading({ outlook: { place, clock, elevationM }, 
           {place.name}
         </Label>
         <Label variant="secondary" tone="muted">
-          {details.filter(Boolean).join(' · ')}
+          {details.filter((detail) => detail && detail !== place.name).join(' · ')}
         </Label>
       </Grow>
       {isLoading && <Spinner $isInline />}

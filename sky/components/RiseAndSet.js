@@ -4,26 +4,25 @@ import FactRow from '../../ui/components/FactRow';
 import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { Grow, Row } from '../../ui/components/layout';
-import { UNKNOWN } from '../../ui/quantities';
 import { ink } from '../../ui/theme';
 import { eventText } from '../skyWords';
 
 /** A body's Course: when it clears the terrain, its plain times, and each time behind a peak. */
 export default function RiseAndSet({ body, course: { plain, terrain }, clock }) {
   function renderEvent(event) {
-    const terrainText = terrain ? eventText(terrain[event], clock, ABSENCE_TEXTS) : UNKNOWN;
-    const plainText = eventText(plain[event], clock, ABSENCE_TEXTS);
-    const name = `${body}${event}`;
+    const main = (terrain ?? plain)[event];
+    const name = `${terrain ? 'Terrain' : 'Plain'} ${body}${event}`;
+    const text = eventText(main, clock, ABSENCE_TEXTS);
     return (
       <Grow key={event}>
-        <Figure role="group" accessible aria-label={`Terrain ${name}: ${terrainText}`}>
-          <Time variant={terrain?.[event].absence ? 'title' : 'live'} $color={ink.sky[body]}>
-            {terrainText}
+        <Figure role="group" accessible aria-label={`${name}: ${text}`}>
+          <Time variant={main.absence ? 'section' : 'live'} $color={ink.sky[body]}>
+            {text}
           </Time>
-          <Label variant="secondary">Terrain {name}</Label>
+          <Label variant="secondary">{name}</Label>
         </Figure>
-        <Label variant="secondary" tone="muted" aria-label={`Plain ${name}: ${plainText}`}>
-          Plain: {plainText}
+        <Label variant="secondary" tone="muted">
+          {terrain ? `Plain: ${eventText(plain[event], clock, ABSENCE_TEXTS)}` : 'Terrain: unknown'}
         </Label>
       </Grow>
     );

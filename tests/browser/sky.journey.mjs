@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { HUTS, PEAKS, VILLAGES } from '../../dev/valley/gazetteer.mjs';
+import { PEAKS, VILLAGES } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
 
 // The valley is in Bavaria. Its times must not depend on the phone's zone, where it is tomorrow.
@@ -20,7 +20,7 @@ test('in a valley the sun rises late, the figures export, and any date works off
   await openSky(app, VILLAGES.main.name);
   const sunrise = app.figure('Terrain sunrise');
   await expect(app.button('Date: Sun 14 Feb 2027')).toBeVisible();
-  await expect(page.getByLabel('Plain sunrise: 07:22')).toBeVisible();
+  await expect(app.text('Plain: 07:22')).toBeVisible();
   await expect(sunrise).toHaveText(/^0[89]:\d\d$/);
   await expect(app.role('group', /^Forest on hill: /)).toBeVisible();
 
@@ -53,13 +53,14 @@ test('in a valley the sun rises late, the figures export, and any date works off
 
   server.switches.isOffline = false;
   await app.restart();
-  await openSky(app, HUTS.near.name);
+  await openSky(app, PEAKS.highest.name);
   await expect(app.text(/this horizon isn’t on the phone yet/)).toBeVisible();
-  await expect(sunrise).toHaveText('–');
-  await expect(page.getByLabel(/^Plain sunrise: 07:2/)).toBeVisible();
+  await expect(app.figure('Plain sunrise')).toHaveText('07:22');
+  await expect(app.figure('Direct sun')).toHaveText('–');
   await page.unroute('**/horizon?*');
   await app.button('Retry').click();
-  await expect(sunrise).toHaveText(/\d\d:\d\d/);
+  // The highest summit sees the sun before the plain does.
+  await expect(sunrise).toHaveText(/^07:(1\d|20|21)$/);
 });
 
 test('a route shows its sun and shade, and warns of the dark even offline', async ({

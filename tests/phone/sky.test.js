@@ -16,7 +16,7 @@ test('a long press leads to sun times, which are kept, drawn on the map and shar
   fireEvent.press(await screen.findByLabelText('Sun & moon'));
 
   await screen.findByLabelText('Terrain sunrise: 07:29');
-  expect(screen.getByLabelText('Plain sunrise: 06:26')).toBeOnTheScreen();
+  expect(screen.getByText('Plain: 06:26')).toBeOnTheScreen();
   expect(new Directory(Paths.document, 'horizons').list()).toHaveLength(1);
 
   const chart = screen.getByLabelText(/^Horizon chart/);
