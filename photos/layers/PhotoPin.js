@@ -5,9 +5,12 @@ import { STACKING } from '../../map/stacking';
 import { useServices } from '../../services/ServicesContext';
 import Label from '../../ui/components/Label';
 import { countText } from '../../ui/quantities';
-import { color, ink, radius, space } from '../../ui/theme';
+import { color, ink, mapTheme, radius, space } from '../../ui/theme';
 import Picture from '../components/Picture';
 import { titleOf } from '../photoWords';
+
+/** It stands above its place, so that a peak or a hut there can still be tapped. */
+const TIP = { x: 0.5, y: 1 };
 
 const shortCount = (count) => (count < 1000 ? count : `${Math.floor(count / 1000)}k`);
 
@@ -16,16 +19,19 @@ export default function PhotoPin({ photo, count, onPress }) {
   const { api } = useServices();
   const { Pin } = useMapDriver();
   const [isLoaded, setIsLoaded] = useState(false);
+  const rimColor = photo.category === 'trailCondition' ? mapTheme.warningBorder : ink.casing;
   return (
     <Pin
       place={photo}
+      anchor={TIP}
       label={count === 1 ? `Photo: ${titleOf(photo)}` : countText(count, 'photo')}
       look={`${count} ${isLoaded}`}
       zIndex={STACKING.photoPin}
       onPress={onPress}
     >
       <Target collapsable={false}>
-        <Rim $isWarning={photo.category === 'trailCondition'}>
+        <Tail $color={rimColor} />
+        <Rim $color={rimColor}>
           <Thumbnail uri={api.urlOf(photo.thumbnailUrl)} onLoad={() => setIsLoaded(true)} />
         </Rim>
         {count > 1 && (
@@ -41,14 +47,24 @@ export default function PhotoPin({ photo, count, onPress }) {
 }
 
 const Target = styled.View`
-  padding: ${space.hair}px;
+  align-items: center;
+  padding: ${space.hair}px ${space.hair}px 6px;
 `;
 
 const Rim = styled.View`
   padding: 2px;
   border-radius: ${radius.button}px;
   border: 0.5px solid ${color('outline')};
-  background-color: ${({ $isWarning, theme }) => ($isWarning ? theme.warningBorder : ink.casing)};
+  background-color: ${({ $color }) => $color};
+`;
+
+const Tail = styled(Rim)`
+  position: absolute;
+  bottom: 2px;
+  width: 10px;
+  height: 10px;
+  border-radius: 1px;
+  transform: rotate(45deg);
 `;
 
 const Thumbnail = styled(Picture)`

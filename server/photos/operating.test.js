@@ -8,8 +8,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import sharp from 'sharp';
 import { drawScene } from '../../dev/photos/drawScene.mjs';
 import { photoClient } from '../../tests/support/photoClient.mjs';
+import { startTarnway } from '../../tests/support/servers.mjs';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
-import { spawnServer } from '../../tests/support/spawnServer.mjs';
 import { importTestRegion, regionSources, tempFolder } from '../../tests/support/testRegion.mjs';
 import { importRegion } from '../region/importRegion.js';
 
@@ -32,18 +32,18 @@ test('kills during uploads, and a new import, lose no acknowledged photo and lea
     );
 
   for (const enough of [3, 12]) {
-    const doomed = await spawnServer({ DATA_DIR });
+    const doomed = await startTarnway(DATA_DIR);
     let isOver = false;
     const sending = sendAll(doomed).then(() => (isOver = true));
     // With an odd count, some photo has its image but neither its thumbnail nor its record.
     while (!isOver && (acknowledged.size < enough || jpegCount(DATA_DIR) % 2 === 0))
       await nextTurn();
-    await Promise.all([doomed.kill(), sending]);
+    await Promise.all([doomed.stop('SIGKILL'), sending]);
   }
   await importRegion({ ...regionSources(VILLAGE), dataDir: DATA_DIR });
 
-  const server = await spawnServer({ DATA_DIR });
-  t.after(server.kill);
+  const server = await startTarnway(DATA_DIR);
+  t.after(() => server.stop());
   const survivors = await photoClient(server.url).list();
   for (const id of acknowledged) assert.ok(survivors.some(({ remoteId }) => remoteId === id));
   for (const { url } of survivors)
@@ -65,8 +65,8 @@ test('the operator lists reports, and removes or keeps photos, beside the runnin
       env,
       encoding: 'utf8',
     });
-  const server = await spawnServer(env);
-  t.after(server.kill);
+  const server = await startTarnway(DATA_DIR, env);
+  t.after(() => server.stop());
   const { upload, list } = photoClient(server.url);
   const publish = async (caption) => (await (await upload(JPEG, { caption })).json()).remoteId;
   async function report(id, reason) {

@@ -9,13 +9,21 @@ export async function startServer(script, args, env) {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  const exit = once(child, 'exit');
   process.on('exit', () => child.kill());
   const [line] = await once(createInterface(child.stdout), 'line');
-  return { url: JSON.parse(line).url, stop: () => child.kill() };
+  return {
+    url: JSON.parse(line).url,
+    pid: child.pid,
+    async stop(signal) {
+      child.kill(signal);
+      await exit;
+    },
+  };
 }
 
-export function startTarnway(dataDir) {
+export function startTarnway(dataDir, settings) {
   const address = { HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' };
-  const env = { ...address, DATA_DIR: dataDir, RATE_LIMIT_PER_MINUTE: '0' };
+  const env = { ...address, DATA_DIR: dataDir, RATE_LIMIT_PER_MINUTE: '0', ...settings };
   return startServer(path.join(import.meta.dirname, '../../server/main.js'), [], env);
 }
