@@ -15,8 +15,8 @@ export default function usePlaceActions(home, place) {
   };
 
   function showSky() {
-    const { lat, lon, ele, name = 'Map point' } = place;
-    navigation.navigate('Sky', { lat, lon, ele, name });
+    const { lat, lon, ele, kind, name = 'Map point' } = place;
+    navigation.navigate('Sky', { lat, lon, ele, kind, name });
   }
 
   return {

@@ -103,6 +103,8 @@ for (const [fault, switches] of Object.entries(FAULTS)) {
   }) => {
     await app.button('Plan').click();
     const healthy = { ...server.switches };
+    // A click before the sheet has slid in would scroll the whole screen to reach it.
+    await expect(app.button('Start where I am')).toBeInViewport({ ratio: 1 });
     await app.button('Start where I am').click();
     await expect(rows(app)).toHaveCount(1);
     await app.tilesDrawn();
