@@ -13,12 +13,15 @@ const AVERAGED_AT = [-0.75, -0.25, 0.25, 0.75];
 export class MeasuredLine {
   constructor(xy) {
     this.xy = xy;
-    this.distances = [0];
-    this.length = 0;
+    this.distances = new Array(xy.length / 2).fill(0);
+    let length = 0;
     for (let at = 2; at < xy.length; at += 2) {
-      this.length += Math.sqrt((xy[at] - xy[at - 2]) ** 2 + (xy[at + 1] - xy[at - 1]) ** 2);
-      this.distances.push(this.length);
+      const dx = xy[at] - xy[at - 2];
+      const dy = xy[at + 1] - xy[at - 1];
+      length += Math.sqrt(dx * dx + dy * dy);
+      this.distances[at / 2] = length;
     }
+    this.length = length;
   }
 
   /** Beyond its ends the line runs straight on. */

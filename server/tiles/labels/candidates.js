@@ -23,6 +23,8 @@ const SHIFTS = [0, -0.4, 0.4, -0.2, 0.2];
 const ROOM_PER_SHIFT_PX = 70;
 /** A shorter line than this many shields is a stub at a junction. */
 const LEAST_SHIELD_LENGTHS = 2;
+const ROUNDING_PX = 3;
+const LOTS = 2 ** 24;
 
 /** One place where a label could go. Of a label's candidates, the first that fits bars the rest. */
 export class Candidate {
@@ -33,33 +35,37 @@ export class Candidate {
 
   /**
    * @param {{look: object, text: string, rank: number}} label
-   * @param {{x: number, y: number}} anchor In world pixels.
+   * @param {{x: number, y: number, along?: number}} anchor In world pixels, and how far along its line.
    * @param {number} reach How far the layout can lie from the anchor.
    * @param {number} choice 0 for the label's best place, and higher for those it would settle for.
-   * @param {() => import('./layouts.js').Layout | null} layOut
+   * @param {(candidate: Candidate) => import('./layouts.js').Layout | null} layOut Called only if
+   *   the layout is needed, which for most candidates it never is.
    */
-  constructor({ look, text, rank }, { x, y }, reach, choice, layOut) {
+  constructor({ look, text, rank }, { x, y, along = 0 }, reach, choice, layOut) {
     this.look = look;
     this.text = text;
     this.rank = rank;
-    this.x = x;
-    this.y = y;
-    this.reach = reach + look.padding;
+    // Whole numbers need no memory of their own, and a city tile has thousands of candidates around it.
+    this.x = x | 0;
+    this.y = y | 0;
+    this.along = along | 0;
+    this.reach = (reach + look.padding + ROUNDING_PX) | 0;
     // Lots are drawn among equals: an order by position would chain labels across the whole map.
-    this.turn = choice + scatter(Math.round(x), Math.round(y));
+    this.turn = ((choice + scatter(this.x, this.y)) * LOTS) | 0;
     this.#layOut = layOut;
   }
 
   get layout() {
-    if (this.#layout === undefined) this.#layout = this.#layOut();
+    if (this.#layout === undefined) this.#layout = this.#layOut(this);
     return this.#layout;
   }
 }
 
+const byText = (a, b) => Number(a.text > b.text) - Number(a.text < b.text);
+
 /** Sorts the candidate that wins first. */
 export function byPrecedence(a, b) {
-  const byText = () => Number(a.text > b.text) - Number(a.text < b.text);
-  return a.look.order - b.look.order || b.rank - a.rank || a.turn - b.turn || byText();
+  return a.look.order - b.look.order || b.rank - a.rank || a.turn - b.turn || byText(a, b);
 }
 
 export function pointCandidates(label, [x, y]) {
@@ -83,7 +89,11 @@ export function pointCandidates(label, [x, y]) {
 function fitToLine({ look, text }, line) {
   if (!look.set) {
     const { size } = look.symbol;
-    return { length: 3 * size, reach: size, layOut: (at) => layOutPointer(look, line, at) };
+    return {
+      length: 3 * size,
+      reach: size,
+      layOut: ({ along }) => layOutPointer(look, line, along),
+    };
   }
   const row = look.set(text);
   const reach = row.width / 2 + row.size + look.lift;
@@ -91,9 +101,9 @@ function fitToLine({ look, text }, line) {
     ? {
         length: LEAST_SHIELD_LENGTHS * (row.width + row.size),
         reach,
-        layOut: (_at, { x, y }) => layOutShield(row, look, x, y),
+        layOut: ({ x, y }) => layOutShield(row, look, x, y),
       }
-    : { length: row.width, reach, layOut: (at) => layOutAlong(row, look, line, at) };
+    : { length: row.width, reach, layOut: ({ along }) => layOutAlong(row, look, line, along) };
 }
 
 /** Cuts a line into stretches about `look.every` long, and tries a few places in each. */
@@ -108,10 +118,10 @@ export function lineCandidates(label, xy, isWanted) {
   const candidates = [];
   for (let index = 0; index < count; index++) {
     for (let choice = 0; choice < choices; choice++) {
-      const at = (index + 0.5) * stretch + SHIFTS[choice] * spare;
-      const anchor = line.pointAt(at);
-      if (!isWanted(anchor)) continue;
-      candidates.push(new Candidate(label, anchor, reach, choice, () => layOut(at, anchor)));
+      const along = (index + 0.5) * stretch + SHIFTS[choice] * spare;
+      const { x, y } = line.pointAt(along);
+      const anchor = { x, y, along };
+      if (isWanted(anchor)) candidates.push(new Candidate(label, anchor, reach, choice, layOut));
     }
   }
   return candidates;

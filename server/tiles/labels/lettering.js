@@ -34,16 +34,23 @@ const faceNamed = remember((name) => {
     const first = Math.floor(pair / CODES);
     return measure(first, pair % CODES) - widthOf(first);
   });
-  return { family, widthOf, advanceOf };
+  return { family, ruler, widthOf, advanceOf };
 });
 
-function cutLetter(letter, font, size, haloWidth) {
+function cutLetter(letter, { family, ruler }, size, haloWidth) {
+  const measured = ruler.measureText(letter);
+  const scale = size / MEASURED_PX;
+  const start = (-measured.width * scale) / 2;
   const baseline = Math.round(BASELINE_DROP * size);
-  const room = 0.75 * size;
-  return cutSign([-room, -room, room, room], haloWidth, (context, how) => {
-    context.font = font;
-    context.textAlign = 'center';
-    context[`${how}Text`](letter, 0, baseline);
+  const box = [
+    start - measured.actualBoundingBoxLeft * scale,
+    baseline - measured.actualBoundingBoxAscent * scale,
+    start + measured.actualBoundingBoxRight * scale,
+    baseline + measured.actualBoundingBoxDescent * scale,
+  ];
+  return cutSign(box, haloWidth, (context, how) => {
+    context.font = `${size}px "${family}"`;
+    context[`${how}Text`](letter, start, baseline);
   });
 }
 
@@ -57,8 +64,7 @@ function cutLetter(letter, font, size, haloWidth) {
 
 const alphabetOf = remember((key) => {
   const [face, size, haloWidth] = JSON.parse(key);
-  const font = `${size}px "${faceNamed(face).family}"`;
-  return remember((code) => cutLetter(String.fromCharCode(code), font, size, haloWidth));
+  return remember((code) => cutLetter(String.fromCharCode(code), faceNamed(face), size, haloWidth));
 });
 
 /**

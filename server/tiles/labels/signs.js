@@ -14,33 +14,36 @@ const SHIELD_CORNER_PX = 5;
 const SHIELD_RIM_PX = 1.5;
 
 /**
- * @param {import('../tileView.js').Box} box Room enough for the body.
+ * @param {import('../tileView.js').Box} box Around the body.
  * @param {number} haloWidth
  * @param {(context: object, how: 'fill' | 'stroke') => void} draw
  * @returns {Sign}
  */
 export function cutSign([left, top, right, bottom], haloWidth, draw) {
-  const room = haloWidth + 2;
-  const box = [left - room, top - room, right + room, bottom + room];
-  return remember((part) =>
-    cutStamp(box, (context) => {
+  return remember((part) => {
+    const rim = part === 'halo' ? haloWidth : 0;
+    return cutStamp([left - rim, top - rim, right + rim, bottom + rim], (context) => {
       draw(context, 'fill');
-      context.lineWidth = 2 * haloWidth;
-      if (part === 'halo') draw(context, 'stroke');
-    }),
-  );
+      if (rim === 0) return;
+      context.lineWidth = 2 * rim;
+      context.lineJoin = 'round';
+      draw(context, 'stroke');
+    });
+  });
 }
+
+const signOfPath = (path, haloWidth) =>
+  cutSign(path.computeTightBounds(), haloWidth, (context, how) => context[how](path));
 
 export function symbolSign(name, size, haloWidth) {
   const scale = size / SYMBOL_UNITS;
   const path = new Path2D();
   path.addPath(new Path2D(SYMBOL_PATHS[name]), { a: scale, b: 0, c: 0, d: scale, e: 0, f: 0 });
-  return cutSign([-size, -size, size, size], haloWidth, (context, how) => context[how](path));
+  return signOfPath(path, haloWidth);
 }
 
 export function shieldSign(width, height) {
   const path = new Path2D();
   path.roundRect(-width / 2, -height / 2, width, height, SHIELD_CORNER_PX);
-  const box = [-width / 2, -height / 2, width / 2, height / 2];
-  return cutSign(box, SHIELD_RIM_PX, (context, how) => context[how](path));
+  return signOfPath(path, SHIELD_RIM_PX);
 }

@@ -15,65 +15,38 @@ import { blend, shareOf } from './pixels.js';
 const SIZE = TILE_PIXELS;
 /** Grains to a pixel. They keep a stamp sharp at any angle, with one look-up for each pixel. */
 const GRAINS = 3;
+/** Room around a drawing for its soft edge. */
+const SPARE_GRAINS = 2;
+const BYTES_PER_PIXEL = 4;
 /** Places on a stamp are counted in whole numbers, with this many bits below a grain. */
 const FRACTION_BITS = 16;
 const ONE_GRAIN = 1 << FRACTION_BITS;
 
-/** How much of each pixel a drawing covers, up to 255, row by row. */
-function drawMask(width, height, draw) {
-  const context = createCanvas(width, height).getContext('2d');
-  context.lineJoin = 'round';
-  context.lineCap = 'round';
-  draw(context);
-  const { data } = context.getImageData(0, 0, width, height);
-  const mask = new Uint8Array(width * height);
-  for (let place = 0; place < mask.length; place++) mask[place] = data[4 * place + 3];
-  return mask;
-}
-
-function averagedWithNeighbours(mask, step) {
-  const averaged = new Uint8Array(mask.length);
-  for (let at = step; at < mask.length - step; at++) {
-    averaged[at] = (mask[at - step] + mask[at] + mask[at + step]) / GRAINS;
+/** Blurs one of every `stride` values with those that lie `step` places before and after it. */
+function averagedWithNeighbours(values, stride, step) {
+  const averaged = new Uint8Array(Math.ceil(values.length / stride));
+  for (let at = step; at < averaged.length - step; at++) {
+    const sum = values[(at - step) * stride] + values[at * stride] + values[(at + step) * stride];
+    averaged[at] = (sum / GRAINS) | 0;
   }
   return averaged;
 }
 
-function withoutMargins(stamp) {
-  let [firstX, firstY, endX, endY] = [stamp.width, stamp.height, 0, 0];
-  for (let y = 0; y < stamp.height; y++) {
-    for (let x = 0; x < stamp.width; x++) {
-      if (stamp.mask[y * stamp.width + x] === 0) continue;
-      firstX = Math.min(firstX, x);
-      firstY = Math.min(firstY, y);
-      endX = Math.max(endX, x + 1);
-      endY = y + 1;
-    }
-  }
-  const width = Math.max(endX - firstX, 0);
-  const height = Math.max(endY - firstY, 0);
-  const mask = new Uint8Array(width * height);
-  for (let row = 0; row < height; row++) {
-    const start = (firstY + row) * stamp.width + firstX;
-    mask.set(stamp.mask.subarray(start, start + width), row * width);
-  }
-  return { mask, width, height, left: stamp.left + firstX, top: stamp.top + firstY };
-}
-
 /**
- * @param {import('../tileView.js').Box} box Room for the drawing around its anchor, in pixels.
+ * @param {import('../tileView.js').Box} box What the drawing takes around its anchor, in pixels.
  * @param {(context: import('@napi-rs/canvas').SKRSContext2D) => void} draw
  * @returns {Stamp}
  */
 export function cutStamp(box, draw) {
-  const [left, top, right, bottom] = box.map((side) => Math.round(side) * GRAINS);
+  const [left, top] = box.slice(0, 2).map((side) => Math.floor(side * GRAINS) - SPARE_GRAINS);
+  const [right, bottom] = box.slice(2).map((side) => Math.ceil(side * GRAINS) + SPARE_GRAINS);
   const [width, height] = [right - left, bottom - top];
-  const sharp = drawMask(width, height, (context) => {
-    context.setTransform(GRAINS, 0, 0, GRAINS, -left, -top);
-    draw(context);
-  });
-  const mask = averagedWithNeighbours(averagedWithNeighbours(sharp, 1), width);
-  return withoutMargins({ mask, width, height, left, top });
+  const context = createCanvas(width, height).getContext('2d');
+  context.setTransform(GRAINS, 0, 0, GRAINS, -left, -top);
+  draw(context);
+  const alphas = context.canvas.data().subarray(BYTES_PER_PIXEL - 1);
+  const mask = averagedWithNeighbours(averagedWithNeighbours(alphas, BYTES_PER_PIXEL, 1), 1, width);
+  return { mask, width, height, left, top };
 }
 
 /** Presses a stamp with its anchor at `x`, `y`, turned by the angle with this `cos` and `sin`. */
