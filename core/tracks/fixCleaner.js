@@ -26,6 +26,13 @@ function isJump(from, to) {
   return placeGapM(from, to) > Math.max(reachM, WORST_ACCURACY_M);
 }
 
+/** Smoothed points trail their fixes. A late one is moved as far, or the line would double back. */
+function placeBetween(before, after, { lat, lon }) {
+  if (placeGapM(before, after) === 0) return before;
+  const model = placeGapM(before, before.fix) < placeGapM(after, after.fix) ? before : after;
+  return { lat: lat + (model.lat - model.fix.lat), lon: lon + (model.lon - model.fix.lon) };
+}
+
 function storedPoint(fix, { lat, lon, ele }) {
   const point = { lat, lon, t: new Date(fix.timeMs).toISOString() };
   if (fix.ele != null) point.ele = ele ?? fix.ele;
@@ -46,8 +53,8 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   const resumed = lastPoint && { ...lastPoint, timeMs: Date.parse(lastPoint.t) };
   const earliestMs = resumed ? resumed.timeMs + 1 : startMs;
   const seenMs = new Set();
-  /** Where and when each point was stored, in order of time. */
-  const trail = resumed ? [resumed] : [];
+  /** Where each point was stored, and for which fix, in order of time. */
+  const trail = resumed ? [{ ...resumed, fix: resumed }] : [];
   let steady = resumed && createSteadier(resumed);
   let isUnderWay = false;
   let wasJump = false;
@@ -63,7 +70,7 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   }
 
   function storeAt(index, fix, place) {
-    trail.splice(index, 0, { lat: place.lat, lon: place.lon, timeMs: fix.timeMs });
+    trail.splice(index, 0, { lat: place.lat, lon: place.lon, timeMs: fix.timeMs, fix });
     return storedPoint(fix, place);
   }
 
@@ -85,9 +92,8 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   function storeLate(fix) {
     const index = trail.findLastIndex(({ timeMs }) => timeMs < fix.timeMs) + 1;
     const [before, after] = [trail[index - 1], trail[index]];
-    if (!before && isJump(fix, after)) return [];
-    const wasResting = before && placeGapM(before, after) === 0;
-    return [storeAt(index, fix, wasResting ? before : fix)];
+    if (before) return [storeAt(index, fix, placeBetween(before, after, fix))];
+    return isJump(fix, after) ? [] : [storeAt(index, fix, fix)];
   }
 
   function confirmWith(fix) {

@@ -69,6 +69,14 @@ test('batches that arrive twice, shuffled or overtaken give each fix once', () =
   assert.deepEqual(points, createFixCleaner().accept(fixes));
 });
 
+test('overtaken fixes fit into a smoothed line', () => {
+  const fixes = fixesAlong(714, withNoise(north(1.4), 1, 3, 60), { speedMs: 1.4 });
+  for (let at = 10; at < 700; at += 10) [fixes[at], fixes[at + 1]] = [fixes[at + 1], fixes[at]];
+  const cleaner = createFixCleaner();
+  const points = fixes.flatMap((fix) => cleaner.accept([fix]));
+  assertNear(measure(points.sort((a, b) => a.t.localeCompare(b.t))).distanceM, 1000, 50);
+});
+
 test('after a restart, recording goes on at once from the last stored point', () => {
   const fixes = fixesAlong(10, north(1.4));
   const lastPoint = createFixCleaner().accept(fixes.slice(0, 10)).at(-1);
