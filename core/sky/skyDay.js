@@ -19,7 +19,8 @@ import { DARK_BELOW_DEG, PLAIN_HORIZON_DEG, secondsIn, skyPointOf, tracePath } f
  * @typedef {{path: import('./paths.js').SkyPoint[], plain: Passage, terrain: Passage | null}} Course
  *
  * @typedef {object} Trees
- * @property {boolean | null} forestHill Whether the sun rises or sets over forest. Null if unknown.
+ * @property {boolean | null} forestHill Whether the sun rises or sets over forest, or would but
+ *   for its trees. Null if unknown.
  * @property {number} costS The direct sun that trees take from the whole day.
  * @property {TreeCost | null} rise
  * @property {TreeCost | null} set
@@ -59,8 +60,9 @@ function weighTrees(place, { path, terrain }, skyline) {
     return { ridge, costS: Math.abs(atMs - (bare[event].atMs ?? atMs)) / 1000 };
   });
   const covers = [rise, set].map((cost) => cost?.ridge.forest);
-  const forestHill = covers.includes(true) || (covers.includes(null) ? null : false);
-  return { forestHill, costS: secondsIn(bare.spans) - secondsIn(terrain.spans), rise, set };
+  const costS = secondsIn(bare.spans) - secondsIn(terrain.spans);
+  const isWooded = covers.includes(true) || (terrain.spans.length === 0 && costS > 0);
+  return { forestHill: isWooded || (covers.includes(null) ? null : false), costS, rise, set };
 }
 
 /**

@@ -97,6 +97,12 @@ test('a sun that never clears the ridge is hidden by terrain', () => {
   );
 });
 
+test('trees that hide the sun all day are forest on the hill', () => {
+  const wood = behind(() => ({ altitudeDeg: 21, bareAltitudeDeg: 19, forest: true }));
+  const { directSunS, trees } = skyDayAt(wood, '2027-12-21');
+  assert.deepEqual([directSunS, trees.forestHill, trees.costS > 3600], [0, true, true]);
+});
+
 test('trees cost the minutes that the sun takes to climb over them', () => {
   const wooded = { altitudeDeg: 12, bareAltitudeDeg: 10, forest: true };
   const treesWith = (east) =>

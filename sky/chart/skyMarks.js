@@ -16,6 +16,7 @@ export const CAPTION_HEIGHT = 18;
 export const CAPTION_WIDTHS = { compass: 26, event: 46, hour: 20, level: 28 };
 const HOUR_OFFSET = 13;
 const EVENT_OFFSET = 19;
+const EVENT_GAP = 4;
 
 /** The altitudes that get a grid line. */
 export function levelsIn({ topDeg }) {
@@ -42,11 +43,18 @@ function hourMarks(frame, { clock, skyline }, day, body) {
 function eventMarks(frame, { place, clock }, day, body) {
   const { rise, set } = day[body].terrain ?? day[body].plain;
   const events = [rise, set].filter((event) => !event.absence);
-  return events.map(({ atMs }) => {
+  const marks = events.map(({ atMs }) => {
     const dot = spotIn(frame, skyPointOf(body, place, atMs));
     const text = clock.timeText(atMs);
     return { kind: 'event', body, dot, x: dot.x, y: dot.y + EVENT_OFFSET, text };
   });
+  if (marks.length < 2) return marks;
+  const [left, right] = marks.sort((a, b) => a.x - b.x);
+  const shift = Math.max(CAPTION_WIDTHS.event + EVENT_GAP - (right.x - left.x), 0) / 2;
+  return [
+    { ...left, x: left.x - shift },
+    { ...right, x: right.x + shift },
+  ];
 }
 
 /** Of captions that would overlap, the earlier one stays. */

@@ -47,6 +47,7 @@ const Pair = styled(Row)`
   align-items: flex-start;
 `;
 
+// The time comes first, as in every figure, and is drawn under its name.
 const Figure = styled.View`
   flex-direction: column-reverse;
 `;

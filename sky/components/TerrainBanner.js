@@ -1,16 +1,18 @@
+import useOffline from '../../services/useOffline';
 import Banner from '../../ui/components/Banner';
 import Button from '../../ui/components/Button';
 import { compassText } from '../skyWords';
 
 /** Says what is not known about the terrain, and why. */
 export default function TerrainBanner({ skyline, query }) {
+  const isOffline = useOffline();
   if (query.isLoading) return null;
   if (!query.data) {
+    const cause = isOffline
+      ? 'You’re offline, and this horizon isn’t on the phone yet.'
+      : 'The horizon could not be loaded.';
     return (
-      <Banner
-        icon="cloud-offline-outline"
-        text="You’re offline, and this horizon isn’t on the phone yet. Only plain times are known."
-      >
+      <Banner icon="cloud-offline-outline" text={`${cause} Only plain times are known.`}>
         <Button kind="plain" label="Retry" onPress={() => query.refetch()} />
       </Banner>
     );

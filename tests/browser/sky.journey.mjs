@@ -4,7 +4,7 @@ import { expect, test } from './support/journey.mjs';
 
 // The valley is in Bavaria. Its times must not depend on the phone's zone, where it is tomorrow.
 test.use({ timezoneId: 'Pacific/Auckland' });
-const AFTERNOON = new Date('2027-02-14T13:51:00+01:00');
+test.beforeEach(({ page }) => page.clock.setSystemTime(new Date('2027-02-14T13:50:01+01:00')));
 
 async function openSky(app, name) {
   await app.pickPlace(name);
@@ -16,7 +16,6 @@ test('in a valley the sun rises late, the figures export, and any date works off
   page,
   server,
 }) => {
-  await page.clock.setSystemTime(AFTERNOON);
   await openSky(app, VILLAGES.main.name);
   const sunrise = app.figure('Terrain sunrise');
   await expect(app.button('Date: Sun 14 Feb 2027')).toBeVisible();
@@ -52,14 +51,19 @@ test('in a valley the sun rises late, the figures export, and any date works off
   await expect(sunrise).toHaveText(/^0[789]:\d\d$/);
 
   server.switches.isOffline = false;
-  await app.restart();
-  await openSky(app, PEAKS.highest.name);
+  await app.openTab('Settings');
+  await app.button('Delete all data').click();
+  await app.button('Delete all').click();
+  await openSky(app, VILLAGES.main.name);
   await expect(app.text(/this horizon isn’t on the phone yet/)).toBeVisible();
   await expect(app.figure('Plain sunrise')).toHaveText('07:22');
   await expect(app.figure('Direct sun')).toHaveText('–');
   await page.unroute('**/horizon?*');
-  await app.button('Retry').click();
+  await expect(sunrise).toHaveText(/^0[89]:\d\d$/);
+
   // The highest summit sees the sun before the plain does.
+  await app.restart();
+  await openSky(app, PEAKS.highest.name);
   await expect(sunrise).toHaveText(/^07:(1\d|20|21)$/);
 });
 
@@ -68,7 +72,6 @@ test('a route shows its sun and shade, and warns of the dark even offline', asyn
   page,
   server,
 }) => {
-  await page.clock.setSystemTime(AFTERNOON);
   await app.plan(VILLAGES.main.name, PEAKS.near.name);
   await app.button('Show more').click();
   await expect(app.text(/^Start Sun 14 Feb, 13:55/)).toBeVisible();
