@@ -1,4 +1,5 @@
 import { slopeCaveat } from '@tarnway/core/cartography/legends';
+import { useSetting } from '../../services/settings';
 import useRegion from '../../services/useRegion';
 import { Column } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
@@ -8,6 +9,11 @@ import OverlayRow from './OverlayRow';
 export default function OverlaySection() {
   const region = useRegion();
   const { height } = useQuantities();
+  const hasTerrain = Boolean(region?.terrainResolutionM);
+  const showsSlopes = useSetting('overlays').includes('slope');
+  const slopeHint = region
+    ? slopeCaveat(region.terrainResolutionM, height)
+    : 'Needs a connection at first.';
   return (
     <Section title="Overlays">
       <Column $gap={0}>
@@ -17,10 +23,8 @@ export default function OverlaySection() {
         <OverlayRow
           overlay="slope"
           icon="material:landslide"
-          hint={
-            region ? slopeCaveat(region.terrainResolutionM, height) : 'Needs a connection at first.'
-          }
-          disabled={!region?.terrainResolutionM}
+          hint={(showsSlopes || !hasTerrain) && slopeHint}
+          disabled={!hasTerrain}
         />
       </Column>
     </Section>

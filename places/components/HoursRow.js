@@ -21,6 +21,6 @@ export default function HoursRow({ poi }) {
     refetchInterval: REFRESH_MS,
     gcTime: 0,
   });
-  const text = data?.ignoresHolidays ? `Unless it is a public holiday (PH): ${rules}` : rules;
+  const text = data?.ignoresHolidays ? `${rules}\nIt may differ on a public holiday (PH).` : rules;
   return <NoteRow icon="time-outline" {...headline(data)} text={text} />;
 }

@@ -5,10 +5,12 @@ import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { ink, size } from '../../ui/theme';
 
+const HALO_ALPHA_HEX = '4D';
+
 /** The face of a pin: an `icon` or a short `text` on a small disc, inside a full-sized target. */
-function PinDisc({ icon, text, color }) {
+function PinDisc({ icon, text, color, hasHalo }) {
   return (
-    <Target collapsable={false}>
+    <Target collapsable={false} $halo={hasHalo ? color + HALO_ALPHA_HEX : 'transparent'}>
       <Disc $color={color}>
         {icon ? (
           <Icon name={icon} size={13} color={ink.casing} />
@@ -29,6 +31,8 @@ const Target = styled.View`
   height: ${size.target}px;
   align-items: center;
   justify-content: center;
+  border-radius: ${size.target / 2}px;
+  background-color: ${({ $halo }) => $halo};
 `;
 
 const Disc = styled.View`

@@ -18,8 +18,8 @@ const NAME_ROOMS = {
   village: centred(10, 8),
   district: centred(12, 7),
   hamlet: centred(12, 6),
-  peak: besideSymbol(10),
   hut: besideSymbol(13),
+  peak: besideSymbol(10),
   castle: besideSymbol(14),
 };
 const KINDS = Object.keys(NAME_ROOMS);

@@ -5,6 +5,17 @@ import { gapBetween, greysIn, meanOf } from './support/pixels.mjs';
 const patchAt = (x, y) => ({ x, y, width: 24, height: 24 });
 const brightnessOf = async (page, patch) => meanOf(await greysIn(page, patch));
 
+async function openPicker(app) {
+  await app.button('Map layers').click();
+  await app.button('Show more').click();
+}
+
+async function choose(app, ...controls) {
+  await openPicker(app);
+  for (const control of controls) await control.click();
+  await app.button('Close').click();
+}
+
 test('on satellite, focus on a drawn area dims all that is outside it', async ({ app, page }) => {
   const patches = {
     inside: patchAt(120, 270),
@@ -19,14 +30,9 @@ test('on satellite, focus on a drawn area dims all that is outside it', async ({
     for (const name in patches) levels[name] = await brightnessOf(page, patches[name]);
     return levels;
   }
-  async function choose(...controls) {
-    await app.button('Map layers').click();
-    for (const control of controls) await control.click();
-    await app.button('Close').click();
-  }
 
   const outdoor = await brightness();
-  await choose(app.role('radio', 'Satellite'), app.role('switch', 'Points of interest'));
+  await choose(app, app.role('radio', 'Satellite'), app.role('switch', 'Points of interest'));
   await app.holdMap(100, 250);
   await app.button('Draw an area').click();
   await expect(app.button('Finish')).toBeDisabled();
@@ -51,14 +57,14 @@ test('on satellite, focus on a drawn area dims all that is outside it', async ({
       }
     }).toPass();
 
-  await choose(app.role('radio', 'Darken'), app.button('Focus on Home range'));
+  await choose(app, app.role('radio', 'Darken'), app.button('Focus on Home range'));
   await expectOutside((level) => level / 2);
 
-  await choose(app.role('radio', 'Fade'));
+  await choose(app, app.role('radio', 'Fade'));
   await app.restart();
   await expectOutside((level) => (level + 255) / 2);
 
-  await app.button('Map layers').click();
+  await openPicker(app);
   const slider = await app.pointOn(app.role('slider', 'Opacity'));
   await app.drag({ ...slider, x: slider.x + 30 }, { ...slider, x: 385 });
   await expect(app.text('80%')).toBeVisible();
@@ -91,9 +97,7 @@ test('viewed tiles, places and a focused lake show offline after a restart', asy
   await expect.poll(async () => gapBetween(online, await greysIn(page, middle))).toBeLessThan(1);
   await expect(app.map.locator('.leaflet-tile-loaded[src*="/tiles/"]')).toHaveCount(0);
 
-  await app.button('Map layers').click();
-  await app.role('radio', 'Topographic').click();
-  await app.button('Close').click();
+  await choose(app, app.role('radio', 'Topographic'));
   await expect(app.map.locator('.leaflet-tile-loaded')).toHaveCount(0);
   server.switches.isOffline = false;
   await expect(app.map.locator('.leaflet-tile-loaded[src*="/topographic/"]')).toHaveCount(
