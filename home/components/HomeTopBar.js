@@ -4,12 +4,16 @@ import FocusChip from '../../map/focus/FocusChip';
 import LayersButton from '../../map/picker/LayersButton';
 import PoiChips from '../../places/components/PoiChips';
 import SearchButton from '../../places/components/SearchButton';
+import useRegion from '../../services/useRegion';
 import { Row } from '../../ui/components/layout';
 import OfflineBanner from '../../ui/components/OfflineBanner';
 import { CLEAR_OF_CHROME } from '../clearance';
 import { SEARCH_LABEL } from './HomeSearchPanel';
 
 export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } }) {
+  const offlineText = useRegion()
+    ? 'Search and routing need a connection.'
+    : 'Connect once to load the map.';
   const handleShow = (bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME);
   // Opening another sheet would throw the drawing away.
   if (sheet?.name === 'drawing') return null;
@@ -21,7 +25,7 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
       </Row>
       {!sheet && <PoiChips filter={poiFilter} />}
       {!sheet && <FocusChip onShow={handleShow} />}
-      <OfflineBanner text="Search and routing need a connection." />
+      <OfflineBanner text={offlineText} />
       {!sheet && <RegionEdgeBanner onShow={handleShow} />}
     </MapChrome>
   );
