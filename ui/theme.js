@@ -77,6 +77,14 @@ export const ink = {
     restaurant: '#C75100',
     other: '#546E7A',
   },
+  /** Traffic incidents, by kind. */
+  incidents: {
+    closure: '#7F1020',
+    accident: '#B0189B',
+    jam: '#E02424',
+    hazard: '#A16207',
+    roadworks: '#E8690B',
+  },
   /** The colours that a bookmark can be given, by name. */
   bookmarks: {
     Violet: '#7C3AED',

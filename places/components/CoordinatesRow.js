@@ -1,8 +1,8 @@
 import { useServices } from '../../services/ServicesContext';
 import IconButton from '../../ui/components/IconButton';
+import NoteRow from '../../ui/components/NoteRow';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { coordinateText } from '../../ui/quantities';
-import NoteRow from './NoteRow';
 
 export default function CoordinatesRow({ place }) {
   const { drivers, notices } = useServices();

@@ -1,6 +1,6 @@
 /* global require */
 import { useQuery } from '@tanstack/react-query';
-import NoteRow from './NoteRow';
+import NoteRow from '../../ui/components/NoteRow';
 
 const REFRESH_MS = 30_000;
 

@@ -1,4 +1,4 @@
-import NoteRow from './NoteRow';
+import NoteRow from '../../ui/components/NoteRow';
 
 const DRINKABLE = { title: 'Drinkable water', tone: 'success' };
 const UNKNOWN = {

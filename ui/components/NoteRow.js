@@ -1,7 +1,7 @@
-import Icon from '../../ui/components/Icon';
-import Label from '../../ui/components/Label';
-import { Grow, Row } from '../../ui/components/layout';
-import { space } from '../../ui/theme';
+import Icon from './Icon';
+import Label from './Label';
+import { Grow, Row } from './layout';
+import { space } from '../theme';
 
 /** One thing to know about a place. Children are its buttons. */
 export default function NoteRow({ icon, title, text, tone, children }) {

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import useViewport from '../hooks/useViewport';
+import LineLayer from '../layers/LineLayer';
+import PlacePinLayer from '../layers/PlacePinLayer';
+import { STACKING } from '../stacking';
+import { INCIDENT_LOOKS } from './incidentLooks';
+import IncidentSign from './IncidentSign';
+import { incidentsInView } from './incidentsInView';
+
+const STRETCH_WIDTH = 5;
+
+/** A sign where each incident begins, and its stretch of road in the sign's colour. */
+export default function IncidentLayer({ incidents, onPress }) {
+  const viewport = useViewport();
+  const { signed, stretched } = useMemo(
+    () => incidentsInView(incidents, viewport),
+    [incidents, viewport],
+  );
+  return (
+    <>
+      {stretched.map(({ id, kind, line }) => (
+        <LineLayer
+          key={id}
+          line={line}
+          color={INCIDENT_LOOKS[kind].color}
+          width={STRETCH_WIDTH}
+          isDashed={kind === 'closure'}
+          zIndex={kind === 'roadworks' ? STACKING.roadworks : STACKING.incident}
+        />
+      ))}
+      {signed.map((incident) => (
+        <PlacePinLayer
+          key={incident.id}
+          place={incident}
+          label={[incident.title, incident.road].filter(Boolean).join(', ')}
+          look={incident.kind}
+          zIndex={STACKING.incidentPin}
+          onPress={() => onPress(incident)}
+        >
+          <IncidentSign kind={incident.kind} />
+        </PlacePinLayer>
+      ))}
+    </>
+  );
+}
