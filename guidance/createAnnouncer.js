@@ -30,6 +30,7 @@ function stillTrue(events) {
  */
 export function createAnnouncer({ drivers: { speech, sound, haptics, now }, settings }) {
   const voice = () => settings.getState().voice;
+  const isFresh = (event) => now() - event.timeMs <= STALE_AFTER_MS;
   let queue = [];
   let giveUpOnBeep = null;
 
@@ -64,8 +65,7 @@ export function createAnnouncer({ drivers: { speech, sound, haptics, now }, sett
     announce(events) {
       // With the screen off there is no timer, so the next fix ends the wait for a lost beep.
       giveUpOnBeep?.();
-      const isFresh = (event) => !isTurn(event) || now() - event.timeMs <= STALE_AFTER_MS;
-      const directions = stillTrue(events).filter(isFresh);
+      const directions = stillTrue(events).filter((event) => !isTurn(event) || isFresh(event));
       const hazards = events.filter(isHazard);
       const pulse = [...directions, ...hazards]
         .map(({ type }) => SIGNALS[type]?.pulse)
@@ -73,8 +73,8 @@ export function createAnnouncer({ drivers: { speech, sound, haptics, now }, sett
       if (pulse) haptics.pulse(pulse).catch(note);
       if (voice() === 'off') return;
       if (directions.length > 0)
-        replaceWith([...directions, ...queue.filter(isHazard), ...hazards]);
-      else if (queue.length > 0) queue.push(...hazards);
+        replaceWith([...directions, ...queue.filter(isHazard).filter(isFresh), ...hazards]);
+      else if (queue.some(isFresh)) queue.push(...hazards);
       else if (hazards.length > 0) replaceWith(hazards);
     },
   };

@@ -33,7 +33,10 @@ export function createMemory({ drivers: { files, newId, now }, storage }) {
     async recall() {
       await storage.statesLoaded();
       const { file, progress, notedAtMs } = saved.getState();
-      if (!file || now() - notedAtMs > FORGOTTEN_AFTER_MS) return null;
+      if (!file || now() - notedAtMs > FORGOTTEN_AFTER_MS) {
+        await Promise.allSettled([inTurn(clearOldFiles)]);
+        return null;
+      }
       // In one go, since a launch with no screen has no timers to read it in slices.
       const { details, parts } = await readPointFile(files, pathOf(file), finishJob);
       return { route: { ...details, geometry: parts[0] }, progress };

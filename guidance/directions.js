@@ -52,13 +52,13 @@ export function leftText({ remainingS, remainingM, ascentLeftM }, quantities) {
   return texts.join(' · ');
 }
 
-function wayBackDirection(status, { distanceM, directionDeg }, quantities) {
+function wayBackDirection(status, { goal, distanceM, directionDeg }, quantities) {
   const compass = compassText(directionDeg);
   return {
     icon: `material:${compass}`,
     tone: status === 'offRoute' ? 'danger' : 'accent',
-    headline: status === 'offRoute' ? 'Off route' : 'Go to the route',
-    text: `The route is ${countdownText(distanceM, quantities)} to the ${compass}`,
+    headline: status === 'offRoute' ? 'Off route' : `Go to the ${goal}`,
+    text: `The ${goal} is ${countdownText(distanceM, quantities)} to the ${compass}`,
   };
 }
 

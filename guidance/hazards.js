@@ -5,6 +5,7 @@ const UNROUTED_TEXT = 'No mapped way, only a straight line';
 
 /** A step tells of these already. */
 const TOLD_BY_STEPS = ['ferry', 'portage'];
+const isMissedStart = ({ kind, atM }) => kind === 'waypointMissed' && atM === 0;
 
 function unroutedStretches({ geometry, legs = [] }) {
   const unrouted = legs.filter((leg) => leg.unrouted);
@@ -21,7 +22,7 @@ export const inOrder = (hazards) => [...hazards].sort((a, b) => a.atM - b.atM);
 /** @returns {import('@tarnway/core/following/course').Hazard[]} Its warnings and unrouted legs. */
 export function hazardsOf(route) {
   const warnings = (route.warnings ?? [])
-    .filter(({ kind }) => !TOLD_BY_STEPS.includes(kind))
+    .filter((warning) => !TOLD_BY_STEPS.includes(warning.kind) && !isMissedStart(warning))
     .map(({ atM, lengthM, ...warning }) => ({
       atM,
       lengthM,

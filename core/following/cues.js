@@ -1,5 +1,5 @@
 import { stepIndexAfter } from './course.js';
-import { thereWithinM } from './doubt.js';
+import { atTurnWithinM } from './doubt.js';
 
 const TURN_LEAD_S = 6;
 
@@ -11,8 +11,6 @@ const LEADS = {
   hazard: { seconds: 60, leastM: 150 },
 };
 
-/** A turn that was passed between two fixes is still called, while it may not truly be passed. */
-const LATE_SHARE = 1.5;
 /** After going back this far, the turns ahead are called again. */
 const CALL_AGAIN_M = 100;
 /** These ask for no decision. */
@@ -27,14 +25,11 @@ function turnEvent({ steps }, index, speedMs, inM) {
 }
 
 function cueTurn(course, { atM, speedMs, fix }, called) {
-  const index = Math.max(
-    called.turn + 1,
-    stepIndexAfter(course, atM - LATE_SHARE * thereWithinM(fix)),
-  );
+  const index = Math.max(called.turn + 1, stepIndexAfter(course, atM - atTurnWithinM(fix)));
   const { type, atM: stepM } = course.steps[index];
   const inM = stepM - atM;
   if (atM < course.steps[index - 1]?.atM) return null;
-  if (inM <= Math.max(TURN_LEAD_S * speedMs, thereWithinM(fix)) && type !== 'arrive') {
+  if (inM <= Math.max(TURN_LEAD_S * speedMs, atTurnWithinM(fix)) && type !== 'arrive') {
     return { event: turnEvent(course, index, speedMs, 0), turn: index, early: index };
   }
   const isDue = inM <= leadM('early', speedMs) && inM >= leadM('chained', speedMs);

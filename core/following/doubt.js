@@ -14,8 +14,11 @@ const accuracyOf = (fix) => fix.accuracyM ?? UNKNOWN_ACCURACY_M;
 /** How far from the line a fix must lie to show that the user is off it. */
 export const offRouteFromM = (fix) => Math.max(OFF_ROUTE_M, 3 * accuracyOf(fix));
 
-/** How far before a turn, or the end, the user may in truth be there already. */
-export const thereWithinM = (fix) => Math.min(Math.max(2 * accuracyOf(fix), 20), OFF_ROUTE_M);
+/** This far to either side of a turn, the user may in truth be at it. */
+export const atTurnWithinM = (fix) => Math.min(Math.max(2.8 * accuracyOf(fix), 20), 45);
+
+/** The same for the two ends. It is tighter, since arriving can't be taken back. */
+export const atEndWithinM = (fix) => Math.min(Math.max(2 * accuracyOf(fix), 20), OFF_ROUTE_M);
 
 /**
  * Averages the scatter out of vague fixes, at the price of trailing them by a few metres. A sharp

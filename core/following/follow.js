@@ -4,7 +4,8 @@ import { isWeakFix } from '../tracks/fixCleaner.js';
 import { placeAlong } from './course.js';
 import { calledBefore, giveCues, NONE_CALLED } from './cues.js';
 import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
-import { OFF_ROUTE_M, offRouteFromM, steadyPlace, thereWithinM } from './doubt.js';
+import { atEndWithinM, OFF_ROUTE_M, offRouteFromM, steadyPlace } from './doubt.js';
+import { isAtEnd, isBeforeStart, isYetToSetOff, spotToJoin } from './ends.js';
 import { guessAgain } from './guesses.js';
 import { spotsNear } from './spots.js';
 
@@ -40,10 +41,7 @@ const OFF_ROUTE_S = 10;
 const SURELY_BACK_M = 25;
 /** One stray fix on each side of a tunnel is not ten seconds off the route. */
 const LONGEST_DOUBT_STEP_S = 5;
-const ARRIVAL_WITHIN_S = 2;
 const LEAP = { leastM: 200, provenAfterM: 100 };
-/** A round trip is not over until this much of it was followed. */
-const ROUND_TRIP = { endsWithinM: 80, leastShare: 0.25, enoughM: 1000 };
 const SPEED_MEMORY_S = { reported: 3, derived: 15 };
 
 const usualSpeedMs = ({ activity }) => 1 / estimateTimeS(activity, 1, 0);
@@ -72,10 +70,12 @@ export const beginFollowing = (course, slackM = null) => ({
 });
 
 /** The straight line from the user to the nearest place on the route. */
-export function wayBackOf(course, { fix, nearestM }) {
+export function wayBackOf(course, progress) {
+  const { fix, nearestM } = progress;
   const place = placeAlong(course, nearestM);
   const directionDeg = bearingDeg(fix.lon, fix.lat, place.lon, place.lat);
-  return { place, distanceM: placeGapM(fix, place), directionDeg };
+  const goal = nearestM === 0 && isBeforeStart(progress) ? 'start' : 'route';
+  return { goal, place, distanceM: placeGapM(fix, place), directionDeg };
 }
 
 function strideTo(course, { fix: last, place: from, speedMs }, fix) {
@@ -103,9 +103,11 @@ function judgeStatus(progress, fix, gapM, { elapsedS }) {
   return { status: isOff ? 'following' : 'offRoute', doubtS: null };
 }
 
-function speedAfter({ speedMs, fix }, alongM, { elapsedS }) {
+function speedAfter({ speedMs, fix }, alongM, { elapsedS, movedM }) {
   const isReported = fix.speedMs != null;
-  const latestMs = isReported ? fix.speedMs : alongM / elapsedS;
+  const latestMs = isReported
+    ? fix.speedMs
+    : (Math.sign(alongM) * Math.min(Math.abs(alongM), movedM)) / elapsedS;
   const memoryS = SPEED_MEMORY_S[isReported ? 'reported' : 'derived'];
   return speedMs + (latestMs - speedMs) * Math.min(elapsedS / memoryS, 1);
 }
@@ -128,20 +130,6 @@ function moveAlong(progress, spots, stride, lastStatus) {
   };
 }
 
-function isAtEnd(course, { atM, speedMs, fix }) {
-  return course.lengthM - atM <= Math.max(thereWithinM(fix), ARRIVAL_WITHIN_S * speedMs);
-}
-
-/** Whoever comes to the start of a round trip along its last stretch has not finished it. */
-function isYetToSetOff(course, { followedM }) {
-  const { lengthM } = course;
-  return (
-    lengthM > LEAP.leastM &&
-    followedM < Math.min(lengthM * ROUND_TRIP.leastShare, ROUND_TRIP.enoughM) &&
-    placeGapM(placeAlong(course, 0), placeAlong(course, lengthM)) <= ROUND_TRIP.endsWithinM
-  );
-}
-
 function whileAway(course, before, progress) {
   const tell = (type) => [{ type, wayBack: wayBackOf(course, progress) }];
   if (progress.status === before.status)
@@ -153,7 +141,7 @@ function whileAway(course, before, progress) {
 
 function whileOnLine(course, before, progress) {
   if (before.status !== 'following') {
-    const isAtStart = progress.atM <= 2 * thereWithinM(progress.fix);
+    const isAtStart = progress.atM <= 2 * atEndWithinM(progress.fix);
     const called = isAtStart ? NONE_CALLED : calledBefore(course, progress.atM);
     const cued = giveCues(course, { ...progress, called });
     const type = before.status === 'joining' ? 'started' : 'backOnRoute';
@@ -197,7 +185,7 @@ export function follow(course, before, fix) {
   const { place } = stride;
   const spotsAround = (centre) => spotsNear(course, centre, before.guesses[0].index);
   const spots = spotsAround(fix);
-  const { gapM, atM: nearestM } = spots[0];
+  const { gapM, atM: nearestM } = isBeforeStart(before) ? spotToJoin(course, fix, spots) : spots[0];
   const progress = { ...before, ...judgeStatus(before, fix, gapM, stride), fix, place, nearestM };
   if (progress.status !== 'following') return whileAway(course, before, progress);
   if (gapM > OFF_ROUTE_M) return { progress, events: [] };

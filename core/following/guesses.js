@@ -28,13 +28,16 @@ const DIRECTION = { costPerM: 0.5, longestM: 50 };
 
 function moveCost(alongM, { movedM, reachM }) {
   const lengthM = Math.abs(alongM);
-  const directedM = Math.sign(alongM) * Math.min(lengthM, movedM, DIRECTION.longestM);
   const skippedM = Math.max(lengthM - movedM, 0);
+  // A hop from one leg to the next is no evidence of direction.
+  const walkedM = Math.max(Math.min(lengthM, movedM - skippedM, DIRECTION.longestM), 0);
+  const directionCost = -Math.sign(alongM) * walkedM * DIRECTION.costPerM;
+  if (skippedM === 0) return directionCost;
   const size = skippedM / SKIP.fullM;
   const skipCost =
     SKIP.fullCost * Math.min(size, 1) ** SKIP.growth + SKIP.costOfLength * Math.log1p(size);
   const share = alongM > 0 && skippedM <= reachM ? WITHIN_REACH_SHARE : 1;
-  return skipCost * share - directedM * DIRECTION.costPerM;
+  return skipCost * share + directionCost;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { bearingAlongDeg, leftFrom, placeAlong, stepIndexAfter } from './course.js';
 import { isWrongWay } from './direction.js';
+import { isBeforeStart } from './ends.js';
 import { wayBackOf } from './follow.js';
-import { isBeforeStart } from './rejoin.js';
 
 /**
  * @typedef {object} Outlook What a screen shows of the way ahead.

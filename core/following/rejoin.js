@@ -3,6 +3,7 @@ import { finishJob } from '../jobs/runInSlices.js';
 import { turnType } from '../routing/plan/judgeTurn.js';
 import { bearingAlongDeg, leftFrom, placeAlong, prepareCourse } from './course.js';
 import { OFF_ROUTE_M } from './doubt.js';
+import { isBeforeStart } from './ends.js';
 import { wayBackOf } from './follow.js';
 import { turnBetweenDeg } from './stepsFromShape.js';
 
@@ -10,9 +11,6 @@ const LEAST_AHEAD_M = 150;
 /** A detour this close to the line runs on the same way. */
 const SAME_WAY_M = 7;
 const ARM_M = 20;
-
-/** Whether the user is yet to come to a route that starts somewhere else. */
-export const isBeforeStart = ({ status, slackM }) => status === 'joining' && slackM === null;
 
 const nextStopM = ({ steps, lengthM }, fromM) =>
   steps.find(({ type, atM }) => type === 'waypoint' && atM > fromM)?.atM ?? lengthM;

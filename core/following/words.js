@@ -68,7 +68,7 @@ export const stepText = (step) =>
   (step.name ? `${LINKS[step.turn ?? step.type] ?? ' onto '}${step.name}` : '');
 
 const whereTheRouteIs = ({ wayBack }, say) =>
-  `The route is ${say(wayBack.distanceM)} to the ${compassText(wayBack.directionDeg)}.`;
+  `The ${wayBack.goal} is ${say(wayBack.distanceM)} to the ${compassText(wayBack.directionDeg)}.`;
 
 const SENTENCES = {
   started: () => 'Follow the route.',

@@ -26,7 +26,7 @@ export default function DestinationSheet(props) {
     <Sheet
       peekHeight={PEEK_HEIGHT}
       title={place.name}
-      subtitle={['From your position', ...cautions].join(' · ')}
+      subtitle={['From you', ...cautions].join(' · ')}
       action={route && <Button label="Start" isBusy={guidance.isStarting} onPress={handleStart} />}
     >
       <ActivityBar value={activity} onChange={onActivityChange} />

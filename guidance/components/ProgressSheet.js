@@ -11,7 +11,10 @@ import EndButton from './EndButton';
 import StepList from './StepList';
 import SuppliesRow from './SuppliesRow';
 
+const TURN_CARD_IN_VIEW = 112;
 const CHART_HEIGHT = 44;
+/** The list of steps is drawn again only after this far. */
+const LIST_STEP_M = 5;
 
 export default function ProgressSheet({ state, peekHeight }) {
   const { status, route, steps, outlook } = state;
@@ -23,6 +26,7 @@ export default function ProgressSheet({ state, peekHeight }) {
   return (
     <Sheet
       peekHeight={peekHeight}
+      leftInView={TURN_CARD_IN_VIEW}
       title={hasArrived ? 'You have arrived' : `Arrive ${arrivalText(state, drivers.now())}`}
       subtitle={hasArrived ? 'Guidance is over' : leftText(outlook, quantities)}
       action={<EndButton hasArrived={hasArrived} />}
@@ -32,7 +36,9 @@ export default function ProgressSheet({ state, peekHeight }) {
         <SuppliesRow route={route} atM={atM} />
         <ElevationChart lines={lines} height={CHART_HEIGHT} markedM={atM} />
       </Column>
-      {!hasArrived && <StepList steps={steps} firstIndex={stepIndex} />}
+      {!hasArrived && (
+        <StepList steps={steps} firstIndex={stepIndex} atM={atM - (atM % LIST_STEP_M)} />
+      )}
     </Sheet>
   );
 }

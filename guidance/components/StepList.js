@@ -7,13 +7,13 @@ import { Column } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { space } from '../../ui/theme';
-import { stepIcon } from '../directions';
+import { countdownText, stepIcon } from '../directions';
 
 const PAGE_SIZE = 25;
 
 /** The steps from `firstIndex` on. A long line has thousands, so they come a page at a time. */
-function StepList({ steps, firstIndex }) {
-  const { distance } = useQuantities();
+function StepList({ steps, firstIndex, atM }) {
+  const quantities = useQuantities();
   const [count, setCount] = useState(PAGE_SIZE);
   return (
     <Section title="Steps ahead">
@@ -23,7 +23,7 @@ function StepList({ steps, firstIndex }) {
             key={firstIndex + offset}
             mark={<Icon name={stepIcon(step)} size={26} tone={offset === 0 ? 'accent' : 'muted'} />}
             label={stepText(step)}
-            value={`at ${distance(step.atM)}`}
+            value={countdownText(step.atM - atM, quantities)}
           />
         ))}
       </Column>

@@ -8,7 +8,7 @@ import IconButton from './IconButton';
 import Label from './Label';
 import { Column, Grow, Row } from './layout';
 
-/** What stays uncovered at the top of the screen when a sheet is at its highest. */
+/** What stays uncovered at the top of the screen by the highest sheet, unless it sets `leftInView`. */
 const MAP_LEFT_IN_VIEW = 76;
 
 /**
@@ -34,7 +34,7 @@ export default function Sheet(props) {
       snapPoints={snapPoints}
       enableDynamicSizing={!peekHeight}
       enablePanDownToClose={Boolean(onClose)}
-      topInset={top + MAP_LEFT_IN_VIEW}
+      topInset={top + (props.leftInView ?? MAP_LEFT_IN_VIEW)}
       backgroundComponent={null}
       handleComponent={Handle}
       style={[ROUNDED, floating, { backgroundColor: theme.page }]}
