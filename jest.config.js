@@ -13,9 +13,7 @@ const UNCOMPILED = [
   'encoding-sniffer',
   'flatbush',
   'flatqueue',
-  'kdbush',
   'pbf',
-  'supercluster',
 ];
 
 function project(platform, testMatch) {
