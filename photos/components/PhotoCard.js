@@ -6,7 +6,7 @@ import Touchable from '../../ui/components/Touchable';
 import { dayText } from '../../ui/quantities';
 import { radius, space } from '../../ui/theme';
 import useImageUri from '../hooks/useImageUri';
-import { CATEGORY_LOOKS, titleOf } from '../photoWords';
+import { CATEGORY_LOOKS, dateLine, titleOf } from '../photoWords';
 import Picture from './Picture';
 import RetryButton from './RetryButton';
 import StatusBlock from './StatusBlock';
@@ -22,7 +22,8 @@ export default function PhotoCard({ photo, onPress }) {
             {titleOf(photo)}
           </Label>
           <Label variant="secondary" tone="muted">
-            {CATEGORY_LOOKS[photo.category].label} · {dayText(photo.takenAt ?? photo.createdAt)}
+            {photo.caption !== '' && `${CATEGORY_LOOKS[photo.category].label} · `}
+            {photo.takenAt ? dayText(photo.takenAt) : dateLine(photo)}
           </Label>
           {photo.status ? (
             <StatusBlock photo={photo} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import useMapDriver from '../../map/hooks/useMapDriver';
+import PlacePinLayer from '../../map/layers/PlacePinLayer';
 import { STACKING } from '../../map/stacking';
 import { useServices } from '../../services/ServicesContext';
 import Label from '../../ui/components/Label';
@@ -17,11 +17,10 @@ const shortCount = (count) => (count < 1000 ? count : `${Math.floor(count / 1000
 /** A thumbnail on the map, which stands for `count` photos. A trail condition has an amber rim. */
 export default function PhotoPin({ photo, count, onPress }) {
   const { api } = useServices();
-  const { Pin } = useMapDriver();
   const [isLoaded, setIsLoaded] = useState(false);
   const rimColor = photo.category === 'trailCondition' ? mapTheme.warningBorder : ink.casing;
   return (
-    <Pin
+    <PlacePinLayer
       place={photo}
       anchor={TIP}
       label={count === 1 ? `Photo: ${titleOf(photo)}` : countText(count, 'photo')}
@@ -42,7 +41,7 @@ export default function PhotoPin({ photo, count, onPress }) {
           </Count>
         )}
       </Target>
-    </Pin>
+    </PlacePinLayer>
   );
 }
 

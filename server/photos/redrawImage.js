@@ -6,6 +6,8 @@ import { HttpError } from '../http/HttpError.js';
 
 const MAX_MEGAPIXELS = 25;
 const THUMBNAIL_PX = 256;
+/** Optimised coding holds the whole image in memory, to save a hundredth of its bytes. */
+const ENCODING = { quality: JPEG_QUALITY * 100, optimiseCoding: false };
 
 // Told by their first bytes, so that no other of sharp's decoders ever sees an upload.
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -35,18 +37,17 @@ function refuseUndecodable({ message }) {
  */
 export async function redrawImage(file) {
   await checkFormat(file);
-  const encoding = { quality: JPEG_QUALITY * 100 };
   // Many cameras write JPEGs that decode well, but with a warning.
   const { data, info } = await sharp(file, {
     failOn: 'error',
     limitInputPixels: MAX_MEGAPIXELS * 1e6,
   })
+    .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
     .autoOrient()
-    .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg(encoding)
+    .jpeg(ENCODING)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUndecodable);
-  const thumbnail = await sharp(data).resize(THUMBNAIL_PX, THUMBNAIL_PX).jpeg(encoding).toBuffer();
+  const thumbnail = await sharp(data).resize(THUMBNAIL_PX, THUMBNAIL_PX).jpeg(ENCODING).toBuffer();
   return { image: data, thumbnail, width: info.width, height: info.height };
 }
