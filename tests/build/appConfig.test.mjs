@@ -47,3 +47,8 @@ test('fixes can go on with the screen off, under the while-in-use permission alo
   assert.ok(infoPlist.UIBackgroundModes.includes('location'));
   assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /records your track.*screen off/);
 });
+
+test('the camera is asked for in Tarnway’s words, and the microphone never', () => {
+  assert.match(infoPlist.NSCameraUsageDescription, /add to the map/);
+  assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
+});
