@@ -10,8 +10,8 @@ import { isOffline } from './connection';
  *
  * @typedef {import('@tarnway/core/traffic/incident').TrafficAnswer & {status: Status}} Traffic
  * @typedef {'loading' | 'offline' | 'uncovered' | 'missing' | 'stale' | 'live'} Status With
- *   `uncovered` no feed exists for the area, with `missing` one has never answered, and with `stale`
- *   one has stopped answering.
+ *   `uncovered` no feed exists for the area, with `missing` all or part of one has never been read,
+ *   and with `stale` one has stopped being renewed.
  */
 
 const REFRESH_MS = 60_000;
@@ -61,7 +61,8 @@ function statusOf({ data, isPlaceholderData, dataUpdatedAt }) {
   if (!data || isPlaceholderData || Date.now() - dataUpdatedAt > OUTDATED_MS) return 'loading';
   if (data.countries.length === 0) return 'uncovered';
   if (data.countries.some(({ updatedAt }) => !updatedAt)) return 'missing';
-  return data.countries.some(({ isStale }) => isStale) ? 'stale' : 'live';
+  if (data.countries.some(({ isStale }) => isStale)) return 'stale';
+  return data.countries.some(({ hasGaps }) => hasGaps) ? 'missing' : 'live';
 }
 
 /** @returns {Traffic} Offline, it keeps the last answer, less the incidents that have ended since. */

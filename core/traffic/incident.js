@@ -25,6 +25,7 @@
  * @property {string} [licence]
  * @property {string | null} updatedAt Null until the feed has been read once.
  * @property {boolean} isStale
+ * @property {boolean} hasGaps Whether some of its documents have never been read.
  *
  * @typedef {object} TrafficAnswer
  * @property {Country[]} countries Empty where no feed covers anything.

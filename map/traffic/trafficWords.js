@@ -15,8 +15,11 @@ export function ageText(isoTime) {
 const TROUBLES = {
   offline: () => 'Traffic is offline',
   uncovered: () => 'No traffic data here',
-  missing: (countries) =>
-    `No traffic data from ${namesOf(countries.filter(({ updatedAt }) => !updatedAt))} yet`,
+  missing(countries) {
+    const lacking = countries.filter(({ hasGaps }) => hasGaps);
+    const hasSome = lacking.every(({ updatedAt }) => updatedAt);
+    return `Traffic data for ${namesOf(lacking)} is ${hasSome ? 'incomplete' : 'not available'}`;
+  },
   stale: (countries) => `Traffic last updated ${ageText(oldestOf(countries))}`,
 };
 
