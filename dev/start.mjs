@@ -8,6 +8,8 @@ import { startDevServer } from './server/startDevServer.mjs';
 import { preparePracticeValley } from './valley/preparePracticeValley.mjs';
 
 const APP_PORT = 8081;
+/** Whatever .env says. */
+const NO_OUTSIDE_HOSTS = { overpassUrl: undefined, trafficUrls: {} };
 
 const say = (line) => process.stdout.write(`${line}\n`);
 
@@ -22,7 +24,7 @@ async function start() {
   const folders = await chooseFolders(settings);
   const port = await getPort({ port: settings.port, host: settings.host });
   const server = await startDevServer({
-    settings: { ...settings, ...folders, port, logLevel: 'warn' },
+    settings: { ...settings, ...folders, ...NO_OUTSIDE_HOSTS, port, logLevel: 'warn' },
   });
 
   const appPort = await getPort({ port: APP_PORT, host: 'localhost' });

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { z } from 'zod';
+import { COUNTRIES } from './traffic/countries.js';
 
 /**
  * @typedef {object} Settings .env.example says what each one means.
@@ -12,6 +13,7 @@ import { z } from 'zod';
  * @property {number} rateLimitPerMinute
  * @property {number} trustedProxies
  * @property {string} [overpassUrl]
+ * @property {Record<string, string>} trafficUrls The feeds to poll, by country code.
  */
 
 export class SettingsError extends Error {
@@ -19,6 +21,17 @@ export class SettingsError extends Error {
 }
 
 const wholeNumber = z.coerce.number('Expected a number').int().min(0);
+const webAddress = z.url({ protocol: /^https?$/ });
+
+const CODES = Object.keys(COUNTRIES);
+const countryList = z
+  .string()
+  .transform((text) => text.toUpperCase().match(/[^\s,]+/g) ?? [])
+  .pipe(z.array(z.enum(CODES, `Expected some of ${CODES.join(',')}`)));
+const feedAddresses = CODES.map((code) => [
+  `TRAFFIC_URL_${code}`,
+  webAddress.default(COUNTRIES[code].url),
+]);
 
 const environment = z.object({
   PORT: wholeNumber.max(65535).default(8080),
@@ -29,7 +42,9 @@ const environment = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_PER_MINUTE: wholeNumber.default(1200),
   TRUSTED_PROXIES: wholeNumber.default(0),
-  OVERPASS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  OVERPASS_URL: webAddress.optional(),
+  TRAFFIC_COUNTRIES: countryList.default([]),
+  ...Object.fromEntries(feedAddresses),
 });
 
 /** @type {(env: Record<string, string | undefined>) => Settings} An empty value counts as unset. */
@@ -50,5 +65,8 @@ export function readSettings(env) {
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     trustedProxies: data.TRUSTED_PROXIES,
     overpassUrl: data.OVERPASS_URL,
+    trafficUrls: Object.fromEntries(
+      data.TRAFFIC_COUNTRIES.map((code) => [code, data[`TRAFFIC_URL_${code}`]]),
+    ),
   };
 }

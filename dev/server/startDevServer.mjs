@@ -4,6 +4,8 @@ import { openRegion } from '@tarnway/server/region/openRegion';
 import cors from 'cors';
 import express from 'express';
 import { createAerialService } from '../aerial/createAerialService.mjs';
+import { createValleyFeed } from '../traffic/createValleyFeed.mjs';
+import { VALLEY } from '../valley/gazetteer.mjs';
 import { injectFaults, NO_FAULTS } from './faults.mjs';
 
 /**
@@ -12,7 +14,8 @@ import { injectFaults, NO_FAULTS } from './faults.mjs';
  */
 export async function startDevServer({ settings, pageDir }) {
   const region = openRegion(settings.dataDir);
-  const api = createApp({ region, settings });
+  const trafficFeeds = region.info.name === VALLEY.name ? [createValleyFeed(region)] : [];
+  const api = createApp({ region, settings, trafficFeeds });
   const aerial = createAerialService({ region });
   const switches = { ...NO_FAULTS };
 

@@ -1,5 +1,6 @@
 import HomeDestinationPanel from './HomeDestinationPanel';
 import HomeDrawingSheet from './HomeDrawingSheet';
+import HomeIncidentSheet from './HomeIncidentSheet';
 import HomeLayerSheet from './HomeLayerSheet';
 import HomePlaceSheet from './HomePlaceSheet';
 import HomeSearchPanel from './HomeSearchPanel';
@@ -10,6 +11,7 @@ const SHEETS = {
   destination: HomeDestinationPanel,
   layers: HomeLayerSheet,
   place: HomePlaceSheet,
+  incident: HomeIncidentSheet,
   drawing: HomeDrawingSheet,
 };
 

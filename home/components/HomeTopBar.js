@@ -2,9 +2,11 @@ import MapChrome from '../../map/components/MapChrome';
 import RegionEdgeBanner from '../../map/components/RegionEdgeBanner';
 import FocusChip from '../../map/focus/FocusChip';
 import LayersButton from '../../map/picker/LayersButton';
+import TrafficChip from '../../map/traffic/TrafficChip';
 import PoiChips from '../../places/components/PoiChips';
 import SearchButton from '../../places/components/SearchButton';
 import useRegion from '../../services/useRegion';
+import { useSetting } from '../../services/settings';
 import { Row } from '../../ui/components/layout';
 import OfflineBanner from '../../ui/components/OfflineBanner';
 import { CLEAR_OF_CHROME } from '../clearance';
@@ -14,6 +16,7 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
   const offlineText = useRegion()
     ? 'Search and routing need a connection.'
     : 'Connect once to load the map.';
+  const showsTraffic = useSetting('overlays').includes('traffic');
   const handleShow = (bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME);
   // Opening another sheet would throw the drawing away.
   if (sheet?.name === 'drawing') return null;
@@ -25,6 +28,7 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
       </Row>
       {!sheet && <PoiChips filter={poiFilter} />}
       {!sheet && <FocusChip onShow={handleShow} />}
+      {!sheet && showsTraffic && <TrafficChip />}
       <OfflineBanner text={offlineText} />
       {!sheet && <RegionEdgeBanner onShow={handleShow} />}
     </MapChrome>

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { bookmarkSpot } from '@tarnway/core/places/bookmarkIndex';
 import { pinZoom } from '@tarnway/core/places/pinGroups';
 import { MAX_ZOOM } from '../../map/camera';
+import ViewedTrafficLayer from '../../map/traffic/ViewedTrafficLayer';
 import PhotoLayer from '../../photos/layers/PhotoLayer';
 import BookmarkLayer from '../../places/layers/BookmarkLayer';
 import ChosenPlaceLayer from '../../places/layers/ChosenPlaceLayer';
 import DrawnAreaLayer from '../../places/layers/DrawnAreaLayer';
 import PoiLayer from '../../places/layers/PoiLayer';
+import { useSetting } from '../../services/settings';
 import useOpenPlace from '../hooks/useOpenPlace';
 
 const CLUSTER_ZOOM_STEP = 2;
@@ -15,6 +17,7 @@ export default function HomePlacesLayer({ home }) {
   const { mapRef, sheet, open, close, poiFilter } = home;
   const navigation = useNavigation();
   const { select } = useOpenPlace(home);
+  const showsTraffic = useSetting('overlays').includes('traffic');
 
   function handlePressCluster(bookmarks) {
     const zoom = pinZoom(mapRef.current.camera());
@@ -37,6 +40,9 @@ export default function HomePlacesLayer({ home }) {
     <>
       <PoiLayer filter={poiFilter} onPress={select} />
       <PhotoLayer onZoom={(camera) => mapRef.current.move(camera)} />
+      {showsTraffic && (
+        <ViewedTrafficLayer onPress={(incident) => open('incident', { incident })} />
+      )}
       <BookmarkLayer onPress={select} onPressCluster={handlePressCluster} />
       {sheet?.place && <ChosenPlaceLayer place={sheet.place} />}
     </>

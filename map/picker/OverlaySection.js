@@ -4,6 +4,7 @@ import useRegion from '../../services/useRegion';
 import { Column } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
 import useQuantities from '../../ui/hooks/useQuantities';
+import TrafficRow from '../traffic/TrafficRow';
 import OverlayRow from './OverlayRow';
 
 export default function OverlaySection() {
@@ -20,6 +21,7 @@ export default function OverlaySection() {
         <OverlayRow overlay="roads" icon="material:signpost" hint="Made for the satellite map" />
         <OverlayRow overlay="pois" icon="material:place" />
         <OverlayRow overlay="photos" icon="material:photo-camera" />
+        <TrafficRow />
         <OverlayRow
           overlay="slope"
           icon="material:landslide"

@@ -6,6 +6,7 @@ export const LAYER_NAMES = {
   vector: 'Vector',
   roads: 'Roads and labels',
   slope: 'Slope angle',
+  traffic: 'Traffic',
   pois: 'Points of interest',
   photos: 'Photos',
 };

@@ -10,6 +10,7 @@ import { createRoutingService } from '../routing/createRoutingService.js';
 import { createSearchRouter } from '../search/searchRouter.js';
 import { createSkyRouter } from '../sky/skyRouter.js';
 import { createTileService } from '../tiles/createTileService.js';
+import { createTrafficService } from '../traffic/createTrafficService.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
 import { limitRate } from './limitRate.js';
 import { logRequests } from './logRequests.js';
@@ -25,13 +26,24 @@ const ONE_ROUND_TRIP_BYTES = 14_000;
  * @param {import('../region/openRegion.js').Region} parts.region The caller closes it.
  * @param {import('../settings.js').Settings} parts.settings
  * @param {import('pino').Logger} [parts.logger]
+ * @param {import('../traffic/trafficRouter.js').Feed[]} [parts.trafficFeeds] Beside the settings'.
  * @returns {{app: import('express').Express, warmUp: Function, close: () => Promise<void>}}
  *   `warmUp` does now what first requests would have to wait for, and `close` ends the workers.
  */
-export function createApp({ region, settings, logger = pino({ level: settings.logLevel }) }) {
+export function createApp({
+  region,
+  settings,
+  logger = pino({ level: settings.logLevel }),
+  trafficFeeds,
+}) {
   const photos = createPhotoService(settings);
   const tiles = createTileService({ region });
   const routing = createRoutingService({ region });
+  const traffic = createTrafficService({
+    urls: settings.trafficUrls,
+    otherFeeds: trafficFeeds,
+    logger,
+  });
 
   const app = express();
   app.set('trust proxy', settings.trustedProxies);
@@ -53,13 +65,14 @@ export function createApp({ region, settings, logger = pino({ level: settings.lo
   app.use(createRegionRouter(region));
   app.use(photos.router);
   app.use(createSkyRouter(region));
+  app.use(traffic.router);
 
   app.use(refuseUnknownPath);
   app.use(answerErrors(logger));
 
   async function close() {
     photos.close();
-    await Promise.all([tiles.close(), routing.close()]);
+    await Promise.all([tiles.close(), routing.close(), traffic.close()]);
   }
   return { app, warmUp: routing.warmUp, close };
 }
