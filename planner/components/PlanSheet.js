@@ -22,6 +22,11 @@ function statusText(draft, { route, isRouting }, light) {
   return [countText(draft.waypoints.length, 'waypoint'), ...cautionTexts(route, light)].join(' · ');
 }
 
+function adviceFor({ legs = [] }) {
+  const isTooDifficult = legs.some((leg) => leg.unrouted === 'tooDifficult');
+  return isTooDifficult ? 'Move a waypoint, or change the activity or its options.' : '';
+}
+
 export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSaved }) {
   const sheet = useRef(null);
   const scrollRef = useAnimatedRef();
@@ -48,7 +53,9 @@ export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSa
           )
         }
       >
-        {route && <PlanSummary plan={plan} light={light} onScrub={onScrub} />}
+        {route && (
+          <PlanSummary plan={plan} advice={adviceFor(route)} light={light} onScrub={onScrub} />
+        )}
         {needsStart(draft) && <StartHint onPick={onPick} />}
         {draft.waypoints.length > 0 && (
           <WaypointSection

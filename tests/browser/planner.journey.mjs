@@ -105,6 +105,8 @@ for (const [fault, switches] of Object.entries(FAULTS)) {
     const healthy = { ...server.switches };
     // A click before the sheet has slid in would scroll the whole screen to reach it.
     await expect(app.button('Start where I am')).toBeInViewport({ ratio: 1 });
+    // A click while the sheet is still sliding in would scroll the whole screen to reach it.
+    await expect(app.button('Start where I am')).toBeInViewport({ ratio: 1 });
     await app.button('Start where I am').click();
     await expect(rows(app)).toHaveCount(1);
     await app.tilesDrawn();
@@ -121,3 +123,20 @@ for (const [fault, switches] of Object.entries(FAULTS)) {
     await expect(app.text(/You’re offline/)).toBeHidden();
   });
 }
+
+test('a route that was saved unrouted is routed when it is opened again', async ({ app, page }) => {
+  await app.button('Plan').click();
+  await app.pickPlace(village);
+  await page.route('**/route', (call) => call.abort());
+  await app.pickPlace(hut);
+  await expect(app.text(/routing is unavailable/)).toBeVisible();
+  await app.savePlan('No signal');
+
+  await page.unroute('**/route');
+  await app.restart();
+  await app.openTab('Library');
+  await app.button(/^No signal/).click();
+  await app.button('Edit in the planner').click();
+  await expect(page.getByTestId('leg-1')).toContainText('↑');
+  await expect(app.text(/routing is unavailable/)).toBeHidden();
+});

@@ -6,12 +6,12 @@ import LightStrip from './LightStrip';
 import RouteFigures from './RouteFigures';
 import UnroutedBanner from './UnroutedBanner';
 
-export default function PlanSummary({ plan: { route, hasFailed, retry }, light, onScrub }) {
+export default function PlanSummary({ plan: { route, hasFailed, retry }, light, advice, onScrub }) {
   const lines = useMemo(() => [route.geometry], [route.geometry]);
   return (
     <>
       <RouteFigures route={route} />
-      <UnroutedBanner legs={route.legs}>
+      <UnroutedBanner legs={route.legs} advice={advice}>
         {hasFailed && <Button kind="plain" label="Retry" onPress={retry} />}
       </UnroutedBanner>
       <ElevationChart lines={lines} onScrub={onScrub}>

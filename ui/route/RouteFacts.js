@@ -40,6 +40,9 @@ export default function RouteFacts({ route }) {
       {hardestGrade && (
         <Section title="Difficulty">
           <Label>{gradeText(hardestGrade)}</Label>
+          {wayTypes?.straight > 0 && (
+            <Label tone="muted">Straight lines have no grade, and may be far harder.</Label>
+          )}
         </Section>
       )}
       {warnings?.length > 0 && (

@@ -12,7 +12,9 @@ const longestFirst = (metresByName) =>
 
 export default function WaysSection({ surfaces, wayTypes }) {
   const { distance } = useQuantities();
-  const shares = longestFirst(surfaces);
+  // A lift has no surface to know.
+  const unknown = (surfaces.unknown ?? 0) - (wayTypes.lift ?? 0);
+  const shares = longestFirst({ ...surfaces, unknown });
   if (shares.length === 0) return null;
   return (
     <>

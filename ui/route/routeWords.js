@@ -64,10 +64,11 @@ export const WARNING_TEXTS = {
 export const warningText = ({ kind, grade }) => (grade ? gradeText(grade) : WARNING_TEXTS[kind]);
 
 /** What to know before setting off, in a few words each. `light` is that of `useRouteLight`. */
-export const cautionTexts = ({ hardestGrade, warnings = [] }, light) =>
+export const cautionTexts = ({ hardestGrade, wayTypes, warnings = [] }, light) =>
   [
     light.endsInDark && 'ends after dark',
-    hardestGrade && gradeName(hardestGrade),
+    // A straight line may cross far harder ground than any of the ways.
+    hardestGrade && !wayTypes?.straight && gradeName(hardestGrade),
     warnings.length > 0 && countText(warnings.length, 'warning'),
   ].filter(Boolean);
 
