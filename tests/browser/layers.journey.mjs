@@ -5,13 +5,13 @@ import { gapBetween, greysIn, meanOf } from './support/pixels.mjs';
 const patchAt = (x, y) => ({ x, y, width: 24, height: 24 });
 const brightnessOf = async (page, patch) => meanOf(await greysIn(page, patch));
 
-async function openPicker(app) {
+async function expandLayerSheet(app) {
   await app.button('Map layers').click();
   await app.button('Show more').click();
 }
 
 async function choose(app, ...controls) {
-  await openPicker(app);
+  await expandLayerSheet(app);
   for (const control of controls) await control.click();
   await app.button('Close').click();
 }
@@ -64,7 +64,7 @@ test('on satellite, focus on a drawn area dims all that is outside it', async ({
   await app.restart();
   await expectOutside((level) => (level + 255) / 2);
 
-  await openPicker(app);
+  await expandLayerSheet(app);
   const slider = await app.pointOn(app.role('slider', 'Opacity'));
   await app.drag({ ...slider, x: slider.x + 30 }, { ...slider, x: 385 });
   await expect(app.text('80%')).toBeVisible();
