@@ -1,10 +1,10 @@
 import { outlookOf } from '@tarnway/core/following/outlook';
-import { finishJob, runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { createStore } from 'zustand';
 import { createAnnouncer } from './createAnnouncer';
 import { createMemory } from './createMemory';
 import { hazardsOf, inOrder } from './hazards';
-import { advance, findDetour, openOuting } from './outing';
+import { advance, beginOuting, findDetour, openOuting } from './outing';
 
 /**
  * @typedef {object} GuidedRoute A saved Route, or a route's answer with the first three of these.
@@ -105,7 +105,7 @@ export function createGuide({ drivers, storage, settings, api, fixStream, notice
      */
     async start(route, { isFromHere } = {}) {
       await loaded;
-      const opened = await runInSlices(openOuting(route, isFromHere && route.waypoints[0]));
+      const opened = await beginOuting(route, isFromHere && route.waypoints[0]);
       outing = { ...opened, sinceMs: drivers.now() };
       announcer.hush();
       publish({ rerouting: null });

@@ -28,12 +28,18 @@ const MATERIAL_ICONS = {
 export const stepIcon = ({ type, turn }) => `material:${MATERIAL_ICONS[turn ?? type]}`;
 
 /** A distance that counts down in round steps, so that it can be read at a glance. */
-export function countdownText(metres, { distance, system: { shortM, longM, longFrom, long } }) {
+export function countdownOf(metres, { short, shortM, long, longM, longFrom }) {
   const shorts = metres / shortM;
   const step = shorts < 300 ? 10 : 50;
   const rounded = Math.round(shorts / step) * step;
-  if (rounded < longFrom) return distance(rounded * shortM);
-  return metres < 10 * longM ? `${(metres / longM).toFixed(1)} ${long}` : distance(metres);
+  if (rounded < longFrom) return { value: rounded, unit: short };
+  return { value: Number((metres / longM).toFixed(1)), unit: long };
+}
+
+export function countdownText(metres, { distance, system }) {
+  const { value, unit } = countdownOf(metres, system);
+  if (unit === system.short) return `${value} ${unit}`;
+  return value < 10 ? `${value.toFixed(1)} ${unit}` : distance(value * system.longM);
 }
 
 /** The time of arrival by the clock at the route's end, after its weekday if that is not today. */

@@ -2,7 +2,7 @@ import { placeAlong, prepareCourse } from '@tarnway/core/following/course';
 import { beginFollowing, follow } from '@tarnway/core/following/follow';
 import { detourRequest, withDetour } from '@tarnway/core/following/rejoin';
 import { placeGapM } from '@tarnway/core/geo/distance';
-import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { finishJob, runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { hazardsOf } from './hazards';
 
 /**
@@ -21,6 +21,11 @@ export function* openOuting(route, from) {
   const course = { ...(yield* prepareCourse(route)), hazards: hazardsOf(route) };
   const progress = beginFollowing(course, from ? placeGapM(from, placeAlong(course, 0)) : null);
   return { route, course, progress, sinceMs: 0 };
+}
+
+/** Runs `openOuting`. A car's phone may be locked, with no timer to run it in slices. */
+export async function beginOuting(route, from) {
+  return (route.activity === 'car' ? finishJob : runInSlices)(openOuting(route, from));
 }
 
 /** Moves an outing on, and answers what happened. Each event has the `timeMs` of its fix. */
@@ -45,5 +50,5 @@ export async function findDetour(api, { route, course, progress }) {
   // A straight line in place of a way could lead over a cliff.
   if (detour.legs.some((leg) => leg.unrouted)) return { failure: 'noWay' };
   const joined = withDetour(route, course, progress, detour);
-  return { found: await runInSlices(openOuting(joined, progress.fix)) };
+  return { found: await beginOuting(joined, progress.fix) };
 }

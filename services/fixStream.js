@@ -14,6 +14,7 @@ import { createTurns } from './turns';
  */
 
 const NOTIFICATION_BODY = 'Tarnway is using GPS. Tap to open it.';
+const SILENT_AFTER_MS = 3000;
 
 /**
  * The one background GPS stream, which runs for as long as any member holds it.
@@ -25,6 +26,7 @@ export function createFixStream(driver) {
   const members = [];
   const inTurn = createTurns();
   const holders = () => members.filter((member) => member.isHolding);
+  let streamedUpToMs = 0;
 
   async function start() {
     const purposes = holders().map((member) => member.purpose);
@@ -56,11 +58,16 @@ export function createFixStream(driver) {
     });
   }
 
+  async function handOut(fixes) {
+    store.setState({ heardAtMs: Date.now(), isWeak: isWeakFix(fixes.at(-1)) });
+    await Promise.all(members.map((member) => deliver(member, fixes).catch(console.error)));
+  }
+
   driver.listen(async (batch) => {
     if (batch.length === 0) return;
     const fixes = [...batch].sort((a, b) => a.timeMs - b.timeMs);
-    store.setState({ heardAtMs: Date.now(), isWeak: isWeakFix(fixes.at(-1)) });
-    await Promise.all(members.map((member) => deliver(member, fixes).catch(console.error)));
+    streamedUpToMs = Math.max(streamedUpToMs, fixes.at(-1).timeMs);
+    await handOut(fixes);
     if (holders().length === 0) await refresh();
   });
 
@@ -76,6 +83,14 @@ export function createFixStream(driver) {
 
     /** Call it when the app comes to the front: only then can Android bring its service back. */
     refresh,
+
+    /**
+     * Takes a fix from a connected car's link, and uses it while the stream is silent. Android
+     * refuses to start the stream for a drive that begins with the phone in a pocket.
+     */
+    async fillIn(fix) {
+      if (fix.timeMs - streamedUpToMs > SILENT_AFTER_MS) await handOut([fix]);
+    },
 
     /**
      * Call it while the services are built, so that no batch comes first.

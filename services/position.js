@@ -41,6 +41,9 @@ export function createPosition(location) {
     checkPermission,
     askPermission: async () => adopt(await location.askPermission()),
 
+    /** Takes a fix from a connected car's link, which has them also while no screen watches. */
+    report: (fix) => store.setState({ fix }),
+
     /** Keeps `fix` fresh until the returned function is called. It never prompts. */
     watch() {
       watchers += 1;

@@ -47,6 +47,9 @@ export const mapTheme = {
   warningBorder: '#FF9800',
 };
 
+/** The white look with larger text and icons, to be read from the driver's seat. */
+export const carTheme = { ...mapTheme, scale: 1.2 };
+
 /** What is drawn on the map and in charts, the same on both grounds. */
 export const ink = {
   route: '#1E88E5',
@@ -134,7 +137,7 @@ export const ink = {
 
 export const space = { hair: 4, gap: 8, edge: 12, gutter: 16, section: 24 };
 export const radius = { field: 8, button: 10, row: 12, card: 16, chip: 20 };
-export const size = { target: 44, mapButton: 52, tabBar: 56, mapPreview: 220 };
+export const size = { target: 44, mapButton: 52, carButton: 64, tabBar: 56, mapPreview: 220 };
 
 /** Font size and weight. */
 export const type = {

@@ -15,7 +15,10 @@ export default function GuidanceBar({ onPress }) {
   if (state.status === 'idle') return null;
   const { icon, tone, headline, text } = directionOf(state, quantities);
   return (
-    <ReturnBar aria-label={`Back to guidance. ${headline}. ${text}`} onPress={onPress}>
+    <ReturnBar
+      aria-label={`Back to guidance. ${headline}. ${text}`}
+      onPress={() => onPress(state.route)}
+    >
       <Icon name={icon} size={30} tone={tone} />
       <Words>
         <Label variant="title">{headline}</Label>

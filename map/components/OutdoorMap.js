@@ -11,19 +11,28 @@ import FocusMaskLayer from '../layers/FocusMaskLayer';
 import TileLayers from '../layers/TileLayers';
 import Attribution from './Attribution';
 
+const PICKED_GROUND = (
+  <>
+    <TileLayers />
+    <FocusMaskLayer />
+  </>
+);
+
 /**
  * The map, filling its parent. Its children are layers, and its ref is a MapHandle.
- * It opens on `initialBbox` or `initialCamera`. `covered` says how many points of its `top` and
- * `bottom` lie under chrome: keep that steady, since a change shifts the map.
+ * It opens on `initialBbox` or `initialCamera`. `covered` says how many points of its `top`,
+ * `bottom` and `left` lie under chrome: keep that steady, since a change shifts the map. `ground`
+ * takes the place of the layers that the user has picked.
  */
 export default function OutdoorMap(props) {
-  const { ref, initialBbox, initialCamera, covered, onSettle, children, ...surfaceProps } = props;
-  const { top = 0, bottom = 0 } = covered ?? {};
+  const { ref, initialBbox, initialCamera, covered, onSettle, ...rest } = props;
+  const { ground = PICKED_GROUND, children, ...surfaceProps } = rest;
+  const { top = 0, bottom = 0, left = 0 } = covered ?? {};
   const { Surface } = useMapDriver();
   const isSatellite = useSetting('baseLayer') === 'satellite';
   const [layout, setLayout] = useState(null);
   const [camera, setCamera] = useState(null);
-  const padding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+  const padding = useMemo(() => ({ top, right: 0, bottom, left }), [top, bottom, left]);
   const frame = useMemo(() => layout && { ...layout, padding }, [layout, padding]);
   const viewport = useMemo(
     () => camera && { camera, bbox: drawnBbox(camera, frame) },
@@ -60,8 +69,7 @@ export default function OutdoorMap(props) {
             {...surfaceProps}
           >
             <ViewportContext value={viewport}>
-              <TileLayers />
-              <FocusMaskLayer />
+              {ground}
               {children}
             </ViewportContext>
           </Surface>

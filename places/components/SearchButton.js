@@ -5,9 +5,9 @@ import Touchable from '../../ui/components/Touchable';
 import { color, floating, size, space } from '../../ui/theme';
 
 /** Looks like the search field, and opens it. Put it in a Row. */
-export default function SearchButton({ label, onPress }) {
+export default function SearchButton({ label, style, onPress }) {
   return (
-    <Field aria-label={label} style={floating} onPress={onPress}>
+    <Field aria-label={label} style={[floating, style]} onPress={onPress}>
       <Icon name="search" size={20} tone="muted" />
       <Prompt variant="title" tone="muted" numberOfLines={1}>
         {label}

@@ -11,10 +11,14 @@ import SearchField from '../../ui/components/SearchField';
 import useBackPress from '../../ui/hooks/useBackPress';
 import { color, space } from '../../ui/theme';
 import usePlaceSearch from '../hooks/usePlaceSearch';
+import RecentSection from './RecentSection';
 import SearchResults from './SearchResults';
 
-/** Covers a MapStage while the user looks for a place. It closes itself after a pick. */
-export default function SearchPanel({ label, onPick, onClose }) {
+/**
+ * Covers a MapStage while the user looks for a place. It closes itself after a pick. `Suggestions`
+ * is the component that offers places before anything is typed.
+ */
+export default function SearchPanel({ label, Suggestions = RecentSection, onPick, onClose }) {
   const insets = useSafeAreaInsets();
   const { recentSearches } = useServices();
   const [text, setText] = useState('');
@@ -57,7 +61,7 @@ export default function SearchPanel({ label, onPick, onClose }) {
         onBack={onClose}
       />
       <OfflineBanner text="Search finds only bookmarks, recent places and coordinates." />
-      <SearchResults status={status} hits={hits} onPick={handlePick} />
+      <SearchResults status={status} hits={hits} Suggestions={Suggestions} onPick={handlePick} />
     </Cover>
   );
 }

@@ -3,7 +3,6 @@ import EmptyState from '../../ui/components/EmptyState';
 import Spinner from '../../ui/components/Spinner';
 import { placeKey } from '../place';
 import PlaceRow from './PlaceRow';
-import RecentSection from './RecentSection';
 
 const WITHOUT_HITS = {
   pending: <Spinner />,
@@ -23,10 +22,10 @@ const WITHOUT_HITS = {
   ),
 };
 
-export default function SearchResults({ status, hits, onPick }) {
+export default function SearchResults({ status, hits, Suggestions, onPick }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
-      {status === 'tooShort' && <RecentSection onPick={onPick} />}
+      {status === 'tooShort' && <Suggestions onPick={onPick} />}
       {hits.length === 0 && WITHOUT_HITS[status]}
       {hits.map((hit) => (
         <PlaceRow key={placeKey(hit)} place={hit} onPress={onPick} />

@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { MIN_QUERY_LENGTH } from '@tarnway/core/places/nameMatch';
-import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
 import { useDebounce } from 'use-debounce';
 import { useServices } from '../../services/ServicesContext';
 import useOffline from '../../services/useOffline';
-import { coordinateText } from '../../ui/quantities';
+import { coordinatesHit, searchQuery } from '../search';
 import useOwnMatches from './useOwnMatches';
 
 const PAUSE_MS = 300;
@@ -18,14 +17,8 @@ function isSameSearch(asked, typed) {
 function useServerHits(typed, enabled) {
   const { api, lastView } = useServices();
   const isOffline = useOffline();
-  const { center } = lastView.getState().camera;
-  const near = `${center.lon.toFixed(3)},${center.lat.toFixed(3)}`;
   const { status, data, isPlaceholderData } = useQuery({
-    queryKey: ['search', typed, near],
-    queryFn: async ({ signal }) => ({
-      asked: typed,
-      hits: await api.get('/search', { params: { q: typed, near }, signal }),
-    }),
+    ...searchQuery(api, typed, lastView.getState().camera.center),
     placeholderData: (last) => (last && isSameSearch(last.asked, typed) ? last : undefined),
     enabled,
   });
@@ -47,15 +40,12 @@ export default function usePlaceSearch(text) {
   const typed = text.trim();
   const [settled] = useDebounce(typed, PAUSE_MS);
   const isSettled = settled === typed;
-  const spot = parseCoordinates(typed);
+  const spot = coordinatesHit(typed);
   const isName = !spot && typed.length >= MIN_QUERY_LENGTH;
   const { bookmarks, recents } = useOwnMatches(isSameSearch(settled, typed) ? settled : '');
   const { status, hits, isAnswered } = useServerHits(typed, isName && isSettled);
 
-  if (spot) {
-    const hit = { ...spot, name: coordinateText(spot), kind: 'coordinates' };
-    return { status: 'success', hits: [hit], isFirstKnown: true };
-  }
+  if (spot) return { status: 'success', hits: [spot], isFirstKnown: true };
   if (!isName) return { status: 'tooShort', hits: [], isFirstKnown: true };
   return {
     status,

@@ -6,9 +6,14 @@ const MATERIAL = 'material:';
 
 /** An Ionicons glyph, or a Material one when its name starts with `material:`. */
 export default function Icon({ name, size = 22, tone = 'text', color }) {
-  const theme = useTheme();
+  const { [tone]: toneColor, scale = 1 } = useTheme();
   const Glyph = name.startsWith(MATERIAL) ? MaterialIcons : Ionicons;
   return (
-    <Glyph name={name.replace(MATERIAL, '')} size={size} color={color ?? theme[tone]} aria-hidden />
+    <Glyph
+      name={name.replace(MATERIAL, '')}
+      size={Math.round(size * scale)}
+      color={color ?? toneColor}
+      aria-hidden
+    />
   );
 }

@@ -5,9 +5,10 @@ import { type } from '../theme';
 /** All text. `variant` is a style of the theme's `type`, and `tone` is one of its colour roles. */
 export default function Label({ variant = 'body', tone = 'text', isCentered, style, ...props }) {
   const [fontSize, weight] = type[variant];
+  const { [tone]: color, scale = 1 } = useTheme();
   const look = {
-    color: useTheme()[tone],
-    fontSize,
+    color,
+    fontSize: Math.round(fontSize * scale),
     fontWeight: String(weight),
     fontVariant: ['tabular-nums'],
     flexShrink: 1,
