@@ -32,6 +32,7 @@ function clearOutside(pixels, view, regionBox) {
     Math.min(Math.max(Math.round(side - corner[index % 2]), 0), TILE_PIXELS),
   );
   pixels.fill(0, 0, top * TILE_PIXELS).fill(0, bottom * TILE_PIXELS);
+  if (right - left === TILE_PIXELS) return;
   for (let start = top * TILE_PIXELS; start < bottom * TILE_PIXELS; start += TILE_PIXELS) {
     pixels.fill(0, start, start + left).fill(0, start + right, start + TILE_PIXELS);
   }
