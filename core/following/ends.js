@@ -23,12 +23,15 @@ export function spotToJoin(course, place, spots) {
   return other ?? { atM: 0, gapM: placeGapM(place, placeAlong(course, 0)) };
 }
 
-export function isAtEnd(course, { atM, speedMs, fix, place }) {
+export function isAtEnd(course, { atM, speedMs, fix, place, called }) {
   const leftM = course.lengthM - atM;
   const withinM = atEndWithinM(fix);
   if (leftM <= Math.max(withinM, ARRIVAL_WITHIN_S * speedMs)) return true;
+  const isPastLastTurn = called.turn >= course.steps.length - 2;
   return (
-    leftM <= HOOK.alongShare * withinM && placeGapM(place, endOf(course)) <= HOOK.gapShare * withinM
+    isPastLastTurn &&
+    leftM <= HOOK.alongShare * withinM &&
+    placeGapM(place, endOf(course)) <= HOOK.gapShare * withinM
   );
 }
 
