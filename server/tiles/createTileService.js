@@ -35,5 +35,5 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     limits: { cacheBytes: CACHE_BYTES, drawing: threads, waiting: MOST_WAITING },
     draw: (tile) => pool.run(tile),
   });
-  return { router, close: () => pool.destroy() };
+  return { router, close: () => pool.close() };
 }
