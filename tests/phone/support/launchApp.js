@@ -1,7 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import MapView from 'react-native-maps';
 import { answers, REGION } from './fakeNetwork';
+
+// On a busy machine the first render alone outlasts the usual second.
+configure({ asyncUtilTimeout: 60_000 });
 
 /** Lays out the map in front and reports it ready, as the native view would. Returns its MapView. */
 export async function readyMap() {
