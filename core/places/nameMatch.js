@@ -27,7 +27,7 @@ export function queryReadings(query) {
 }
 
 /** What a searchable text must hold for the word to match at all. */
-const needleOf = (word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word);
+export const needleOf = (word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word);
 
 const singular = (word) => word.replace(/(...)s$/, '$1');
 

@@ -12,15 +12,16 @@ const ROUTERS_KEPT = 3;
  *
  * @param {Uint8Array} graphBytes
  * @param {{heightAt: (lon: number, lat: number) => number | null}} terrain For straight legs.
+ * @param {typeof runInSlices} [run]
  * @returns {Promise<(request: import('./routeRequest.js').RouteRequest) =>
  *   Promise<import('./routeAnswer.js').RouteAnswer>>}
  */
-export async function openAreaRouter(graphBytes, terrain) {
-  const graph = await runInSlices(decodeGraph(graphBytes));
+export async function openAreaRouter(graphBytes, terrain, run = runInSlices) {
+  const graph = await run(decodeGraph(graphBytes));
   let recent = [];
 
   async function prepareRouter(choice) {
-    const network = await runInSlices(prepareNetwork(graph, choice));
+    const network = await run(prepareNetwork(graph, choice));
     return createRouter({ graph, network, terrain });
   }
 

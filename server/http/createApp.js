@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import pino from 'pino';
+import { createAreaService } from '../areas/createAreaService.js';
 import { createPhotoService } from '../photos/createPhotoService.js';
 import { createPlacesRouter } from '../places/placesRouter.js';
 import { createRegionRouter } from '../region/regionRouter.js';
@@ -39,6 +40,7 @@ export function createApp({
   const photos = createPhotoService(settings);
   const tiles = createTileService({ region });
   const routing = createRoutingService({ region });
+  const areas = createAreaService({ region, graph: routing.graph, tiles });
   const traffic = createTrafficService({
     urls: settings.trafficUrls,
     otherFeeds: trafficFeeds,
@@ -66,13 +68,14 @@ export function createApp({
   app.use(photos.router);
   app.use(createSkyRouter(region));
   app.use(traffic.router);
+  app.use(areas.router);
 
   app.use(refuseUnknownPath);
   app.use(answerErrors(logger));
 
   async function close() {
     photos.close();
-    await Promise.all([tiles.close(), routing.close(), traffic.close()]);
+    await Promise.all([tiles.close(), routing.close(), traffic.close(), areas.close()]);
   }
   return { app, warmUp: routing.warmUp, close };
 }

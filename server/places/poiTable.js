@@ -39,7 +39,13 @@ export function openPois(db) {
       ORDER BY number LIMIT ?
     ) ORDER BY number
   `);
+  const selectByNumber = db.prepare('SELECT record FROM pois WHERE number = ?').pluck();
+  const selectNumbers = db.prepare(`
+    SELECT number FROM poi_points WHERE west >= ? AND south >= ? AND east <= ? AND north <= ?
+  `);
   return {
+    numbersWithin: (bbox) => selectNumbers.pluck().all(...bbox.map(toUnits)),
+    byNumber: (number) => JSON.parse(selectByNumber.get(number)),
     byOsmId(osmId) {
       const record = selectByOsmId.get(osmId);
       return record && JSON.parse(record);

@@ -25,11 +25,17 @@ export function openShapes(db) {
     WHERE west <= :lon AND east >= :lon AND south <= :lat AND north >= :lat
     ORDER BY area_m2
   `);
+  const selectByNumber = db.prepare(`
+    SELECT id, name, kind, area_m2 AS areaM2, polygons FROM shapes WHERE number = ?
+  `);
+  const selectNumbers = db.prepare(`
+    SELECT number FROM shape_boxes WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?
+  `);
+  const toShape = (row) => row && { ...row, polygons: JSON.parse(row.polygons) };
   return {
-    byId(id) {
-      const row = selectById.get(id);
-      return row && { ...row, polygons: JSON.parse(row.polygons) };
-    },
+    numbersOver: (bbox) => selectNumbers.pluck().all(...bbox),
+    byNumber: (number) => toShape(selectByNumber.get(number)),
+    byId: (id) => toShape(selectById.get(id)),
     /** Smallest first, without their outlines. */
     containing(place) {
       return selectAround

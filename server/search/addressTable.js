@@ -1,14 +1,12 @@
 import { bboxCenter, bboxOfLine } from '@tarnway/core/geo/bbox';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { foldText } from '@tarnway/core/places/fold';
-import { searchableText } from '@tarnway/core/places/nameMatch';
+import { foldHouseNumber } from '@tarnway/core/places/rankPlaces';
 import { wayLines } from '../region/extract/wayLines.js';
 
 /** What a house can be numbered along or within. */
 const STREET_KINDS = new Set(['street', 'trail', 'hamlet', 'village', 'locality']);
 const MAX_GAP_TO_STREET_M = 2000;
-
-const foldNumber = (text) => foldText(text).replaceAll(' ', '');
 
 function* housesAmong(elements, positionOf) {
   for (let index = 0; index < elements.count; index++) {
@@ -71,23 +69,32 @@ export function storeAddresses(db, { extract, entries, townFinder }) {
     const towns = JSON.stringify(streetTowns.length > 1 ? townFinder.townsOf(house) : streetTowns);
     // One door can bear several numbers, as in "12-14".
     for (const number of label.split(/[-,;]/)) {
-      count += insert.run(street, foldNumber(number), label, osmId, lat, lon, towns).changes;
+      count += insert.run(street, foldHouseNumber(number), label, osmId, lat, lon, towns).changes;
     }
   }
   return count;
 }
 
 export function openAddresses(db) {
-  const select = db.prepare(`
-    SELECT label, round(lat, 7) AS lat, round(lon, 7) AS lon, osm_id AS osmId, towns
-    FROM addresses WHERE street = ? AND house = ?
-  `);
-  /** A road through several villages can have the same number in each. */
-  function onStreet(street, houseNumber) {
-    return select.all(street, foldNumber(houseNumber)).map((house) => {
-      const towns = JSON.parse(house.towns);
-      return { ...house, locality: towns[0], towns: searchableText(towns) };
-    });
-  }
-  return { onStreet };
+  const ON_STREET = `
+    SELECT house, label, round(lat, 7) AS lat, round(lon, 7) AS lon, osm_id AS osmId, towns
+    FROM addresses WHERE street = ?
+  `;
+  const selectAll = db.prepare(ON_STREET);
+  const selectNumbered = db.prepare(`${ON_STREET} AND house = ?`);
+  const toHouse = (row) => [row.label, row.lat, row.lon, row.osmId, JSON.parse(row.towns)];
+  return {
+    /** A road through several villages can have the same number in each. */
+    onStreet: (street, foldedNumber) => selectNumbered.all(street, foldedNumber).map(toHouse),
+
+    /** By their folded number, or undefined if the street has none. */
+    allOnStreet(street) {
+      let houses;
+      for (const row of selectAll.all(street)) {
+        houses ??= Object.create(null);
+        (houses[row.house] ??= []).push(toHouse(row));
+      }
+      return houses;
+    },
+  };
 }

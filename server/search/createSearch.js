@@ -1,107 +1,23 @@
-import { placeGapM } from '@tarnway/core/geo/distance';
 import { PLACE_KINDS } from '@tarnway/core/places/kinds';
-import { matchQuality, queryReadings } from '@tarnway/core/places/nameMatch';
-import { parseCoordinates } from '@tarnway/core/places/parseCoordinates';
+import { searchIn } from '@tarnway/core/places/rankPlaces';
 import { openPois } from '../places/poiTable.js';
 import { openAddresses } from './addressTable.js';
 import { openNames } from './nameIndex.js';
 
-const MAX_HITS = 20;
-const HOUSE_NUMBER = /(?<=^|[\s,.])\d{1,5}( ?[a-z])?(?=$|[\s,])/i;
-const POSTCODE = /\b\d{4,5}\b/;
-
-// A score is a place's importance (0 to 100), plus points for how well its name fits, less points
-// for each doubling of its distance.
-const FULL_MATCH_POINTS = 100;
-const POINTS_PER_DOUBLING = 5;
-const CLOSE_BY_M = 500;
-/** An old name or a translation counts a little less than the name on the map. */
-const OTHER_NAME_SHARE = 0.9;
-/** Among a city's many translations, any fewer letters than this begin some word. */
-const MIN_OTHER_NAME_PREFIX = 4;
-
-function nameQuality(words, { names, otherNames, towns, kind }) {
-  const own = matchQuality(words, { names, towns, kind });
-  const opening = (word) => (word.length < MIN_OTHER_NAME_PREFIX ? ` ${word} ` : ` ${word}`);
-  if (!words.some((word) => otherNames.includes(opening(word)))) return own;
-  const other = matchQuality(words, { names: otherNames, towns, kind });
-  return Math.max(own, other * OTHER_NAME_SHARE);
-}
-
-function scoreOf({ place, quality }, near) {
-  const doublings = near ? Math.log2(1 + placeGapM(near, place) / CLOSE_BY_M) : 0;
-  return place.importance + quality * FULL_MATCH_POINTS - doublings * POINTS_PER_DOUBLING;
-}
-
-/**
- * @returns {(query: string, near?: {lat: number, lon: number}) =>
- *   import('@tarnway/core/places/kinds').SearchHit[]} The best hit comes first.
- */
-export function createSearch(db) {
+/** @returns {import('@tarnway/core/places/rankPlaces').PlaceIndex} */
+export function openPlaceIndex(db) {
   const names = openNames(db);
   const addresses = openAddresses(db);
   const pois = openPois(db);
-
-  function matchNames(query, near) {
-    const matches = new Map();
-    for (const words of queryReadings(query)) {
-      for (const place of names.candidates(words, near)) {
-        const quality = nameQuality(words, place);
-        const bestSoFar = matches.get(place.number)?.quality ?? 0;
-        if (quality > bestSoFar) matches.set(place.number, { place, quality, words });
-      }
-    }
-    return [...matches.values()];
-  }
-
-  function housesOn({ place: street, words }, houseNumber) {
-    return addresses.onStreet(street.number, houseNumber).flatMap((house) => {
-      const place = { ...street, ...house };
-      const quality = nameQuality(words, place);
-      return quality > 0 ? { place, quality, house } : [];
-    });
-  }
-
-  /** A number may be part of a name or a house's. An unmapped house gives its street. */
-  function matchPlaces(query, near) {
-    const named = matchNames(query, near);
-    const [houseNumber] = HOUSE_NUMBER.exec(query) ?? [];
-    if (!houseNumber) return named;
-    const streets = matchNames(query.replace(HOUSE_NUMBER, '').replace(POSTCODE, ''), near);
-    const matches = named.concat(streets.flatMap((street) => housesOn(street, houseNumber)));
-    return matches.length > 0 ? matches : streets;
-  }
-
-  /** Pasted places end in a county or country, which is not indexed: "Malbun, Liechtenstein". */
-  function matchLeadingParts(query, near) {
-    const parts = query.split(',');
-    for (const text of new Set([query, parts.slice(0, 2).join(), parts[0]])) {
-      const matches = matchPlaces(text, near);
-      if (matches.length > 0) return matches;
-    }
-    return [];
-  }
-
-  function hitOf({ place, house }) {
-    const hit = names.hitOf(place.number);
-    if (!house) return { ...hit, poi: PLACE_KINDS[hit.kind].category && pois.byOsmId(hit.osmId) };
-    const { label, lat, lon, osmId, locality } = house;
-    const name = `${hit.name} ${label}`;
-    return { name, lat, lon, kind: 'address', osmId, locality };
-  }
-
-  function findHits(query, near) {
-    const typed = parseCoordinates(query);
-    if (typed) return [{ name: query, ...typed, kind: 'coordinates' }];
-    return matchLeadingParts(query, near)
-      .map((match) => ({ ...match, score: scoreOf(match, near) }))
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_HITS)
-      .map(hitOf);
-  }
-
-  return (query, near) =>
-    findHits(query, near).map((hit) =>
-      near ? { ...hit, distanceM: Math.round(placeGapM(near, hit)) } : hit,
-    );
+  return {
+    candidates: names.candidates,
+    keyOf: (place) => place.number,
+    hitOf(place) {
+      const hit = names.hitOf(place.number);
+      return { ...hit, poi: PLACE_KINDS[hit.kind].category && pois.byOsmId(hit.osmId) };
+    },
+    housesOn: (street, foldedNumber) => addresses.onStreet(street.number, foldedNumber),
+  };
 }
+
+export const createSearch = (db) => searchIn(openPlaceIndex(db));

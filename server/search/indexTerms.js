@@ -94,3 +94,11 @@ export function nearbyQuery(query, place, zoom) {
   const cells = shifts.flatMap((x) => shifts.map((y) => cellTerm(place, zoom, x, y)));
   return allOf([anyOf(cells.map(quote)), query]);
 }
+
+/** Places with a piece in a map tile, which must be no smaller than the smallest cell. */
+export function tileQuery(zoom, x, y) {
+  const across = 2 ** (CELL_ZOOMS[0] - zoom);
+  const within = (start) => Array.from({ length: across }, (_, i) => start * across + i);
+  const cells = within(x).flatMap((column) => within(y).map((row) => `${column}/${row}`));
+  return anyOf(cells.map((cell) => quote(`${CELL_ZOOMS[0]}/${cell}`)));
+}

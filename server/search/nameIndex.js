@@ -6,6 +6,7 @@ import {
   indexedText,
   nearbyQuery,
   tellingWords,
+  tileQuery,
   TOKENIZER,
   wholeNameQuery,
   wordStartsQuery,
@@ -69,6 +70,8 @@ export function openNames(db) {
     SELECT number, kind, lat, lon, importance, names, other_names AS otherNames, towns
     FROM places WHERE number IN (SELECT value FROM json_each(?))
   `);
+  const selectAll = db.prepare('SELECT rowid FROM place_index WHERE place_index MATCH ?').pluck();
+  const byNumbers = (numbers) => selectPlaces.all(JSON.stringify(numbers));
   const selectHit = db.prepare('SELECT hit FROM places WHERE number = ?').pluck();
 
   /** Widens the search around a place until it brings a full batch. */
@@ -94,8 +97,13 @@ export function openNames(db) {
         ...(near ? nearestMatches(query, near) : []),
       );
     }
-    return selectPlaces.all(JSON.stringify(numbers));
+    return byNumbers(numbers);
   }
 
-  return { candidates, hitOf: (number) => JSON.parse(selectHit.get(number)) };
+  return {
+    candidates,
+    byNumbers,
+    numbersInTile: (zoom, x, y) => selectAll.all(tileQuery(zoom, x, y)),
+    hitOf: (number) => JSON.parse(selectHit.get(number)),
+  };
 }

@@ -40,8 +40,8 @@ function sendTile(request, response, { png, etag }) {
 }
 
 /**
- * Answers `GET {prefix}/{layer}/:z/:x/:y`. Drawn tiles are kept in memory, so none outlives the
- * region that it was drawn from.
+ * Its `router` answers `GET {prefix}/{layer}/:z/:x/:y`, and `pngOf(tile)` gives the same picture.
+ * Drawn tiles are kept in memory, so none outlives the region that it was drawn from.
  *
  * @param {object} options
  * @param {string} options.prefix
@@ -84,5 +84,10 @@ export function createTileRouter({ prefix, layers, bbox, limits, draw }) {
       sendTile(request, response, cache.get(keyOf(tile)) ?? (await drawFor(response, tile)));
     });
   }
-  return router;
+
+  async function pngOf(tile) {
+    if (!hasDetail(tile)) return blank.png;
+    return (cache.get(keyOf(tile)) ?? (await queue.join(keyOf(tile), tile).result)).png;
+  }
+  return { router, pngOf };
 }

@@ -32,7 +32,7 @@ const ifChangedFrom = (response) => ({
 /** A router with room for three tiles, whose painter notes each one and waits for `rig.gate`. */
 async function serveRouter(t) {
   const rig = { drawn: [] };
-  const router = createTileRouter({
+  const { router } = createTileRouter({
     prefix: '/tiles',
     layers: ['vector'],
     bbox: VILLAGE.bbox,

@@ -15,7 +15,8 @@ const MOST_WAITING = 256;
  * @param {import('../region/openRegion.js').Region} parts.region
  * @param {Record<string, import('./paint/createPainter.js').Style>} [parts.styles] By layer.
  * @param {string} [parts.prefix] What comes before the layer in a tile's path.
- * @returns {{router: import('express').Router, close: () => Promise<void>}}
+ * @returns {{router: import('express').Router, pngOf: (tile: object) => Promise<Uint8Array>,
+ *   threads: number, close: () => Promise<void>}}
  */
 export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
   const threads = Math.min(availableParallelism(), MOST_THREADS);
@@ -28,12 +29,12 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     // Otherwise a thread's event loop never turns, and the canvas's native memory is never freed.
     atomics: 'disabled',
   });
-  const router = createTileRouter({
+  const { router, pngOf } = createTileRouter({
     prefix,
     layers: Object.keys(styles),
     bbox: region.info.bbox,
     limits: { cacheBytes: CACHE_BYTES, drawing: threads, waiting: MOST_WAITING },
     draw: (tile) => pool.run(tile),
   });
-  return { router, close: () => pool.close() };
+  return { router, pngOf, threads, close: () => pool.close() };
 }

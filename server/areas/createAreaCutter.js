@@ -1,0 +1,67 @@
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { checksumOf, encodeRecords } from '@tarnway/core/areas/areaFiles';
+import { cellAt } from '@tarnway/core/areas/cells';
+import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { createPlaceSelector } from './selectPlaces.js';
+
+const CACHE_BYTES = 256 * 2 ** 20;
+const WORKER_IDLE_MS = 60_000;
+const NAMING_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'peak', 'lake']);
+
+/**
+ * @typedef {object} Cut
+ * @property {string} name That of the most important place in it.
+ * @property {Record<string, {content: Uint8Array, checksum: number}>} files
+ */
+
+const bytesOf = ({ files }) =>
+  Object.values(files).reduce((sum, { content }) => sum + content.buffer.byteLength, 0);
+
+/**
+ * Cuts areas out of the region, one at a time, and keeps the latest for their downloads. The same
+ * cells always give the same bytes, so a download may go on after a restart, or on another server.
+ */
+export function createAreaCutter({ region, graph }) {
+  const selectPlaces = createPlaceSelector(region.db);
+  const inTurn = pLimit(1);
+  const worker = new Piscina({
+    filename: new URL('areaWorker.js', import.meta.url).href,
+    workerData: { graph, grid: region.terrain.grid, cover: region.cover },
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: WORKER_IDLE_MS,
+  });
+
+  function nameOf(cells, names) {
+    const held = new Set(cells);
+    const place = names.find((one) => NAMING_KINDS.has(one.kind) && held.has(cellAt(one)));
+    return place?.hit.name ?? region.info.name;
+  }
+
+  function* addPlaces(cells, graphAndLand) {
+    const places = yield* selectPlaces(cells);
+    const contents = { ...graphAndLand };
+    for (const [name, list] of Object.entries(places)) contents[name] = yield* encodeRecords(list);
+    const files = {};
+    for (const [name, content] of Object.entries(contents)) {
+      files[name] = { content, checksum: yield* checksumOf(content) };
+    }
+    return { name: nameOf(cells, places.names), files };
+  }
+
+  const cuts = new LRUCache({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (cut) => Math.min(bytesOf(cut), CACHE_BYTES),
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: cells }) =>
+      inTurn(async () => runInSlices(addPlaces(cells, await worker.run(cells)))),
+  });
+
+  return {
+    /** @type {(cells: number[]) => Promise<Cut>} The cells must be in order. */
+    cut: (cells) => cuts.fetch(cells.join(), { context: cells }),
+    close: () => worker.destroy(),
+  };
+}

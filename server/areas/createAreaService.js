@@ -1,0 +1,105 @@
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { Router } from 'express';
+import pLimit from 'p-limit';
+import { AREA_FORMAT, encodePack, PIECE_BYTES } from '@tarnway/core/areas/areaFiles';
+import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { HttpError } from '../http/HttpError.js';
+import { createRequestReader } from './areaRequests.js';
+import { createAreaCutter } from './createAreaCutter.js';
+
+const gzip = promisify(zlib.gzip);
+
+export const MOST_OPEN_CALLS = 12;
+const RETRY_AFTER_S = 5;
+/** How many of a layer's tiles are drawn to estimate the size of them all. */
+const SAMPLE_TILES = 24;
+const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
+
+/** One from each stretch of the list. Even steps could fall on the same row of every column. */
+function sampleOf(tiles) {
+  if (tiles.length <= SAMPLE_TILES) return tiles;
+  const shareOf = (i) => (i + (((i + 1) * GOLDEN_SHARE) % 1)) / SAMPLE_TILES;
+  return Array.from({ length: SAMPLE_TILES }, (_, i) => tiles[(shareOf(i) * tiles.length) | 0]);
+}
+
+/**
+ * `POST /areas/manifest`, `/areas/file` and `/areas/tiles`: all that a phone needs to go offline.
+ *
+ * @param {object} parts
+ * @param {import('../region/openRegion.js').Region} parts.region
+ * @param {import('@tarnway/core/routing/graph').Graph} parts.graph
+ * @param {ReturnType<import('../tiles/createTileService.js').createTileService>} parts.tiles
+ */
+export function createAreaService({ region, graph, tiles }) {
+  const read = createRequestReader(region.info);
+  const cutter = createAreaCutter({ region, graph });
+  // Downloads never queue up for a thread, so a tile for someone's screen gets the next free one.
+  const whenFree = pLimit(tiles.threads);
+  let openCalls = 0;
+
+  function drawAll(layer, paths, response) {
+    function draw(path) {
+      const [z, x, y] = path.split('/').map(Number);
+      return response.closed ? new Uint8Array() : tiles.pngOf({ layer, z, x, y });
+    }
+    return Promise.all(paths.map((path) => whenFree(draw, path)));
+  }
+
+  async function estimateTiles({ cells, layers }, response) {
+    const all = tilesOfCells(cells);
+    const estimates = layers.map(async (layer) => {
+      const sample = await drawAll(layer, sampleOf(all), response);
+      const sampleBytes = sample.reduce((sum, png) => sum + png.length, 0);
+      return [layer, Math.round((sampleBytes * all.length) / sample.length)];
+    });
+    return Object.fromEntries(await Promise.all(estimates));
+  }
+
+  async function sendManifest(body, response) {
+    const wish = read.manifestRequest(body);
+    const [cut, tileBytes] = await Promise.all([
+      cutter.cut(wish.cells),
+      estimateTiles(wish, response),
+    ]);
+    const files = Object.entries(cut.files).map(([name, { content, checksum }]) => [
+      name,
+      { bytes: content.length, checksum },
+    ]);
+    response.json({
+      format: AREA_FORMAT,
+      version: region.info.version,
+      name: cut.name,
+      files: Object.fromEntries(files),
+      tileBytes,
+    });
+  }
+
+  async function sendPiece(body, response) {
+    const { cells, name, offset } = read.fileRequest(body);
+    const { content } = (await cutter.cut(cells)).files[name];
+    const packed = await gzip(content.subarray(offset, offset + PIECE_BYTES));
+    response.type('bin').set('Content-Encoding', 'gzip').end(packed);
+  }
+
+  async function sendTiles(body, response) {
+    const { layer, tiles: paths } = read.tilesRequest(body);
+    const pngs = await drawAll(layer, paths, response);
+    response.type('bin').end(encodePack(pngs));
+  }
+
+  const unlessBusy = (send) => async (request, response) => {
+    if (openCalls >= MOST_OPEN_CALLS) {
+      response.setHeader('Retry-After', RETRY_AFTER_S);
+      throw new HttpError(503, 'busy', 'Too many areas are being downloaded. Try again soon.');
+    }
+    openCalls += 1;
+    await send(request.body, response).finally(() => (openCalls -= 1));
+  };
+
+  const router = Router()
+    .post('/areas/manifest', unlessBusy(sendManifest))
+    .post('/areas/file', unlessBusy(sendPiece))
+    .post('/areas/tiles', unlessBusy(sendTiles));
+  return { router, close: cutter.close };
+}
