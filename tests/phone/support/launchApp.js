@@ -38,6 +38,7 @@ export async function launchApp() {
     '/region': REGION,
     '/health': null,
     '/pois': [],
+    '/traffic': { countries: [], incidents: [] },
     '/photos': [],
     '/sunlight': null,
     ...answers,
