@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { documents } from './documents';
 import { backgroundLocation } from './backgroundLocation';
+import { carLink } from './carLink';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -25,6 +26,7 @@ export const phoneDrivers = {
   newId: randomUUID,
   now: () => Date.now(),
   backgroundLocation,
+  carLink,
   documents,
   files,
   haptics,

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../ui/components/Icon';
 import { darkTheme, size, type } from '../ui/theme';
@@ -7,8 +8,10 @@ import TabStack from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-function tabOptions({ title, icon }) {
+function tabOptions({ title, icon, screens }, route) {
+  const inFront = screens[getFocusedRouteNameFromRoute(route)];
   return {
+    ...(inFront?.hidesTabs && { tabBarStyle: { display: 'none' } }),
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused, color }) => (
@@ -30,7 +33,7 @@ export default function MainTabs() {
       }}
     >
       {Object.entries(TABS).map(([name, tab]) => (
-        <Tabs.Screen key={name} name={name} options={tabOptions(tab)}>
+        <Tabs.Screen key={name} name={name} options={({ route }) => tabOptions(tab, route)}>
           {() => <TabStack screens={tab.screens} />}
         </Tabs.Screen>
       ))}

@@ -1,3 +1,5 @@
+import { createDashboard } from '../car/createDashboard';
+import { serveHeadUnit } from '../car/headUnit/serveHeadUnit';
 import { createGuide } from '../guidance/createGuide';
 import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
@@ -65,6 +67,8 @@ export function createServices(drivers) {
     horizons: createKeptHorizons({ api, files: drivers.files }),
     planner: createPlanner({ storage, notices, newId: drivers.newId }),
   };
+  services.dashboard = createDashboard(services);
+  serveHeadUnit(services);
   const dataOwners = listDataOwners(services);
   return { ...services, dataOwners, eraser: createEraser(services, dataOwners) };
 }

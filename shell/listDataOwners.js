@@ -27,6 +27,7 @@ export function listDataOwners(services) {
     { erase: services.drivers.documents.removeCopies },
     { erase: services.recorder.erase },
     { erase: services.guide.stop },
+    { erase: services.dashboard.actions.cancel },
     { erase: services.planner.forgetHistory },
     {
       usage: usageOf(routes, 'Routes', 'material:route'),

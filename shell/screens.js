@@ -1,3 +1,4 @@
+import CarScreen from '../car/CarScreen';
 import CompareScreen from '../compare/CompareScreen';
 import PartnerScreen from '../compare/PartnerScreen';
 import DestinationScreen from '../guidance/DestinationScreen';
@@ -30,6 +31,7 @@ export const TABS = {
       Recording: { component: RecordingScreen },
       Destination: { component: DestinationScreen },
       Guidance: { component: GuidanceScreen },
+      Car: { component: CarScreen, hidesTabs: true },
       OwnPhotos: { component: OwnPhotosScreen, title: 'Your photos' },
       PhotoUpload: { component: PhotoUploadScreen, title: 'Share a photo' },
       PhotoPlace: { component: PhotoPlaceScreen },

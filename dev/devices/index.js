@@ -1,13 +1,16 @@
 import { createStore } from 'zustand';
+import { createSimulatedCar } from './simulatedCar';
 import { createSimulatedGps } from './simulatedGps';
 import { createSimulatedOutputs } from './simulatedOutputs';
 import { createWalker } from './walker';
 
 function createDevices() {
   const gps = createSimulatedGps();
+  const walker = createWalker(gps);
   return {
     gps,
-    walker: createWalker(gps),
+    walker,
+    car: createSimulatedCar(walker),
     outputs: createSimulatedOutputs(),
     disk: createStore(() => ({ isFull: false })),
   };

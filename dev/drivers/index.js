@@ -6,6 +6,7 @@ import manifest from '../../package.json';
 import { apiUrl } from '../apiUrl';
 import { devices } from '../devices';
 import { backgroundLocation } from './backgroundLocation';
+import { carLink } from './carLink';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
@@ -24,6 +25,7 @@ export const browserDrivers = {
   newId: randomUUID,
   now: devices.gps.now,
   backgroundLocation,
+  carLink,
   documents,
   files,
   haptics,

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import CarControls from './CarControls';
 import DiskControls from './DiskControls';
 import GpsControls from './GpsControls';
 import ServerControls from './ServerControls';
@@ -20,6 +21,7 @@ export default function Workbench() {
             Restart the app
           </button>
         </header>
+        <CarControls />
         <GpsControls appServices={appServices} />
         <WalkControls appServices={appServices} />
         <VoiceControls />

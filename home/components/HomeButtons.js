@@ -27,7 +27,9 @@ export default function HomeButtons({ home: { mapRef, open } }) {
       />
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
       <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
-      <GuidanceBar onPress={() => navigation.navigate('Guidance')} />
+      <GuidanceBar
+        onPress={(route) => navigation.navigate(route.activity === 'car' ? 'Car' : 'Guidance')}
+      />
       <LiveBar onPress={openRecording} />
       <Dock style={floating}>
         <RecordButton onStarted={openRecording} />
@@ -35,6 +37,12 @@ export default function HomeButtons({ home: { mapRef, open } }) {
           icon="material:navigation"
           label="Where to?"
           onPress={() => open('destination')}
+        />
+        <DockButton
+          icon="material:directions-car"
+          label="Car"
+          aria-label="Car dashboard"
+          onPress={() => navigation.navigate('Car')}
         />
         <PlanButton onPress={() => navigation.navigate('Planner')} />
       </Dock>

@@ -4,7 +4,7 @@ import useGoThere from './useGoThere';
 
 /** What other features can do with a place: its sheet's Navigate, and its further `actions`. */
 export default function usePlaceActions(home, place) {
-  const { planner } = useServices();
+  const { dashboard, planner } = useServices();
   const navigation = useNavigation();
   const goThere = useGoThere(home);
 
@@ -13,6 +13,12 @@ export default function usePlaceActions(home, place) {
     home.close();
     navigation.navigate('Planner');
   };
+
+  function driveThere() {
+    dashboard.choose({ ...place, name: place.name ?? 'Map point' });
+    home.close();
+    navigation.navigate('Car');
+  }
 
   function showSky() {
     const { lat, lon, ele, kind, name = 'Map point' } = place;
@@ -24,6 +30,7 @@ export default function usePlaceActions(home, place) {
     actions: [
       { label: 'Plan from here', icon: 'material:route', onPress: planWith(planner.planFrom) },
       { label: 'Plan to here', icon: 'flag-outline', onPress: planWith(planner.planTo) },
+      { label: 'Drive here', icon: 'material:directions-car', onPress: driveThere },
       { label: 'Sun & moon', icon: 'sunny-outline', onPress: showSky },
     ],
   };

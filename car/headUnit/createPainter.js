@@ -1,0 +1,66 @@
+import { shallow } from 'zustand/shallow';
+import { drawnBbox } from '../../map/camera';
+import { incidentsInView } from '../../map/traffic/incidentsInView';
+import { isOffline } from '../../services/connection';
+import { quantitiesIn } from '../../ui/quantities';
+import { originOf } from '../suggestions';
+import { cameraPart, incidentsPart, routePart, tilesPart, vehiclePart } from './mapParts';
+import { controlsPart, noticePart, searchPart, tripPart } from './templateParts';
+
+/** Larger than any car's screen, of which the head unit reports only the part that is clear. */
+const WHOLE_SCREEN = {
+  width: 2400,
+  height: 1600,
+  padding: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+/** Makes the function that tells the head unit of whatever has changed since its last call. */
+export function createPainter(services, { viewpoint, search }) {
+  const { dashboard, drivers, connection, knownRegion, position, settings, tileCache } = services;
+  const lastSources = new Map();
+
+  /** For a large part, which is made again only when what it is made from has changed. */
+  function sendFrom(name, sources, makePart) {
+    if (shallow(lastSources.get(name), sources)) return;
+    lastSources.set(name, sources);
+    drivers.carLink.send(name, makePart());
+  }
+
+  const send = (name, part) => sendFrom(name, JSON.stringify(part), () => part);
+
+  function paintGround({ showsRoads, trafficNote }) {
+    const { region } = knownRegion.getState();
+    const addresses = showsRoads && region ? tileCache.addressesOf('roads', region.version) : null;
+    const { savesTiles } = drivers.map;
+    send(
+      'setTiles',
+      addresses && tilesPart(addresses, isOffline(connection.getState()), savesTiles),
+    );
+    send('setCaption', [trafficNote.text, region?.attribution].filter(Boolean).join('\n'));
+  }
+
+  function paintMap({ route, vehicle, traffic }, { camera, glideMs }) {
+    sendFrom('setRoute', [route?.geometry], () => routePart(route));
+    send('setVehicle', vehiclePart(vehicle));
+    if (!camera) return;
+    sendFrom('setCamera', [camera], () => cameraPart(camera, glideMs));
+    const viewport = { camera, bbox: drawnBbox(camera, WHOLE_SCREEN) };
+    const inView = incidentsInView(traffic.incidents, viewport);
+    sendFrom('setIncidents', [...inView.signed, ...inView.stretched], () => incidentsPart(inView));
+  }
+
+  return function paint() {
+    const state = dashboard.store.getState();
+    const view = viewpoint.store.getState();
+    const found = search.store.getState();
+    const quantities = quantitiesIn(settings.getState().units);
+    paintGround(state);
+    paintMap(state, view);
+    send('setLocating', position.store.getState().permission === 'precise');
+    send('setControls', controlsPart(state, view.isFree));
+    send('setTrip', tripPart(state, quantities));
+    send('setNotice', noticePart(state.notice));
+    // Its distances stand still, since a car allows a list only so many changes.
+    sendFrom('setSearch', [found], () => searchPart(found, originOf(services), quantities));
+  };
+}
