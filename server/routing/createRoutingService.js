@@ -75,8 +75,8 @@ export function createRoutingService({ region }) {
   return {
     router,
     graph,
-    /** Prepares the networks that are kept, so that no request has to wait for one. */
-    warmUp: () => Promise.all(likelyChoices.toReversed().map(plannerFor)),
+    /** Prepares the networks that most requests need. The others take memory once asked for. */
+    warmUp: () => Promise.all(likelyChoices.slice(0, FEWEST_NETWORKS).toReversed().map(plannerFor)),
     close: () => workers.destroy(),
   };
 }
