@@ -100,8 +100,11 @@ test('real photos come out upright and anonymous', { skip: withoutSampleData }, 
   const { width, height } = await stored.metadata();
   assert.deepEqual([width, height], [1800, 1200]);
   const gist = (image) => image.resize(12, 8).greyscale().raw().toBuffer();
-  const [ours, upright] = [await gist(stored), await gist(sharp(rotated).rotate(90))];
-  assert.ok(ours.every((shade, index) => Math.abs(shade - upright[index]) < 8));
+  const upright = await gist(sharp(rotated).rotate(90));
+  const unmirrored = await imageAt((await publish(read('nogps-mirrored5-labelled.jpg'))).url);
+  for (const ours of [await gist(stored), await gist(unmirrored)]) {
+    assert.ok(ours.every((shade, index) => Math.abs(shade - upright[index]) < 8));
+  }
 
   const owned = read('west-canon-yosemite.jpg');
   assert.ok((await sharp(owned).metadata()).exif);
