@@ -9,6 +9,16 @@ if (['preview', 'production'].includes(EAS_BUILD_PROFILE) && !API_URL?.startsWit
   throw new Error('Set API_URL to the https address of your Tarnway server for this build.');
 }
 
+/** Whether a car platform is turned on. Its map would crash without a key. */
+function isBuiltFor(setting, key) {
+  const isOn = process.env[setting] === 'true';
+  if (isOn && !process.env[key]) throw new Error(`${setting} needs ${key} to be set.`);
+  return isOn;
+}
+
+const androidAuto = isBuiltFor('ANDROID_AUTO', 'GOOGLE_MAPS_ANDROID_KEY');
+const carPlay = isBuiltFor('CARPLAY', 'GOOGLE_MAPS_IOS_KEY');
+
 module.exports = {
   name: 'Tarnway',
   slug: 'tarnway',
@@ -59,6 +69,9 @@ module.exports = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    // The later of two plugins edits first, and CarPlay adds its scene to the phone's.
+    ['./modules/car-display/app.plugin.js', { androidAuto, carPlay }],
+    ['expo-build-properties', { ios: { enableSceneSupport: carPlay } }],
   ],
   extra: { apiUrl: API_URL || 'http://localhost:8080' },
 };

@@ -93,6 +93,7 @@ export default [
     files: [`{${APP_FOLDERS},drivers}/**/*.test.js`, 'tests/phone/**'],
     languageOptions: { globals: globals.jest },
   },
+  { files: ['modules/**/*.js'], languageOptions: { sourceType: 'commonjs' } },
   ...layerRules,
   restrict('drivers', [ban(folders(APP_FOLDERS), 'Drivers decide nothing.'), NO_DEV, NO_SERVER]),
   restrict('server', [NO_DEV]),

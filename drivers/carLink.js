@@ -42,7 +42,8 @@ import { AppRegistry } from 'react-native';
  * @typedef {{lat, lon, glyph, color, headingDeg}} Sign With a heading, it is round and turns.
  * @typedef {{id, label, glyph}} Button It shows its label only where its glyph is null.
  * @typedef {{value: number, unit: 'm' | 'km' | 'ft' | 'mi'}} Distance
- * @typedef {{type, exit, glyph, text, distance: Distance | null}} Turn A step's type, or `none`.
+ * @typedef {{type, exit, glyph, text, distance: Distance | null, inS}} Turn Its type is a step's,
+ *   or `none` while the car is not on the route.
  * @typedef {{name, lat, lon, turn: Turn, after: Turn | null, remaining: Distance, remainingS,
  *   isDelayed, warning: string | null}} Trip
  */

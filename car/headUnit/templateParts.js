@@ -2,6 +2,7 @@ import { placeGapM } from '@tarnway/core/geo/distance';
 import { countdownOf } from '../../guidance/directions';
 import { placeDetails, placeKey } from '../../places/place';
 import { placeIcon } from '../../ui/placeLooks';
+import { coordinateText } from '../../ui/quantities';
 import { isDelayed, OVERLAYS_LABEL, SEARCH_LABEL } from '../words';
 import { glyphOf } from './glyphOf';
 
@@ -40,25 +41,24 @@ export const noticePart = (notice) =>
     buttons: notice.actions.map(textButton),
   };
 
-function turnPart({ status, outlook: { next, isWrongWay } }, direction, quantities) {
-  const isStep = status === 'following' && !isWrongWay;
+function stepPart(step, { icon, text }, { remainingM, remainingS }, quantities) {
+  const inM = Math.max(step.inM, 0);
   return {
-    type: isStep ? next.type : 'none',
-    exit: next.exit ?? 0,
-    glyph: glyphOf(direction.icon),
-    text: isStep ? direction.text : `${direction.headline} · ${direction.text}`,
-    distance: isStep ? countdownOf(Math.max(next.inM, 0), quantities.system) : null,
+    type: step.type,
+    exit: step.exit ?? 0,
+    glyph: glyphOf(icon),
+    text,
+    distance: countdownOf(inM, quantities.system),
+    inS: Math.round((remainingS * inM) / Math.max(remainingM, 1)),
   };
 }
 
-function thenPart({ after }, direction, quantities) {
-  return {
-    type: after.type,
-    exit: after.exit ?? 0,
-    glyph: glyphOf(direction.icon),
-    text: direction.text,
-    distance: countdownOf(after.inM, quantities.system),
-  };
+function turnPart({ status, outlook }, direction, quantities) {
+  if (status === 'following' && !outlook.isWrongWay) {
+    return stepPart(outlook.next, direction, outlook, quantities);
+  }
+  const text = `${direction.headline} · ${direction.text}`;
+  return { type: 'none', exit: 0, glyph: glyphOf(direction.icon), text, distance: null, inS: 0 };
 }
 
 export function tripPart({ drive, direction }, quantities) {
@@ -70,7 +70,7 @@ export function tripPart({ drive, direction }, quantities) {
     lat,
     lon,
     turn: turnPart(drive, direction, quantities),
-    after: direction.after ? thenPart(outlook, direction.after, quantities) : null,
+    after: direction.after ? stepPart(outlook.after, direction.after, outlook, quantities) : null,
     remaining: countdownOf(outlook.remainingM, quantities.system),
     remainingS: Math.round(outlook.remainingS),
     isDelayed: isDelayed(outlook),
@@ -83,7 +83,8 @@ export function searchPart({ status, text, places }, origin, quantities) {
   const rows = places.slice(0, MOST_ROWS).map((place) => ({
     id: placeKey(place),
     glyph: glyphOf(placeIcon(place)),
-    title: place.name,
+    // Android Auto ends the app over a row with no title.
+    title: place.name || coordinateText(place),
     text: [quantities.distance(placeGapM(origin, place)), placeDetails(place, quantities)]
       .filter(Boolean)
       .join(' · '),
