@@ -23,8 +23,9 @@ export function createMemory({ drivers: { files, newId, now }, storage }) {
   const pathOf = (file) => `${FOLDER}/${file}`;
   let wantedFile = null;
 
+  /** What can't be removed now is tried again at the next launch. */
   async function clearOldFiles() {
-    const old = (await files.list(FOLDER)).filter((file) => file !== wantedFile);
+    const old = (await files.list(FOLDER).catch(() => [])).filter((file) => file !== wantedFile);
     await Promise.allSettled(old.map((file) => files.remove(pathOf(file))));
   }
 
@@ -34,7 +35,7 @@ export function createMemory({ drivers: { files, newId, now }, storage }) {
       await storage.statesLoaded();
       const { file, progress, notedAtMs } = saved.getState();
       if (!file || now() - notedAtMs > FORGOTTEN_AFTER_MS) {
-        await Promise.allSettled([inTurn(clearOldFiles)]);
+        await inTurn(clearOldFiles);
         return null;
       }
       // In one go, since a launch with no screen has no timers to read it in slices.

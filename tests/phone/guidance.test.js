@@ -5,6 +5,8 @@ import { launchApp, launchHeadless } from './support/launchApp';
 import { readingOf, runLocationTask } from './support/locationTask';
 import { nativeModule } from './support/nativeModules';
 
+jest.useFakeTimers({ now: START_MS });
+
 test('with no screen, the location task speaks one alert, and shares its stream', async () => {
   const create = jest.spyOn(require('../../shell/createServices'), 'createServices');
   launchHeadless();
@@ -16,10 +18,9 @@ test('with no screen, the location task speaks one alert, and shares its stream'
   location.stopLocationUpdatesAsync.mockClear();
 
   const isOff = (second) => (second >= 10 && second <= 19) || second >= 30;
-  const aheadMs = Date.now() - START_MS;
   for (const fix of fixesAlong(41, (second) => [1.4 * second, isOff(second) ? 45 : 0])) {
-    await runLocationTask([readingOf({ ...fix, timeMs: fix.timeMs + aheadMs })]);
-    await new Promise(setImmediate);
+    await runLocationTask([readingOf(fix)]);
+    await jest.advanceTimersByTimeAsync(1000);
   }
   expect(nativeModule('ExpoSpeech').speak.mock.calls.map(([, text]) => text)).toEqual([
     'Follow the route.',
