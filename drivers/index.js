@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { documents } from './documents';
+import { areaFiles } from './areaFiles';
 import { backgroundLocation } from './backgroundLocation';
 import { carLink } from './carLink';
 import { files } from './files';
@@ -25,6 +26,7 @@ export const phoneDrivers = {
   appVersion: Constants.expoConfig.version,
   newId: randomUUID,
   now: () => Date.now(),
+  areaFiles,
   backgroundLocation,
   carLink,
   documents,

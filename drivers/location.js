@@ -1,10 +1,12 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { heightAboveSea, knownHeight } from './heights';
 
 /**
  * @typedef {'unasked' | 'precise' | 'approximate' | 'denied'} LocationPermission
  *
- * @typedef {{lat: number, lon: number, accuracyM: number | null, timeMs: number}} Position
+ * @typedef {{lat: number, lon: number, ele: number | null, accuracyM: number | null,
+ *   timeMs: number}} Position
  *
  * @typedef {object} LocationDriver
  * @property {() => Promise<LocationPermission>} readPermission Never prompts.
@@ -24,6 +26,10 @@ function toPosition({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
+    // Outside a task, iOS measures from sea level itself. The dot on the map needs no height.
+    get ele() {
+      return Platform.OS === 'ios' ? knownHeight(coords) : heightAboveSea(coords);
+    },
     accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
     timeMs: timestamp,
   };

@@ -45,7 +45,7 @@ export default function DestinationScreen({ navigation, route: { params } }) {
       </OutdoorMap>
       <MapChrome>
         <RoundButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-        <OfflineBanner text="Routing needs a connection." />
+        <OfflineBanner text="Routing needs a connection." textInArea="Routes keep within it." />
       </MapChrome>
       <DestinationSheet
         place={place}

@@ -47,6 +47,7 @@ export async function findDetour(api, { route, course, progress }) {
   } catch (error) {
     return { failure: error.code === 'offline' ? 'offline' : 'noWay' };
   }
+  if (detour.legs.some((leg) => leg.unrouted === 'notInArea')) return { failure: 'offline' };
   // A straight line in place of a way could lead over a cliff.
   if (detour.legs.some((leg) => leg.unrouted)) return { failure: 'noWay' };
   const joined = withDetour(route, course, progress, detour);

@@ -3,11 +3,14 @@
  * their own. Tiles lie below 0, because Android draws every area at 0 whatever it is told.
  */
 export const STACKING = {
+  areaTiles: -45,
   savedBaseTiles: -40,
   baseTiles: -30,
+  areaTilesOnTop: -25,
   slopeTiles: -20,
   roadTiles: -10,
   area: 10,
+  areaEdge: 13,
   focusMask: 15,
   accuracy: 18,
   route: 21,

@@ -89,7 +89,7 @@ export default function PlannerScreen({ navigation }) {
           <LayersButton onPress={() => setIsPickingLayers(true)} />
         </Row>
         <ActivityBar value={draft.activity} style={floating} onChange={planner.setActivity} />
-        <OfflineBanner text="Routing needs a connection." />
+        <OfflineBanner text="Routing needs a connection." textInArea="Routes keep within it." />
         <RegionEdgeBanner onShow={handleShow} />
         {placing.intent && (
           <IntentBanner

@@ -11,9 +11,16 @@ export class ApiError extends Error {
   }
 }
 
-/** The one client of the Tarnway server. Every call tells `connection` how it went. */
+export const offlineError = () =>
+  new ApiError({ code: 'offline', message: 'The server can’t be reached.' });
+
+/** The client of the Tarnway server. Every call tells `connection` how it went. */
 export function createApi({ baseUrl, connection }) {
-  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
 
   async function call(request) {
     try {
@@ -23,13 +30,16 @@ export function createApi({ baseUrl, connection }) {
         responseType: 'text',
         transformResponse: (text) => (text ? JSON.parse(text) : null),
       });
-      connection.setState({ serverAnswers: true });
+      connection.setState({ serverAnswers: true, hasTimedOut: false });
       return data;
     } catch (error) {
       if (axios.isCancel(error)) throw error;
       const refusal = error.response?.status < 500 && error.response.data?.error;
-      connection.setState({ serverAnswers: Boolean(refusal) });
-      throw new ApiError(refusal || { code: 'offline', message: 'The server can’t be reached.' });
+      connection.setState({
+        serverAnswers: Boolean(refusal),
+        hasTimedOut: error.code === 'ETIMEDOUT',
+      });
+      throw refusal ? new ApiError(refusal) : offlineError();
     }
   }
 

@@ -24,6 +24,10 @@
 /** The day that an item goes by: when a track was made outdoors, if it knows. */
 export const dateOf = (summary) => summary.startedAt ?? summary.createdAt;
 
+/** The points of a route or a track, as one line. */
+export const lineOf = ({ geometry, segments }) =>
+  geometry ?? segments.flat().map((point) => [point.lon, point.lat]);
+
 export const routeLayout = {
   split({ geometry, waypoints, legs, steps, warnings, surfaces, wayTypes, supplies, ...summary }) {
     const details = { waypoints, legs, steps, warnings, surfaces, wayTypes, supplies };
@@ -35,8 +39,7 @@ export const routeLayout = {
 
 export const trackLayout = {
   split({ segments, ...summary }) {
-    const line = segments.flat().map((point) => [point.lon, point.lat]);
-    return { summary, details: {}, parts: segments, line };
+    return { summary, details: {}, parts: segments, line: lineOf({ segments }) };
   },
   join: ({ parts }) => ({ segments: parts }),
 };

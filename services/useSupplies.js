@@ -1,9 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
+import { cellAt } from '@tarnway/core/areas/cells';
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { distancesAlong } from '@tarnway/core/geo/distance';
 import { indexLine } from '@tarnway/core/geo/lineIndex';
 import { useCallback, useMemo } from 'react';
 import { useServices } from './ServicesContext';
+import { areaCovering, useHeldAreas } from './useAreas';
 
 /**
  * @typedef {{name: string, kind: string, category: 'spring' | 'shelter', lat: number, lon: number,
@@ -40,6 +42,13 @@ function suppliesAlong(geometry, pois) {
     .sort((a, b) => a.atM - b.atM);
 }
 
+/** A box may reach beyond the offline areas, which does no harm if the line itself stays in one. */
+function isComplete(lists, geometry, areas) {
+  if (lists.length === 0 || !lists.every(Boolean)) return false;
+  if (!lists.some((list) => list.isPartial)) return true;
+  return Boolean(areaCovering(areas, new Set(geometry.map(([lon, lat]) => cellAt({ lat, lon })))));
+}
+
 /**
  * Water and shelter along a line, in order. `supplies` is undefined until all are known, since a
  * part of the list would read as a long dry stretch.
@@ -48,10 +57,15 @@ function suppliesAlong(geometry, pois) {
  */
 export default function useSupplies(geometry) {
   const { api } = useServices();
+  const areas = useHeldAreas();
   const boxes = useMemo(() => (geometry ? boxesAlong(geometry) : []), [geometry]);
   const combine = useCallback(
     (results) => {
-      const isWhole = results.length > 0 && results.every((result) => result.data);
+      const isWhole = isComplete(
+        results.map((result) => result.data),
+        geometry,
+        areas,
+      );
       return {
         supplies: isWhole
           ? suppliesAlong(
@@ -62,7 +76,7 @@ export default function useSupplies(geometry) {
         isLoading: results.some((result) => result.isLoading),
       };
     },
-    [geometry],
+    [geometry, areas],
   );
   return useQueries({
     queries: [...new Set(boxes)].map((bbox) => ({

@@ -3,6 +3,7 @@ import { VOICE_CHOICES } from '../ui/voiceChoices';
 import AboutCard from './components/AboutCard';
 import BackupCard from './components/BackupCard';
 import DisplayNameCard from './components/DisplayNameCard';
+import NoSignalCard from './components/NoSignalCard';
 import SettingCard from './components/SettingCard';
 import StorageCard from './components/StorageCard';
 
@@ -14,6 +15,7 @@ const UNITS = [
 export default function SettingsScreen() {
   return (
     <ScrollPage>
+      <NoSignalCard />
       <DisplayNameCard />
       <SettingCard name="units" title="Units" choices={UNITS} />
       <SettingCard name="voice" title="Voice and beeps" choices={VOICE_CHOICES} />

@@ -1,9 +1,12 @@
+import { createStore } from 'zustand';
 import { createDashboard } from '../car/createDashboard';
 import { serveHeadUnit } from '../car/headUnit/serveHeadUnit';
 import { createGuide } from '../guidance/createGuide';
 import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createTileCache } from '../map/tiles/createTileCache';
+import { createAreas } from '../offline/createAreas';
+import { runJob } from '../offline/runJob';
 import { createOwnPhotos } from '../photos/createOwnPhotos';
 import { createPoiCache } from '../places/poiCache';
 import { createRecentSearches } from '../places/recentSearches';
@@ -19,6 +22,7 @@ import { createNotices } from '../services/notices';
 import { createPosition } from '../services/position';
 import { createQueries } from '../services/queries';
 import { routeLayout, trackLayout } from '../services/savedLines';
+import { createServerOrArea } from '../services/serverOrArea';
 import { createSettings } from '../services/settings';
 import { createStorage } from '../services/storage/createStorage';
 import { knownRegionSchema } from '../services/useRegion';
@@ -34,8 +38,10 @@ export function createServices(drivers) {
   const notices = createNotices();
   const storage = createStorage(drivers, notices);
   const connection = createConnection(drivers.network);
-  const api = createApi({ baseUrl: drivers.apiUrl, connection });
+  const server = createApi({ baseUrl: drivers.apiUrl, connection });
   const queries = createQueries(connection);
+  const areas = createAreas({ drivers, storage, server, connection, notices, run: runJob });
+  const api = createServerOrArea({ server, askAreas: areas.answer, connection, queries });
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
   const settings = createSettings({ storage, newId: drivers.newId });
@@ -48,6 +54,8 @@ export function createServices(drivers) {
     fixStream,
     api,
     queries,
+    areas,
+    areaOffer: createStore(() => ({ isDue: false })),
     position: createPosition(drivers.location),
     settings,
     knownRegion: storage.state('region', knownRegionSchema),

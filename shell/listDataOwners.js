@@ -50,6 +50,7 @@ export function listDataOwners(services) {
       backup: { name: 'comparisons', noun: ['comparison', 'comparisons'], collection: comparisons },
     },
     services.ownPhotos.dataOwner,
+    services.areas.dataOwner,
     mapCacheOwner([services.tileCache, services.poiCache, services.horizons]),
   ];
 }

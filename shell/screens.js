@@ -8,6 +8,11 @@ import DetailScreen from '../library/DetailScreen';
 import LibraryScreen from '../library/LibraryScreen';
 import LineMapScreen from '../library/LineMapScreen';
 import TrimScreen from '../library/TrimScreen';
+import AreaFrameScreen from '../offline/AreaFrameScreen';
+import AreaScreen from '../offline/AreaScreen';
+import AreasScreen from '../offline/AreasScreen';
+import NewAreaScreen from '../offline/NewAreaScreen';
+import WhereAmIScreen from '../offline/WhereAmIScreen';
 import OwnPhotosScreen from '../photos/OwnPhotosScreen';
 import PhotoClusterScreen from '../photos/PhotoClusterScreen';
 import PhotoPlaceScreen from '../photos/PhotoPlaceScreen';
@@ -18,6 +23,15 @@ import PlannerScreen from '../planner/PlannerScreen';
 import RecordingScreen from '../recording/RecordingScreen';
 import SettingsScreen from '../settings/SettingsScreen';
 import SkyScreen from '../sky/SkyScreen';
+
+/** These are reached from every tab. */
+const OFFLINE_SCREENS = {
+  Areas: { component: AreasScreen, title: 'Offline areas' },
+  Area: { component: AreaScreen, title: 'Offline area' },
+  AreaFrame: { component: AreaFrameScreen },
+  NewArea: { component: NewAreaScreen, title: 'Download an area' },
+  WhereAmI: { component: WhereAmIScreen, title: 'Where am I' },
+};
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
 export const TABS = {
@@ -38,6 +52,7 @@ export const TABS = {
       PhotoCluster: { component: PhotoClusterScreen, title: 'Photos here' },
       Photo: { component: PhotoScreen, title: 'Photo' },
       Sky: { component: SkyScreen, title: 'Sun & moon' },
+      ...OFFLINE_SCREENS,
     },
   },
   LibraryTab: {
@@ -50,6 +65,7 @@ export const TABS = {
       Trim: { component: TrimScreen },
       Partner: { component: PartnerScreen, title: 'Compare' },
       Compare: { component: CompareScreen },
+      ...OFFLINE_SCREENS,
     },
   },
   SettingsTab: {
@@ -57,6 +73,7 @@ export const TABS = {
     icon: 'settings',
     screens: {
       Settings: { component: SettingsScreen, title: 'Settings' },
+      ...OFFLINE_SCREENS,
     },
   },
 };

@@ -57,6 +57,8 @@ export const ink = {
   turn: '#0B2A6B',
   unrouted: '#777777',
   track: '#FF5A5F',
+  /** The edge of an offline area. */
+  area: '#0F766E',
   casing: '#FFFFFF',
   waypoint: '#FFC107',
   waypointHalo: 'rgba(255, 193, 7, 0.3)',
@@ -152,6 +154,7 @@ export const type = {
   screen: [22, 800],
   liveMinor: [26, 800],
   live: [34, 800],
+  readout: [36, 800],
 };
 
 export const floating = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.22)' };

@@ -1,6 +1,8 @@
 /** Opaque layers that the server draws. The satellite base is Google's, and is not among them. */
 export const BASE_TILE_LAYERS = ['outdoor', 'topographic', 'cycling', 'vector'];
 
+export const isBaseLayer = (layer) => BASE_TILE_LAYERS.includes(layer);
+
 /** Transparent layers that lie over any base. */
 export const OVERLAY_TILE_LAYERS = ['roads', 'slope'];
 

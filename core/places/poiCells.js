@@ -8,6 +8,15 @@ export const MAX_POIS = 500;
 const CELL_ZOOMS = [10, 13, 16];
 export const MIN_POI_ZOOM = CELL_ZOOMS[0];
 
+/** The most important of some points of interest, in that order. Of two copies, the first counts. */
+export function bestPois(pois) {
+  const seen = new Set();
+  return pois
+    .filter(({ osmId }) => !seen.has(osmId) && seen.add(osmId))
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, MAX_POIS);
+}
+
 /** @typedef {{key: string, bbox: number[], category?: string}} PoiCell */
 
 function cellsOver([west, south, east, north], zoom) {

@@ -27,8 +27,9 @@
  * @property {true} [straight] A straight line, because the request asked for one.
  * @property {UnroutedReason} [unrouted] A straight line, because no way was found.
  *
- * @typedef {'outsideRegion' | 'tooFarFromWay' | 'tooDifficult' | 'noConnection' | 'unavailable'}
- *   UnroutedReason `unavailable` means that no router answered.
+ * @typedef {'outsideRegion' | 'tooFarFromWay' | 'tooDifficult' | 'noConnection' | 'unavailable' |
+ *   'notInArea'} UnroutedReason Only the app gives the last two: when no router answered, and when
+ *   an offline area holds no way.
  *
  * @typedef {object} RouteStep
  * @property {number} index

@@ -47,3 +47,11 @@ export function createTerrain(grid) {
 
   return { grid, heightAt };
 }
+
+/** The `heights` that `POST /elevation` answers for `[lon, lat]` points, to a decimetre. */
+export function heightsAt(terrain, points) {
+  return points.map(([lon, lat]) => {
+    const height = terrain.heightAt(lon, lat);
+    return height === null ? null : Math.round(height * 10) / 10;
+  });
+}

@@ -5,6 +5,7 @@ import { toJpeg } from '../../drivers/toJpeg';
 import manifest from '../../package.json';
 import { apiUrl } from '../apiUrl';
 import { devices } from '../devices';
+import { areaFiles } from './areaFiles';
 import { backgroundLocation } from './backgroundLocation';
 import { carLink } from './carLink';
 import { documents } from './documents';
@@ -24,6 +25,7 @@ export const browserDrivers = {
   appVersion: manifest.version,
   newId: randomUUID,
   now: devices.gps.now,
+  areaFiles,
   backgroundLocation,
   carLink,
   documents,

@@ -11,7 +11,12 @@ const read = async (path) => (await opening).get(FILES, path);
 export const isTileFile = (uri) => uri.startsWith(SCHEME);
 export const readTileFile = async (uri) => (await read(uri.slice(SCHEME.length)))?.content;
 
-/** @type {import('../../drivers/tileFiles').TileFilesDriver} */
+export async function sizeOfFolder(folder) {
+  const files = await (await opening).getAll(FILES, under(folder));
+  return files.reduce((sum, { content }) => sum + content.length, 0);
+}
+
+/** @type {import('../../drivers/binaryFiles').BinaryFilesDriver} */
 export const tileFiles = {
   uriOf: (path) => SCHEME + path,
 

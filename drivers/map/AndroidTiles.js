@@ -6,8 +6,7 @@ const NEVER_STALE_S = 2 ** 31 - 1;
 
 const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
 
-/** It sets no `minimumZ`: with a cache, zooming out beyond it crashes the library. */
-export default function AndroidTiles({ urlTemplate, folderUri, isOffline, zIndex }) {
+export default function AndroidTiles({ urlTemplate, folderUri, isOffline, deepestZoom, zIndex }) {
   return (
     <UrlTile
       // Changed in place, a download under way could put one layer's tile in another's folder.
@@ -15,7 +14,9 @@ export default function AndroidTiles({ urlTemplate, folderUri, isOffline, zIndex
       urlTemplate={urlTemplate}
       tileSize={TILE_PIXELS}
       maximumZ={MAX_TILE_ZOOM}
-      maximumNativeZ={MAX_TILE_ZOOM}
+      maximumNativeZ={deepestZoom ?? MAX_TILE_ZOOM}
+      // Offline, it only stops gaps being filled with blurred tiles. Online it crashes the library.
+      minimumZ={isOffline ? deepestZoom : undefined}
       tileCachePath={pathOf(folderUri)}
       tileCacheMaxAge={NEVER_STALE_S}
       offlineMode={isOffline}

@@ -20,6 +20,8 @@ import IosTiles from './IosTiles';
  *   `onSettle(camera)`. Its ref has `moveCamera(camera, durationMs)`, where `zoom` may be left out.
  * @property {Function} Tiles Props: `urlTemplate`, `zIndex`. Where `savesTiles` holds, also
  *   `folderUri` and `isOffline`; elsewhere a template may be an address from `tileFiles.uriOf`.
+ *   Saved tiles may end at a `deepestZoom`.
+ * @property {boolean} enlargesTiles Whether Tiles shows anything beyond its `deepestZoom`.
  * @property {boolean} savesTiles Whether Tiles itself saves what it draws, as `z/x/y` in
  *   `folderUri`, and looks there first. With `isOffline` it looks nowhere else.
  * @property {(zoom: number) => number[]} tileZoomsAt The levels that it may draw at a zoom.
@@ -38,6 +40,7 @@ export const map = {
   Surface: GoogleSurface,
   Tiles: isAndroid ? AndroidTiles : IosTiles,
   savesTiles: isAndroid,
+  enlargesTiles: isAndroid,
   // Google doesn't say how it rounds.
   tileZoomsAt: (zoom) => [Math.floor(zoom), Math.ceil(zoom)],
   Line: GoogleLine,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PLACE_ZOOM } from '../../map/camera';
 import MapChrome from '../../map/components/MapChrome';
 import OutdoorMap from '../../map/components/OutdoorMap';
+import WhereAmIButton from '../../map/components/WhereAmIButton';
 import PositionLayer from '../../map/layers/PositionLayer';
 import { STACKING } from '../../map/stacking';
 import PillButton from '../../ui/components/PillButton';
@@ -43,6 +44,7 @@ export default function GuidedMap({ state, onLeave }) {
           <PillButton icon="material:navigation" label="Recentre" onPress={camera.resume} />
         )}
         <VoiceButton />
+        <WhereAmIButton />
         <RoundButton icon="arrow-back" label="Back, and keep guiding" onPress={onLeave} />
       </MapChrome>
       <ProgressSheet state={state} peekHeight={peekHeight} />

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import GuidanceBar from '../../guidance/components/GuidanceBar';
 import LocateButton from '../../map/components/LocateButton';
 import MapChrome from '../../map/components/MapChrome';
+import WhereAmIButton from '../../map/components/WhereAmIButton';
 import PhotosButton from '../../photos/components/PhotosButton';
 import LiveBar from '../../recording/components/LiveBar';
 import RecordButton from '../../recording/components/RecordButton';
@@ -25,6 +26,7 @@ export default function HomeButtons({ home: { mapRef, open } }) {
         label="Bookmarks"
         onPress={() => navigation.navigate('Bookmarks')}
       />
+      <WhereAmIButton />
       <LocateButton onLocate={(place) => mapRef.current.show(place)} />
       <ActiveLineCard onShow={(bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME)} />
       <GuidanceBar

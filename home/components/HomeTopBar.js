@@ -29,7 +29,7 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
       {!sheet && <PoiChips filter={poiFilter} />}
       {!sheet && <FocusChip onShow={handleShow} />}
       {!sheet && showsTraffic && <TrafficChip />}
-      <OfflineBanner text={offlineText} />
+      <OfflineBanner text={offlineText} textInArea="Search and routing work within it." />
       {!sheet && <RegionEdgeBanner onShow={handleShow} />}
     </MapChrome>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isArea } from '../../places/place';
 import { useServices } from '../../services/ServicesContext';
 import useGoThere from './useGoThere';
 
@@ -25,6 +26,12 @@ export default function usePlaceActions(home, place) {
     navigation.navigate('Sky', { lat, lon, ele, kind, name });
   }
 
+  const download = {
+    label: 'Use offline',
+    icon: 'cloud-download-outline',
+    onPress: () => navigation.navigate('NewArea', { bookmarkId: place.bookmark.id }),
+  };
+
   return {
     onNavigate: () => goThere(place),
     actions: [
@@ -32,6 +39,7 @@ export default function usePlaceActions(home, place) {
       { label: 'Plan to here', icon: 'flag-outline', onPress: planWith(planner.planTo) },
       { label: 'Drive here', icon: 'material:directions-car', onPress: driveThere },
       { label: 'Sun & moon', icon: 'sunny-outline', onPress: showSky },
+      ...(isArea(place) ? [download] : []),
     ],
   };
 }

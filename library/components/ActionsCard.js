@@ -7,6 +7,7 @@ import useSaveAsRoute from '../hooks/useSaveAsRoute';
 import ActivityDialog from './ActivityDialog';
 import DeleteDialog from './DeleteDialog';
 import EditRouteRow from './EditRouteRow';
+import OfflineRow from './OfflineRow';
 import RenameDialog from './RenameDialog';
 
 /** All else that can be done with a route or track. What needs its points waits for `item`. */
@@ -37,6 +38,7 @@ export default function ActionsCard({ kind, summary, item }) {
     <Card $gap={2}>
       {item && (
         <>
+          <OfflineRow kind={kind} summary={summary} />
           <ActionRow
             icon="share-outline"
             label="Export GPX"

@@ -4,7 +4,7 @@ import { useServices } from '../../services/ServicesContext';
 import ActivityBar from '../../ui/components/ActivityBar';
 import ConfirmDialog from '../../ui/components/ConfirmDialog';
 import { changeActivity } from '../edits';
-import NotSavedBanner from './NotSavedBanner';
+import NotSavedBanner from '../../ui/components/NotSavedBanner';
 
 const ROUTE_NOTE =
   'The estimated time follows. The line stays, so it may use ways that don’t suit the new activity.';

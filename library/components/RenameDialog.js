@@ -1,6 +1,6 @@
 import { useServices } from '../../services/ServicesContext';
 import { KIND_LOOKS } from '../../ui/route/kindLooks';
-import NameDialog from './NameDialog';
+import NameDialog from '../../ui/components/NameDialog';
 
 export default function RenameDialog({ kind, summary, onClose }) {
   const collection = useServices()[kind];

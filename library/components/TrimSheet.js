@@ -3,7 +3,7 @@ import Button from '../../ui/components/Button';
 import Sheet from '../../ui/components/Sheet';
 import useQuantities from '../../ui/hooks/useQuantities';
 import CutSlider from './CutSlider';
-import NameDialog from './NameDialog';
+import NameDialog from '../../ui/components/NameDialog';
 
 export const SHEET_HEIGHT = 228;
 

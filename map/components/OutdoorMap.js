@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useSetting } from '../../services/settings';
 import { mapTheme } from '../../ui/theme';
-import { cameraFitting, drawnBbox, MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { cameraFitting, drawnBbox, MIN_ZOOM } from '../camera';
 import useMapDriver from '../hooks/useMapDriver';
 import useMapHandle from '../hooks/useMapHandle';
 import { ViewportContext } from '../hooks/useViewport';
+import useZoomLimit from '../hooks/useZoomLimit';
 import FocusMaskLayer from '../layers/FocusMaskLayer';
 import TileLayers from '../layers/TileLayers';
 import Attribution from './Attribution';
@@ -39,6 +40,7 @@ export default function OutdoorMap(props) {
     [camera, frame],
   );
   const handleProps = useMapHandle(ref, frame, camera);
+  const maxZoom = useZoomLimit(handleProps.ref, camera);
 
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -63,7 +65,7 @@ export default function OutdoorMap(props) {
             initialCamera={camera}
             padding={padding}
             minZoom={MIN_ZOOM}
-            maxZoom={MAX_ZOOM}
+            maxZoom={maxZoom}
             onSettle={handleSettle}
             {...handleProps}
             {...surfaceProps}

@@ -7,12 +7,14 @@ import usePreciseLocation from './usePreciseLocation';
  * `makeRoute` answers, and calls `onStarted`. Render `dialog`, which explains a refused permission.
  */
 export default function useStartGuidance(onStarted) {
-  const { guide, notices } = useServices();
+  const { guide, areaOffer, notices } = useServices();
   const location = usePreciseLocation('To guide you');
   const starting = useMutation({
     async mutationFn({ makeRoute, options }) {
       if (!(await location.require())) return;
-      await guide.start(await makeRoute(), options);
+      const route = await makeRoute();
+      await guide.start(route, options);
+      areaOffer.setState({ isDue: route.activity !== 'car' });
       onStarted();
     },
     onError: () => notices.warn('Guidance could not start on this line.'),

@@ -1,10 +1,13 @@
-import { BASE_TILE_LAYERS } from '@tarnway/core/cartography/layers';
+import { isBaseLayer } from '@tarnway/core/cartography/layers';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import useOffline from '../../services/useOffline';
+import useAreaLayers from '../hooks/useAreaLayers';
 import useKeepViewedTiles from '../hooks/useKeepViewedTiles';
 import useMapDriver from '../hooks/useMapDriver';
+import useViewport from '../hooks/useViewport';
 import { STACKING } from '../stacking';
+import AreaTileLayer from './AreaTileLayer';
 
 /** One layer of our tiles: from the server, or from the disk where the server can't be reached. */
 export default function CachedTileLayer({ layer, region, zIndex }) {
@@ -12,6 +15,7 @@ export default function CachedTileLayer({ layer, region, zIndex }) {
   const { tileCache } = useServices();
   const { redrawCount, outageCount } = useStore(tileCache.store);
   const isOffline = useOffline();
+  const isInArea = useAreaLayers(useViewport().camera.center).includes(layer);
   useKeepViewedTiles(layer, region);
   const { servedTemplate, savedTemplate, folderUri } = tileCache.addressesOf(layer, region.version);
 
@@ -25,10 +29,12 @@ export default function CachedTileLayer({ layer, region, zIndex }) {
       zIndex={zIndex}
     />
   );
+  // An overlay has one source at a time: two see-through copies would add up to wrong colours.
+  if (isInArea && !isBaseLayer(layer)) return <AreaTileLayer layer={layer} zIndex={zIndex} />;
   if (savesTiles) return served;
 
   // A base hides its saved copy, which shows through at once wherever a tile is slow or fails.
-  if (BASE_TILE_LAYERS.includes(layer)) {
+  if (isBaseLayer(layer)) {
     return (
       <>
         <Tiles
@@ -40,6 +46,5 @@ export default function CachedTileLayer({ layer, region, zIndex }) {
       </>
     );
   }
-  // Two copies of a see-through overlay would add up to the wrong colours.
   return isOffline ? <Tiles urlTemplate={savedTemplate} zIndex={zIndex} /> : served;
 }

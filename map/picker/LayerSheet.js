@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSetting } from '../../services/settings';
+import Button from '../../ui/components/Button';
 import Sheet from '../../ui/components/Sheet';
 import BaseChoices from './BaseChoices';
 import FocusSection from './FocusSection';
@@ -10,7 +11,7 @@ import OverlaySection from './OverlaySection';
 const PEEK_SHARES = { plain: 0.56, focusing: 0.72 };
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
-export default function LayerSheet({ onShow, onClose }) {
+export default function LayerSheet({ onShow, onOpenAreas, onClose }) {
   const share = useSetting('focusMode') === 'off' ? PEEK_SHARES.plain : PEEK_SHARES.focusing;
   const peekHeight = Math.round(share * useWindowDimensions().height);
 
@@ -20,7 +21,20 @@ export default function LayerSheet({ onShow, onClose }) {
   }
 
   return (
-    <Sheet title="Map layers" peekHeight={peekHeight} onClose={onClose}>
+    <Sheet
+      title="Map layers"
+      action={
+        <Button
+          kind="secondary"
+          icon="cloud-download-outline"
+          label="Offline"
+          aria-label="Offline areas"
+          onPress={onOpenAreas}
+        />
+      }
+      peekHeight={peekHeight}
+      onClose={onClose}
+    >
       <BaseChoices />
       <OverlaySection />
       <FocusSection onShow={handleShow} />

@@ -17,7 +17,7 @@ const bytesOf = (files) => files.reduce((sum, file) => sum + file.bytes, 0);
  * Keeps the saved tiles within their limit. The disk is the only record, since Android's map and
  * the system change it too. A phone's file calls block, so each walk pauses for the screen.
  *
- * @param {import('../../drivers/tileFiles').TileFilesDriver} tileFiles
+ * @param {import('../../drivers/binaryFiles').BinaryFilesDriver} tileFiles
  */
 export function createTileLedger(tileFiles) {
   const inTurn = createTurns();

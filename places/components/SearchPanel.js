@@ -60,7 +60,10 @@ export default function SearchPanel({ label, Suggestions = RecentSection, onPick
         onSubmitEditing={() => setIsSubmitted(true)}
         onBack={onClose}
       />
-      <OfflineBanner text="Search finds only bookmarks, recent places and coordinates." />
+      <OfflineBanner
+        text="Search finds only bookmarks, recent places and coordinates."
+        textInArea="Places outside it are not found."
+      />
       <SearchResults status={status} hits={hits} Suggestions={Suggestions} onPick={handlePick} />
     </Cover>
   );

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { MIN_QUERY_LENGTH } from '@tarnway/core/places/nameMatch';
 import { useDebounce } from 'use-debounce';
 import { useServices } from '../../services/ServicesContext';
-import useOffline from '../../services/useOffline';
 import { coordinatesHit, searchQuery } from '../search';
 import useOwnMatches from './useOwnMatches';
 
@@ -16,14 +15,13 @@ function isSameSearch(asked, typed) {
 /** Answers are filed under their question, so a late one never shows for a newer text. */
 function useServerHits(typed, enabled) {
   const { api, lastView } = useServices();
-  const isOffline = useOffline();
   const { status, data, isPlaceholderData } = useQuery({
     ...searchQuery(api, typed, lastView.getState().camera.center),
     placeholderData: (last) => (last && isSameSearch(last.asked, typed) ? last : undefined),
     enabled,
   });
   return {
-    status: isOffline && !data ? 'error' : status,
+    status,
     hits: data?.hits ?? [],
     isAnswered: status !== 'pending' && !isPlaceholderData,
   };

@@ -7,7 +7,7 @@ function combine(results) {
   return {
     lists: results.map((result) => result.data).filter(Boolean),
     isLoading: results.some((result) => result.isPending),
-    hasFailed: results.some((result) => result.isError),
+    hasFailed: results.some((result) => result.isError || result.data?.isPartial),
   };
 }
 

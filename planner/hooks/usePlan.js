@@ -6,8 +6,9 @@ import useSavedLine from '../../services/useSavedLine';
 import useSupplies from '../../services/useSupplies';
 import { isSameRequest, requestOf } from '../draft';
 
-/** A route that was saved while no router answered gets another try. */
-const lacksRouting = ({ legs }) => legs?.some((leg) => leg.unrouted === 'unavailable');
+/** A route that was saved while the server was out of reach gets another try. */
+const lacksRouting = ({ legs }) =>
+  legs?.some((leg) => ['unavailable', 'notInArea'].includes(leg.unrouted));
 
 /** The saved route that a draft came from, for as long as the draft asks for the same. */
 function useUnchangedRoute(routeId, request) {

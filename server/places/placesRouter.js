@@ -2,11 +2,11 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { POI_CATEGORIES } from '@tarnway/core/places/kinds';
-import { MAX_POIS } from '@tarnway/core/places/poiCells';
+import { bestPois, MAX_POIS } from '@tarnway/core/places/poiCells';
 import { HttpError } from '../http/HttpError.js';
 import { bboxParam, latitudeParam, listParam, longitudeParam } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
-import { byRank, openPois } from './poiTable.js';
+import { openPois } from './poiTable.js';
 import { openShapes } from './shapeTable.js';
 import { createUpstreamPois } from './upstreamPois.js';
 
@@ -41,7 +41,7 @@ export function createPlacesRouter({ region, settings, logger }) {
       throw error;
     });
     const isNew = ({ category, osmId }) => categories.includes(category) && !pois.byOsmId(osmId);
-    return own.concat(fetched.filter(isNew)).sort(byRank).slice(0, MAX_POIS);
+    return bestPois(own.concat(fetched.filter(isNew)));
   }
 
   return Router()

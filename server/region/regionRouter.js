@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { heightsAt } from '@tarnway/core/terrain/terrain';
 import { latitude, longitude } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
 
@@ -13,15 +14,10 @@ const elevationRequest = z.object({
 
 /** `GET /region` and `POST /elevation`. */
 export function createRegionRouter({ info, terrain }) {
-  function heightToDecimetre([lon, lat]) {
-    const height = terrain.heightAt(lon, lat);
-    return height === null ? null : Math.round(height * 10) / 10;
-  }
-
   return Router()
     .get('/region', (_request, response) => response.json(info))
     .post('/elevation', (request, response) => {
       const { points } = validate(elevationRequest, request.body);
-      response.json({ heights: points.map(heightToDecimetre) });
+      response.json({ heights: heightsAt(terrain, points) });
     });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isFromArea } from '../serverOrArea';
 import { pack, unpack } from './storedValue';
 
 const storedSchema = z.object({ version: z.string(), answer: z.unknown() });
@@ -46,13 +47,14 @@ export function createKeptAnswers({ files, folder, limit, freshForMs = Infinity 
     /** What `ask()` answers in this `version` of the region or, offline, answered in any. */
     async load(key, version, ask) {
       const clearsAtStart = clearCount;
+      const stored = await read(key).catch(() => null);
       async function download() {
         const answer = await ask();
+        if (isFromArea(answer)) return stored ? stored.answer : answer;
         if (clearCount === clearsAtStart) await write(key, { version, answer });
         return answer;
       }
 
-      const stored = await read(key).catch(() => null);
       if (!stored) return download();
       const renew = () => download().catch(() => stored.answer);
       if (stored.version !== version) return renew();

@@ -12,6 +12,7 @@ import useQuantities from '../hooks/useQuantities';
 import { dayText, durationText } from '../quantities';
 import { color, ink, radius, space } from '../theme';
 import LineOutline from './LineOutline';
+import OfflineBadge from './OfflineBadge';
 
 /** A route or track in a list, drawn from its summary alone. */
 function SavedLineCard({ kind, summary, onPress }) {
@@ -39,6 +40,7 @@ function SavedLineCard({ kind, summary, onPress }) {
             {label} · {dayText(dateOf(summary))}
           </Label>
           {summary.hasUnroutedLeg && <Badge tone="warning" label="Unrouted" />}
+          {isRoute && <OfflineBadge summary={summary} />}
         </Wrap>
       </Words>
       <Icon name="chevron-forward" size={18} tone="muted" />

@@ -36,6 +36,7 @@ export const UNROUTED_REASONS = {
   tooDifficult: 'there is no way at this difficulty',
   noConnection: 'no way connects these waypoints',
   unavailable: 'routing is unavailable',
+  notInArea: 'the downloaded area holds no suitable way',
 };
 
 export const WARNING_TEXTS = {

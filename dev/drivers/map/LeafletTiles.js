@@ -21,10 +21,13 @@ const TileFileLayer = L.TileLayer.extend({
   },
 });
 
-export default function LeafletTiles({ urlTemplate, zIndex }) {
+export default function LeafletTiles({ urlTemplate, deepestZoom, zIndex }) {
   const createLayer = useCallback(
-    (pane) => new (isTileFile(urlTemplate) ? TileFileLayer : L.TileLayer)(urlTemplate, { pane }),
-    [urlTemplate],
+    (pane) => {
+      const Layer = isTileFile(urlTemplate) ? TileFileLayer : L.TileLayer;
+      return new Layer(urlTemplate, { pane, maxNativeZoom: deepestZoom });
+    },
+    [urlTemplate, deepestZoom],
   );
   useLeafletLayer(createLayer, zIndex);
   return null;

@@ -10,6 +10,7 @@ export const map = {
   Surface: LeafletSurface,
   Tiles: LeafletTiles,
   savesTiles: false,
+  enlargesTiles: true,
   tileZoomsAt: (zoom) => [Math.round(zoom)],
   Line: LeafletLine,
   Area: LeafletArea,

@@ -1,4 +1,4 @@
-import Banner from '../../ui/components/Banner';
+import Banner from './Banner';
 
 export default function NotSavedBanner() {
   return (

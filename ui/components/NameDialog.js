@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import ConfirmDialog from '../../ui/components/ConfirmDialog';
-import TextField from '../../ui/components/TextField';
-import useNameField from '../../ui/hooks/useNameField';
+import ConfirmDialog from './ConfirmDialog';
+import TextField from './TextField';
+import useNameField from '../hooks/useNameField';
 import NotSavedBanner from './NotSavedBanner';
 
 /** Asks for a name, and stays open until `onSave(name)` has succeeded. */

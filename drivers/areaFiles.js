@@ -1,0 +1,24 @@
+import { File, Paths } from 'expo-file-system';
+import { binaryFilesIn } from './binaryFiles';
+import { files } from './files';
+
+/**
+ * The files of offline areas. They lie among the app's own, which the system never purges.
+ *
+ * @typedef {import('./binaryFiles').BinaryFilesDriver & MoreForAreas} AreaFilesDriver
+ *
+ * @typedef {object} MoreForAreas
+ * @property {(path: string) => Promise<Uint8Array>} read Rejects if there is no such file.
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} append Makes a missing file.
+ * @property {(folder: string) => Promise<number>} sizeOf The bytes in it; 0 for a missing folder.
+ * @property {() => Promise<number>} freeBytes
+ */
+
+/** @type {AreaFilesDriver} */
+export const areaFiles = {
+  ...binaryFilesIn(Paths.document),
+  read: async (path) => new File(Paths.document, path).bytes(),
+  append: files.append,
+  sizeOf: files.sizeOf,
+  freeBytes: async () => Paths.availableDiskSpace,
+};
