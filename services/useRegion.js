@@ -6,6 +6,7 @@ import { useServices } from './ServicesContext';
 const regionSchema = z.looseObject({
   name: z.string(),
   bbox: z.array(z.number()).length(4),
+  outline: z.array(z.array(z.array(z.tuple([z.number(), z.number()])))),
   center: z.object({ lat: z.number(), lon: z.number() }),
   attribution: z.string(),
 });

@@ -271,3 +271,6 @@ export const LANDMARK_COLORS = {
 
 /** Lettering stays this far from a landmark's middle, which leaves room for the app's pin. */
 export const PIN_CLEARANCE = 11;
+
+/** The line along which a base map ends. */
+export const REGION_EDGE = { color: '#8D948B', width: 1.25 };

@@ -21,6 +21,15 @@ export function bboxCenter([west, south, east, north]) {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
+/** The closed `[lon, lat]` outline of a box, from its south-west corner. */
+export const bboxRing = ([west, south, east, north]) => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+  [west, south],
+];
+
 export function bboxContains([west, south, east, north], { lat, lon }) {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }

@@ -1,3 +1,4 @@
+import { bboxCenter } from './bbox.js';
 import { longitudeScale, METRES_PER_DEGREE } from './distance.js';
 
 /**
@@ -51,4 +52,18 @@ export function polygonsAreaM2(polygons) {
     areaM2 += holes.reduce((rest, hole) => rest - ringAreaM2(hole), ringAreaM2(outline));
   }
   return areaM2;
+}
+
+function edgeMeetsBox([ax, ay], [bx, by], [west, south, east, north]) {
+  if (Math.max(ax, bx) <= west || Math.min(ax, bx) >= east) return false;
+  if (Math.max(ay, by) <= south || Math.min(ay, by) >= north) return false;
+  const sideOf = (x, y) => Math.sign((bx - ax) * (y - ay) - (by - ay) * (x - ax));
+  return sideOf(west, south) !== sideOf(east, north) || sideOf(west, north) !== sideOf(east, south);
+}
+
+/** Whether a box lies wholly inside. */
+export function polygonsEnclose(polygons, bbox) {
+  const meetsBox = (ring) =>
+    ring.some((to, i) => edgeMeetsBox(ring[(i || ring.length) - 1], to, bbox));
+  return polygonsContain(polygons, bboxCenter(bbox)) && !polygons.flat().some(meetsBox);
 }

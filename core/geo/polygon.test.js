@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { bboxRing } from './bbox.js';
 import { assertNear } from '../../tests/support/assertNear.mjs';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from './distance.js';
 import { polygonsAreaM2, polygonsContain, ringAreaM2, ringContains } from './polygon.js';
 
-const lakeWithIsland = [boxRing([0, 0, 0.4, 0.4]), boxRing([0.1, 0.1, 0.3, 0.3])];
+const lakeWithIsland = [bboxRing([0, 0, 0.4, 0.4]), bboxRing([0.1, 0.1, 0.3, 0.3])];
 
 test('a hole is outside, and a second polygon within the hole is inside', () => {
-  const polygons = [lakeWithIsland, [boxRing([0.19, 0.19, 0.21, 0.21])]];
+  const polygons = [lakeWithIsland, [bboxRing([0.19, 0.19, 0.21, 0.21])]];
   const answers = [0.05, 0.15, 0.2, 0.5].map((lon) => polygonsContain(polygons, { lat: 0.2, lon }));
   assert.deepEqual(answers, [true, false, true, false]);
 });
@@ -27,7 +27,7 @@ test('an open ring works too, also level with its corners', () => {
 test('a degree square has the area that it has on the sphere', () => {
   const sine = (degrees) => Math.sin(degrees * RADIANS_PER_DEGREE);
   const exact = EARTH_RADIUS_M ** 2 * RADIANS_PER_DEGREE * (sine(48) - sine(47));
-  assertNear(ringAreaM2(boxRing([9, 47, 10, 48])) / exact, 1, 1e-4);
+  assertNear(ringAreaM2(bboxRing([9, 47, 10, 48])) / exact, 1, 1e-4);
 });
 
 test('holes are taken off the area', () => {

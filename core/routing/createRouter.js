@@ -1,4 +1,5 @@
-import { bboxContains } from '../geo/bbox.js';
+import { bboxRing } from '../geo/bbox.js';
+import { polygonsContain } from '../geo/polygon.js';
 import { createSearch } from './hierarchy/createSearch.js';
 import { describeRoute } from './plan/describeRoute.js';
 import { findCourse } from './plan/findCourse.js';
@@ -26,7 +27,7 @@ const countUnrouted = (legs) => legs.filter(({ remark }) => remark?.unrouted).le
  * const network = finishJob(prepareNetwork(graph, chooseNetwork(request)));
  * const answer = createRouter({ graph, network, terrain }).plan(request.waypoints);
  */
-export function createRouter({ graph, network, terrain }) {
+export function createRouter({ graph, network, terrain, outline = [[bboxRing(graph.bbox)]] }) {
   const { activity, options } = network.choice;
   const profile = PROFILES[activity];
   const ratingOf = rateWays(graph, profile, options);
@@ -46,7 +47,7 @@ export function createRouter({ graph, network, terrain }) {
     if (to.straight) return { remark: { straight: true } };
     if (!fromSpot || !toSpot) {
       const lost = [!fromSpot && from, !toSpot && to].filter(Boolean);
-      const isInside = lost.every((waypoint) => bboxContains(graph.bbox, waypoint));
+      const isInside = lost.every((waypoint) => polygonsContain(outline, waypoint));
       return { remark: { unrouted: isInside ? 'tooFarFromWay' : 'outsideRegion' } };
     }
     const course = findCourse(setting, search, fromSpot, toSpot);

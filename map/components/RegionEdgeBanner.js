@@ -1,9 +1,12 @@
-import { bboxContains } from '@tarnway/core/geo/bbox';
+import { growBbox } from '@tarnway/core/geo/bbox';
+import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import useRegion from '../../services/useRegion';
 import Banner from '../../ui/components/Banner';
 import Button from '../../ui/components/Button';
+
+const SHOWN_AROUND_M = 5000;
 
 /** Shows while the remembered view is centred outside the region. `onShow(bbox)` leads back. */
 export default function RegionEdgeBanner({ onShow }) {
@@ -11,9 +14,12 @@ export default function RegionEdgeBanner({ onShow }) {
   const isOutside = useStore(
     useServices().lastView,
     ({ camera, regionName }) =>
-      region != null && region.name === regionName && !bboxContains(region.bbox, camera.center),
+      region != null &&
+      region.name === regionName &&
+      !polygonsContain(region.outline, camera.center),
   );
   if (!isOutside) return null;
+  const { lat, lon } = region.center;
   return (
     <Banner
       tone="accent"
@@ -21,7 +27,11 @@ export default function RegionEdgeBanner({ onShow }) {
       title="Trail detail ends here"
       text={`The map covers ${region.name}.`}
     >
-      <Button kind="plain" label="Go there" onPress={() => onShow(region.bbox)} />
+      <Button
+        kind="plain"
+        label="Go there"
+        onPress={() => onShow(growBbox([lon, lat, lon, lat], SHOWN_AROUND_M))}
+      />
     </Banner>
   );
 }

@@ -1,11 +1,10 @@
-import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { bboxOfLine, bboxRing } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { maskAround } from './maskAround';
 
 /** A lake with an island, a pond on that island, and a second lake apart. */
 function lakesAt(lon) {
-  const square = (from, to) => boxRing([lon + from, from, lon + to, to]);
+  const square = (from, to) => bboxRing([lon + from, from, lon + to, to]);
   return [[square(0, 5), square(1, 4)], [square(2, 3)], [square(6, 7)]];
 }
 

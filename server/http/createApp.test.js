@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import pino from 'pino';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
@@ -34,6 +35,7 @@ test('/region describes the import', async () => {
   assert.deepEqual(info, {
     name: 'Test Region',
     bbox: VILLAGE.bbox,
+    outline: [[bboxRing(VILLAGE.bbox)]],
     center: { lat: 47.5, lon: 9.5 },
     attribution: '© OpenStreetMap contributors',
     terrainResolutionM: 90,

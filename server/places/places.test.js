@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 
 /** Tags, with the category and kind that they give. They stand in a row at 47.31° N. */
@@ -22,7 +22,10 @@ const CASES = [
 ];
 const HEIGHT_TAGS = ['2108', '2108.4 m', '2107,6', '2,108', "2'108", '6916 ft', 'high', '21080'];
 const inRow = (i, lat) => [9.31 + i / 100, lat];
-const castleWalls = [boxRing([9.4, 47.4, 9.404, 47.404]), boxRing([9.401, 47.401, 9.403, 47.403])];
+const castleWalls = [
+  bboxRing([9.4, 47.4, 9.404, 47.404]),
+  bboxRing([9.401, 47.401, 9.403, 47.403]),
+];
 
 function draw(sketch) {
   CASES.forEach(([tags], i) => sketch.node(inRow(i, 47.31), tags));
@@ -34,14 +37,14 @@ function draw(sketch) {
   sketch.area(castleWalls, { historic: 'castle', name: 'Burg <Eck>', source: 'survey' });
   for (let i = 0; i < 600; i++) sketch.node([9.4 + i / 10_000, 47.41], { amenity: 'parking' });
 
-  const lake = [boxRing([9.58, 47.58, 9.62, 47.62]), boxRing([9.599, 47.599, 9.601, 47.601])];
+  const lake = [bboxRing([9.58, 47.58, 9.62, 47.62]), bboxRing([9.599, 47.599, 9.601, 47.601])];
   sketch.area(lake, { natural: 'water', name: 'Blausee' });
   const jagged = Array.from({ length: 6000 }, (_, i) => {
     const [angle, radius] = [(i * Math.PI) / 3000, 0.05 + (i % 2) / 10_000];
     return [9.6 + radius * Math.cos(angle), 47.6 + radius * Math.sin(angle)];
   });
   sketch.area([jagged], { leisure: 'nature_reserve', name: 'Seeried' });
-  sketch.area([boxRing([9.55, 47.55, 9.65, 47.65])], { landuse: 'forest' });
+  sketch.area([bboxRing([9.55, 47.55, 9.65, 47.65])], { landuse: 'forest' });
 }
 
 let server;

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
+import { polygonsEnclose } from '@tarnway/core/geo/polygon';
 import { POI_CATEGORIES } from '@tarnway/core/places/kinds';
 import { bestPois, MAX_POIS } from '@tarnway/core/places/poiCells';
 import { HttpError } from '../http/HttpError.js';
@@ -18,12 +18,6 @@ const poisQuery = z.object({
 });
 const pointQuery = z.object({ lat: latitudeParam, lon: longitudeParam });
 
-function liesWithin([west, south, east, north], outer) {
-  return (
-    bboxContains(outer, { lat: south, lon: west }) && bboxContains(outer, { lat: north, lon: east })
-  );
-}
-
 /** `GET /pois`, `GET /shapes` and `GET /shapes/:id`. */
 export function createPlacesRouter({ region, settings, logger }) {
   const { db, info, terrain } = region;
@@ -34,10 +28,10 @@ export function createPlacesRouter({ region, settings, logger }) {
 
   async function findPois(bbox, categories) {
     const own = pois.within(bbox, categories, MAX_POIS);
-    if (!upstreamPois || liesWithin(bbox, info.bbox)) return own;
+    if (!upstreamPois || polygonsEnclose(info.outline, bbox)) return own;
     const fetched = await upstreamPois(bbox).catch((error) => {
       // The region's own places must show whatever becomes of the upstream.
-      if (bboxesOverlap(bbox, info.bbox)) return [];
+      if (own.length > 0) return [];
       throw error;
     });
     const isNew = ({ category, osmId }) => categories.includes(category) && !pois.byOsmId(osmId);

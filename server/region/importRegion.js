@@ -1,20 +1,20 @@
-import { randomBytes } from 'node:crypto';
 import { mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { unescape } from 'node:querystring';
-import { bboxCenter } from '@tarnway/core/geo/bbox';
-import { createTerrain, gridSpacingM } from '@tarnway/core/terrain/terrain';
+import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { createTerrain } from '@tarnway/core/terrain/terrain';
 import { storePlaces } from '../places/storePlaces.js';
 import { storeRoutingGraph } from '../routing/storedGraph.js';
 import { storeCover } from '../sky/storeCover.js';
 import { storeMapFeatures } from '../tiles/features/storeMapFeatures.js';
+import { describeRegion } from './describeRegion.js';
 import { download, isUrl } from './download.js';
 import { readExtract } from './extract/readExtract.js';
+import { traceOutline } from './outline/traceOutline.js';
 import { RegionError } from './RegionError.js';
 import { createRegionFile, regionFileIn } from './regionFile.js';
 import { importTerrain } from './terrain/importTerrain.js';
 
-/** Each step takes `{db, extract, terrain}`, adds its own tables, and returns counts by name. */
+/** Each step takes `{db, extract, outline, terrain}`, adds its own tables, and returns counts by name. */
 const STEPS = {
   'Preparing the map': storeMapFeatures,
   'Building the routing graph': storeRoutingGraph,
@@ -23,17 +23,9 @@ const STEPS = {
 };
 
 const WORK_DIR_PREFIX = 'importing-';
-const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 const NO_TERRAIN =
   'There is no terrain, so there are no heights, ascents, contours, hillshade, slope angles or ' +
   'terrain sun times, and time estimates leave out climbing. Add it with --terrain.';
-
-/** `baden-wuerttemberg-latest.osm.pbf` gives `Baden Wuerttemberg`. */
-function nameFromSource(source) {
-  const fileName = path.basename(isUrl(source) ? unescape(new URL(source).pathname) : source);
-  const words = fileName.replace(/(-latest|-\d{6})?(\.osm)?\.pbf$/i, '').split(/[-_ ]+/);
-  return words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
-}
 
 /** Makes a folder to build in, and removes those that killed imports left behind. */
 async function makeWorkDir(dataDir) {
@@ -64,18 +56,6 @@ async function loadTerrain(source, bbox, workDir, beginStage) {
   return { terrain, counts, warnings: missingTiles.length > 0 ? [gaps] : [] };
 }
 
-function describeRegion({ name, attribution }, { bbox }, { grid }) {
-  return {
-    name,
-    bbox,
-    center: bboxCenter(bbox),
-    attribution,
-    version: randomBytes(6).toString('hex'),
-    // SRTM's two spacings are known as 30 m and 90 m.
-    terrainResolutionM: grid && Math.round(gridSpacingM(grid) / 10) * 10,
-  };
-}
-
 /** The file reaches the disk before it gets its name, so a power cut leaves one whole region. */
 async function moveIntoPlace(draft, file) {
   const handle = await open(draft, 'r+');
@@ -96,7 +76,7 @@ async function moveIntoPlace(draft, file) {
  * @returns {Promise<{info: object, counts: Record<string, number>, warnings: string[]}>}
  */
 export async function importRegion(options) {
-  const { dataDir, attribution = OSM_ATTRIBUTION, onProgress } = options;
+  const { dataDir, onProgress } = options;
   function beginStage(stage) {
     onProgress?.({ stage, share: 0 });
     return (share) => onProgress?.({ stage, share });
@@ -106,16 +86,18 @@ export async function importRegion(options) {
   let db;
   try {
     const extract = await loadExtract(options.extract, workDir, beginStage);
+    beginStage('Tracing the outline');
+    const outline = traceOutline(extract);
+    extract.bbox = bboxOfLine(outline.flat(2));
     const { bbox, nodes, ways, relations } = extract;
     const { terrain, ...found } = await loadTerrain(options.terrain, bbox, workDir, beginStage);
-    const name = options.name ?? nameFromSource(options.extract);
-    const info = describeRegion({ name, attribution }, extract, terrain);
+    const info = describeRegion(options, { bbox, outline, terrain });
     const counts = { nodes: nodes.count, ways: ways.count, relations: relations.count };
 
     db = createRegionFile(regionFileIn(workDir), { info, terrain });
     for (const [stage, store] of Object.entries(STEPS)) {
       beginStage(stage);
-      Object.assign(counts, await store({ db, extract, terrain }));
+      Object.assign(counts, await store({ db, extract, outline, terrain }));
     }
     db.close();
     await moveIntoPlace(regionFileIn(workDir), regionFileIn(dataDir));

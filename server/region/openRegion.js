@@ -4,18 +4,10 @@ import { RegionError } from './RegionError.js';
 import { FORMAT_VERSION, hasRegion, readRegionFile, regionFileIn } from './regionFile.js';
 
 /**
- * @typedef {object} RegionInfo What `GET /region` answers.
- * @property {string} name
- * @property {[number, number, number, number]} bbox
- * @property {{lat: number, lon: number}} center
- * @property {string} attribution
- * @property {string} version Changes with each import. Safe in a URL and as a file name.
- * @property {number | null} terrainResolutionM
- *
  * @typedef {object} Region
  * @property {string} file
  * @property {import('better-sqlite3').Database} db Read-only.
- * @property {RegionInfo} info
+ * @property {import('./describeRegion.js').RegionInfo} info
  * @property {import('@tarnway/core/terrain/terrain').Terrain} terrain
  * @property {Uint8Array | null} cover With `terrain`, it makes the region a Land.
  * @property {() => void} close

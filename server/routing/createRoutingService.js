@@ -30,10 +30,11 @@ const WORKER_IDLE_MS = 60_000;
 /** `POST /route`. Whatever takes long runs in worker threads, and holds up no other request. */
 export function createRoutingService({ region }) {
   const { terrain } = region;
+  const { outline } = region.info;
   const graph = share(readGraph(region.db));
   const workers = new Piscina({
     filename: new URL('routingWorker.js', import.meta.url).href,
-    workerData: { graph, terrainGrid: terrain.grid },
+    workerData: { graph, outline, terrainGrid: terrain.grid },
     minThreads: 1,
     maxThreads: WORKER_THREADS,
     idleTimeout: WORKER_IDLE_MS,
@@ -52,7 +53,7 @@ export function createRoutingService({ region }) {
     ignoreFetchAbort: true,
     async fetchMethod(choiceJson) {
       const network = await inWorker('prepare', JSON.parse(choiceJson));
-      return { network, ...createRouter({ graph, network, terrain }) };
+      return { network, ...createRouter({ graph, network, terrain, outline }) };
     },
   });
   const plannerFor = (choice) => planners.fetch(JSON.stringify(choice));

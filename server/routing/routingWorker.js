@@ -6,11 +6,11 @@ import { createTerrain } from '@tarnway/core/terrain/terrain';
 import { routeJson } from './routeJson.js';
 import { share } from './share.js';
 
-const { graph } = workerData;
+const { graph, outline } = workerData;
 const terrain = createTerrain(workerData.terrainGrid);
 
 export const prepare = (choice) => share(finishJob(prepareNetwork(graph, choice)));
 
 export function planAsJson({ network, waypoints }) {
-  return routeJson(createRouter({ graph, network, terrain }).plan(waypoints));
+  return routeJson(createRouter({ graph, network, terrain, outline }).plan(waypoints));
 }

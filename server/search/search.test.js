@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { assertNear } from '../../tests/support/assertNear.mjs';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { withoutSampleData } from '../../tests/support/sampleData.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 
@@ -14,10 +14,10 @@ function draw(sketch) {
   sketch.node([9.46, 47.4], { place: 'village', name: 'Unterau' });
   sketch.node([9.6, 47.45], { highway: 'bus_stop', name: 'Oberau' });
   const border = { boundary: 'administrative', admin_level: 8, name: 'Oberau' };
-  sketch.area([boxRing([9.37, 47.37, 9.43, 47.43])], border);
+  sketch.area([bboxRing([9.37, 47.37, 9.43, 47.43])], border);
 
   const hut = { tourism: 'alpine_hut', name: 'Gämsjochhütte', alt_name: 'Joch-Haus;Alte Alp' };
-  sketch.area([boxRing([9.4099, 47.4099, 9.4101, 47.4101])], { ...hut, ele: '2108' });
+  sketch.area([bboxRing([9.4099, 47.4099, 9.4101, 47.4101])], { ...hut, ele: '2108' });
   sketch.node([9.4101, 47.41], { ...hut, ele: '2108' });
 
   const road = { highway: 'secondary', name: 'Talstraße' };
@@ -36,7 +36,7 @@ function draw(sketch) {
   );
   const house = { 'addr:street': 'Talstrasse', 'addr:housenumber': '7 A' };
   sketch.node([9.402, 47.4012], house);
-  sketch.area([boxRing([9.4579, 47.4011, 9.4581, 47.4013])], { ...house, building: 'yes' });
+  sketch.area([bboxRing([9.4579, 47.4011, 9.4581, 47.4013])], { ...house, building: 'yes' });
 
   sketch.node([9.401, 47.402], { amenity: 'toilets' });
   sketch.node([9.69, 47.31], { shop: 'gift', name: 'Kapelle' });

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { createClock, MINUTE_MS } from '@tarnway/core/sky/clock';
 import { traceHorizon } from '@tarnway/core/sky/horizon';
 import { skyDayAt } from '@tarnway/core/sky/skyDay';
 import { skylineOf } from '@tarnway/core/sky/skyline';
 import { median } from '../../bench/support/measure.mjs';
 import { assertNear } from '../../tests/support/assertNear.mjs';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { samplePath, withoutSampleData } from '../../tests/support/sampleData.mjs';
 import { serveTestRegion, tempFolder } from '../../tests/support/testRegion.mjs';
 import { importTerrain } from '../region/terrain/importTerrain.js';
@@ -17,11 +17,11 @@ describe('a valley between two walls, 300 m high and 1.5 km away', () => {
   let server;
   before(async () => {
     server = await serveTestRegion({
-      bbox: [11.45, 47.45, 11.55, 47.55],
+      bbox: [11.49, 47.45, 11.55, 47.55],
       heightAt: (lon) => (Math.abs(lon - place.lon) > 0.0199 ? 800 : 500),
       draw(sketch) {
-        const clearing = boxRing([11.518, 47.499, 11.522, 47.501]);
-        sketch.area([boxRing([11.51, 47.48, 11.53, 47.52]), clearing], { landuse: 'forest' });
+        const clearing = bboxRing([11.518, 47.499, 11.522, 47.501]);
+        sketch.area([bboxRing([11.51, 47.48, 11.53, 47.52]), clearing], { landuse: 'forest' });
         sketch.node([11.52, 47.5], { tourism: 'viewpoint' });
       },
     });

@@ -3,8 +3,8 @@ import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import express from 'express';
 import pino from 'pino';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { VECTOR } from '@tarnway/core/cartography/symbols';
-import { boxRing } from '../../tests/support/boxRing.mjs';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import {
   listenOnLoopback,
@@ -155,7 +155,7 @@ test('the whole server', async (t) => {
 
     const draw = (sketch) => {
       VILLAGE.draw(sketch);
-      sketch.area([boxRing(VILLAGE.bbox)], { landuse: 'forest' });
+      sketch.area([bboxRing(VILLAGE.bbox)], { landuse: 'forest' });
     };
     await importRegion({ ...regionSources({ ...VILLAGE, draw }), dataDir: server.dataDir });
     const region = openRegion(server.dataDir);

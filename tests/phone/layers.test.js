@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { Polygon, UrlTile } from 'react-native-maps';
-import { boxRing } from '../support/boxRing.mjs';
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { pngBytes } from '../support/pngBytes.mjs';
 import { answers, REGION } from './support/fakeNetwork';
 import { launchApp, tapMap } from './support/launchApp';
@@ -88,7 +88,7 @@ test('satellite is Google’s own, with only the chosen overlays on it', async (
 
 test('a focused lake is a hole in a mask that Google can draw, above the tiles', async () => {
   const lake = { id: 'way-1', name: 'Blue lake', kind: 'lake' };
-  const shore = boxRing([9.54, 47.14, 9.56, 47.16]);
+  const shore = bboxRing([9.54, 47.14, 9.56, 47.16]);
   Object.assign(answers, { '/shapes': [lake], '/shapes/way-1': { ...lake, polygons: [[shore]] } });
   const map = await launchApp();
   tapMap(map, REGION.center, 'longPress');

@@ -1,5 +1,6 @@
 // An extract leaves out what lies beyond its edge, so the outline of an area that crosses the edge
 // arrives in open pieces. These functions make up the lines that close them again.
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import { haversineM, lineLengthM } from '@tarnway/core/geo/distance';
 
 /** A line was cut by the box if this many of its longest segments would have reached the edge. */
@@ -34,13 +35,8 @@ function exitOf(end, [west, south, east, north]) {
     .reduce((a, b) => (b.depthM < a.depthM ? b : a));
 }
 
-function edgePath(from, to, [west, south, east, north]) {
-  const corners = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-  ];
+function edgePath(from, to, bbox) {
+  const corners = bboxRing(bbox).slice(0, -1);
   const path = [from.end, from.onEdge];
   for (let corner = Math.floor(from.around) + 1; corner <= to.around; corner++) {
     path.push(corners[corner % corners.length]);

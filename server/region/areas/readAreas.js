@@ -77,14 +77,16 @@ function shapeOfRelation(extract, relation, tags) {
  *
  * @param {import('../extract/readExtract.js').Extract} extract
  * @param {(tags: Record<string, string>) => unknown} isWanted
+ * @param {string[]} [keys] If all wanted areas have one of these tags, the rest are skipped faster.
  * @returns {Generator<Area>}
  */
-export function* readAreas(extract, isWanted) {
+export function* readAreas(extract, isWanted, keys) {
   const { ways, relations } = extract;
 
   function* areasOf(elements, isArea, shapeOf) {
     for (let index = 0; index < elements.count; index++) {
       if (!elements.hasTags(index) || !isArea(index)) continue;
+      if (keys?.every((key) => elements.tag(index, key) === undefined)) continue;
       const tags = elements.tagsOf(index);
       if (!isWanted(tags)) continue;
       const shape = shapeOf(extract, index, tags);

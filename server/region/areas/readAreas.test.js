@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { bboxContains } from '@tarnway/core/geo/bbox';
+import { bboxContains, bboxRing } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { createMapSketch } from '../../../dev/osm/mapSketch.mjs';
 import { writeExtract } from '../../../dev/osm/writeExtract.mjs';
-import { boxRing } from '../../../tests/support/boxRing.mjs';
 import { tempFolder } from '../../../tests/support/testRegion.mjs';
 import { readExtract } from '../extract/readExtract.js';
 import { readAreas } from './readAreas.js';
@@ -35,7 +34,7 @@ const coveredOf = ({ polygons }, shares) =>
   shares.filter((share) => polygonsContain(polygons, { lat: share, lon: share }));
 
 test('only closed ways with wanted tags are areas', async () => {
-  const ring = boxRing([0.1, 0.1, 0.2, 0.2]);
+  const ring = bboxRing([0.1, 0.1, 0.2, 0.2]);
   const areas = await forestsOf((sketch) => {
     sketch.way(ring, forest);
     sketch.way(ring.slice(1), forest);
@@ -46,14 +45,14 @@ test('only closed ways with wanted tags are areas', async () => {
 });
 
 test('members join in any order and direction, and each hole finds its outline', async () => {
-  const [a, b, c, d] = boxRing([0.1, 0.1, 0.9, 0.9]);
+  const [a, b, c, d] = bboxRing([0.1, 0.1, 0.9, 0.9]);
   const [area] = await forestsOf((sketch, member) => {
     const members = [
-      member('inner', boxRing([0.4, 0.4, 0.6, 0.6])),
+      member('inner', bboxRing([0.4, 0.4, 0.6, 0.6])),
       member('outer', [c, b]),
-      member('outer', boxRing([0.3, 0.3, 0.7, 0.7])),
+      member('outer', bboxRing([0.3, 0.3, 0.7, 0.7])),
       member('', [a, d, c]),
-      member('inner', boxRing([0.2, 0.2, 0.8, 0.8])),
+      member('inner', bboxRing([0.2, 0.2, 0.8, 0.8])),
       member('outer', [a, b]),
     ];
     sketch.relation([...members, members[1]], { type: 'multipolygon', ...forest });

@@ -1,7 +1,9 @@
 // OpenStreetMap has no sea, only coastlines with the water on their right. Each open coastline is
 // led out to a frame and closed around it. Water then has one more ring around it than land does,
 // wherever the extract was cut, and copies of the frame bring land to none and water to one.
-import { boxOfParts, reversed } from './shapes.js';
+import { joinLines } from '../../region/areas/joinLines.js';
+import { wayLines } from '../../region/extract/wayLines.js';
+import { boxOfParts, isRing, projectLine, reversed } from './shapes.js';
 
 const [LEFT, TOP, RIGHT, BOTTOM] = [0, 1, 2, 3];
 
@@ -56,8 +58,17 @@ function pointOffshore(coastlines) {
   return [xy[at] + dx / 2 - dy / length, xy[at + 1] + dy / 2 + dx / length];
 }
 
+/** An extract's coastlines, joined, each `[x0, y0, x1, y1, …]` in map units. */
+export function projectedCoastlines(extract) {
+  const lines = [];
+  for (let way = 0; way < extract.ways.count; way++) {
+    if (extract.ways.tag(way, 'natural') === 'coastline') lines.push(...wayLines(extract, way));
+  }
+  return joinLines(lines).map(projectLine);
+}
+
 /**
- * @param {number[][]} coastlines Joined, each `[x0, y0, x1, y1, …]` in map units.
+ * @param {number[][]} coastlines From `projectedCoastlines`.
  * @param {import('../tileView.js').Box} regionBox
  * @returns {number[][]} The rings of the sea.
  */
@@ -68,10 +79,7 @@ export function seaRings(coastlines, regionBox) {
   const frame = boxOfParts([regionBox, ...coastlines]).map((value, side) =>
     side < RIGHT ? value - margin : value + margin,
   );
-  const isClosed = (xy) => xy[0] === xy.at(-2) && xy[1] === xy.at(-1);
-  const rings = coastlines.map((xy) =>
-    isClosed(xy) ? xy : closeAroundFrame(xy, regionBox, frame),
-  );
+  const rings = coastlines.map((xy) => (isRing(xy) ? xy : closeAroundFrame(xy, regionBox, frame)));
   const missing = 1 - windingAt(...pointOffshore(coastlines), rings);
   const corners = cornersOf(frame);
   const clockwise = [...corners, corners[0]].flat();

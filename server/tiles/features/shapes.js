@@ -24,6 +24,8 @@ export function boxOfParts(parts) {
   return box;
 }
 
+export const isRing = (xy) => xy[0] === xy.at(-2) && xy[1] === xy.at(-1);
+
 /** Positive for a ring that turns clockwise on the map. */
 export function signedArea(xy) {
   let twice = 0;

@@ -2,14 +2,13 @@ import polylabel from 'polylabel';
 import { MAX_TILE_ZOOM } from '@tarnway/core/cartography/layers';
 import { joinLines } from '../../region/areas/joinLines.js';
 import { readAreas } from '../../region/areas/readAreas.js';
-import { MISSING } from '../../region/extract/indexIds.js';
 import { wayLines } from '../../region/extract/wayLines.js';
 import { firstZoomSpanning, projectBbox, WORLD_UNITS } from '../tileView.js';
 import { classifyArea, isReserve, SEA } from './classifyArea.js';
 import { classifyAreaLabel, classifySpot, hasAreaLabel } from './classifySpot.js';
 import { classifyWay } from './classifyWay.js';
 import { createFeatureWriter } from './createFeatureWriter.js';
-import { seaRings } from './seaRings.js';
+import { projectedCoastlines, seaRings } from './seaRings.js';
 import { boxOfParts, projectLine, reversed, signedArea } from './shapes.js';
 
 const BORDER = { kind: 'border', zoom: 6, level: 0 };
@@ -65,9 +64,7 @@ function borderWays({ relations }) {
   for (let relation = 0; relation < relations.count; relation++) {
     const { boundary, admin_level: level } = relations.tagsOf(relation);
     if (boundary !== 'administrative' || level !== '2') continue;
-    for (const { type, index } of relations.membersOf(relation)) {
-      if (type === 'way' && index !== MISSING) found.add(index);
-    }
+    for (const { index } of relations.waysOf(relation)) found.add(index);
   }
   return [...found];
 }
@@ -75,21 +72,17 @@ function borderWays({ relations }) {
 /** Sorts the ways by what is drawn or written along them. */
 function groupWays({ ways, routesOf }) {
   const groups = new Map();
-  const coast = [];
   for (let way = 0; way < ways.count; way++) {
     if (!ways.hasTags(way) || ways.tag(way, 'building')) continue;
     const tags = ways.tagsOf(way);
-    if (tags.natural === 'coastline') coast.push(way);
     for (const mark of classifyWay(tags, routesOf(way))) {
       const key = JSON.stringify(mark);
       if (!groups.has(key)) groups.set(key, { mark, members: [] });
       groups.get(key).members.push(way);
     }
   }
-  return { groups: groups.values(), coast };
+  return groups.values();
 }
-
-const linesOf = (extract, members) => members.flatMap((way) => wayLines(extract, way));
 
 /** A name waits for the zoom at which its line could hold it. */
 function addLineLabel(writer, { traits, text }, xy) {
@@ -105,7 +98,7 @@ function addLineLabel(writer, { traits, text }, xy) {
 
 /** Ways that meet are joined, so that dashes and names run on. */
 function addGroup(writer, extract, { mark, members }) {
-  const lines = linesOf(extract, members);
+  const lines = members.flatMap((way) => wayLines(extract, way));
   for (const line of DIRECTED_KINDS.has(mark.traits.kind) ? lines : joinLines(lines)) {
     const xy = projectLine(line);
     if ('text' in mark) addLineLabel(writer, mark, xy);
@@ -120,13 +113,10 @@ export function storeMapFeatures({ db, extract, terrain }) {
   addAreas(writer, extract);
   addSpots(writer, extract, terrain);
 
-  const { groups, coast } = groupWays(extract);
-  for (const group of groups) addGroup(writer, extract, group);
+  for (const group of groupWays(extract)) addGroup(writer, extract, group);
   addGroup(writer, extract, { mark: { traits: BORDER }, members: borderWays(extract) });
-  if (coast.length > 0) {
-    const coastlines = joinLines(linesOf(extract, coast)).map(projectLine);
-    writer.add('areas', { traits: SEA, parts: seaRings(coastlines, regionBox), rank: WORLD_UNITS });
-  }
+  const sea = seaRings(projectedCoastlines(extract), regionBox);
+  if (sea.length > 0) writer.add('areas', { traits: SEA, parts: sea, rank: WORLD_UNITS });
 
   const { areas, lines, labels } = writer.store(db);
   return { mapAreas: areas, mapLines: lines, mapLabels: labels };

@@ -25,7 +25,7 @@ function printLayout(pixels, view, { prints }) {
  *   index contours, in whatever room is left.
  */
 export function labelCoat({ rules, halo, contours }, scene) {
-  const { zoom, features, surface } = scene;
+  const { zoom, features, surface, edge } = scene;
   const looks = rules.map((rule, order) => lookOf(rule, order, halo, zoom));
   const looksOf = (traits) => looks.filter(({ order }) => ruleApplies(rules[order], traits, zoom));
   const looksByTraits = new Map(features.allTraits.map((traits) => [traits, looksOf(traits)]));
@@ -46,7 +46,8 @@ export function labelCoat({ rules, halo, contours }, scene) {
         candidates.push(...candidatesOf({ look, text, rank }, xy, isInTile));
       }
     }
-    return candidates.filter(isInTile);
+    const inTile = candidates.filter(isInTile);
+    return edge.encloses(view) ? inTile : inTile.filter(edge.contains);
   }
 
   const layoutsIn = createPlacer(scene, candidatesIn);

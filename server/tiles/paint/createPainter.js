@@ -1,4 +1,3 @@
-import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { createFeatureReader } from '../features/createFeatureReader.js';
 import { labelCoat } from '../labels/labelCoat.js';
 import { clearPixels, inkOf } from '../raster/pixels.js';
@@ -6,6 +5,7 @@ import { createSurface } from '../relief/createSurface.js';
 import { remember } from '../remember.js';
 import { projectBbox, viewOfTile, worldPixels } from '../tileView.js';
 import { areaCoat } from './areaCoat.js';
+import { createEdge } from './createEdge.js';
 import { lineCoat } from './lineCoat.js';
 import { contourCoat, shadingCoat, slopeCoat } from './reliefCoats.js';
 
@@ -26,16 +26,15 @@ const COATS = {
   labels: labelCoat,
 };
 
-function clearOutside(pixels, view, regionBox) {
-  const corner = [view.left, view.top];
-  const [left, top, right, bottom] = regionBox.map((side, index) =>
-    Math.min(Math.max(Math.round(side - corner[index % 2]), 0), TILE_PIXELS),
-  );
-  pixels.fill(0, 0, top * TILE_PIXELS).fill(0, bottom * TILE_PIXELS);
-  if (right - left === TILE_PIXELS) return;
-  for (let start = top * TILE_PIXELS; start < bottom * TILE_PIXELS; start += TILE_PIXELS) {
-    pixels.fill(0, start, start + left).fill(0, start + right, start + TILE_PIXELS);
-  }
+/** Labels go on after the tile is trimmed, so that a peak on the border keeps its whole name. */
+function prepareCoats({ ground, coats }, scene) {
+  const prepare = (coat) => COATS[coat.type](coat, scene);
+  const isLabels = (coat) => coat.type === 'labels';
+  return [
+    ...coats.filter((coat) => !isLabels(coat)).map(prepare),
+    (tile) => scene.edge.encloses(tile.view) || scene.edge.trim(tile, Boolean(ground)),
+    ...coats.filter(isLabels).map(prepare),
+  ];
 }
 
 /**
@@ -50,10 +49,9 @@ export function createPainter({ db, info, terrain }) {
     features,
     surface: terrain.grid && createSurface(terrain.grid, zoom),
     regionBox: projectBbox(info.bbox, worldPixels(zoom)),
+    edge: createEdge(info.outline, zoom),
   }));
-  const coatsOf = remember((style) =>
-    remember((zoom) => style.coats.map((coat) => COATS[coat.type](coat, sceneAt(zoom)))),
-  );
+  const coatsOf = remember((style) => remember((zoom) => prepareCoats(style, sceneAt(zoom))));
 
   const pixels = clearPixels();
 
@@ -62,7 +60,6 @@ export function createPainter({ db, info, terrain }) {
     const tile = { pixels, view: viewOfTile(address) };
     pixels.fill(style.ground ? inkOf(style.ground).color : 0);
     for (const layCoat of coatsOf(style)(address.z)) layCoat(tile);
-    clearOutside(pixels, tile.view, sceneAt(address.z).regionBox);
     return pixels;
   });
 }

@@ -1,8 +1,12 @@
+import { bboxRing } from '@tarnway/core/geo/bbox';
 import axios, { AxiosError } from 'axios';
+
+const bbox = [9.4, 47, 9.7, 47.3];
 
 export const REGION = {
   name: 'Test valley',
-  bbox: [9.4, 47, 9.7, 47.3],
+  bbox,
+  outline: [[bboxRing(bbox)]],
   center: { lat: 47.15, lon: 9.55 },
   attribution: 'Test data',
   version: 'v1',

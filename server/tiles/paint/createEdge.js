@@ -1,0 +1,51 @@
+import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import { REGION_EDGE } from '@tarnway/core/cartography/symbols';
+import { worldXToLon, worldYToLat } from '@tarnway/core/geo/mercator';
+import { polygonsContain, polygonsEnclose } from '@tarnway/core/geo/polygon';
+import { scanRings } from '../../region/areas/scanRings.js';
+import { projectLine } from '../features/shapes.js';
+import { inkOf } from '../raster/pixels.js';
+import { inkTrace, traceLines } from '../raster/strokes.js';
+import { boxOfView, PIXELS_PER_POINT, unitsPerPixel, worldPixels } from '../tileView.js';
+
+const TILE_GRID = { columns: TILE_PIXELS, rows: TILE_PIXELS };
+
+function clearOutside(pixels, rings) {
+  let from = 0;
+  for (const [start, end] of scanRings(rings, TILE_GRID).sort(
+    (a, b) => a[0] - b[0] || a[1] - b[1],
+  )) {
+    pixels.fill(0, from, start);
+    from = end;
+  }
+  pixels.fill(0, from);
+}
+
+/** The region's outline at one zoom. */
+export function createEdge(outline, zoom) {
+  const pixel = unitsPerPixel(zoom);
+  const worldRings = outline.flat().map((ring) => projectLine(ring).map((units) => units / pixel));
+  const lonOf = (x) => worldXToLon(x / worldPixels(zoom));
+  const latOf = (y) => worldYToLat(y / worldPixels(zoom));
+
+  return {
+    /** Whether a tile lies wholly inside. */
+    encloses(view) {
+      const [left, top, right, bottom] = boxOfView(view, REGION_EDGE.width * PIXELS_PER_POINT);
+      return polygonsEnclose(outline, [lonOf(left), latOf(bottom), lonOf(right), latOf(top)]);
+    },
+
+    /** Whether a world pixel lies inside. */
+    contains: ({ x, y }) => polygonsContain(outline, { lon: lonOf(x), lat: latOf(y) }),
+
+    /** Clears what lies outside. A map with a ground also gets a line along the cut. */
+    trim({ pixels, view }, hasGround) {
+      const inTile = (value, at) => value - (at % 2 ? view.top : view.left);
+      const rings = worldRings.map((xy) => xy.map(inTile));
+      clearOutside(pixels, rings);
+      if (!hasGround) return;
+      const line = traceLines(rings, REGION_EDGE.width * PIXELS_PER_POINT);
+      inkTrace(pixels, line, inkOf(REGION_EDGE.color));
+    },
+  };
+}
