@@ -9,10 +9,10 @@ import { incidentsInView } from './incidentsInView';
 
 const STRETCH_WIDTH = 5;
 
-/** A sign where each incident begins, and its stretch of road in the sign's colour. */
+/** A sign for each incident, and its stretch of road in the sign's colour. */
 export default function IncidentLayer({ incidents, onPress }) {
   const viewport = useViewport();
-  const { signed, stretched } = useMemo(
+  const { signs, stretched } = useMemo(
     () => incidentsInView(incidents, viewport),
     [incidents, viewport],
   );
@@ -28,10 +28,10 @@ export default function IncidentLayer({ incidents, onPress }) {
           zIndex={kind === 'roadworks' ? STACKING.roadworks : STACKING.incident}
         />
       ))}
-      {signed.map((incident) => (
+      {signs.map(({ incident, place }) => (
         <PlacePinLayer
           key={incident.id}
-          place={incident}
+          place={place}
           label={[incident.title, incident.road].filter(Boolean).join(', ')}
           look={incident.kind}
           zIndex={STACKING.incidentPin}

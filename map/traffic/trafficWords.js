@@ -1,6 +1,5 @@
+import { DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
 import { countText, durationText, listText } from '../../ui/quantities';
-
-const MINUTE_MS = 60_000;
 
 const namesOf = (countries) => listText(countries.map(({ name }) => name));
 const oldestOf = (countries) => countries.map(({ updatedAt }) => updatedAt).sort()[0];
@@ -8,6 +7,7 @@ const oldestOf = (countries) => countries.map(({ updatedAt }) => updatedAt).sort
 /** Such as `4 min ago`. */
 export function ageText(isoTime) {
   const minutes = Math.floor((Date.now() - Date.parse(isoTime)) / MINUTE_MS);
+  if (minutes >= DAY_MINUTES) return `${countText(Math.floor(minutes / DAY_MINUTES), 'day')} ago`;
   return minutes < 1 ? 'just now' : `${durationText(60 * minutes)} ago`;
 }
 

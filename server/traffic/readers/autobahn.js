@@ -4,6 +4,7 @@ import { isAboutTime, periodsOf } from './autobahnTimes.js';
 import { accident, closure, hazard, jam, roadworks } from './events.js';
 
 const JAM_TITLES = { SLOW_TRAFFIC: 'Slow traffic', HEAVY_TRAFFIC: 'Heavy traffic' };
+const SAYS_NOTHING = /^$|^Ereignismeldung:$|^Länge: konnte nicht ermittelt werden$/;
 
 /** `isBlocked` is no help: it says "false" of closures too. */
 function eventOf({ display_type: type, abnormalTrafficType, description }) {
@@ -20,7 +21,7 @@ function lineOf({ geometry, coordinate }) {
   return [[parseFloat(coordinate.long), parseFloat(coordinate.lat)]];
 }
 
-const isWorthShowing = (line) => line && !isAboutTime(line) && !line.includes('nicht ermittelt');
+const isWorthShowing = (line) => !SAYS_NOTHING.test(line) && !isAboutTime(line);
 
 /** @type {import('./readDocument.js').Reader} */
 export const autobahn = {
