@@ -8,13 +8,20 @@ import { size } from '../../ui/theme';
 /** The height of a full place sheet, with some air above it. */
 const SHEET_ROOM = 350;
 
-/** Two ways to open a place's sheet, neither of which leaves the place hidden under it. */
+/** Ways to open a place's sheet, none of which leaves the place hidden under it. */
 export default function useOpenPlace({ mapRef, open }) {
   const { lastView } = useServices();
   const mapHeight = useWindowDimensions().height - useSafeAreaInsets().bottom - size.tabBar;
   const clearBelowCenter = mapHeight / 2 - Math.min(SHEET_ROOM, 0.7 * mapHeight);
   const latAbove = ({ lat }, points, zoom) =>
     worldYToLat(latToWorldY(lat) - points / worldSize(zoom));
+
+  /** For what was touched on the map, which moves only as far as it must. */
+  function keepAboveSheet(place) {
+    const { center, zoom } = mapRef.current.camera();
+    const lat = latAbove(place, clearBelowCenter, zoom);
+    if (lat < center.lat) mapRef.current.move({ center: { ...center, lat }, zoom });
+  }
 
   return {
     /** Centres the map on a place from a list. */
@@ -28,12 +35,14 @@ export default function useOpenPlace({ mapRef, open }) {
       open('place', { place });
     },
 
-    /** For a place touched on the map, which moves only as far as it must. */
     select(place) {
-      const { center, zoom } = mapRef.current.camera();
-      const lat = latAbove(place, clearBelowCenter, zoom);
-      if (lat < center.lat) mapRef.current.move({ center: { ...center, lat }, zoom });
+      keepAboveSheet(place);
       open('place', { place });
+    },
+
+    selectIncident(incident, signPlace) {
+      keepAboveSheet(signPlace);
+      open('incident', { incident });
     },
   };
 }

@@ -16,7 +16,7 @@ const CLUSTER_ZOOM_STEP = 2;
 export default function HomePlacesLayer({ home }) {
   const { mapRef, sheet, open, close, poiFilter } = home;
   const navigation = useNavigation();
-  const { select } = useOpenPlace(home);
+  const { select, selectIncident } = useOpenPlace(home);
   const showsTraffic = useSetting('overlays').includes('traffic');
 
   function handlePressCluster(bookmarks) {
@@ -40,9 +40,7 @@ export default function HomePlacesLayer({ home }) {
     <>
       <PoiLayer filter={poiFilter} onPress={select} />
       <PhotoLayer onZoom={(camera) => mapRef.current.move(camera)} />
-      {showsTraffic && (
-        <ViewedTrafficLayer onPress={(incident) => open('incident', { incident })} />
-      )}
+      {showsTraffic && <ViewedTrafficLayer onPress={selectIncident} />}
       <BookmarkLayer onPress={select} onPressCluster={handlePressCluster} />
       {sheet?.place && <ChosenPlaceLayer place={sheet.place} />}
     </>

@@ -9,7 +9,7 @@ import { incidentsInView } from './incidentsInView';
 
 const STRETCH_WIDTH = 5;
 
-/** A sign for each incident, and its stretch of road in the sign's colour. */
+/** Signs, and stretches of road in their colours. `onPress` gets an incident and its sign's place. */
 export default function IncidentLayer({ incidents, onPress }) {
   const viewport = useViewport();
   const { signs, stretched } = useMemo(
@@ -35,7 +35,7 @@ export default function IncidentLayer({ incidents, onPress }) {
           label={[incident.title, incident.road].filter(Boolean).join(', ')}
           look={incident.kind}
           zIndex={STACKING.incidentPin}
-          onPress={() => onPress(incident)}
+          onPress={() => onPress(incident, place)}
         >
           <IncidentSign kind={incident.kind} />
         </PlacePinLayer>
