@@ -52,6 +52,16 @@ test('nothing is counted across a pause: not the way, not the time, not its fixe
   expect(gpxOf(track).match(/<trkseg>/g)).toHaveLength(2);
 });
 
+test('a rest that is found with hindsight is held on screen, and after a kill', async () => {
+  const resting = withNoise(() => northwards(100), 1, 3.5, 0);
+  const path = (second) => (second <= 100 ? northwards(second) : resting(second));
+  for (const fix of fixesAlong(200, path, { speedMs: 0 })) await app.deliver([fix]);
+  const { distanceM, pointCount } = app.state().figures;
+  expect(distanceM).toBeLessThan(160);
+  expect(pointCount).toBe(201);
+  expect(await launchRecorder(phone).saved()).toMatchObject({ distanceM, pointCount });
+});
+
 test('a tunnel without a pause counts', async () => {
   await app.deliver([fixAt(0, 47)]);
   await app.deliver([fixAt(200, 47.009)]);

@@ -3,7 +3,7 @@ import { countPoints } from '@tarnway/core/tracks/trackPoints';
 import { applyEntry, isPaused, lastPointMs } from './outing';
 import { createTally } from './tally';
 
-/** Points that came late are counted by starting over, once they are this share of the track. */
+/** Late and corrected points are counted by starting over, once they are this share of the track. */
 const LATE_SHARE = 0.01;
 
 /**
@@ -21,9 +21,9 @@ export function createRecording(journal, outing, publish) {
   function count(entries) {
     const inOrder = [];
     for (const entry of entries) {
-      applyEntry(outing, entry);
-      if (entry.t && entry !== outing.lastPoint) lateCount++;
+      if (Date.parse(entry.t) <= lastPointMs(outing)) lateCount++;
       else inOrder.push(entry);
+      applyEntry(outing, entry);
     }
     const mustStartOver =
       lateCount > (isPaused(outing) ? 0 : LATE_SHARE * countPoints(outing.segments));

@@ -22,13 +22,14 @@ export const isPaused = (outing) => outing.stopwatch.sinceMs === null;
 
 export const lastPointMs = ({ lastPoint }) => (lastPoint ? Date.parse(lastPoint.t) : 0);
 
+/** A point with the time of an earlier entry corrects it. */
 function addPoint(outing, point) {
   // Only a damaged journal lacks the entry that ended the pause.
   if (isPaused(outing)) applyEntry(outing, { resumeMs: Date.parse(point.t) });
   const segment = outing.segments[outing.segments.length - 1];
   let index = segment.length;
-  while (index > 0 && segment[index - 1].t > point.t) index--;
-  segment.splice(index, 0, point);
+  while (index > 0 && segment[index - 1].t >= point.t) index--;
+  segment.splice(index, segment[index]?.t === point.t ? 1 : 0, point);
   outing.lastPoint = segment[segment.length - 1];
 }
 

@@ -1,5 +1,6 @@
 import { placeGapM } from '../geo/distance.js';
-import { createSteadier } from './steadier.js';
+import { createJitterDamper } from './jitter.js';
+import { createRestWatch } from './restWatch.js';
 
 /**
  * @typedef {object} Fix
@@ -26,14 +27,20 @@ function isJump(from, to) {
   return placeGapM(from, to) > Math.max(reachM, WORST_ACCURACY_M);
 }
 
-/** Smoothed points trail their fixes. A late one is moved as far, or the line would double back. */
-function placeBetween(before, after, { lat, lon }) {
-  if (placeGapM(before, after) === 0) return before;
-  const model = placeGapM(before, before.fix) < placeGapM(after, after.fix) ? before : after;
-  return { lat: lat + (model.lat - model.fix.lat), lon: lon + (model.lon - model.fix.lon) };
+const storedPlace = (step) => step.held ?? step.place;
+
+const isSamePlace = (a, b) => a.lat === b.lat && a.lon === b.lon && a.ele === b.ele;
+
+/** Damped places trail their fixes. A late one is moved as far, or the line would double back. */
+function stepBetween(before, after, fix) {
+  const shifted = (axis) => fix[axis] + (before.place[axis] - before.fix[axis]);
+  const place = { lat: shifted('lat'), lon: shifted('lon') };
+  return { fix, place, held: after.held && before.held };
 }
 
-function storedPoint(fix, { lat, lon, ele }) {
+function storedPoint(step) {
+  const { fix } = step;
+  const { lat, lon, ele } = storedPlace(step);
   const point = { lat, lon, t: new Date(fix.timeMs).toISOString() };
   if (fix.ele != null) point.ele = ele ?? fix.ele;
   if (fix.speedMs != null && fix.speedMs >= 0) point.speedMs = fix.speedMs;
@@ -53,9 +60,14 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   const resumed = lastPoint && { ...lastPoint, timeMs: Date.parse(lastPoint.t) };
   const earliestMs = resumed ? resumed.timeMs + 1 : startMs;
   const seenMs = new Set();
-  /** Where each point was stored, and for which fix, in order of time. */
-  const trail = resumed ? [{ ...resumed, fix: resumed }] : [];
-  let steady = resumed && createSteadier(resumed);
+  /** @type {import('./restWatch.js').Step[]} In order of time. */
+  const trail = resumed ? [{ fix: resumed, place: resumed }] : [];
+  const unanswered = new Set();
+  const damp = createJitterDamper();
+  const watchForRest = createRestWatch((step, held) => {
+    if (!isSamePlace(storedPlace(step), held ?? step.place)) unanswered.add(step);
+    step.held = held;
+  });
   let isUnderWay = false;
   let wasJump = false;
   /** A first fix may be a stale position under a fresh time. Only the next one can tell. */
@@ -69,60 +81,70 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
     return true;
   }
 
-  function storeAt(index, fix, place) {
-    trail.splice(index, 0, { lat: place.lat, lon: place.lon, timeMs: fix.timeMs, fix });
-    return storedPoint(fix, place);
+  function insert(index, step) {
+    trail.splice(index, 0, step);
+    unanswered.add(step);
   }
 
   /** One wild fix is stored where the last one was. If the next agrees with it, the track follows. */
-  function placeOf(fix) {
-    const isJumping = isJump(trail.at(-1), fix);
+  function tamed(fix) {
+    const last = trail.at(-1)?.fix;
+    const isJumping = Boolean(last) && isJump(last, fix);
     const isWild = isJumping && !wasJump;
     wasJump = isJumping;
-    return isWild ? trail.at(-1) : steady(fix);
+    return isWild ? { ...fix, lat: last.lat, lon: last.lon } : fix;
   }
 
-  function store(fix) {
-    const place = steady ? placeOf(fix) : fix;
-    steady ??= createSteadier(fix);
+  function append(anyFix) {
+    const fix = tamed(anyFix);
+    insert(trail.length, { fix, place: damp(fix) });
+    watchForRest(trail.at(-1));
     isUnderWay = true;
-    return storeAt(trail.length, fix, place);
   }
 
-  function storeLate(fix) {
-    const index = trail.findLastIndex(({ timeMs }) => timeMs < fix.timeMs) + 1;
+  function insertLate(fix) {
+    const index = trail.findLastIndex((step) => step.fix.timeMs < fix.timeMs) + 1;
     const [before, after] = [trail[index - 1], trail[index]];
-    if (before) return [storeAt(index, fix, placeBetween(before, after, fix))];
-    return isJump(fix, after) ? [] : [storeAt(index, fix, fix)];
+    if (before) insert(index, stepBetween(before, after, fix));
+    else if (!isJump(fix, after.fix)) insert(index, { fix, place: fix });
   }
 
   function confirmWith(fix) {
     const [first, second] = [unconfirmed, fix].sort(byTime);
     unconfirmed = null;
-    return (isJump(first, second) ? [second] : [first, second]).map(store);
+    if (!isJump(first, second)) append(first);
+    append(second);
   }
 
   function take(fix) {
-    if (unconfirmed) return confirmWith(fix);
-    if (fix.timeMs < trail.at(-1)?.timeMs) return storeLate(fix);
-    if (isUnderWay || (resumed && !isJump(resumed, fix))) return [store(fix)];
-    unconfirmed = fix;
-    return [];
+    if (unconfirmed) confirmWith(fix);
+    else if (fix.timeMs < trail.at(-1)?.fix.timeMs) insertLate(fix);
+    else if (isUnderWay || (resumed && !isJump(resumed, fix))) append(fix);
+    else unconfirmed = fix;
+  }
+
+  function answer() {
+    const steps = [...unanswered].sort((a, b) => byTime(a.fix, b.fix));
+    unanswered.clear();
+    return steps.map(storedPoint);
   }
 
   return {
     /**
-     * Answers the points to store for a batch, oldest first. A batch that was overtaken by a later
-     * one gives points older than those already stored: sort the segment by `t` then.
+     * Answers the points to store for a batch, oldest first. Some may not be the newest: one with
+     * the `t` of a stored point replaces it, and one that was overtaken goes to its place in time.
      *
      * @param {Fix[]} fixes
      */
-    accept: (fixes) => fixes.filter(isUsable).sort(byTime).filter(isNew).flatMap(take),
+    accept(fixes) {
+      fixes.filter(isUsable).sort(byTime).filter(isNew).forEach(take);
+      return answer();
+    },
     /** Answers the point still held back, if the segment ends after a single fix. */
     flush() {
-      const points = unconfirmed ? [store(unconfirmed)] : [];
+      if (unconfirmed) append(unconfirmed);
       unconfirmed = null;
-      return points;
+      return answer();
     },
   };
 }
