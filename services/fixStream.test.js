@@ -80,3 +80,12 @@ test('a refused start is a failure only if the stream is not running', async () 
   jest.spyOn(driver, 'start').mockRejectedValue(new Error('In the background'));
   expect(await hasFailed()).toBe(false);
 });
+
+test('a car’s fixes fill in only while the stream is silent', async () => {
+  const { driver, stream, guide } = launch();
+  guide.hold();
+  await stream.fillIn({ timeMs: 10_000 });
+  await driver.deliver(at(11_000));
+  for (const fix of at(11_500, 14_000, 15_000)) await stream.fillIn(fix);
+  expect(guide.onFixes.mock.calls.flat(2)).toEqual(at(10_000, 11_000, 15_000));
+});

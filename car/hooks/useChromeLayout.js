@@ -25,7 +25,7 @@ export default function useChromeLayout(stage, onFrame) {
 
   useEffect(() => {
     const padding = { top, right: 0, bottom, left };
-    onFrame({ width, height, padding, clearance: { right: BUTTON_ROOM, bottom: size.target } });
+    onFrame({ width, height, padding, clearance: { right: BUTTON_ROOM, bottom: size.carButton } });
   }, [onFrame, width, height, top, bottom, left]);
 
   return {

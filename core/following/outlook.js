@@ -25,7 +25,8 @@ import { wayBackOf } from './follow.js';
  */
 
 const HEADING_OVER = { behindM: 10, aheadM: 35 };
-const HAZARD_SHOWN = { seconds: 120, leastM: 300 };
+/** A jam must not leave the screen each time that the car stops short of it. */
+const HAZARD_SHOWN = { seconds: 120, leastM: 300, leastByCarM: 1500 };
 const TURN_LINE_OFFSETS_M = [-30, -20, -10, -5, 0, 5, 10, 20, 30];
 
 function lineThrough(course, step) {
@@ -33,8 +34,9 @@ function lineThrough(course, step) {
   return places.map(({ lon, lat }) => [lon, lat]);
 }
 
-function hazardToShow(ahead, { atM, speedMs }) {
-  const horizonM = atM + Math.max(HAZARD_SHOWN.seconds * speedMs, HAZARD_SHOWN.leastM);
+function hazardToShow(ahead, { activity }, { atM, speedMs }) {
+  const leastM = activity === 'car' ? HAZARD_SHOWN.leastByCarM : HAZARD_SHOWN.leastM;
+  const horizonM = atM + Math.max(HAZARD_SHOWN.seconds * speedMs, leastM);
   const near = ahead.filter((hazard) => hazard.atM <= horizonM);
   const hazard = near.find((candidate) => candidate.atM > atM) ?? near.at(-1);
   return hazard ? { ...hazard, inM: Math.max(hazard.atM - atM, 0) } : null;
@@ -67,7 +69,7 @@ export function outlookOf(course, progress) {
     next: { ...next, inM: next.atM - atM },
     after: after ? { ...after, inM: after.atM - next.atM } : null,
     turnLine: lineThrough(course, next),
-    hazard: hazardToShow(hazards, progress),
+    hazard: hazardToShow(hazards, course, progress),
     isWrongWay: !isAway && isWrongWay(progress.direction),
     isBeforeStart: isBeforeStart(progress),
     wayBack: isAway && fix ? wayBackOf(course, progress) : null,

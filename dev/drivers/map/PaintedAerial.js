@@ -7,7 +7,7 @@ const ABOVE_ALL_PANES = 1000;
 
 const CAPTION = {
   position: 'absolute',
-  left: space.hair,
+  margin: space.hair,
   zIndex: ABOVE_ALL_PANES,
   padding: '1px 6px',
   borderRadius: radius.field,
@@ -21,7 +21,7 @@ export default function PaintedAerial({ padding }) {
   return (
     <>
       <LeafletTiles urlTemplate={`${apiUrl}/aerial/{z}/{x}/{y}`} zIndex={BELOW_ALL_TILES} />
-      <div style={{ ...CAPTION, bottom: padding.bottom + space.hair }}>Painted stand-in</div>
+      <div style={{ ...CAPTION, bottom: padding.bottom, left: padding.left }}>Painted stand-in</div>
     </>
   );
 }
