@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, longitudeScale, RADIANS_PER_DEGREE } from '../geo/distance.js';
+import { heightOnCrest } from '../terrain/crest.js';
 import { COVER } from '../terrain/land.js';
 import { gridSpacingM, NO_HEIGHT } from '../terrain/terrain.js';
 
@@ -30,10 +31,17 @@ const UNKNOWN_RIDGE = { altitudeDeg: null, bareAltitudeDeg: null, distanceM: nul
 // `|| 0` turns −0 into 0, as JSON does.
 const angleOf = (slope) => Math.round((Math.atan(slope) / RADIANS_PER_DEGREE) * 100) / 100 || 0;
 
-/** A grid flattens a summit and shifts it aside, where it would hide the sun from itself. */
-function groundUnder(terrain, { lat, lon, ele }) {
+function elevationOf(terrain, { lat, lon, ele }) {
   const heightM = terrain.heightAt(lon, lat);
   return heightM !== null && ele > heightM && ele < heightM + MAX_LIFT_M ? ele : heightM;
+}
+
+/** `eyeM` is null where there is no terrain. */
+function eyeAt(terrain, viewpoint) {
+  const { lat, lon } = viewpoint;
+  const elevationM = elevationOf(terrain, viewpoint);
+  if (elevationM === null) return { lat, lon, eyeM: null };
+  return { lat, lon, eyeM: Math.max(elevationM, heightOnCrest(terrain, viewpoint)) + EYE_HEIGHT_M };
 }
 
 /**
@@ -72,11 +80,8 @@ function crossGridLines(heights, eyeM, along, across, best) {
   }
 }
 
-/** @type {(land: import('../terrain/land.js').Land, from: Viewpoint, azimuth: number) => Ridge} */
-export function ridgeToward({ terrain, cover }, viewpoint, azimuth) {
-  const { lat, lon } = viewpoint;
-  const groundM = groundUnder(terrain, viewpoint);
-  if (groundM === null) return { azimuth, ...UNKNOWN_RIDGE };
+function traceRay({ terrain, cover }, { lat, lon, eyeM }, azimuth) {
+  if (eyeM === null) return { azimuth, ...UNKNOWN_RIDGE };
   const { west, north, samplesPerDegree, columns, rows, heights } = terrain.grid;
   const spacingM = gridSpacingM(terrain.grid);
   const eastward = {
@@ -92,8 +97,8 @@ export function ridgeToward({ terrain, cover }, viewpoint, azimuth) {
     stride: columns,
   };
   const best = { slope: -Infinity, distanceM: NaN, at: -1, isPartial: false };
-  crossGridLines(heights, groundM + EYE_HEIGHT_M, eastward, southward, best);
-  crossGridLines(heights, groundM + EYE_HEIGHT_M, southward, eastward, best);
+  crossGridLines(heights, eyeM, eastward, southward, best);
+  crossGridLines(heights, eyeM, southward, eastward, best);
   if (best.at < 0) return { azimuth, ...UNKNOWN_RIDGE };
 
   const forest = IS_FOREST[cover[best.at]];
@@ -107,13 +112,18 @@ export function ridgeToward({ terrain, cover }, viewpoint, azimuth) {
   };
 }
 
+/** @type {(land: import('../terrain/land.js').Land, from: Viewpoint, azimuth: number) => Ridge} */
+export const ridgeToward = (land, viewpoint, azimuth) =>
+  traceRay(land, eyeAt(land.terrain, viewpoint), azimuth);
+
 /** @returns {HorizonAnswer} What `GET /horizon` answers. */
 export function traceHorizon(land, viewpoint) {
-  const groundM = groundUnder(land.terrain, viewpoint);
+  const elevationM = elevationOf(land.terrain, viewpoint);
+  const eye = eyeAt(land.terrain, viewpoint);
   return {
-    elevationM: groundM === null ? null : Math.round(groundM * 10) / 10,
+    elevationM: elevationM === null ? null : Math.round(elevationM * 10) / 10,
     horizon: Array.from({ length: 360 / AZIMUTH_STEP_DEG }, (_, index) =>
-      ridgeToward(land, viewpoint, index * AZIMUTH_STEP_DEG),
+      traceRay(land, eye, index * AZIMUTH_STEP_DEG),
     ),
   };
 }

@@ -4,7 +4,7 @@ import { assertNear } from '../../tests/support/assertNear.mjs';
 import { madeUpLand, ORIGIN } from '../../tests/support/madeUpLand.mjs';
 import { measureRoute } from '../figures/routeFigures.js';
 import { METRES_PER_DEGREE } from '../geo/distance.js';
-import { UNKNOWN_LAND } from '../terrain/land.js';
+import { COVER, UNKNOWN_LAND } from '../terrain/land.js';
 import { createClock } from './clock.js';
 import { traceHorizon } from './horizon.js';
 import { lightRuns, likelyStartMs, scheduleStops } from './routeLight.js';
@@ -57,6 +57,17 @@ test('standing still, one is in the sun between the terrain sunrise and sunset',
   const { lights } = traceSunlight(land, { startAt: '2027-03-20T00:00:00+01:00', stops });
   assertNear(lights.indexOf('sun'), clock.minutesAt(rise.atMs), 1);
   assertNear(lights.lastIndexOf('sun'), clock.minutesAt(set.atMs), 1);
+});
+
+test('a path through a wood is under trees, however high the sun', () => {
+  const land = madeUpLand(
+    () => 500,
+    (_east, north) => (north > 0 ? COVER.forest : COVER.open),
+  );
+  const stops = [46.99, 47.01].map((lat) => ({ lat, lon: 11, afterS: 0 }));
+  const lightsAt = (time) => traceSunlight(land, { startAt: `2027-06-21T${time}Z`, stops }).lights;
+  assert.deepEqual(lightsAt('11:00'), ['sun', 'trees']);
+  assert.deepEqual(lightsAt('23:00'), ['dark', 'dark']);
 });
 
 test('a plan made by day starts now, and one made in the dark starts in the morning', () => {

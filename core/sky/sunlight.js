@@ -1,10 +1,11 @@
+import { COVER, coverAt } from '../terrain/land.js';
 import { ridgeToward } from './horizon.js';
 import { DARK_BELOW_DEG, PLAIN_HORIZON_DEG, skyPointOf } from './paths.js';
 import { seaHorizonDeg } from './skyline.js';
 
 /**
- * @typedef {'sun' | 'shade' | 'daylight' | 'twilight' | 'dark'} Light In `daylight` the sun is up,
- *   and the terrain that may hide it is unknown.
+ * @typedef {'sun' | 'trees' | 'shade' | 'daylight' | 'twilight' | 'dark'} Light `trees` is within a
+ *   wood that the sun shines on. In `daylight` it is up, and the terrain that may hide it is unknown.
  * @typedef {{startAt: string, stops: {lat: number, lon: number, afterS: number}[]}} SunlightRequest
  */
 
@@ -15,7 +16,9 @@ function lightAt(land, place, atMs) {
   const ridge = ridgeToward(land, place, azimuth);
   if (ridge.altitudeDeg === null) return ifUp('daylight');
   const lowestDeg = seaHorizonDeg(land.terrain.heightAt(place.lon, place.lat));
-  if (altitudeDeg <= Math.max(ridge.altitudeDeg, lowestDeg)) return ifUp('shade');
+  if (altitudeDeg <= Math.max(ridge.bareAltitudeDeg, lowestDeg)) return ifUp('shade');
+  if (coverAt(land, place) === COVER.forest) return ifUp('trees');
+  if (altitudeDeg <= ridge.altitudeDeg) return ifUp('shade');
   return ridge.isPartial ? ifUp('daylight') : 'sun';
 }
 

@@ -13,6 +13,12 @@ export const COVER = { unknown: 0, open: 1, forest: 2 };
 /** @type {Land} */
 export const UNKNOWN_LAND = { terrain: createTerrain(null), cover: null };
 
+/** The cover at the sample nearest to a place, which must lie on the terrain. */
+export function coverAt({ terrain: { grid }, cover }, { lat, lon }) {
+  const column = Math.round((lon - grid.west) * grid.samplesPerDegree);
+  return cover[Math.round((grid.north - lat) * grid.samplesPerDegree) * grid.columns + column];
+}
+
 /** @type {(land: Land, bbox: import('../geo/bbox.js').Bbox) => Land} A copy of the part in a box. */
 export function cutLand({ terrain: { grid }, cover }, [west, south, east, north]) {
   if (!grid) return UNKNOWN_LAND;

@@ -14,6 +14,7 @@ import StartDialog from './StartDialog';
 const STEP_MS = 30 * MINUTE_MS;
 const LIGHT_NAMES = {
   sun: 'Sun',
+  trees: 'Under trees',
   shade: 'Shade',
   daylight: 'Daylight',
   twilight: 'Twilight',
