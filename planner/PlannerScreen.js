@@ -55,17 +55,18 @@ export default function PlannerScreen({ navigation }) {
     placing.place(place);
   }
 
-  function handleTap(place) {
+  const handlePressWith = (action) => (place) => {
     if (isPickingLayers) setIsPickingLayers(false);
-    else placing.tap(place, mapRef.current.camera().zoom);
-  }
+    else action(place, mapRef.current.camera().zoom);
+  };
 
   return (
     <MapStage>
       <OutdoorMap
         {...view}
         covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: PEEK_HEIGHT }}
-        onPress={handleTap}
+        onPress={handlePressWith(placing.tap)}
+        onLongPress={handlePressWith(placing.hold)}
       >
         {plan.route && <PlannedLineLayer route={plan.route} />}
         <PoiLayer onPress={placing.place} />

@@ -9,6 +9,8 @@ import { noise } from '../../tests/support/simulatedFixes.mjs';
 
 const TICK_MS = 100;
 const NOISE_MEMORY_S = 60;
+/** When the computer wakes or its clock is set, the fixes of longer ago than this are left out. */
+const CATCH_UP_MS = 600_000;
 
 function placeBetween(from, to, share) {
   const [lon, lat, ele] = [0, 1, 2].map((axis) => from[axis] + (to[axis] - from[axis]) * share);
@@ -69,6 +71,7 @@ export function createWalker(gps) {
     let { place, clockAheadMs } = gps.getState();
     const wasBusy = Boolean(outing);
     if (wasBusy) clockAheadMs += TICK_MS * (store.getState().timeFactor - 1);
+    lastFixMs = Math.max(lastFixMs, Date.now() + clockAheadMs - CATCH_UP_MS);
     const fixes = [];
     while (lastFixMs + 1000 <= Date.now() + clockAheadMs) {
       lastFixMs += 1000;

@@ -1,3 +1,4 @@
+import { placeGapM } from '@tarnway/core/geo/distance';
 import { indexLine } from '@tarnway/core/geo/lineIndex';
 import { metresPerPoint } from '@tarnway/core/geo/mercator';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 
 /** A tap this many screen points from the line counts as a tap on it. */
 const LINE_REACH = 10;
+const WAYPOINT_REACH = 32;
 
 function legTapped(route, place, zoom) {
   if (!route?.legs) return -1;
@@ -30,17 +32,25 @@ export default function usePlacing(draft, plan) {
     setDeclared(null);
   }
 
+  function tap(tapped, zoom) {
+    const leg = intent || plan.isRouting ? -1 : legTapped(plan.route, tapped, zoom);
+    if (leg < 0) place(tapped);
+    else planner.add(tapped, leg + 1);
+  }
+
+  /** A slow tap, as with gloves on, is still a tap. But on a waypoint it begins a drag. */
+  function hold(held, zoom) {
+    const reachM = WAYPOINT_REACH * metresPerPoint(held.lat, zoom);
+    if (draft.waypoints.every((waypoint) => placeGapM(waypoint, held) > reachM)) tap(held, zoom);
+  }
+
   return {
     intent,
     place,
+    tap,
+    hold,
     startMove: declare('move'),
     startInsert: declare('add'),
     cancel: () => setDeclared(null),
-
-    tap(tapped, zoom) {
-      const leg = intent || plan.isRouting ? -1 : legTapped(plan.route, tapped, zoom);
-      if (leg < 0) place(tapped);
-      else planner.add(tapped, leg + 1);
-    },
   };
 }
