@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { measureRoute } from '@tarnway/core/figures/routeFigures';
-import { distancesAlong } from '@tarnway/core/geo/distance';
-import { encodeGraph } from '@tarnway/core/routing/graphFile';
-import { openAreaRouter } from '@tarnway/core/routing/openAreaRouter';
-import { STEP_TYPES, SURFACES, WARNING_KINDS, WAY_TYPES } from '@tarnway/core/routing/routeAnswer';
-import { DEFAULT_OPTIONS } from '@tarnway/core/routing/routeRequest';
 import { assertNear } from '../../tests/support/assertNear.mjs';
+import { assertWellFormed } from '../../tests/support/routeChecks.mjs';
 import { inMetres, MAP_BBOX, waypointsAt } from '../../tests/support/routingMap.mjs';
-import { withoutSampleData } from '../../tests/support/sampleData.mjs';
-import { sampleGraph } from '../../tests/support/sampleGraph.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 import { MOST_WAITING_TASKS } from './createRoutingService.js';
 
@@ -24,42 +18,6 @@ const server = await serveTestRegion({
 after(server.close);
 
 const plan = async (request) => (await server.post('/route', request)).json();
-const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
-const assertAmong = (values, known) =>
-  assert.deepEqual(
-    values.filter((one) => !known.includes(one)),
-    [],
-  );
-
-/** What holds for every answer. */
-function assertWellFormed(route) {
-  const { geometry, legs, steps, warnings, surfaces, wayTypes } = route;
-  const distances = distancesAlong(geometry);
-  assert.ok(distances.every((atM, i) => i === 0 || atM - distances[i - 1] <= 30));
-  assert.ok(geometry.every((point) => Number.isFinite(point[2])));
-
-  const joints = [0, ...legs.map((leg) => leg.endIndex)];
-  assert.deepEqual([...legs.map((leg) => leg.startIndex), geometry.length - 1], joints);
-  for (const figure of ['distanceM', 'ascentM', 'descentM', 'estTimeS']) {
-    assertNear(total(legs.map((leg) => leg[figure])), route[figure], 1e-6);
-  }
-  for (const metres of [surfaces, wayTypes]) {
-    assertNear(total(Object.values(metres)), route.distanceM, 1e-6);
-  }
-  for (const { index, atM } of [...steps, ...warnings]) assertNear(atM, distances[index], 1e-6);
-
-  assertAmong(
-    steps.map((step) => step.type),
-    STEP_TYPES,
-  );
-  assertAmong(
-    warnings.map((warning) => warning.kind),
-    WARNING_KINDS,
-  );
-  assertAmong(Object.keys(surfaces), SURFACES);
-  assertAmong(Object.keys(wayTypes), WAY_TYPES);
-}
-
 test('routed, straight and unrouted legs make one line, which the app measures the same', async () => {
   const waypoints = waypointsAt('0,10 1500,10 2000,400 3000,0 3000,4000');
   waypoints[2].straight = true;
@@ -131,24 +89,4 @@ test('a bad request is refused with its cause', async () => {
     assert.equal(response.status, 400);
     assert.match((await response.json()).error.message, cause);
   }
-});
-
-test('on Liechtenstein', { skip: withoutSampleData }, async (t) => {
-  const { graph, terrain } = await sampleGraph('liechtenstein');
-  const planThere = await openAreaRouter(encodeGraph(graph), terrain);
-  const malbun = { lat: 47.1027, lon: 9.6083 };
-  const pfaelzerhuette = { lat: 47.0713, lon: 9.6133 };
-  const vaduz = { lat: 47.1392, lon: 9.5227 };
-
-  await t.test('the hike from Malbun to the Pfälzerhütte follows trails', async () => {
-    const route = await planThere({ activity: 'hike', waypoints: [malbun, pfaelzerhuette] });
-    assertNear(route.distanceM, 5600, 400);
-    assert.ok(route.wayTypes.path + route.wayTypes.track > 0.8 * route.distanceM);
-  });
-
-  await t.test('every activity gets a well-formed answer', async () => {
-    for (const activity of Object.keys(DEFAULT_OPTIONS)) {
-      assertWellFormed(await planThere({ activity, waypoints: [vaduz, malbun, pfaelzerhuette] }));
-    }
-  });
 });
