@@ -29,6 +29,7 @@ import { ONE_TURN_M, stepsFromShape, turnAt } from './stepsFromShape.js';
  * @property {ReturnType<typeof indexLine>} index
  * @property {number} lengthM
  * @property {number} timeS
+ * @property {{distances: number[], leftS: number[]} | undefined} timetable A drive's time left.
  * @property {Step[]} steps In order. The last is `arrive`.
  * @property {Hazard[]} hazards In order. They may be replaced on the way.
  */
@@ -79,16 +80,24 @@ function orderSteps(steps, line, distances) {
   return [...ordered, { type: 'arrive', atM: distances.at(-1) }];
 }
 
+const timesOf = ({ activity, estTimeS, climbTimeS, timesLeft }, lengthM, ascentM) => ({
+  timeS: (estTimeS ?? estimateTimeS(activity, lengthM, ascentM)) + (climbTimeS ?? 0),
+  timetable: timesLeft && {
+    distances: [...timesLeft.map(({ atM }) => atM), lengthM],
+    leftS: [...timesLeft.map(({ leftS }) => leftS), 0],
+  },
+});
+
 /**
  * A job that makes the Course of a route with two or more points. A route with no `steps` gets
  * them from its shape, beside any `stops`, which are the steps of its waypoints.
  */
-export function* prepareCourse({ activity, geometry, steps, stops = [], estTimeS, climbTimeS }) {
+export function* prepareCourse(route) {
+  const { activity, geometry, steps, stops = [] } = route;
   const { line, distances, ascents } = yield* asStage(measureThinned(geometry), 0, 0.7);
   const turns = steps ?? (yield* asStage(stepsFromShape(line, distances), 0.7, 1));
   const isClearOfStops = (turn) => stops.every(({ atM }) => Math.abs(atM - turn.atM) > ONE_TURN_M);
   const lengthM = distances.at(-1);
-  const movingS = estTimeS ?? estimateTimeS(activity, lengthM, ascents?.at(-1) ?? 0);
   return {
     activity,
     line,
@@ -96,7 +105,7 @@ export function* prepareCourse({ activity, geometry, steps, stops = [], estTimeS
     ascents,
     index: indexLine(line),
     lengthM,
-    timeS: movingS + (climbTimeS ?? 0),
+    ...timesOf(route, lengthM, ascents?.at(-1) ?? 0),
     steps: orderSteps([...turns.filter(isClearOfStops), ...stops], line, distances),
     hazards: [],
   };
@@ -134,14 +143,19 @@ export function bearingAlongDeg(course, fromM, toM) {
   return bearingDeg(from.lon, from.lat, to.lon, to.lat);
 }
 
+function timeLeftS({ activity, ascents, lengthM, timeS, timetable }, atM, ascentLeftM) {
+  if (timetable) return valueAt(timetable, atM, (i) => timetable.leftS[i]);
+  const shareLeft =
+    estimateTimeS(activity, lengthM - atM, ascentLeftM ?? 0) /
+    estimateTimeS(activity, lengthM, ascents?.at(-1) ?? 0);
+  return timeS * shareLeft || 0;
+}
+
 /** What is left from a distance on. The climb is null without heights. */
 export function leftFrom(course, atM) {
-  const { activity, ascents, lengthM, timeS } = course;
-  const ascentM = ascents?.at(-1) ?? 0;
-  const remainingM = lengthM - atM;
-  const ascentLeftM = ascents && Math.max(ascentM - valueAt(course, atM, (i) => ascents[i]), 0);
-  const shareLeft =
-    estimateTimeS(activity, remainingM, ascentLeftM ?? 0) /
-    estimateTimeS(activity, lengthM, ascentM);
-  return { remainingM, ascentLeftM, remainingS: timeS * shareLeft || 0 };
+  const { ascents, lengthM } = course;
+  const ascentLeftM =
+    ascents && Math.max(ascents.at(-1) - valueAt(course, atM, (i) => ascents[i]), 0);
+  const remainingS = timeLeftS(course, atM, ascentLeftM);
+  return { remainingM: lengthM - atM, ascentLeftM, remainingS };
 }

@@ -1,7 +1,8 @@
 import { stepIndexAfter } from './course.js';
 import { atTurnWithinM } from './doubt.js';
 
-const TURN_LEAD_S = 6;
+/** Where fixes are rare, a turn is called at the last one before it. */
+const TURN_LEAD_S = { least: 6, most: 15 };
 
 /** How far ahead the other cues come: so many seconds of travel, and at least so many metres. */
 const LEADS = {
@@ -24,12 +25,13 @@ function turnEvent({ steps }, index, speedMs, inM) {
   return { type: 'turn', step, inM, after: isChained ? following : null };
 }
 
-function cueTurn(course, { atM, speedMs, fix }, called) {
+function cueTurn(course, { atM, speedMs, fix }, called, fixEveryS) {
   const index = Math.max(called.turn + 1, stepIndexAfter(course, atM - atTurnWithinM(fix)));
   const { type, atM: stepM } = course.steps[index];
   const inM = stepM - atM;
   if (atM < course.steps[index - 1]?.atM) return null;
-  if (inM <= Math.max(TURN_LEAD_S * speedMs, atTurnWithinM(fix)) && type !== 'arrive') {
+  const leadS = Math.min(Math.max(fixEveryS, TURN_LEAD_S.least), TURN_LEAD_S.most);
+  if (inM <= Math.max(leadS * speedMs, atTurnWithinM(fix)) && type !== 'arrive') {
     return { event: turnEvent(course, index, speedMs, 0), turn: index, early: index };
   }
   const isDue = inM <= leadM('early', speedMs) && inM >= leadM('chained', speedMs);
@@ -46,11 +48,11 @@ export function calledBefore(course, atM) {
 }
 
 /** The turn and the hazards that are due, and the progress with them noted as called. */
-export function giveCues(course, progress) {
+export function giveCues(course, progress, fixEveryS = 1) {
   const { atM, speedMs, warnedIds } = progress;
   const hasGoneBack = atM < progress.called.atM - CALL_AGAIN_M;
   let called = hasGoneBack ? calledBefore(course, atM) : progress.called;
-  const cue = cueTurn(course, progress, called);
+  const cue = cueTurn(course, progress, called, fixEveryS);
   if (cue) called = { turn: cue.turn, early: cue.early, atM };
 
   const horizonM = atM + leadM('hazard', speedMs);

@@ -80,3 +80,7 @@ test('every step that the router gives on the way has words', () => {
     assert.doesNotMatch(stepText({ type, exit: 1, number: 2, name: 'Way' }), /undefined/);
   }
 });
+
+test('a slip road leads towards the places on its sign, not onto them', () => {
+  assert.equal(stepText({ type: 'keepRight', name: 'towards Chur' }), 'Keep right towards Chur');
+});

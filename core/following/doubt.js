@@ -11,9 +11,6 @@ export const OFF_ROUTE_M = 40;
 
 const accuracyOf = (fix) => fix.accuracyM ?? UNKNOWN_ACCURACY_M;
 
-/** How far from the line a fix must lie to show that the user is off it. */
-export const offRouteFromM = (fix) => Math.max(OFF_ROUTE_M, 3 * accuracyOf(fix));
-
 /** This far to either side of a turn, the user may in truth be at it. */
 export const atTurnWithinM = (fix) => Math.min(Math.max(2.8 * accuracyOf(fix), 20), 45);
 

@@ -3,10 +3,16 @@ import { placeAlong } from './course.js';
 import { atEndWithinM, OFF_ROUTE_M } from './doubt.js';
 
 const ARRIVAL_WITHIN_S = 2;
-/** Where a line hooks round at its end, it is enough to come closer than usual from farther back. */
+/**
+ * Where a line hooks round at its end, it is enough to come closer than usual from farther back.
+ * And whoever comes to rest near the end is there, though the receiver may have drifted.
+ */
 const HOOK = { alongShare: 3, gapShare: 2 / 3 };
+const AT_REST = { alongShare: 3, gapShare: 1.5, belowMs: 0.3 };
 const FINISH_M = 100;
-/** A round trip is not over until this much of it was followed. */
+/** By way of the end, a stride may be this much longer than straight on. That allows a right angle. */
+const PASSING = { detourShare: 1.5, longestM: 500 };
+/** A round trip that was joined on the way is not over until this much of it was followed. */
 const ROUND_TRIP = { endsWithinM: 80, leastShare: 0.25, enoughM: 1000 };
 
 const isTiny = ({ lengthM }) => lengthM <= 2 * FINISH_M;
@@ -23,20 +29,37 @@ export function spotToJoin(course, place, spots) {
   return other ?? { atM: 0, gapM: placeGapM(place, placeAlong(course, 0)) };
 }
 
+export const isAtStart = (atM, fix) => atM <= 2 * atEndWithinM(fix);
+
 export function isAtEnd(course, { atM, speedMs, fix, place, called }) {
   const leftM = course.lengthM - atM;
   const withinM = atEndWithinM(fix);
   if (leftM <= Math.max(withinM, ARRIVAL_WITHIN_S * speedMs)) return true;
   const isPastLastTurn = called.turn >= course.steps.length - 2;
+  const { alongShare, gapShare } = Math.abs(speedMs) < AT_REST.belowMs ? AT_REST : HOOK;
   return (
     isPastLastTurn &&
-    leftM <= HOOK.alongShare * withinM &&
-    placeGapM(place, endOf(course)) <= HOOK.gapShare * withinM
+    leftM <= alongShare * withinM &&
+    placeGapM(place, endOf(course)) <= Math.min(gapShare * withinM, OFF_ROUTE_M)
+  );
+}
+
+/** With fixes far apart, the end can lie between two of them. */
+export function hasPassedEnd(course, { status, atM }, { place, movedM, reachM }) {
+  const leftM = course.lengthM - atM;
+  return (
+    status === 'following' &&
+    leftM <= Math.min(movedM, reachM, PASSING.longestM) &&
+    leftM + placeGapM(place, endOf(course)) <= PASSING.detourShare * movedM
   );
 }
 
 /** Whoever comes to the start of a round trip along its last stretch has not finished it. */
-export const isYetToSetOff = (course, { followedM }) =>
-  !isTiny(course) &&
-  followedM < Math.min(course.lengthM * ROUND_TRIP.leastShare, ROUND_TRIP.enoughM) &&
-  placeGapM(placeAlong(course, 0), endOf(course)) <= ROUND_TRIP.endsWithinM;
+export function isYetToSetOff(course, { followedM, wasAtStart }) {
+  const enoughM = wasAtStart ? 2 * FINISH_M : ROUND_TRIP.enoughM;
+  return (
+    !isTiny(course) &&
+    followedM < Math.min(course.lengthM * ROUND_TRIP.leastShare, enoughM) &&
+    placeGapM(placeAlong(course, 0), endOf(course)) <= ROUND_TRIP.endsWithinM
+  );
+}

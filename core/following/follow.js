@@ -4,8 +4,15 @@ import { isWeakFix } from '../tracks/fixCleaner.js';
 import { placeAlong } from './course.js';
 import { calledBefore, giveCues, NONE_CALLED } from './cues.js';
 import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
-import { atEndWithinM, OFF_ROUTE_M, offRouteFromM, steadyPlace } from './doubt.js';
-import { isAtEnd, isBeforeStart, isYetToSetOff, spotToJoin } from './ends.js';
+import { OFF_ROUTE_M, steadyPlace } from './doubt.js';
+import {
+  hasPassedEnd,
+  isAtEnd,
+  isAtStart,
+  isBeforeStart,
+  isYetToSetOff,
+  spotToJoin,
+} from './ends.js';
 import { guessAgain } from './guesses.js';
 import { spotsNear } from './spots.js';
 
@@ -23,6 +30,7 @@ import { spotsNear } from './spots.js';
  * @property {{fromM: number, toM: number} | null} leap A jump along the line that may yet turn out
  *   to be a mere crossing of it.
  * @property {number} followedM The distance gone along the line, less the leaps.
+ * @property {boolean} wasAtStart
  * @property {import('./direction.js').Direction} direction
  * @property {number | null} doubtS For how long the fixes have contradicted `status`.
  * @property {{turn: number, early: number, atM: number}} called The last steps that were cued.
@@ -39,8 +47,8 @@ import { spotsNear } from './spots.js';
 
 const OFF_ROUTE_S = 10;
 const SURELY_BACK_M = 25;
-/** One stray fix on each side of a tunnel is not ten seconds off the route. */
-const LONGEST_DOUBT_STEP_S = 5;
+/** One stray fix on each side of a tunnel is not ten seconds off the route. It takes a third. */
+const SILENCE = { longerThanS: 30, countsAsS: 5 };
 const LEAP = { leastM: 200, provenAfterM: 100 };
 const SPEED_MEMORY_S = { reported: 3, derived: 15 };
 
@@ -63,6 +71,7 @@ export const beginFollowing = (course, slackM = null) => ({
   guesses: [{ index: 0, atM: 0, cost: 0 }],
   leap: null,
   followedM: 0,
+  wasAtStart: false,
   direction: forwardsFrom(0),
   doubtS: null,
   called: NONE_CALLED,
@@ -86,19 +95,19 @@ function strideTo(course, { fix: last, place: from, speedMs }, fix) {
   return { place, movedM: placeGapM(from, place), elapsedS, reachM: 2 * likelyM };
 }
 
-function isAway({ status, slackM }, fix, gapM) {
+function isAway({ status, slackM }, gapM) {
   const allowedM = status === 'joining' ? (slackM ?? Infinity) : 0;
-  return gapM > allowedM + offRouteFromM(fix);
+  return gapM > allowedM + OFF_ROUTE_M;
 }
 
-function judgeStatus(progress, fix, gapM, { elapsedS }) {
+function judgeStatus(progress, gapM, { elapsedS }) {
   const { status } = progress;
   const isOff = status === 'offRoute';
   if (gapM <= (isOff ? SURELY_BACK_M : OFF_ROUTE_M)) return { status: 'following', doubtS: null };
-  const isInDoubt = isOff ? gapM <= OFF_ROUTE_M : isAway(progress, fix, gapM);
+  const isInDoubt = isOff ? gapM <= OFF_ROUTE_M : isAway(progress, gapM);
   if (!isInDoubt) return { status, doubtS: null };
-  const doubtS =
-    progress.doubtS === null ? 0 : progress.doubtS + Math.min(elapsedS, LONGEST_DOUBT_STEP_S);
+  const countedS = elapsedS > SILENCE.longerThanS ? SILENCE.countsAsS : elapsedS;
+  const doubtS = progress.doubtS === null ? 0 : progress.doubtS + countedS;
   if (doubtS < OFF_ROUTE_S) return { status, doubtS };
   return { status: isOff ? 'following' : 'offRoute', doubtS: null };
 }
@@ -125,6 +134,7 @@ function moveAlong(progress, spots, stride, lastStatus) {
     atM,
     leap: leap && atM < leap.toM + LEAP.provenAfterM ? leap : null,
     followedM: progress.followedM + alongM,
+    wasAtStart: progress.wasAtStart || isAtStart(atM, progress.fix),
     direction: isOnward ? directionAt(progress.direction, atM) : forwardsFrom(atM),
     speedMs: speedAfter(progress, alongM, stride),
   };
@@ -141,19 +151,19 @@ function whileAway(course, before, progress) {
 
 function whileOnLine(course, before, progress) {
   if (before.status !== 'following') {
-    const isAtStart = progress.atM <= 2 * atEndWithinM(progress.fix);
-    const called = isAtStart ? NONE_CALLED : calledBefore(course, progress.atM);
+    const { atM, fix } = progress;
+    const called = isAtStart(atM, fix) ? NONE_CALLED : calledBefore(course, atM);
     const cued = giveCues(course, { ...progress, called });
     const type = before.status === 'joining' ? 'started' : 'backOnRoute';
     return { ...cued, events: [{ type }, ...cued.events] };
   }
-  if (!isBackwards(progress.direction)) return giveCues(course, progress);
+  const fixEveryS = (progress.fix.timeMs - before.fix.timeMs) / 1000;
+  if (!isBackwards(progress.direction)) return giveCues(course, progress, fixEveryS);
   const isNews = isWrongWay(progress.direction) && !isWrongWay(before.direction);
   return { progress, events: isNews ? [{ type: 'wrongWay' }] : [] };
 }
 
-function afterMoving(course, before, progress) {
-  if (!isAtEnd(course, progress)) return whileOnLine(course, before, progress);
+function atEnd(course, before, progress) {
   if (isYetToSetOff(course, progress)) {
     const { status, fix, place } = progress;
     return whileOnLine(course, before, { ...beginFollowing(course), status, fix, place });
@@ -186,10 +196,12 @@ export function follow(course, before, fix) {
   const spotsAround = (centre) => spotsNear(course, centre, before.guesses[0].index);
   const spots = spotsAround(fix);
   const { gapM, atM: nearestM } = isBeforeStart(before) ? spotToJoin(course, fix, spots) : spots[0];
-  const progress = { ...before, ...judgeStatus(before, fix, gapM, stride), fix, place, nearestM };
+  const progress = { ...before, ...judgeStatus(before, gapM, stride), fix, place, nearestM };
   if (progress.status !== 'following') return whileAway(course, before, progress);
+  if (hasPassedEnd(course, before, stride)) return atEnd(course, before, progress);
   if (gapM > OFF_ROUTE_M) return { progress, events: [] };
 
   const steadySpots = place === fix ? spots : spotsAround(place);
-  return afterMoving(course, before, moveAlong(progress, steadySpots, stride, before.status));
+  const moved = moveAlong(progress, steadySpots, stride, before.status);
+  return (isAtEnd(course, moved) ? atEnd : whileOnLine)(course, before, moved);
 }

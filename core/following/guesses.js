@@ -24,7 +24,7 @@ const SKIP = { fullM: 180, fullCost: 100, growth: 1.7, costOfLength: 10 };
 /** The share of its cost that a skip keeps when there was time to go all the way round. */
 const WITHIN_REACH_SHARE = 0.3;
 /** Each metre forwards earns this and each one backwards costs it, which tells two legs apart. */
-const DIRECTION = { costPerM: 0.5, longestM: 50 };
+const DIRECTION = { costPerM: 0.5, longestM: 150 };
 
 function moveCost(alongM, { movedM, reachM }) {
   const lengthM = Math.abs(alongM);
@@ -49,11 +49,12 @@ function moveCost(alongM, { movedM, reachM }) {
 export function guessAgain(guesses, spots, stride) {
   // At rest a receiver repeats its error, which must not add up to evidence.
   const weight = Math.min(stride.elapsedS, stride.movedM, LONGEST_WEIGHED_S);
+  const mostEarned = Math.min(stride.movedM, DIRECTION.longestM) * DIRECTION.costPerM;
   const next = [];
   for (const { index, atM, gapM } of spots) {
     if (gapM > GUESS_WITHIN_M) break;
     let cost = Infinity;
-    for (let i = 0; i < guesses.length && guesses[i].cost - DIRECTION.longestM < cost; i++) {
+    for (let i = 0; i < guesses.length && guesses[i].cost - mostEarned < cost; i++) {
       cost = Math.min(cost, guesses[i].cost + moveCost(atM - guesses[i].atM, stride));
     }
     next.push({ index, atM, cost: cost + weight * (gapM / USUAL_GAP_M) ** 2 });

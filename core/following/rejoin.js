@@ -102,7 +102,7 @@ export function withDetour(route, course, progress, detour) {
   const meeting = findMeeting(course, progress, detour);
   const { detourM, lineM, gapM } = meeting;
   const detourCourse = finishJob(prepareCourse({ ...detour, activity: route.activity }));
-  const detourS = detourCourse.timeS - leftFrom(detourCourse, detourM).remainingS;
+  const addedS = leftFrom(course, lineM).remainingS - leftFrom(detourCourse, detourM).remainingS;
   const onDetour = (items) => items.filter(({ atM }) => atM < detourM);
   const onRest = (items) =>
     items
@@ -115,14 +115,18 @@ export function withDetour(route, course, progress, detour) {
   const isStillAhead = ({ type, atM }) => type === 'waypoint' || atM > lineM + 1;
   const asNowReached = (step) => (step.atM > lineM + 1 ? step : { ...step, turn: null });
 
-  const { name, activity, options, waypoints, warnings = [], supplies } = route;
+  const { name, activity, options, waypoints, warnings = [], timesLeft = [], supplies } = route;
   return {
     name,
     activity,
     options,
     waypoints,
     ...joinLines(route, course, detour, meeting),
-    estTimeS: detourS + leftFrom(course, lineM).remainingS,
+    estTimeS: detourCourse.timeS + addedS,
+    timesLeft: detour.timesLeft && [
+      ...onDetour(detour.timesLeft).map(({ atM, leftS }) => ({ atM, leftS: leftS + addedS })),
+      ...onRest([{ atM: lineM, leftS: leftFrom(course, lineM).remainingS }, ...timesLeft]),
+    ],
     steps: [
       ...onDetour(detour.steps),
       ...turnOntoLine(course, detourCourse, meeting),

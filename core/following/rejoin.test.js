@@ -11,6 +11,7 @@ import {
 import { placeAt } from '../../tests/support/simulatedFixes.mjs';
 import { placeGapM } from '../geo/distance.js';
 import { finishJob } from '../jobs/runInSlices.js';
+import { leftFrom } from './course.js';
 import { detourRequest, withDetour } from './rejoin.js';
 import { reverseRoute } from './reverseRoute.js';
 import { stepText } from './words.js';
@@ -72,6 +73,21 @@ test('a detour that meets the line further on does not lead back along it', () =
   const detour = answerThrough('300,-80 700,-80 700,0 450,0');
   const route = withDetour(...strayed('0,0 300,0 300,-80'), detour);
   assert.deepEqual(listSteps(route).slice(0, 2), ['480 Turn right', '780 Pass waypoint 2']);
+});
+
+test('a drive keeps the time of each road, on a detour and after it', () => {
+  const drive = (corners, ...times) => ({
+    ...answerThrough(corners),
+    activity: 'car',
+    estTimeS: times[0].leftS,
+    timesLeft: times,
+  });
+  const route = drive('0,0 3000,0', { atM: 0, leftS: 330 }, { atM: 2000, leftS: 30 });
+  route.steps = [{ type: 'waypoint', atM: 1000 }];
+  const detour = drive('300,-80 1000,-80 1000,0', { atM: 0, leftS: 78 });
+  const course = courseOf(withDetour(...strayed('0,0 300,0 300,-80', route), detour));
+  const leftS = (atM) => Math.round(leftFrom(course, atM).remainingS);
+  assert.deepEqual([0, 780, 1780, 2280].map(leftS), [258, 180, 30, 15]);
 });
 
 test('a gap between the last way and the line is marked unrouted', () => {

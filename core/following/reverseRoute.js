@@ -3,6 +3,10 @@ import { measureRouteJob } from '../figures/routeFigures.js';
 /** These hold in one direction only. */
 const ONE_WAY_WARNINGS = ['climb', 'upstream'];
 
+/** `straight` is about the leg that arrives at a waypoint, so it moves to that leg's other end. */
+export const reverseWaypoints = (waypoints) =>
+  waypoints.map((waypoint, i) => ({ ...waypoint, straight: waypoints[i + 1]?.straight })).reverse();
+
 /**
  * A job that turns a route round. Junctions look different from the other side, so only its stops
  * are kept, and its turns will come from its shape.
@@ -29,7 +33,7 @@ export function* reverseRoute(route) {
     options,
     geometry,
     ...figures,
-    waypoints: [...waypoints].reverse(),
+    waypoints: reverseWaypoints(waypoints),
     legs: legs?.map(mirroredLeg).reverse(),
     stops: mirrored(steps?.filter(({ type }) => type === 'waypoint'))?.map(({ type, atM }) => ({
       type,

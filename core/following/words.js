@@ -1,3 +1,5 @@
+import { TOWARDS } from '../routing/routeAnswer.js';
+
 const INSTRUCTIONS = {
   straight: 'Go straight on',
   keepLeft: 'Keep left',
@@ -63,9 +65,11 @@ export function instructionText({ type, exit, number, turn }) {
 }
 
 /** Such as "Turn left onto Mill Lane". */
-export const stepText = (step) =>
-  instructionText(step) +
-  (step.name ? `${LINKS[step.turn ?? step.type] ?? ' onto '}${step.name}` : '');
+export function stepText(step) {
+  if (!step.name) return instructionText(step);
+  const link = step.name.startsWith(TOWARDS) ? ' ' : (LINKS[step.turn ?? step.type] ?? ' onto ');
+  return instructionText(step) + link + step.name;
+}
 
 const whereTheRouteIs = ({ wayBack }, say) =>
   `The ${wayBack.goal} is ${say(wayBack.distanceM)} to the ${compassText(wayBack.directionDeg)}.`;

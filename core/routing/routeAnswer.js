@@ -10,6 +10,8 @@
  * @property {number} estTimeS
  * @property {number} climbTimeS On skis, the time spent climbing without a lift, which comes on top
  *   of `estTimeS`. Otherwise 0.
+ * @property {{atM: number, leftS: number}[]} [timesLeft] By car, the time still to drive from the
+ *   start and from each place where the speed changes.
  * @property {RouteLeg[]} legs One for each pair of waypoints. Their figures add up to the totals.
  * @property {RouteStep[]} steps In order, from `depart` to `arrive`.
  * @property {RouteWarning[]} warnings In order along the route.
@@ -35,7 +37,7 @@
  * @property {number} index
  * @property {number} atM
  * @property {string} type One of STEP_TYPES.
- * @property {string} [name] The way that the step leads onto.
+ * @property {string} [name] The way that the step leads onto, or TOWARDS and the places on its sign.
  * @property {number} [exit] Which exit of a roundabout to take, counted from 1.
  *
  * @typedef {object} RouteWarning
@@ -56,6 +58,8 @@ export const GRADE_NAMES = {
   piste: { 1: 'Novice', 2: 'Easy', 3: 'Intermediate', 4: 'Advanced', 5: 'Expert', 6: 'Freeride' },
   whitewater: { 1: 'WW I', 2: 'WW II', 3: 'WW III', 4: 'WW IV', 5: 'WW V', 6: 'WW VI' },
 };
+
+export const TOWARDS = 'towards ';
 
 export const STEP_TYPES = [
   'depart',

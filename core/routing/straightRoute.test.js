@@ -19,7 +19,7 @@ test("the answer has the shape of the router's", async () => {
   const { plan } = await routingMap((map) => map.way(POINTS, 'highway=residential'));
   const shapeOf = (route) => [Object.keys(route).sort(), route.steps.map((step) => step.type)];
   assert.deepEqual(
-    shapeOf(straightRoute('car', waypointsAt(POINTS))),
-    shapeOf(plan('car', POINTS)),
+    shapeOf(straightRoute('hike', waypointsAt(POINTS))),
+    shapeOf(plan('hike', POINTS)),
   );
 });

@@ -65,7 +65,7 @@ const CASES = {
     ways: { '0,0 0,900': 'motorway', '0,0 100,600': 'motorway_link destination=Vaduz;Sevelen' },
     activity: 'car',
     to: '100,600',
-    expected: ['keepRight Vaduz, Sevelen'],
+    expected: ['keepRight towards Vaduz, Sevelen'],
   },
 };
 

@@ -19,13 +19,37 @@ function shareOut(wholeM, partsM) {
   );
 }
 
-function drivingTimeS({ graph, profile }, stretches, distances) {
-  return sum(stretches, ({ lane, way, startIndex, endIndex, isFromJunction }) => {
+/** A leg of a drive, in parts that each have one speed. A part's time includes its waits. */
+function drivenParts({ graph, profile, activity }, leg, distances) {
+  const lengthOf = ({ startIndex, endIndex }) => distances[endIndex] - distances[startIndex];
+  if (leg.stretches.length === 0) {
+    return [{ atM: distances[leg.startIndex], timeS: estimateTimeS(activity, lengthOf(leg), 0) }];
+  }
+  const parts = [];
+  for (const stretch of leg.stretches) {
+    const { lane, way, startIndex, isFromJunction } = stretch;
     const { kind } = hurdleAt(graph, graph.laneOrigins[lane]);
     const waitS = isFromJunction && kind ? (profile.hurdlesM[kind] ?? 0) / METRES_PER_SECOND : 0;
-    const hours = (distances[endIndex] - distances[startIndex]) / 1000 / profile.speedKmh(way);
-    return waitS + hours * 3600;
+    const speedKmh = profile.speedKmh(way);
+    if (speedKmh !== parts.at(-1)?.speedKmh) {
+      parts.push({ atM: distances[startIndex], speedKmh, timeS: 0 });
+    }
+    parts.at(-1).timeS += waitS + (lengthOf(stretch) / 1000 / speedKmh) * 3600;
+  }
+  return parts;
+}
+
+const timeOf = (parts) => sum(parts, ({ timeS }) => timeS);
+
+function timesOfDrive(parts) {
+  const estTimeS = timeOf(parts);
+  let spentS = 0;
+  const timesLeft = parts.map(({ atM, timeS }) => {
+    const leftS = estTimeS - spentS;
+    spentS += timeS;
+    return { atM, leftS };
   });
+  return { estTimeS, timesLeft };
 }
 
 /** On skis, the time to climb everything between the lifts and the pistes. */
@@ -51,20 +75,18 @@ export function measureLegs(setting, { legs, stretches, geometry, distances, who
     return shareOut(whole[figure], partsM);
   });
 
-  const measured = legs.map(({ stretches: followed, ...leg }, i) => {
+  const driven = profile.speedKmh && legs.map((leg) => drivenParts(setting, leg, distances));
+  const measured = legs.map(({ stretches: _, ...leg }, i) => {
     const distanceM = distances[leg.endIndex] - distances[leg.startIndex];
-    const estTimeS =
-      profile.speedKmh && followed.length > 0
-        ? drivingTimeS(setting, followed, distances)
-        : estimateTimeS(activity, distanceM, ascentsM[i]);
+    const estTimeS = driven ? timeOf(driven[i]) : estimateTimeS(activity, distanceM, ascentsM[i]);
     return { ...leg, distanceM, ascentM: ascentsM[i], descentM: descentsM[i], estTimeS };
   });
 
   return {
     ...whole,
-    estTimeS: profile.speedKmh
-      ? sum(measured, (leg) => leg.estTimeS)
-      : estimateTimeS(activity, whole.distanceM, whole.ascentM),
+    ...(driven
+      ? timesOfDrive(driven.flat())
+      : { estTimeS: estimateTimeS(activity, whole.distanceM, whole.ascentM) }),
     climbTimeS: activity === 'ski' ? skiClimbTimeS(geometry, stretches) : 0,
     legs: measured,
   };

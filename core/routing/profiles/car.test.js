@@ -138,3 +138,16 @@ test('a drive that starts within a roundabout counts the first exit that it pass
   });
   assert.deepEqual(directions(plan('car', '15,-15 0,300')), ['roundabout 2']);
 });
+
+test('a drive tells the time left wherever its speed changes', async () => {
+  const { plan } = await routingMap((map) => {
+    map.way('0,0 500,0', 'highway=residential');
+    map.way('500,0 1000,0', 'highway=residential');
+    map.way('1000,0 3000,0', 'highway=trunk');
+  });
+  const { timesLeft, estTimeS } = plan('car', '0,0 3000,0');
+  assert.deepEqual(timesLeft.slice(0, -1), [{ atM: 0, leftS: estTimeS }]);
+  assertNear(timesLeft[1].atM, 1000, 1);
+  assertNear(timesLeft[1].leftS, plan('car', '1000,0 3000,0').estTimeS, 1);
+  assert.ok(timesLeft[1].leftS < estTimeS / 2);
+});

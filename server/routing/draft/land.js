@@ -1,9 +1,11 @@
+import { TOWARDS } from '@tarnway/core/routing/routeAnswer';
 import { HURDLE_KEYS, readHurdle } from '../tags/hurdle.js';
 import { readLandWay } from '../tags/landWay.js';
 import { runsOf } from './Draft.js';
 
 /** A slip road has no name, but the places on its sign serve as one. */
-const nameOf = (tags) => tags.name ?? tags.ref ?? tags.destination?.replaceAll(';', ', ');
+const nameOf = ({ name, ref, destination }) =>
+  name ?? ref ?? (destination && TOWARDS + destination.split(/\s*;\s*/).join(', '));
 
 /** Tags that tell ways apart without changing how they are travelled. */
 const LABEL_KEY = /name|ref|destination|source|wiki|note|date|description/;
