@@ -75,7 +75,7 @@ export default function PlannerScreen({ navigation }) {
           onPress={placing.startMove}
           onMove={planner.move}
         />
-        <PositionLayer />
+        <PositionLayer onPress={placing.place} />
         <ScrubLayer scrubbed={scrubbed} />
       </OutdoorMap>
       <MapChrome bottom={PEEK_HEIGHT}>

@@ -104,6 +104,7 @@ export const ink = {
   /** Along a route and through the year, from bright to dark. */
   lights: {
     sun: '#FFC933',
+    trees: '#5E9E57',
     daylight: '#CFE3F5',
     shade: '#7C9CC9',
     twilight: '#4A4F94',

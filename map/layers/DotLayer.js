@@ -4,11 +4,17 @@ import useMapDriver from '../hooks/useMapDriver';
 import { STACKING } from '../stacking';
 
 /** A dot with a white ring, or nothing without a `place`. */
-export default function DotLayer({ place, color, label, zIndex = STACKING.chosenPin }) {
+export default function DotLayer({ place, color, label, zIndex = STACKING.chosenPin, onPress }) {
   const { Pin } = useMapDriver();
   if (!place) return null;
   return (
-    <Pin place={place} label={label} look={color} zIndex={zIndex}>
+    <Pin
+      place={place}
+      label={label}
+      look={color}
+      zIndex={zIndex}
+      onPress={onPress && (() => onPress(place))}
+    >
       <Dot $color={color} style={floating} />
     </Pin>
   );

@@ -21,14 +21,20 @@ function circleAround({ lat, lon, accuracyM }) {
   });
 }
 
-export default function PositionLayer({ zIndex = STACKING.positionPin }) {
+export default function PositionLayer({ zIndex = STACKING.positionPin, onPress }) {
   const { Area } = useMapDriver();
   const fix = useLivePosition();
   const circle = useMemo(() => fix?.accuracyM > SURE_WITHIN_M && circleAround(fix), [fix]);
   return (
     <>
       {circle && <Area outline={circle} fillColor={ink.positionHalo} zIndex={STACKING.accuracy} />}
-      <DotLayer place={fix} color={ink.position} label="Your position" zIndex={zIndex} />
+      <DotLayer
+        place={fix}
+        color={ink.position}
+        label="Your position"
+        zIndex={zIndex}
+        onPress={onPress}
+      />
     </>
   );
 }
