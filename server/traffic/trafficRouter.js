@@ -34,7 +34,11 @@ function corridorAlong(line) {
     segments.add(...growBbox(bboxOfLine([line[i - 1], line[i]]), 2 * COARSE_ROUTE.toleranceM));
   }
   segments.finish();
-  return (bbox) => segments.search(...bbox).length > 0;
+  // A search for the box would list every segment there, where the nearest one is enough.
+  return ([west, south, east, north]) => {
+    const reach = Math.hypot(east - west, north - south) / 2;
+    return segments.neighbors((west + east) / 2, (south + north) / 2, 1, reach).length > 0;
+  };
 }
 
 /**
