@@ -7,6 +7,8 @@ const AVERAGING = { fromDetourM: 0.015, secondsPerM: 25, longestS: 12 };
 /** No usable fix is wrong by more than this. */
 const SURE_STEP_M = 30;
 
+export const secondsBetween = (from, to) => (to.timeMs - from.timeMs) / 1000;
+
 export const median = (values) => Float64Array.from(values).sort()[(values.length - 1) >> 1];
 
 /** How much longer the way gets by passing through `via`. It is 0 along a straight line. */
@@ -16,7 +18,7 @@ export const detourM = (from, via, to) =>
 /** A corner makes one detour and jitter makes one at every fix, so the median tells them apart. */
 function averagingS(fixes) {
   if (fixes.length < FIXES_JUDGED / 3) return 0;
-  const spanS = (fixes.at(-1).timeMs - fixes[0].timeMs) / 1000;
+  const spanS = secondsBetween(fixes[0], fixes.at(-1));
   const isDense = spanS <= DENSE_WALK.longestStepS * (fixes.length - 1);
   if (!isDense || placeGapM(fixes[0], fixes.at(-1)) > DENSE_WALK.fastestMs * spanS) return 0;
   const usualM = median(fixes.slice(2).map((fix, at) => detourM(fixes[at], fixes[at + 1], fix)));

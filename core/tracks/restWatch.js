@@ -1,6 +1,6 @@
 import { MOVING_SPEED_MS } from '../figures/paceMeter.js';
 import { haversineM, placeGapM } from '../geo/distance.js';
-import { detourM, median } from './jitter.js';
+import { detourM, median, secondsBetween } from './jitter.js';
 
 /**
  * @typedef {object} Step
@@ -13,7 +13,9 @@ const STEPS_JUDGED = { least: 5, most: 600 };
 const WIDEST_REST_M = 40;
 /** Resting fixes make detours of many times their width, or creep for a long time. */
 const TANGLED_WIDTHS = 6;
-const CREEPING = { leastS: 60, fastestMs: 0.03 };
+const CREEPING_MS = 0.03;
+/** A noisy walk can look like a shorter one. */
+const SHORTEST_REST_S = 60;
 /** A rest's radius, in median distances of its fixes from its middle. */
 const RADIUS_IN_MEDIANS = 4;
 /** After this many steps its circle is fixed, so that a slow walk leaves it. */
@@ -31,14 +33,14 @@ function idleFixes(fixes) {
   let [west, south, east, north] = [last.lon, last.lat, last.lon, last.lat];
   let tangleM = 0;
   for (let at = fixes.length - 1; at >= 0 && !reportsMotion(fixes[at]); at--) {
-    const { lat, lon, timeMs } = fixes[at];
+    const { lat, lon } = fixes[at];
     [west, east] = [Math.min(west, lon), Math.max(east, lon)];
     [south, north] = [Math.min(south, lat), Math.max(north, lat)];
     const widthM = haversineM(west, south, east, north);
     if (widthM > WIDEST_REST_M) break;
     if (at + 2 < fixes.length) tangleM += detourM(fixes[at], fixes[at + 1], fixes[at + 2]);
-    const spanS = (last.timeMs - timeMs) / 1000;
-    const creeps = spanS >= CREEPING.leastS && widthM <= CREEPING.fastestMs * spanS;
+    const spanS = secondsBetween(fixes[at], last);
+    const creeps = spanS >= SHORTEST_REST_S && widthM <= CREEPING_MS * spanS;
     const isIdle = creeps || tangleM > TANGLED_WIDTHS * widthM;
     if (isIdle && fixes.length - at >= STEPS_JUDGED.least) return fixes.slice(at);
   }
@@ -100,7 +102,8 @@ export function createRestWatch(setHeld) {
   }
 
   function leave() {
-    let departure = steps.length - outsideCount;
+    const wasRest = secondsBetween(steps[0].fix, steps.at(-1).fix) >= SHORTEST_REST_S;
+    let departure = wasRest ? steps.length - outsideCount : 0;
     while (departure > 1 && circle.leadsIn(steps[departure], steps[departure - 1])) departure--;
     steps = steps.slice(departure);
     steps.forEach((step) => setHeld(step, null));
