@@ -3,6 +3,8 @@ export const MOVING_SPEED_MS = 0.5;
 const LONGEST_REPORTED_STEP_S = 10;
 /** Times that span less of the distance than this say nothing about the whole track. */
 const MIN_TIMED_SHARE = 0.9;
+/** Until it has set its clock, a receiver counts from 1970, 1980 or the end of 1989. */
+const CLOCK_SET_MS = Date.UTC(1991, 0);
 
 const UNKNOWN = { durationS: null, movingS: null, maxSpeedMs: null, speedMs: null };
 
@@ -48,8 +50,9 @@ export function createPaceMeter() {
       sinceLastM += stepM;
       const timeMs = point.t ? Date.parse(point.t) : lastMs;
       if (timeMs === lastMs) return movingS;
-      if (lastMs !== null) addStep((timeMs - lastMs) / 1000, point.speedMs);
       startMs ??= timeMs;
+      if (startMs < CLOCK_SET_MS && timeMs >= CLOCK_SET_MS) startMs = timeMs;
+      else if (lastMs !== null) addStep((timeMs - lastMs) / 1000, point.speedMs);
       lastMs = timeMs;
       sinceLastM = 0;
       return movingS;

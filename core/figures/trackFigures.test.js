@@ -50,6 +50,13 @@ test('a sprint of three seconds is the maximum speed', () => {
   assertNear(measure(points).maxSpeedMs, 6, 0.01);
 });
 
+test('a time from before the receiver set its clock adds no duration, and dates nothing', () => {
+  const points = walk(100, 1);
+  points[0].t = '1970-01-01T00:00:00.000Z';
+  const { durationS, startedAt } = measure(points);
+  assert.deepEqual([durationS, startedAt], [99, timeAt(1)]);
+});
+
 test('times that are missing, all alike or backwards give no duration', () => {
   const stamped = (t) => walk(10, 1).map((point) => ({ ...point, t }));
   for (const points of [stamped(undefined), stamped(timeAt(0)), walk(10, 1).reverse()]) {

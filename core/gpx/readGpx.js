@@ -10,6 +10,7 @@ import { sliceGpx } from './sliceGpx.js';
 import { readHeight, readPlace, readTime } from './values.js';
 
 const BYTES_PER_BATCH = 32_768;
+const BLANK_BYTES = [0x09, 0x0a, 0x0d, 0x20];
 
 // In this form an element is `{[name]: children, ':@': attributes}`, and text is `{'#text': text}`.
 const parser = new XMLParser({
@@ -25,7 +26,10 @@ const parser = new XMLParser({
 const textOf = (children) => children.reduce((text, node) => text + (node['#text'] ?? ''), '');
 
 function* decode(bytes) {
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
+  // A declaration is only looked for at the very start.
+  const head = bytes.subarray(0, BYTES_PER_BATCH);
+  const unpadded = head.subarray(head.findIndex((byte) => !BLANK_BYTES.includes(byte)));
+  const decoder = new TextDecoder(getEncoding(unpadded, { defaultEncoding: 'utf-8' }));
   const parts = [];
   yield* inBatches(bytes.length, BYTES_PER_BATCH, (start, end) => {
     parts.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { damaged } from '../../tests/support/damagedText.mjs';
+import { isOnEarth } from '../geo/bbox.js';
 import { finishJob } from '../jobs/runInSlices.js';
 import { checkGpxSize, MAX_GPX_BYTES } from './limits.js';
 import { readGpx } from './readGpx.js';
@@ -19,11 +22,13 @@ const CLEAN = gpx(
   ),
 );
 const utf16 = Buffer.from(`\uFEFF${CLEAN}`, 'utf16le');
+const latin1 = Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN}`, 'latin1');
 const SPELLINGS = {
   'a byte-order mark': `\uFEFF${CLEAN}`,
   'UTF-16, little-endian': utf16,
   'UTF-16, big-endian': Buffer.from(utf16).swap16(),
-  'ISO-8859-1': Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN}`, 'latin1'),
+  'ISO-8859-1': latin1,
+  'ISO-8859-1 after a blank line': Buffer.concat([Buffer.from('\r\n'), latin1]),
   'white space before the declaration': `\r\n <?xml version="1.0"?>${CLEAN}`,
   'prefixed elements': CLEAN.replace(/<(\/?)/g, '<$1g:').replace('xmlns', 'xmlns:g'),
   CDATA: CLEAN.replace('&amp;', '<![CDATA[&]]>').replace('510', '<![CDATA[510]]>'),
@@ -79,6 +84,23 @@ test('a file that is cut off anywhere, or is not GPX, is refused', () => {
   for (const content of [...cuts, ...others, ...absurd]) {
     assert.throws(() => read(content), { name: 'GpxError', message: 'Not a valid GPX file' });
   }
+});
+
+test('a damaged file is refused in words, or gives only sound points and figures', () => {
+  const others = '<wpt lat="1" lon="2"><name>A</name></wpt><rte><rtept lat="3" lon="4"/></rte>';
+  const isSound = (line) =>
+    Number.isFinite(line.distanceM + line.ascentM + (line.durationS ?? 0)) &&
+    (line.geometry ?? line.segments.flat().map(({ lon, lat }) => [lon, lat])).every(isOnEarth);
+  function readsOrRefuses(text) {
+    try {
+      const { tracks, routes, bookmarks } = read(text);
+      return [...tracks, ...routes].every(isSound) && bookmarks.every(({ name }) => name);
+    } catch (error) {
+      return error.name === 'GpxError';
+    }
+  }
+  const files = damaged(CLEAN.replace('<trk>', `${others}<trk>`), ['<!--', '<![CDATA[', '&#0;']);
+  fc.assert(fc.property(files, readsOrRefuses), { seed: 3, numRuns: 2000 });
 });
 
 test('a refusal names its cause where there is one', () => {
