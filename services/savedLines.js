@@ -1,3 +1,5 @@
+import { isOnEarth } from '@tarnway/core/geo/bbox';
+
 /**
  * @typedef {import('@tarnway/core/routing/routeAnswer').RouteAnswer & RouteFields} Route
  *   Of the answer, a route that was imported has only the geometry and the four figures.
@@ -28,7 +30,12 @@ export const dateOf = (summary) => summary.startedAt ?? summary.createdAt;
 export const lineOf = ({ geometry, segments }) =>
   geometry ?? segments.flat().map((point) => [point.lon, point.lat]);
 
+const { isFinite } = Number;
+const isLinePoint = (point) =>
+  isFinite(point[0]) && isFinite(point[1]) && isFinite(point[2] ?? 0) && isOnEarth(point);
+
 export const routeLayout = {
+  isPoint: isLinePoint,
   split({ geometry, waypoints, legs, steps, warnings, surfaces, wayTypes, supplies, ...summary }) {
     const details = { waypoints, legs, steps, warnings, surfaces, wayTypes, supplies };
     const hasUnroutedLeg = Boolean(legs?.some((leg) => leg.unrouted));
@@ -38,6 +45,7 @@ export const routeLayout = {
 };
 
 export const trackLayout = {
+  isPoint: ({ lon, lat, ele, t }) => isLinePoint([lon, lat, ele]) && typeof (t ?? '') === 'string',
   split({ segments, ...summary }) {
     return { summary, details: {}, parts: segments, line: lineOf({ segments }) };
   },

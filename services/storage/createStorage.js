@@ -27,8 +27,8 @@ export function createStorage({ keyValue, files, newId }, notices) {
 
     collection: (name, schema) => loaded(createCollection({ keyValue, name, schema })),
 
-    lines: (name, { split, join }) =>
-      loaded(createLineCollection({ keyValue, files, newId, name, split, join })),
+    lines: (name, layout) =>
+      loaded(createLineCollection({ keyValue, files, newId, name, ...layout })),
 
     putTogether: (changes, options) => putTogether(keyValue, changes, options),
 

@@ -38,8 +38,9 @@ export const outlineOf = (summary) => polyline.toGeoJSON(summary.outline).coordi
  * @param {(item: object) => {summary: object, details: object, parts: any[][], line: number[][]}}
  *   options.split Takes an item apart.
  * @param {(content: import('./pointFile').PointFile) => object} options.join Its file's fields.
+ * @param {(point: unknown) => boolean} options.isPoint Checks the points of a backup.
  */
-export function createLineCollection({ keyValue, files, newId, name, split, join }) {
+export function createLineCollection({ keyValue, files, newId, name, split, join, isPoint }) {
   const summaries = createCollection({ keyValue, name, schema: summarySchema });
   const pathOf = (file) => `${name}/${file}`;
   const newFileName = () => `${newId()}.jsonl`;
@@ -97,7 +98,7 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
     /** Most of a BackedUpKind. */
     forBackup: {
       collection: summaries,
-      attachment: createPointAttachment({ files, pathOf, newFileName, split, join }),
+      attachment: createPointAttachment({ files, pathOf, newFileName, isPoint }),
       traitsOf: (item) => [item.name, item.activity, item.startedAt, item.distanceM, item.outline],
     },
 

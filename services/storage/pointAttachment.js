@@ -1,4 +1,3 @@
-import { isOnEarth } from '@tarnway/core/geo/bbox';
 import { checkPointLines } from './pointFile';
 
 /**
@@ -6,9 +5,7 @@ import { checkPointLines } from './pointFile';
  *
  * @returns {import('../dataOwners').Attachment}
  */
-export function createPointAttachment({ files, pathOf, newFileName, split, join }) {
-  const areOnEarth = (points) =>
-    split(join({ details: {}, parts: [points] })).line.every(isOnEarth);
+export function createPointAttachment({ files, pathOf, newFileName, isPoint }) {
   const remove = (summary) => files.remove(pathOf(summary.file));
 
   return {
@@ -16,12 +13,12 @@ export function createPointAttachment({ files, pathOf, newFileName, split, join 
 
     async read(summary, pace) {
       const lines = (await files.readText(pathOf(summary.file))).split('\n');
-      await checkPointLines(lines, areOnEarth, pace);
+      await checkPointLines(lines, isPoint, pace);
       return lines;
     },
 
     async write(summary, lines, pace) {
-      await checkPointLines(lines, areOnEarth, pace);
+      await checkPointLines(lines, isPoint, pace);
       const written = { ...summary, file: newFileName() };
       try {
         for (const [index, line] of lines.entries()) {

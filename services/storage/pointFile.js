@@ -38,12 +38,14 @@ export async function readPointFile(files, path, runJob = runInSlices) {
 }
 
 /** Rejects with a SyntaxError unless these are the lines of a whole file of valid points. */
-export async function checkPointLines([header, ...lines], areValid, pace) {
+export async function checkPointLines([header, ...lines], isPoint, pace) {
   try {
-    let missing = unpack(header, headerSchema).lengths.reduce((sum, length) => sum + length, 0);
+    const { lengths } = unpack(header, headerSchema);
+    if (lengths.length === 0) throw new Error('There are no points.');
+    let missing = lengths.reduce((sum, length) => sum + length, 0);
     for (const line of lines) {
       const points = JSON.parse(line);
-      if (!areValid(points)) throw new Error('A point is not valid.');
+      if (!points.every(isPoint)) throw new Error('A point is not valid.');
       missing -= points.length;
       await pace();
     }

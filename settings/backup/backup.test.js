@@ -1,7 +1,11 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { writeRouteGpx, writeTrackGpx } from '@tarnway/core/gpx/writeGpx';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import fc from 'fast-check';
 import { z } from 'zod';
 import { binaryAttachment } from '../../services/dataOwners';
 import { backupRig, trackNamed } from '../../tests/support/backupRig';
+import { damaged } from '../../tests/support/damagedText.mjs';
 import { memoryDrivers } from '../../tests/support/memoryDrivers.mjs';
 import { restoreBackup } from './restoreBackup';
 import { backupOutcome, restoreOutcome } from './words';
@@ -14,6 +18,19 @@ const newPhone = () => backupRig(memoryDrivers());
 const namesIn = ({ store }) => [...store.getState().records.values()].map(({ name }) => name);
 const diskOf = ({ drivers }) => [[...drivers.values], [...drivers.texts]];
 const edited = (bytes, from, to) => gzipSync(gunzipSync(bytes).toString().replace(from, to));
+
+const routeTo = (lat, updatedAt) => ({
+  id: 'tour',
+  name: 'Tour',
+  activity: 'hike',
+  distanceM: lat,
+  createdAt: '2027-01-01T08:00:00Z',
+  updatedAt,
+  geometry: [
+    [9, 47, null],
+    [9, lat, 500],
+  ],
+});
 
 async function usedPhone(pointCount = 20) {
   const phone = await newPhone();
@@ -69,6 +86,52 @@ test('work done since the backup stays, even a setting put back to its default',
   expect(phone.settings.getState()).toMatchObject({ units: 'metric', displayName: undefined });
 });
 
+test('a later version of a route is added beside it, once, and an earlier one is not', async () => {
+  const [stale, fresh] = [await newPhone(), await newPhone()];
+  await stale.routes.put([routeTo(48, '2027-02-01T08:00:00Z')]);
+  await fresh.routes.put([routeTo(49, '2027-03-01T08:00:00Z')]);
+  expect(await restore(fresh, (await backUp(stale)).bytes)).toMatch('already here');
+
+  const { bytes } = await backUp(fresh);
+  expect(await restore(stale, bytes)).toMatch('a later version of 1 route, so you now have both');
+  expect(await restore(stale, bytes)).toMatch('already here');
+  const both = await Promise.all(
+    [...stale.routes.store.getState().records.keys()].map(stale.routes.open),
+  );
+  expect(both.map(({ geometry }) => geometry[1][1])).toEqual([48, 49]);
+  expect(await restore(fresh, (await backUp(stale)).bytes)).toMatch('already here');
+});
+
+test('damage under a right checksum is refused, or leaves only lines that can be exported', async () => {
+  const old = await newPhone();
+  await old.routes.put([routeTo(48, '2027-02-01T08:00:00Z')]);
+  await old.tracks.put([
+    trackNamed('Lake', [{ lat: 1, lon: 2, ele: 3, t: '2027-01-01T08:00:00Z' }]),
+  ]);
+  const files = damaged(gunzipSync((await backUp(old)).bytes).toString(), [
+    '"5"',
+    ',"t":5',
+    ',"ele":"5"',
+  ]);
+  async function restoresOrRefuses(text) {
+    const phone = await newPhone();
+    const before = diskOf(phone);
+    const error = await restore(phone, gzipSync(text)).then(
+      () => null,
+      (thrown) => thrown,
+    );
+    if (error) expect([error.name, diskOf(phone)]).toEqual(['BackupError', before]);
+    for (const [lines, write] of [
+      [phone.routes, writeRouteGpx],
+      [phone.tracks, writeTrackGpx],
+    ]) {
+      for (const id of lines.store.getState().records.keys())
+        finishJob(write(await lines.open(id), () => {}));
+    }
+  }
+  await fc.assert(fc.asyncProperty(files, restoresOrRefuses), { seed: 3, numRuns: 400 });
+});
+
 test('the same track under another id is no duplicate, and a namesake is not lost', async () => {
   const phone = await newPhone();
   await phone.tracks.put([
@@ -90,6 +153,7 @@ test.each([
   ['an unknown setting value', 'damaged', (bytes) => edited(bytes, 'imperial', 'cubits')],
   ['a bad date', 'damaged', (bytes) => edited(bytes, '2027-01-01T08', 'soon')],
   ['a point off the earth', 'damaged', (bytes) => edited(bytes, '"lat":0,', '"lat":91,')],
+  ['a point with no latitude', 'damaged', (bytes) => edited(bytes, '"lat":0,', '"lat":null,')],
   ['a missing point', 'damaged', (bytes) => edited(bytes, '{"lat":0,"lon":0},', '')],
   ['an endless line', 'itemTooLarge', (bytes) => edited(bytes, 'Lake', 'a'.repeat(17e6))],
 ])('%s is refused as %s, and changes nothing', async (_, code, spoil) => {

@@ -19,16 +19,22 @@ export async function createIntake({ noun, collection, attachment, traitsOf }, p
   }
   const added = [];
 
-  /** Answers whether the item is new to this phone. */
+  /** @returns {Promise<'new' | 'known' | 'later'>} What the item is to this phone. */
   async function take(item) {
     const { success, data: record } = collection.schema.safeParse(item.record);
     if (!success) throw new BackupError('damaged');
     // A record that can't be read is never overwritten, so the good copy goes beside it.
     while (unreadableIds.has(record.id)) record.id += '-restored';
-    if (knownIds.has(record.id) || knownMarks.has(markOf(record))) return false;
+    // Either version may hold work that the other lacks, so the later one goes beside it too.
+    const isLaterVersion = record.updatedAt > records.get(record.id)?.updatedAt;
+    if (isLaterVersion) {
+      record.id += `-${Date.parse(record.updatedAt)}`;
+      record.createdAt = record.updatedAt;
+    }
+    if (knownIds.has(record.id) || knownMarks.has(markOf(record))) return 'known';
     knownIds.add(record.id);
     added.push(attachment ? await attachment.write(record, item.lines, pace) : record);
-    return true;
+    return isLaterVersion ? 'later' : 'new';
   }
 
   const abandon = () => Promise.allSettled(added.map((record) => attachment?.remove(record)));

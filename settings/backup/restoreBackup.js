@@ -11,8 +11,8 @@ import { createIntake } from './createIntake';
  *
  * @param {import('../../drivers/documents').PickedDocument} file
  * @param {{signal?: AbortSignal, onProgress?: (share: number) => void}} [options]
- * @returns {Promise<{counts: {noun: string[], count: number}[], keptCount: number}>} What was
- *   added, and how many items were here already.
+ * @returns {Promise<{counts: {noun: string[], count: number}[], tally: object}>} What was
+ *   added, and how many items were `known` already or `later` versions of known ones.
  */
 export async function restoreBackup({ dataOwners, settings, storage }, file, options = {}) {
   const paceAt = createPacer(options);
@@ -26,11 +26,11 @@ export async function restoreBackup({ dataOwners, settings, storage }, file, opt
     byKind.set(kind.name, await createIntake(kind, pace));
   const intakes = [...byKind.values()];
 
-  let keptCount = 0;
+  const tally = { new: 0, known: 0, later: 0 };
   try {
     for (let item = await backup.nextItem(); item; item = await backup.nextItem()) {
       if (!byKind.has(item.kind)) await refuseUnknownKind(backup);
-      if (!(await byKind.get(item.kind).take(item))) keptCount += 1;
+      tally[await byKind.get(item.kind).take(item)] += 1;
       await pace();
     }
     const changes = intakes.map(({ collection, added }) => [collection, added]);
@@ -42,7 +42,7 @@ export async function restoreBackup({ dataOwners, settings, storage }, file, opt
 
   const counts = intakes.map(({ noun, added }) => ({ noun, count: added.length }));
   const settingCount = settings.adoptChoices(backup.settings);
-  return { counts: [...counts, { noun: ['setting', 'settings'], count: settingCount }], keptCount };
+  return { counts: [...counts, { noun: ['setting', 'settings'], count: settingCount }], tally };
 }
 
 /** A kind that we don't know is from a later release, unless the checksum shows it to be damage. */

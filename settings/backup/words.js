@@ -23,7 +23,7 @@ export const backupOutcome = ({ counts, unreadableCount, isRecording }) => ({
   ),
 });
 
-export function restoreOutcome({ counts, keptCount }) {
+export function restoreOutcome({ counts, tally: { known, later } }) {
   const added = countTexts(counts);
   if (added.length === 0) {
     return { title: 'Nothing to add', text: 'All that this backup holds is already here.' };
@@ -32,7 +32,9 @@ export function restoreOutcome({ counts, keptCount }) {
     title: 'Backup restored',
     text: sentences(
       `Added ${listText(added)}.`,
-      keptCount > 0 && `Skipped ${countText(keptCount, 'item')} that you already have.`,
+      later > 0 &&
+        `It holds a later version of ${countText(later, 'route')}, so you now have both.`,
+      known > 0 && `Skipped ${countText(known, 'item')} that you already have.`,
     ),
   };
 }
