@@ -1,5 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -12,20 +13,26 @@ import {
  * @property {() => Promise<boolean>} mayUseCamera Prompts, if the system still allows.
  * @property {(source: 'camera' | 'gallery') => Promise<PickedImage | null>} pick Null if the user
  *   chose none.
+ * @property {() => Promise<PickedImage | null>} takeInterrupted Answers, once, what was picked while
+ *   the system had killed the app.
  * @property {() => Promise<void>} removeCopies Removes what `pick` and `toJpeg` left in the cache.
  */
 
 const LAUNCHERS = { camera: launchCameraAsync, gallery: launchImageLibraryAsync };
 const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
+function imageIn(result) {
+  const asset = result?.assets?.[0];
+  return asset ? { uri: asset.uri, exif: asset.exif ?? {} } : null;
+}
+
 /** @type {PhotoPickerDriver} */
 export const photoPicker = {
   mayUseCamera: async () => (await requestCameraPermissionsAsync()).granted,
 
-  async pick(source) {
-    const { canceled, assets } = await LAUNCHERS[source]({ mediaTypes: ['images'], exif: true });
-    return canceled ? null : { uri: assets[0].uri, exif: assets[0].exif ?? {} };
-  },
+  pick: (source) => LAUNCHERS[source]({ mediaTypes: ['images'], exif: true }).then(imageIn),
+
+  takeInterrupted: () => getPendingResultAsync().then(imageIn),
 
   async removeCopies() {
     const folders = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name));

@@ -9,6 +9,7 @@ import ReportButton from './components/ReportButton';
 import RetryButton from './components/RetryButton';
 import StatusBlock from './components/StatusBlock';
 import useImageUri from './hooks/useImageUri';
+import useIsRemoved from './hooks/useIsRemoved';
 import { titleOf } from './photoWords';
 
 const findOwn = (records, { id, remoteId }) =>
@@ -20,10 +21,13 @@ export default function PhotoScreen({ navigation, route }) {
     findOwn(records, route.params.photo),
   );
   const photo = own ?? route.params.photo;
-  const uri = useImageUri(photo, photo.url);
+  const uri = useImageUri(photo, 'image');
+  const isRemoved = useIsRemoved(photo);
   return (
     <ScrollPage>
-      <LargePicture uri={uri} width={photo.width} height={photo.height} label={titleOf(photo)} />
+      {!isRemoved && (
+        <LargePicture uri={uri} width={photo.width} height={photo.height} label={titleOf(photo)} />
+      )}
       <PhotoFacts photo={photo} />
       {own && <StatusBlock photo={own} />}
       <RetryButton photo={photo} />

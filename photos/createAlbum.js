@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { binaryAttachment } from '../services/dataOwners';
 import { createTurns } from '../services/turns';
 
-const serverPath = z.string().startsWith('/photos/');
-
 /**
  * One of the user's own photos. Its `id` is the upload's `clientId`. It carries the `deviceId` that
  * owns it, so that it can still be deleted from the phone that a backup is restored on.
@@ -19,8 +17,7 @@ const ownPhotoSchema = z.object({
   /** Its name in `drivers.photoFiles`, until the server has the image. */
   localUri: z.string().nullish(),
   remoteId: z.string().optional(),
-  url: serverPath.optional(),
-  thumbnailUrl: serverPath.optional(),
+  url: z.string().optional(),
   width: z.number(),
   height: z.number(),
   lat: z.number().min(-90).max(90),

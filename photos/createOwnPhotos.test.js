@@ -5,7 +5,7 @@ jest.useFakeTimers();
 
 const ACCEPTED = {
   status: 200,
-  body: '{"remoteId":"r1","url":"/photos/r1/image.jpg","thumbnailUrl":"/photos/r1/thumbnail.jpg"}',
+  body: '{"remoteId":"r1","url":"https://maps.example/photos/r1/image.jpg"}',
 };
 const refusal = (status) => ({ status, body: '{"error":{"message":"Not now."}}' });
 

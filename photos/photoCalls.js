@@ -6,7 +6,7 @@ const UNREACHABLE = { trouble: 'The server can’t be reached.' };
 
 /** Anything else, such as a Wi-Fi sign-in page, did not come from our server. */
 const answerSchema = z.union([
-  z.object({ remoteId: z.string(), url: z.string(), thumbnailUrl: z.string() }),
+  z.object({ remoteId: z.string(), url: z.string() }),
   z.object({ error: z.object({ message: z.string() }) }),
 ]);
 

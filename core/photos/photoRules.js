@@ -5,7 +5,7 @@ import { displayNameSchema } from '../displayName.js';
 /**
  * @typedef {object} ListedPhoto An item of `GET /photos`.
  * @property {string} remoteId
- * @property {string} url A path on the server, as is `thumbnailUrl`.
+ * @property {string} url
  * @property {string} thumbnailUrl
  * @property {number} width
  * @property {number} height
@@ -26,6 +26,9 @@ export const MAX_CAPTION = 280;
 export const MAX_SIDE_PX = 2560;
 export const JPEG_QUALITY = 0.8;
 export const PHOTOS_PER_PAGE = 60;
+
+/** The app asks its own server for this path, so that a stored photo outlasts a change of address. */
+export const imagePath = (remoteId, size) => `/photos/${encodeURIComponent(remoteId)}/${size}.jpg`;
 
 /** Control characters but the line break, and the marks that would turn the text around. */
 const UNPRINTABLE = /(?!\n)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;

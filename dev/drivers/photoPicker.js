@@ -4,6 +4,7 @@ import { chooseFile } from './chooseFile';
 /** @type {import('../../drivers/photoPicker').PhotoPickerDriver} */
 export const photoPicker = {
   mayUseCamera: async () => true,
+  takeInterrupted: async () => null,
   removeCopies: async () => {},
 
   // The camera is a file too, but gives no position, as on an iPhone.

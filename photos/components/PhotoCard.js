@@ -16,7 +16,7 @@ export default function PhotoCard({ photo, onPress }) {
   return (
     <Frame $gap={space.edge}>
       <Opener onPress={() => onPress(photo)}>
-        <Thumbnail uri={useImageUri(photo, photo.thumbnailUrl)} />
+        <Thumbnail uri={useImageUri(photo, 'thumbnail')} />
         <Words $gap={space.hair}>
           <Label variant="label" numberOfLines={2}>
             {titleOf(photo)}

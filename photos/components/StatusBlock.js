@@ -5,6 +5,7 @@ import Label from '../../ui/components/Label';
 import { Column, Grow, Row } from '../../ui/components/layout';
 import ProgressBar from '../../ui/components/ProgressBar';
 import { space } from '../../ui/theme';
+import useIsRemoved from '../hooks/useIsRemoved';
 import RetryCountdown from './RetryCountdown';
 
 const BADGES = {
@@ -12,6 +13,7 @@ const BADGES = {
   uploading: { label: 'Uploading', tone: 'accent' },
   published: { label: 'Published', tone: 'success' },
   failed: { label: 'Failed', tone: 'danger' },
+  removed: { label: 'Removed', tone: 'danger' },
   deleting: { label: 'Deleting', tone: 'warning' },
 };
 
@@ -23,10 +25,12 @@ export default function StatusBlock({ photo }) {
   );
   const wait = useStore(ownPhotos.queue, ({ waits }) => waits[photo.id]);
   const hasNetwork = useStore(connection, (state) => state.hasNetwork);
-  const status = share === null ? photo.status : 'uploading';
+  const idleStatus = useIsRemoved(photo) ? 'removed' : photo.status;
+  const status = share === null ? idleStatus : 'uploading';
   const note = {
     queued: !hasNetwork && 'Uploads when you’re back online.',
     failed: photo.trouble,
+    removed: 'A moderator, or another phone of yours, took it off the map.',
     deleting: 'Others see it until the server can be reached.',
   }[status];
 

@@ -1,15 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { exifPlace, exifTime } from '@tarnway/core/photos/exif';
-import { JPEG_QUALITY, MAX_SIDE_PX } from '@tarnway/core/photos/photoRules';
 import { useServices } from '../../services/ServicesContext';
-
-/**
- * @typedef {object} PhotoDraft
- * @property {{uri: string, width: number, height: number}} image A JPEG that is ready to be sent.
- * @property {{lat: number, lon: number} | null} place From its EXIF.
- * @property {string | null} takenAt
- * @property {boolean} isJustTaken
- */
+import { draftOf, UNREADABLE_PICTURE } from '../photoDraft';
 
 /** `pick('camera')` or `pick('gallery')` calls `onPicked` with a PhotoDraft. */
 export default function usePhotoPicking(onPicked) {
@@ -21,18 +12,12 @@ export default function usePhotoPicking(onPicked) {
       return { isCameraRefused: true };
     await drivers.photoPicker.removeCopies();
     const picked = await drivers.photoPicker.pick(source);
-    if (!picked) return {};
-    const image = await drivers.toJpeg(picked.uri, {
-      maxSidePx: MAX_SIDE_PX,
-      quality: JPEG_QUALITY,
-    });
-    const takenAt = isJustTaken ? new Date().toISOString() : exifTime(picked.exif, Date.now());
-    return { draft: { image, place: exifPlace(picked.exif), takenAt, isJustTaken } };
+    return { draft: picked && (await draftOf(drivers, picked, isJustTaken)) };
   }
 
   const picking = useMutation({
     mutationFn: prepare,
-    onError: () => notices.warn('That picture can’t be opened. Try another one.'),
+    onError: () => notices.warn(UNREADABLE_PICTURE),
   });
 
   return {

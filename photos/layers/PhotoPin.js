@@ -1,3 +1,4 @@
+import { imagePath } from '@tarnway/core/photos/photoRules';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import PlacePinLayer from '../../map/layers/PlacePinLayer';
@@ -31,7 +32,10 @@ export default function PhotoPin({ photo, count, onPress }) {
       <Target collapsable={false}>
         <Tail $color={rimColor} />
         <Rim $color={rimColor}>
-          <Thumbnail uri={api.urlOf(photo.thumbnailUrl)} onLoad={() => setIsLoaded(true)} />
+          <Thumbnail
+            uri={api.urlOf(imagePath(photo.remoteId, 'thumbnail'))}
+            onLoad={() => setIsLoaded(true)}
+          />
         </Rim>
         {count > 1 && (
           <Count>

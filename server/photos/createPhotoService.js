@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { REPORT_REASONS } from '@tarnway/core/photos/photoRules';
+import { imagePath, REPORT_REASONS } from '@tarnway/core/photos/photoRules';
 import { HttpError } from '../http/HttpError.js';
 import { limitRate } from '../http/limitRate.js';
 import { bboxParam } from '../http/schemas.js';
@@ -24,11 +24,15 @@ const reportBody = z.object({ reason: z.enum(REPORT_REASONS) });
 
 const noSuchPhoto = () => new HttpError(404, 'noSuchPhoto', 'This photo is no longer on the map.');
 
-const withUrls = (photo) => ({
-  ...photo,
-  url: `/photos/${photo.remoteId}/image.jpg`,
-  thumbnailUrl: `/photos/${photo.remoteId}/thumbnail.jpg`,
-});
+/** Makes the function that gives a photo its addresses, on the server as this client reached it. */
+function urlAdder({ protocol, host }) {
+  const urlOf = ({ remoteId }, size) => `${protocol}://${host}${imagePath(remoteId, size)}`;
+  return (photo) => ({
+    ...photo,
+    url: urlOf(photo, 'image'),
+    thumbnailUrl: urlOf(photo, 'thumbnail'),
+  });
+}
 
 function createImageRouter(store) {
   return Router().get('/photos/:id/:size.jpg', ({ params: { id, size } }, response) => {
@@ -42,12 +46,18 @@ function createRouter(store, { rateLimitPerMinute }) {
   const receiveUpload = createUploadReceiver(store);
   return Router()
     .post('/photos', limitWrites(), async (request, response) => {
-      response.json(withUrls({ remoteId: await receiveUpload(request, response) }));
+      response.json(urlAdder(request)({ remoteId: await receiveUpload(request, response) }));
     })
     .get('/photos', (request, response) => {
       const { bbox, page } = validate(listQuery, request.query);
       const photos = page ? store.page(bbox, page) : store.overview(bbox);
-      response.set('Cache-Control', 'no-cache').json(photos.map(withUrls));
+      response.set('Cache-Control', 'no-cache').json(photos.map(urlAdder(request)));
+    })
+    .get('/photos/:id', (request, response) => {
+      if (!store.has(request.params.id)) throw noSuchPhoto();
+      response
+        .set('Cache-Control', 'no-cache')
+        .json(urlAdder(request)({ remoteId: request.params.id }));
     })
     .delete('/photos/:id', async ({ params: { id }, headers }, response) => {
       const deviceId = validate(ownerHeader, headers)['x-device-id'];

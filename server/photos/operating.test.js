@@ -47,7 +47,7 @@ test('kills during uploads, and a new import, lose no acknowledged photo and lea
   const survivors = await photoClient(server.url).list();
   for (const id of acknowledged) assert.ok(survivors.some(({ remoteId }) => remoteId === id));
   for (const { url } of survivors)
-    await sharp(await (await fetch(server.url + url)).arrayBuffer())
+    await sharp(await (await fetch(url)).arrayBuffer())
       .raw()
       .toBuffer();
   assert.equal(jpegCount(DATA_DIR), 2 * survivors.length);

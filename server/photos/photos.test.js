@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { request } from 'node:http';
@@ -24,7 +24,7 @@ const plain = (width, height, background = 'teal') =>
 const JPEG = await plain(40, 30).jpeg().toBuffer();
 
 const publish = async (image, fields) => (await upload(image, fields)).json();
-const imageAt = async (url) => sharp(await (await server.get(url)).arrayBuffer());
+const imageAt = async (url) => sharp(await (await fetch(url)).arrayBuffer());
 const pendingFiles = () => readdirSync(path.join(folder, 'pending'));
 
 async function assertRefused(call, status, reason) {
@@ -72,8 +72,10 @@ test('only the author can delete, and the author’s id is never listed, stored 
   const everything = [JSON.stringify(await list()), ...stored, ...logLines].join();
   assert.ok(everything.includes('/photos/:id') && !everything.includes(PHOTO_FIELDS.deviceId));
 
+  assert.equal((await (await server.get(`/photos/${remoteId}`)).json()).url, url);
   assert.equal((await remove(remoteId)).status, 204);
-  await assertRefused(server.get(url), 404, /no longer/);
+  await assertRefused(fetch(url), 404, /no longer/);
+  await assertRefused(server.get(`/photos/${remoteId}`), 404, /no longer/);
   await assertRefused(remove(remoteId), 404, /no longer/);
 });
 
@@ -122,9 +124,9 @@ test('a repeated clientId gives the same photo, even at once, but not from anoth
   const answers = [...(await Promise.all([send(), send(), send()])), await send()];
   assert.equal(new Set(answers.map(({ remoteId }) => remoteId)).size, 1);
   assert.equal((await list()).length, 1);
-  const other = await send({ deviceId: 'other' });
+  const other = await send({ deviceId: 'other phone ' });
   assert.notEqual(other.remoteId, answers[0].remoteId);
-  await remove(other.remoteId, 'other');
+  await remove(other.remoteId, 'other phone ');
 });
 
 test('a photo deleted by its clientId stays deleted, whichever call arrives first', async () => {
@@ -193,6 +195,30 @@ test('a full disk is named, and photos can still be deleted', async (t) => {
   await assertRefused(upload(JPEG), 507, /disk is full/);
   assert.equal((await remove(remoteId)).status, 204);
   assert.deepEqual(await list(), []);
+});
+
+test('of a burst, two are decoded, 64 wait, and the rest are told to come back', async (t) => {
+  const decoder = new EventEmitter();
+  const broken = once(decoder, 'go').then(() => Promise.reject(new Error('Unreadable')));
+  t.mock.method(sharp.prototype, 'toBuffer', () => broken);
+  const calls = Array.from({ length: 67 }, () => upload(JPEG));
+  await assertRefused(Promise.race(calls), 503, /busy/);
+  decoder.emit('go');
+  const statuses = (await Promise.all(calls)).map(({ status }) => status);
+  assert.deepEqual(statuses.sort(), [...Array(66).fill(422), 503]);
+});
+
+test('behind a trusted proxy, a photo’s address is the public one', async (t) => {
+  const hidden = await serveTestRegion({ ...VILLAGE, env: { TRUSTED_PROXIES: '1' } });
+  t.after(hidden.close);
+  const headers = { 'X-Forwarded-Proto': 'https', 'X-Forwarded-Host': 'maps.example' };
+  const answer = await fetch(`${hidden.url}/photos`, {
+    method: 'POST',
+    headers,
+    body: photoForm(JPEG),
+  });
+  const { remoteId, url } = await answer.json();
+  assert.equal(url, `https://maps.example/photos/${remoteId}/image.jpg`);
 });
 
 test('uploads have a tighter rate limit than other calls', async (t) => {

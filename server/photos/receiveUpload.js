@@ -19,7 +19,10 @@ const DECODED_AT_ONCE = 2;
 const MAX_WAITING = 64;
 
 /** It must also fit in a header or a path. */
-export const idSchema = z.string().regex(/^[!-~]{1,128}$/, 'Expected 1 to 128 ASCII characters');
+export const idSchema = z
+  .string()
+  .trim()
+  .regex(/^[ -~]{1,128}$/, 'Expected 1 to 128 ASCII characters');
 
 /** A form sends an empty text for what was left out. */
 const orNull = (schema) => z.preprocess((text) => text || null, schema.nullable());
@@ -53,18 +56,29 @@ export function createUploadReceiver(store) {
   );
   const inLine = pLimit(DECODED_AT_ONCE);
 
-  return async function receiveUpload(request, response) {
-    if (request.get('Content-Length') > MAX_FORM_BYTES) throw tooLarge();
+  function checkLine() {
     if (inLine.pendingCount >= MAX_WAITING) {
       throw new HttpError(503, 'busy', 'The server is busy with other photos. Try again soon.');
     }
+  }
+
+  /** The line is checked again, since it was still empty for all the uploads of one burst. */
+  function redrawInTurn(file) {
+    checkLine();
+    return inLine(redrawImage, file);
+  }
+
+  return async function receiveUpload(request, response) {
+    if (request.get('Content-Length') > MAX_FORM_BYTES) throw tooLarge();
+    checkLine();
     await checkRoom(store.pendingDir);
     await readForm(request, response).catch(refuseForm);
     if (!request.file) throw invalid('Send multipart/form-data with the file as “image”.');
     try {
       const fields = validate(fieldsSchema, request.body);
-      const redraw = () => redrawImage(request.file.path);
-      return store.findRepeat(fields) ?? (await store.add(fields, await inLine(redraw)));
+      return (
+        store.findRepeat(fields) ?? (await store.add(fields, await redrawInTurn(request.file.path)))
+      );
     } finally {
       await fs.rm(request.file.path, { force: true });
     }

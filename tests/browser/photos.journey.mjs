@@ -90,7 +90,7 @@ test('a photo queued offline becomes everyone’s pin, which only its author can
   await expect(app.button('Your photos')).toBeVisible();
   await expect(app.button('Photo: Tree down')).toHaveCount(0);
   await expect.poll(list).toEqual([]);
-  expect((await fetch(server.url + stored.url)).status).toBe(404);
+  expect((await fetch(stored.url)).status).toBe(404);
 });
 
 test('a photo with no position gets a pin, and a restart in mid-upload leaves one photo', async ({
@@ -131,6 +131,13 @@ test('a photo with no position gets a pin, and a restart in mid-upload leaves on
   await app.button('Your photos').click();
   await expect(app.text('Published')).toBeVisible();
   expect(await list()).toMatchObject([{ caption: 'The hut', category: 'landmark' }]);
+
+  await page.route('**/photos/*', (route) => route.continue({ url: `${server.url}/photos/gone` }));
+  await app.restart();
+  await app.button('Your photos').click();
+  await expect(app.text('Removed')).toBeVisible();
+  await page.unrouteAll();
+  await goBack(app);
 
   await app.openTab('Settings');
   await app.button(/^Delete all data/).click();

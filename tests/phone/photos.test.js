@@ -6,7 +6,7 @@ import { nativeModule } from './support/nativeModules';
 
 jest.useFakeTimers();
 
-const PUBLISHED = { remoteId: 'r1', url: '/photos/r1/a.jpg', thumbnailUrl: '/photos/r1/b.jpg' };
+const PUBLISHED = { remoteId: 'r1', url: 'http://localhost:8080/photos/r1/image.jpg' };
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -17,7 +17,7 @@ function manipulatorContext() {
   const size = () => ({ width: (height * 3) / 4, height });
   async function saveAsync({ format, compress }) {
     const file = new File(Paths.cache, 'ImageManipulator', 'saved.jpg');
-    file.create({ intermediates: true });
+    file.create({ intermediates: true, overwrite: true });
     file.write(`${format} of ${height} px at ${compress}`);
     return { uri: file.uri, ...size() };
   }
@@ -71,4 +71,17 @@ test('a HEIC from the gallery goes up as a JPEG of 2,560 px, through the real dr
     folder: expect.stringContaining(Paths.document.uri),
     content: 'jpeg of 2560 px at 0.8',
   });
+});
+
+test('a shot that was taken while the app was killed opens in the form at the next start', async () => {
+  const takenAt = new Date().toISOString().replaceAll('-', ':').replace('T', ' ');
+  const exif = { DateTimeOriginal: takenAt, OffsetTimeOriginal: '+00:00' };
+  let deliver;
+  const pending = new Promise((resolve) => (deliver = resolve));
+  nativeModule('ExponentImagePicker').getPendingResultAsync = jest
+    .fn()
+    .mockReturnValueOnce(pending);
+  await launchApp();
+  deliver({ canceled: false, assets: [{ uri: 'file:///shot.jpg', exif }] });
+  expect(await screen.findByRole('button', { name: 'Use my position' })).toBeOnTheScreen();
 });
