@@ -1,4 +1,4 @@
-import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { finishJob, runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { AppState } from 'react-native';
 
 function* pausingOnScreen(job) {
@@ -7,5 +7,10 @@ function* pausingOnScreen(job) {
   return step.value;
 }
 
-/** `runInSlices`, but a locked phone has no screen to keep live, and no timer to go on with. */
-export const runJob = (job) => runInSlices(pausingOnScreen(job));
+/**
+ * `runInSlices`, but a locked phone has no screen to keep live, and no timer to go on with. On a
+ * car's screen the app counts as active though the phone is locked.
+ */
+export async function runJob(job, { isCarConnected } = {}) {
+  return isCarConnected ? finishJob(job) : runInSlices(pausingOnScreen(job));
+}

@@ -40,7 +40,9 @@ export function createServices(drivers) {
   const connection = createConnection(drivers.network);
   const server = createApi({ baseUrl: drivers.apiUrl, connection });
   const queries = createQueries(connection);
-  const areas = createAreas({ drivers, storage, server, connection, notices, run: runJob });
+  const headUnit = createStore(() => ({ isCarConnected: false }));
+  const run = (job) => runJob(job, headUnit.getState());
+  const areas = createAreas({ drivers, storage, server, connection, notices, run });
   const api = createServerOrArea({ server, askAreas: areas.answer, connection, queries });
   const fixStream = createFixStream(drivers.backgroundLocation);
   const tracks = storage.lines('tracks', trackLayout);
@@ -55,6 +57,7 @@ export function createServices(drivers) {
     api,
     queries,
     areas,
+    headUnit,
     areaOffer: createStore(() => ({ isDue: false })),
     position: createPosition(drivers.location),
     settings,

@@ -3,6 +3,7 @@ import GuidedLayer from '../../guidance/layers/GuidedLayer';
 import { PLACE_ZOOM } from '../../map/camera';
 import OutdoorMap from '../../map/components/OutdoorMap';
 import CachedTileLayer from '../../map/layers/CachedTileLayer';
+import OfflineAreasLayer from '../../map/layers/OfflineAreasLayer';
 import PositionLayer from '../../map/layers/PositionLayer';
 import SavedRouteLayer from '../../map/layers/SavedRouteLayer';
 import { STACKING } from '../../map/stacking';
@@ -16,14 +17,19 @@ export default function CarMap({ state, view, onIncidentPress }) {
   const { stage, showsRoads, route, drive, traffic } = state;
   const region = useRegion();
   const [center] = useState(originOf(useServices()));
-  const roads = showsRoads && region && (
-    <CachedTileLayer layer="roads" region={region} zIndex={STACKING.roadTiles} />
+  const ground = (
+    <>
+      <OfflineAreasLayer />
+      {showsRoads && region && (
+        <CachedTileLayer layer="roads" region={region} zIndex={STACKING.roadTiles} />
+      )}
+    </>
   );
   return (
     <OutdoorMap
       ref={view.mapRef}
       isSatellite
-      ground={roads}
+      ground={ground}
       initialCamera={{ center, zoom: PLACE_ZOOM }}
       covered={view.frame?.padding}
       onPan={view.viewpoint.release}

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/shallow';
 import { drawnBbox } from '../../map/camera';
 import { incidentsInView } from '../../map/traffic/incidentsInView';
-import { isOffline } from '../../services/connection';
 import { quantitiesIn } from '../../ui/quantities';
 import { originOf } from '../suggestions';
-import { cameraPart, incidentsPart, routePart, tilesPart, vehiclePart } from './mapParts';
+import { chooseTiles } from './chooseTiles';
+import { cameraPart, incidentsPart, routePart, vehiclePart } from './mapParts';
 import { controlsPart, noticePart, searchPart, tripPart } from './templateParts';
 
 /** Larger than any car's screen, of which the head unit reports only the part that is clear. */
@@ -16,7 +16,7 @@ const WHOLE_SCREEN = {
 
 /** Makes the function that tells the head unit of whatever has changed since its last call. */
 export function createPainter(services, { viewpoint, search }) {
-  const { dashboard, drivers, connection, knownRegion, position, settings, tileCache } = services;
+  const { dashboard, drivers, knownRegion, position, settings } = services;
   const lastSources = new Map();
 
   /** For a large part, which is made again only when what it is made from has changed. */
@@ -28,25 +28,23 @@ export function createPainter(services, { viewpoint, search }) {
 
   const send = (name, part) => sendFrom(name, JSON.stringify(part), () => part);
 
-  function paintGround({ showsRoads, trafficNote }) {
-    const { region } = knownRegion.getState();
-    const addresses = showsRoads && region ? tileCache.addressesOf('roads', region.version) : null;
-    const { savesTiles } = drivers.map;
-    send(
-      'setTiles',
-      addresses && tilesPart(addresses, isOffline(connection.getState()), savesTiles),
-    );
-    send('setCaption', [trafficNote.text, region?.attribution].filter(Boolean).join('\n'));
+  function paintIncidents({ incidents }, camera) {
+    const inView = incidentsInView(incidents, { camera, bbox: drawnBbox(camera, WHOLE_SCREEN) });
+    const shown = [...inView.signs.map(({ incident }) => incident), ...inView.stretched];
+    sendFrom('setIncidents', shown, () => incidentsPart(inView));
   }
 
-  function paintMap({ route, vehicle, traffic }, { camera, glideMs }) {
+  function paintMap(state, { camera, glideMs }) {
+    const { route, vehicle, traffic, trafficNote } = state;
+    const { urlTemplate, deepestZoom } = chooseTiles(services, state);
+    const credit = knownRegion.getState().region?.attribution;
+    send('setTiles', urlTemplate && { urlTemplate });
+    send('setCaption', [trafficNote.text, credit].filter(Boolean).join('\n'));
     sendFrom('setRoute', [route?.geometry], () => routePart(route));
     send('setVehicle', vehiclePart(vehicle));
     if (!camera) return;
-    sendFrom('setCamera', [camera], () => cameraPart(camera, glideMs));
-    const viewport = { camera, bbox: drawnBbox(camera, WHOLE_SCREEN) };
-    const inView = incidentsInView(traffic.incidents, viewport);
-    sendFrom('setIncidents', [...inView.signed, ...inView.stretched], () => incidentsPart(inView));
+    sendFrom('setCamera', [camera, deepestZoom], () => cameraPart(camera, glideMs, deepestZoom));
+    paintIncidents(traffic, camera);
   }
 
   return function paint() {
@@ -54,7 +52,6 @@ export function createPainter(services, { viewpoint, search }) {
     const view = viewpoint.store.getState();
     const found = search.store.getState();
     const quantities = quantitiesIn(settings.getState().units);
-    paintGround(state);
     paintMap(state, view);
     send('setLocating', position.store.getState().permission === 'precise');
     send('setControls', controlsPart(state, view.isFree));

@@ -26,19 +26,13 @@ const signAt = ({ lat, lon }, { icon, color }, headingDeg = null) => ({
   headingDeg,
 });
 
-export const cameraPart = ({ center, zoom, headingDeg }, glideMs) => ({
+export const cameraPart = ({ center, zoom, headingDeg }, glideMs, deepestZoom) => ({
   lat: center.lat,
   lon: center.lon,
-  zoom,
+  zoom: Math.min(zoom, deepestZoom),
   headingDeg,
   glideMs: glideMs ?? 0,
 });
-
-/** Offline, the tiles are those that the phone's own map has saved. */
-export function tilesPart({ servedTemplate, savedTemplate, folderUri }, isOffline, savesTiles) {
-  if (!isOffline) return { urlTemplate: servedTemplate };
-  return { urlTemplate: savesTiles ? `${folderUri}/{z}/{x}/{y}` : savedTemplate };
-}
 
 export function routePart(route) {
   if (!route) return { lines: [], signs: [] };
@@ -49,11 +43,11 @@ export function routePart(route) {
 }
 
 /** Takes what `incidentsInView` gives. */
-export const incidentsPart = ({ signed, stretched }) => ({
+export const incidentsPart = ({ signs, stretched }) => ({
   lines: stretched.flatMap(({ line, kind }) =>
     cased(line, INCIDENT_LOOKS[kind].color, WIDTHS.incident, STACKING.incident),
   ),
-  signs: signed.map((incident) => signAt(incident, INCIDENT_LOOKS[incident.kind])),
+  signs: signs.map(({ incident, place }) => signAt(place, INCIDENT_LOOKS[incident.kind])),
 });
 
 export const vehiclePart = (vehicle) =>

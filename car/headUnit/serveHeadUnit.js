@@ -68,5 +68,6 @@ export function serveHeadUnit(services) {
     if (name !== 'onConnect' && name !== 'onDisconnect') return session?.[name](event);
     session?.close();
     session = name === 'onConnect' ? openSession(services) : null;
+    services.headUnit.setState({ isCarConnected: session !== null });
   });
 }

@@ -1,3 +1,4 @@
+import { cellAt } from '@tarnway/core/areas/cells';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { Platform } from 'react-native';
 import { answerThrough, fixesOn, lineThrough } from '../support/guidedWalks.mjs';
@@ -167,6 +168,18 @@ test('quick typing asks only for the last text, and offline finds recent places'
   delete answers['/search'];
   await car.emit('onSearchText', { text: 'hu' });
   expect(titles()).toEqual(['Hut']);
+});
+
+test('offline, the map is a downloaded area’s, or else the saved roads', async () => {
+  services.connection.setState({ hasNetwork: false });
+  expect(parts.setTiles.urlTemplate).toMatch(/^file:.*roads/);
+  const cells = new Set([cellAt(placeAt(10, 0))]);
+  services.areas.store.setState({ held: [{ cells, layers: ['slope', 'outdoor'] }] });
+  await driveThrough('0,0 10,0');
+  expect(parts.setTiles.urlTemplate).toMatch(/^file:.*outdoor/);
+  services.areas.store.setState({ held: [] });
+  services.connection.setState({ hasNetwork: true, serverAnswers: true });
+  expect(parts.setTiles.urlTemplate).toMatch(/^http:.*roads/);
 });
 
 test('a panned map stays put while the car moves, until it is recentred', async () => {
