@@ -1,3 +1,4 @@
+import { worldPoint } from '@tarnway/core/places/pinGroups';
 import { shallow } from 'zustand/shallow';
 import { drawnBbox } from '../../map/camera';
 import { incidentsInView } from '../../map/traffic/incidentsInView';
@@ -14,21 +15,33 @@ const WHOLE_SCREEN = {
   padding: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+/** Tells cameras apart only once they are about a tile or a zoom level from each other. */
+function roughly({ center, zoom }) {
+  const { x, y } = worldPoint(center);
+  const tileCount = 2 ** Math.floor(zoom);
+  return [tileCount, Math.floor(x * tileCount), Math.floor(y * tileCount)];
+}
+
 /** Makes the function that tells the head unit of whatever has changed since its last call. */
 export function createPainter(services, { viewpoint, search }) {
   const { dashboard, drivers, knownRegion, position, settings } = services;
   const lastSources = new Map();
 
+  function hasChanged(name, sources) {
+    const last = lastSources.get(name);
+    lastSources.set(name, sources);
+    return !shallow(last, sources);
+  }
+
   /** For a large part, which is made again only when what it is made from has changed. */
   function sendFrom(name, sources, makePart) {
-    if (shallow(lastSources.get(name), sources)) return;
-    lastSources.set(name, sources);
-    drivers.carLink.send(name, makePart());
+    if (hasChanged(name, sources)) drivers.carLink.send(name, makePart());
   }
 
   const send = (name, part) => sendFrom(name, JSON.stringify(part), () => part);
 
   function paintIncidents({ incidents }, camera) {
+    if (!hasChanged('incidents in view', [incidents, ...roughly(camera)])) return;
     const inView = incidentsInView(incidents, { camera, bbox: drawnBbox(camera, WHOLE_SCREEN) });
     const shown = [...inView.signs.map(({ incident }) => incident), ...inView.stretched];
     sendFrom('setIncidents', shown, () => incidentsPart(inView));
