@@ -31,6 +31,16 @@ function* asItems(found, newId) {
   return items;
 }
 
+/** The picker's copy must not outlast a track that the user deletes. */
+async function takeBytes(file) {
+  try {
+    checkGpxSize(file.size);
+    return await file.readBytes();
+  } finally {
+    await Promise.allSettled([file.discard()]);
+  }
+}
+
 /**
  * Stores all that a GPX file holds, or nothing. Answers the new `{tracks, routes, bookmarks}`.
  *
@@ -40,8 +50,7 @@ function* asItems(found, newId) {
  *   Whether to keep a great many waypoints.
  */
 export async function importGpx(services, file, { signal, onProgress, askWaypoints }) {
-  checkGpxSize(file.size);
-  const found = await runInSlices(readGpx(await file.readBytes(), file.name), {
+  const found = await runInSlices(readGpx(await takeBytes(file), file.name), {
     signal,
     onProgress: (share) => onProgress(share * READING_SHARE),
   });

@@ -32,9 +32,10 @@ export function createOwnPhotos(parts) {
   const deleted = createStore(() => ({ remoteIds: [] }));
   const refreshMap = () => queries.invalidateQueries({ queryKey: ['photos'] });
 
+  const calls = createPhotoCalls({ drivers, api, connection, clock });
   const queue = createPhotoQueue({
     album,
-    calls: createPhotoCalls({ drivers, api, connection, clock }),
+    calls,
     connection,
     clock,
     onPublished: () => void refreshMap(),
@@ -53,6 +54,8 @@ export function createOwnPhotos(parts) {
       const photos = album.list();
       await album.clear();
       photos.forEach(({ id }) => queue.interrupt(id));
+      // These may have arrived without their answers getting back. Deleting must not wait for it.
+      Promise.allSettled(photos.filter(({ remoteId }) => !remoteId).map(calls.remove));
       await drivers.photoPicker.removeCopies();
     },
     usage: {

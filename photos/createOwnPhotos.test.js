@@ -168,3 +168,10 @@ test('erasing stops the upload under way, and leaves nothing', async () => {
   expect(rig.uploads.map(({ signal }) => signal.aborted)).toEqual([true]);
   expect([rig.list().length, rig.phone.images.size]).toEqual([0, 0]);
 });
+
+test('deleting all data takes back an upload that may have arrived unanswered', async () => {
+  const rig = await withUploadRunning();
+  await rig.photos.dataOwner.erase();
+  const { clientId, deviceId } = rig.uploads[0].fields;
+  expect(rig.api.delete.mock.calls).toEqual([[`/photos/${clientId}`, { 'X-Device-Id': deviceId }]]);
+});

@@ -19,7 +19,7 @@ const listQuery = z.object({
   bbox: bboxParam,
   page: z.coerce.number().int().min(1).max(1000).optional(),
 });
-const ownerHeader = z.object({ 'x-device-id': idSchema });
+const ownerHeader = z.string('Send the owner’s deviceId in the X-Device-Id header.').pipe(idSchema);
 const reportBody = z.object({ reason: z.enum(REPORT_REASONS) });
 
 const noSuchPhoto = () => new HttpError(404, 'noSuchPhoto', 'This photo is no longer on the map.');
@@ -60,7 +60,7 @@ function createRouter(store, { rateLimitPerMinute }) {
         .json(urlAdder(request)({ remoteId: request.params.id }));
     })
     .delete('/photos/:id', async ({ params: { id }, headers }, response) => {
-      const deviceId = validate(ownerHeader, headers)['x-device-id'];
+      const deviceId = validate(ownerHeader, headers['x-device-id'] || null);
       const remoteId = store.findOwn(deviceId, validate(idSchema, id));
       if (!remoteId) {
         if (store.has(id))

@@ -65,7 +65,7 @@ test('a photo is listed in its box, with its text as it was typed', async () => 
 test('only the author can delete, and the author’s id is never listed, stored or logged', async () => {
   const { remoteId, url } = await publish(JPEG);
   await assertRefused(remove(remoteId, 'someone-else'), 403, /Only its author/);
-  await assertRefused(remove(remoteId, ''), 400, /x-device-id/);
+  await assertRefused(remove(remoteId, ''), 400, /X-Device-Id header/);
   const stored = ['photos.sqlite', 'photos.sqlite-wal'].map((name) =>
     readFileSync(path.join(folder, name)),
   );

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { phoneDrivers } from '../../drivers';
+import { importGpx } from '../../library/gpxImport';
 import { restoreBackup } from '../../settings/backup/restoreBackup';
 import { writeBackup } from '../../settings/backup/writeBackup';
 import { createServices } from '../../shell/createServices';
@@ -67,4 +68,13 @@ test('what cannot be deleted is reported, and the rest still goes', async () => 
   await services.eraser.eraseAll();
   expect(services.notices.store.getState().notice.text).toMatch('could not be deleted');
   expect(filesIn(Paths.document)).toEqual([]);
+});
+
+test('an import leaves no copy of its file, whether or not it is refused', async () => {
+  const importing = async (text) => importGpx(services, await pick(text), { onProgress() {} });
+  const copies = () => filesIn(new Directory(Paths.cache, 'DocumentPicker'));
+  await importing('<gpx><wpt lat="47" lon="9"/></gpx>');
+  expect(copies()).toEqual([]);
+  await expect(importing('<kml/>')).rejects.toThrow('Not a valid GPX file');
+  expect(copies()).toEqual([]);
 });

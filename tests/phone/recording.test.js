@@ -15,7 +15,11 @@ jest.useFakeTimers({ now: START_MS });
 const { files } = phoneDrivers;
 const native = nativeModule('ExpoLocation');
 const READINGS = fixesAlong(309, (second) => [0, 1.4 * second]).map((fix) => readingOf(fix));
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 function moveAppTo(state) {
   AppState.currentState = state;
