@@ -13,6 +13,9 @@ const TONES = {
   danger: { icon: 'alert-circle', shownMs: 8000 },
 };
 
+/** The room that Back takes, which no notice may cover. */
+const CORNER = space.edge + size.mapButton + space.gap;
+
 export default function NoticeToast() {
   const { notices } = useServices();
   const notice = useStore(notices.store, (state) => state.notice);
@@ -26,17 +29,31 @@ export default function NoticeToast() {
   }, [notice, notices]);
 
   if (!notice) return null;
-  return (
-    <Toast {...notice} icon={TONES[notice.tone].icon} $top={top + space.edge} style={floating}>
-      <IconButton icon="close" tone="muted" label="Dismiss" onPress={notices.dismiss} />
-    </Toast>
+  const banner = { ...notice, icon: TONES[notice.tone].icon, style: floating };
+  return notice.tone === 'success' ? (
+    <BetweenCornerButtons $top={top}>
+      <Banner {...banner} />
+    </BetweenCornerButtons>
+  ) : (
+    <BelowCornerButtons $top={top}>
+      <Banner {...banner}>
+        <IconButton icon="close" tone="muted" label="Dismiss" onPress={notices.dismiss} />
+      </Banner>
+    </BelowCornerButtons>
   );
 }
 
-const Toast = styled(Banner)`
+const BetweenCornerButtons = styled.View`
   position: absolute;
-  top: ${({ $top }) => $top}px;
+  top: ${({ $top }) => $top + space.edge}px;
+  left: ${CORNER}px;
+  right: ${CORNER}px;
+  pointer-events: none;
+`;
+
+const BelowCornerButtons = styled.View`
+  position: absolute;
+  top: ${({ $top }) => $top + CORNER}px;
   left: ${space.edge}px;
   right: ${space.edge}px;
-  min-height: ${size.mapButton}px;
 `;
