@@ -8,6 +8,23 @@ const STARTS_OVER = ['regionChanged', 'incomplete', 'garbled'];
 /** So that a fault which never goes away does not use up the user's data. */
 const MOST_STARTS = 3;
 
+/** Resolves when the app is back online or, if it never went offline, after a short while. */
+function chanceToRetry(connection, signal) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => isOffline(connection.getState()) || finish(), RETRY_MS);
+    const unsubscribe = connection.subscribe(
+      (now, before) => isOffline(before) && !isOffline(now) && finish(),
+    );
+    function finish() {
+      clearTimeout(timer);
+      unsubscribe();
+      signal.removeEventListener('abort', finish);
+      resolve();
+    }
+    signal.addEventListener('abort', finish);
+  });
+}
+
 /**
  * Runs the areas' downloads one after another, for as long as one is due. Its `store` holds the
  * `runningId`, whether that one `isWaiting` for the server, and by id the `faults` that ended one.
@@ -22,15 +39,7 @@ export function createDownloader({ records, server, connection, notices, ...part
     store.setState({ isWaiting: true });
     // This tells the connection whether the server is gone, or was only busy.
     Promise.allSettled([server.get('/health')]);
-    await new Promise((resolve) => {
-      const timer = setInterval(() => isOffline(connection.getState()) || finish(), RETRY_MS);
-      function finish() {
-        clearInterval(timer);
-        signal.removeEventListener('abort', finish);
-        resolve();
-      }
-      signal.addEventListener('abort', finish);
-    });
+    await chanceToRetry(connection, signal);
     store.setState({ isWaiting: false });
   }
 
