@@ -1,3 +1,4 @@
+import { createTurns } from '../services/turns';
 import { answerFromAreas } from './answers';
 import { createAreaDisk } from './createAreaDisk';
 import { createAreaOpener } from './createAreaOpener';
@@ -5,7 +6,6 @@ import { createAreaRecords } from './createAreaRecords';
 import { createAreaStore } from './createAreaStore';
 import { createAreaCalls } from './download/areaCalls';
 import { createDownloader } from './download/createDownloader';
-import { createTurns } from '../services/turns';
 
 /** The offline areas. `run` runs a job, as `runInSlices` does. */
 export function createAreas({ drivers, storage, server, connection, notices, run }) {

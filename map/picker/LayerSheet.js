@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useSetting } from '../../services/settings';
 import Button from '../../ui/components/Button';
@@ -11,9 +12,15 @@ import OverlaySection from './OverlaySection';
 const PEEK_SHARES = { plain: 0.56, focusing: 0.72 };
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
-export default function LayerSheet({ onShow, onOpenAreas, onClose }) {
+export default function LayerSheet({ onShow, onClose }) {
+  const navigation = useNavigation();
   const share = useSetting('focusMode') === 'off' ? PEEK_SHARES.plain : PEEK_SHARES.focusing;
   const peekHeight = Math.round(share * useWindowDimensions().height);
+
+  function handleOpenAreas() {
+    onClose();
+    navigation.navigate('Areas');
+  }
 
   function handleShow(bbox) {
     onClose();
@@ -29,7 +36,7 @@ export default function LayerSheet({ onShow, onOpenAreas, onClose }) {
           icon="cloud-download-outline"
           label="Offline"
           aria-label="Offline areas"
-          onPress={onOpenAreas}
+          onPress={handleOpenAreas}
         />
       }
       peekHeight={peekHeight}

@@ -7,21 +7,12 @@ import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { HttpError } from '../http/HttpError.js';
 import { createRequestReader } from './areaRequests.js';
 import { createAreaCutter } from './createAreaCutter.js';
+import { sampleTiles } from './sampleTiles.js';
 
 const gzip = promisify(zlib.gzip);
 
 export const MOST_OPEN_CALLS = 12;
 const RETRY_AFTER_S = 5;
-/** How many of a layer's tiles are drawn to estimate the size of them all. */
-const SAMPLE_TILES = 24;
-const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
-
-/** One from each stretch of the list. Even steps could fall on the same row of every column. */
-function sampleOf(tiles) {
-  if (tiles.length <= SAMPLE_TILES) return tiles;
-  const shareOf = (i) => (i + (((i + 1) * GOLDEN_SHARE) % 1)) / SAMPLE_TILES;
-  return Array.from({ length: SAMPLE_TILES }, (_, i) => tiles[(shareOf(i) * tiles.length) | 0]);
-}
 
 /**
  * `POST /areas/manifest`, `/areas/file` and `/areas/tiles`: all that a phone needs to go offline.
@@ -48,9 +39,10 @@ export function createAreaService({ region, graph, tiles }) {
 
   async function estimateTiles({ cells, layers }, response) {
     const all = tilesOfCells(cells);
+    const sample = sampleTiles(all, region.info.outline);
     const estimates = layers.map(async (layer) => {
-      const sample = await drawAll(layer, sampleOf(all), response);
-      const sampleBytes = sample.reduce((sum, png) => sum + png.length, 0);
+      const pngs = await drawAll(layer, sample, response);
+      const sampleBytes = pngs.reduce((sum, png) => sum + png.length, 0);
       return [layer, Math.round((sampleBytes * all.length) / sample.length)];
     });
     return Object.fromEntries(await Promise.all(estimates));

@@ -1,5 +1,6 @@
 // A phone downloads areas from the real server, through a network that a test can upset.
 import assert from 'node:assert/strict';
+import { setMaxListeners } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
 import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { cellAt, cellsInBbox } from '@tarnway/core/areas/cells';
@@ -18,6 +19,8 @@ function drawWithHut(sketch) {
   sketch.node([9.501, 47.501], { tourism: 'alpine_hut', name: 'Neue Hütte' });
 }
 
+// Each worker thread of the two servers pipes its output here.
+setMaxListeners(0, process.stdout, process.stderr);
 const [server, newerServer] = await Promise.all(
   [VILLAGE, { ...VILLAGE, draw: drawWithHut }].map(serveTestRegion),
 );

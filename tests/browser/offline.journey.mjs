@@ -6,8 +6,6 @@ import { simulatedGps } from './support/simulatedGps.mjs';
 const JOGGING = { speedMs: 3, timeFactor: 100 };
 const DOWNLOADING = { timeout: 90_000 };
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
 test('with no network, a downloaded area shows, searches, plans, reroutes and knows the sunset', async ({
   app,
   page,
@@ -84,10 +82,10 @@ test('with no network, a downloaded area shows, searches, plans, reroutes and kn
   ]) {
     await expect(app.role('group', figure)).toBeVisible();
   }
+  const shared = [];
+  page.on('dialog', (sheet) => shared.push(sheet.message()) && sheet.accept());
   await app.button('Share my position').click();
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toContain('47.65120, 11.44610\nAltitude 850 m');
+  await expect.poll(() => shared.join()).toContain('47.65120, 11.44610\nAltitude 850 m');
 });
 
 test('guidance offers a corridor, which covers the route until it is damaged or deleted', async ({
