@@ -69,6 +69,7 @@ module.exports = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    './modules/backup-rules/app.plugin.js',
     // The later of two plugins edits first, and CarPlay adds its scene to the phone's.
     ['./modules/car-display/app.plugin.js', { androidAuto, carPlay }],
     ['expo-build-properties', { ios: { enableSceneSupport: carPlay } }],

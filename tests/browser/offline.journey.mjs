@@ -36,16 +36,23 @@ test('with no network, a downloaded area shows, searches, plans, reroutes and kn
   await page.unroute('**/areas/tiles');
   await expect(app.text('“Tarnau” is ready for offline use.')).toBeVisible(DOWNLOADING);
 
+  await page.evaluate(() => window.tarnwayServices.poiCache.clear());
   // The page itself comes over the network, so the browser goes offline only after the restart.
   server.switches.isOffline = true;
   await app.restart();
   await page.context().setOffline(true);
   await expect(app.text('You’re offline. A downloaded area is in use.')).toBeVisible();
+  await expect(app.map.getByLabel(CASTLE.name)).toBeVisible();
 
   await app.pickPlace(PEAKS.spur.name);
   await app.button('Close').click();
   await app.drag({ x: 100, y: 300 }, { x: 300, y: 500 });
   await expect.poll(shadesOnMap).toBeGreaterThan(30);
+
+  await page.evaluate(() =>
+    window.tarnwayServices.settings.setState({ overlays: ['pois', 'slope'] }),
+  );
+  await expect(app.text('It has no slope angles.')).toBeVisible();
 
   await app.pickPlace(CASTLE.name);
   await app.button('Sun & moon').click();

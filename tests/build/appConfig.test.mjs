@@ -28,6 +28,12 @@ test('a release build without an https server address is refused', async () => {
   await assert.rejects(runExpo(['config'], env), /Set API_URL/);
 });
 
+test('Android’s backup follows our rules, which leave offline areas out', () => {
+  const application = manifest.application[0].$;
+  assert.equal(application['android:fullBackupContent'], '@xml/backup_rules');
+  assert.equal(application['android:dataExtractionRules'], '@xml/extraction_rules');
+});
+
 test('guidance can speak with the screen off, and asks for no microphone', () => {
   assert.ok(infoPlist.UIBackgroundModes.includes('audio'));
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);

@@ -8,7 +8,8 @@ import { UrlTile } from 'react-native-maps';
 import { areaFiles } from '../../drivers/areaFiles';
 import { keyValue } from '../../drivers/keyValue';
 import { pack, storageKey } from '../../services/storage/storedValue';
-import { REGION } from './support/fakeNetwork';
+import { pngBytes } from '../support/pngBytes.mjs';
+import { answers, REGION } from './support/fakeNetwork';
 import { launchApp } from './support/launchApp';
 
 jest.mock('expo-location', () => ({
@@ -17,6 +18,7 @@ jest.mock('expo-location', () => ({
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
 }));
 jest.useFakeTimers();
+answers['/tiles/*'] = ({ url }) => pngBytes(url);
 
 const FILE = { bytes: 1, checksum: 1 };
 const AREA = {
@@ -63,6 +65,7 @@ test('offline, the map draws the layers that an area has, and is never zoomed pa
   expect(slope.urlTemplate).toBe(`${folder}/slope/{z}/{x}/{y}.png`);
   expect(base.urlTemplate).toBe(`${folder}/topographic/{z}/{x}/{y}.png`);
   expect(map.props.maxZoomLevel).toBe(Platform.OS === 'ios' ? 15 : 18);
+  expect(screen.getByText(/A downloaded area is in use.*within it\.$/)).toBeOnTheScreen();
   if (Platform.OS === 'ios') return;
   expect(base).toMatchObject({
     tileCachePath: `${new URL(folder).pathname}/topographic`,

@@ -1,8 +1,11 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
+import { useSetting } from '../../services/settings';
 import { areasAt, useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import Banner from './Banner';
+
+const holdsSlopes = ({ layers }) => layers.includes('slope');
 
 function consequence({ text, textInArea }, hasAreas, isInArea) {
   if (!textInArea || !hasAreas) return text;
@@ -17,7 +20,12 @@ function consequence({ text, textInArea }, hasAreas, isInArea) {
 export default function OfflineBanner(texts) {
   const areas = useHeldAreas();
   const { lastView } = useServices();
-  const isInArea = useStore(lastView, ({ camera }) => areasAt(areas, camera.center).length > 0);
-  const text = `You’re offline. ${consequence(texts, areas.length > 0, isInArea)}`;
+  const areasHere = ({ camera }) => areasAt(areas, camera.center);
+  const isInArea = useStore(lastView, (view) => areasHere(view).length > 0);
+  const hasSlopes = useStore(lastView, (view) => areasHere(view).some(holdsSlopes));
+  // A map without the slope colours would pass for gentle ground.
+  const lacksSlopes = useSetting('overlays').includes('slope') && isInArea && !hasSlopes;
+  const warning = lacksSlopes && texts.textInArea ? ' It has no slope angles.' : '';
+  const text = `You’re offline. ${consequence(texts, areas.length > 0, isInArea)}${warning}`;
   return useOffline() && <Banner icon="cloud-offline-outline" text={text} />;
 }
