@@ -7,6 +7,8 @@ import { trackAsRoute } from '@tarnway/core/tracks/trackLines';
 import { readGpxFile, runTool } from './gpxTool.mjs';
 
 const PRINTED_TYPES = ['turn', 'offRoute', 'backOnRoute', 'arrived'];
+/** The early word of the destination is no turn. */
+const isPrinted = ({ type, step }) => PRINTED_TYPES.includes(type) && step?.type !== 'arrive';
 
 /** Some planners write a sparse route beside the full line, so the one with most points is taken. */
 function courseIn(file) {
@@ -16,6 +18,9 @@ function courseIn(file) {
     (a, b) => b.geometry.length - a.geometry.length,
   );
   if (!(route?.geometry.length > 1)) throw new Error(`${file} has no line to follow.`);
+  if (routes.length > 1 || tracks.length > 1) {
+    console.error(`${file} has several lines. Only the first is followed.`);
+  }
   return finishJob(prepareCourse(route));
 }
 
@@ -44,7 +49,7 @@ runTool(function* replay(routeFile, trackFile) {
     const result = follow(course, progress, fix);
     progress = result.progress;
     yield* result.events
-      .filter(({ type }) => PRINTED_TYPES.includes(type))
+      .filter(isPrinted)
       .map((event) => lineOf(fix, event.type, sentenceFor(event, 'metric')));
   }
   yield lineOf(fixes.at(-1), 'end', '');

@@ -26,10 +26,7 @@ test('the tool prints what happens on a walk', () => {
   const walk = fixesOn(lineThrough('0,0 100,0 150,80 200,0 500,0 500,500'));
   const track = gpxFile(`<trk><trkseg>${walk.map(trackPoint).join('')}</trkseg></trk>`);
   const events = eventsOf(replay(ROUTE, track));
-  assert.equal(
-    events.map(({ type }) => type).join(),
-    'offRoute,backOnRoute,turn,turn,turn,arrived,end',
-  );
+  assert.equal(events.map(({ type }) => type).join(), 'offRoute,backOnRoute,turn,turn,arrived,end');
   assert.deepEqual(Object.keys(events[3]), ['t', 'type', 'remainingM', 'text']);
   assert.equal(events[3].text, 'Turn left.');
   assert.equal(events.at(-1).remainingM, 0);

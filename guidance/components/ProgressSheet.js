@@ -16,6 +16,13 @@ const CHART_HEIGHT = 44;
 /** The list of steps is drawn again only after this far. */
 const LIST_STEP_M = 5;
 
+function titleOf(state, nowMs) {
+  if (state.status === 'arrived') return 'You have arrived';
+  // An arrival time would leave out the way to the route.
+  if (state.outlook.isBeforeStart && state.outlook.wayBack) return 'Not on the route yet';
+  return `Arrive ${arrivalText(state, nowMs)}`;
+}
+
 export default function ProgressSheet({ state, peekHeight }) {
   const { status, route, steps, outlook } = state;
   const { drivers } = useServices();
@@ -27,7 +34,7 @@ export default function ProgressSheet({ state, peekHeight }) {
     <Sheet
       peekHeight={peekHeight}
       leftInView={TURN_CARD_IN_VIEW}
-      title={hasArrived ? 'You have arrived' : `Arrive ${arrivalText(state, drivers.now())}`}
+      title={titleOf(state, drivers.now())}
       subtitle={hasArrived ? 'Guidance is over' : leftText(outlook, quantities)}
       action={<EndButton hasArrived={hasArrived} />}
     >

@@ -76,7 +76,7 @@ test('plan, walk, stray, reroute and arrive, in each voice mode', async ({ app, 
   await walkThenStray(inVillage.slice(-1));
   const rerouted = await reroute();
   expect(rerouted[0]).not.toEqual(planned[0]);
-  await gps.walk(rerouted.slice(0, -15), JOGGING);
+  await gps.walk(rerouted.slice(0, -15), { ...JOGGING, speedMs: 9 });
   const voiceOnly = await takeOutputs(page);
   expect(voiceOnly.speech).toMatch(
     /^You are back on the route\..* New route found\..* In \d+ metres, /,
@@ -121,6 +121,7 @@ test('go to a place while recording, then follow the track back', async ({ app, 
   await expect.poll(gps.notification).toBe('Guiding you');
 
   await app.button('Navigate').click();
+  await expect(app.text('Not on the route yet')).toBeVisible();
   await app.button('Route to the start').click();
   await expect(app.button('Route to the start')).toBeHidden();
   await app.openTab('Library');

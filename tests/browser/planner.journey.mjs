@@ -8,6 +8,13 @@ const rows = (app) => app.page.getByTestId(/^waypoint-/);
 const row = (app, number) => app.page.getByTestId(`waypoint-${number}`);
 const numberIn = async (figure) => parseFloat((await figure.textContent()).replace(',', ''));
 
+/** `click` would scroll the whole screen to reach something that is still sliding into place. */
+async function tap(app, name) {
+  await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+  const { x, y } = await app.pointOn(app.button(name));
+  await app.page.mouse.click(x, y);
+}
+
 async function expectOrder(app, ...names) {
   await expect(rows(app)).toHaveCount(names.length);
   for (const [index, name] of names.entries())
@@ -107,9 +114,7 @@ for (const [fault, switches] of Object.entries(FAULTS)) {
   }) => {
     await app.button('Plan').click();
     const healthy = { ...server.switches };
-    // A click while the sheet is still sliding in would scroll the whole screen to reach it.
-    await expect(app.button('Start where I am')).toBeInViewport({ ratio: 1 });
-    await app.button('Start where I am').click();
+    await tap(app, 'Start where I am');
     await expect(rows(app)).toHaveCount(1);
     await app.tilesDrawn();
     Object.assign(server.switches, switches);
@@ -128,7 +133,8 @@ for (const [fault, switches] of Object.entries(FAULTS)) {
 
 test('a route that was saved unrouted is routed when it is opened again', async ({ app, page }) => {
   await app.button('Plan').click();
-  await app.pickPlace(village);
+  await tap(app, 'Your position');
+  await expect(rows(app)).toHaveCount(1);
   await page.route('**/route', (call) => call.abort());
   await app.pickPlace(hut);
   await expect(app.text(/routing is unavailable/)).toBeVisible();
