@@ -2,3 +2,5 @@
 export class RegionError extends Error {
   name = 'RegionError';
 }
+
+export const CUT_A_PART = 'Cut out a part: osmium extract --bbox W,S,E,N FILE -o part.osm.pbf';

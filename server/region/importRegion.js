@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
+import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { bboxOfLine } from '@tarnway/core/geo/bbox';
 import { createTerrain } from '@tarnway/core/terrain/terrain';
@@ -13,6 +13,8 @@ import { traceOutline } from './outline/traceOutline.js';
 import { RegionError } from './RegionError.js';
 import { createRegionFile, regionFileIn } from './regionFile.js';
 import { importTerrain } from './terrain/importTerrain.js';
+import { levelSea } from './terrain/levelSea.js';
+import { inWorkDir } from './workDir.js';
 
 /** Each step takes `{db, extract, outline, terrain}`, adds its own tables, and returns counts by name. */
 const STEPS = {
@@ -22,18 +24,9 @@ const STEPS = {
   'Finding the forests': storeCover,
 };
 
-const WORK_DIR_PREFIX = 'importing-';
 const NO_TERRAIN =
   'There is no terrain, so there are no heights, ascents, contours, hillshade, slope angles or ' +
   'terrain sun times, and time estimates leave out climbing. Add it with --terrain.';
-
-/** Makes a folder to build in, and removes those that killed imports left behind. */
-async function makeWorkDir(dataDir) {
-  await mkdir(dataDir, { recursive: true });
-  const leftovers = (await readdir(dataDir)).filter((name) => name.startsWith(WORK_DIR_PREFIX));
-  for (const name of leftovers) await rm(path.join(dataDir, name), { recursive: true });
-  return mkdtemp(path.join(dataDir, WORK_DIR_PREFIX));
-}
 
 async function loadExtract(source, workDir, beginStage) {
   const file = isUrl(source) ? path.join(workDir, 'extract.osm.pbf') : source;
@@ -43,17 +36,44 @@ async function loadExtract(source, workDir, beginStage) {
   return readExtract(file, { onProgress: beginStage('Reading the extract') });
 }
 
-async function loadTerrain(source, bbox, workDir, beginStage) {
+async function loadTerrain(source, extract, workDir, beginStage) {
   if (!source) return { terrain: createTerrain(null), counts: {}, warnings: [NO_TERRAIN] };
-  const onProgress = beginStage('Reading the terrain');
   const { terrain, missingTiles, ...counts } = await importTerrain({
     source,
-    bbox,
+    bbox: extract.bbox,
     workDir,
-    onProgress,
+    onProgress: beginStage('Reading the terrain'),
   });
+  levelSea(terrain.grid, extract);
   const gaps = `Heights are unknown in the missing terrain tiles: ${missingTiles.join(', ')}.`;
   return { terrain, counts, warnings: missingTiles.length > 0 ? [gaps] : [] };
+}
+
+async function buildRegion({ onProgress, ...options }, workDir) {
+  function beginStage(stage) {
+    onProgress?.({ stage, share: 0 });
+    return (share) => onProgress?.({ stage, share });
+  }
+
+  const extract = await loadExtract(options.extract, workDir, beginStage);
+  beginStage('Tracing the outline');
+  const outline = traceOutline(extract);
+  extract.bbox = bboxOfLine(outline.flat(2));
+  const { bbox, nodes, ways, relations } = extract;
+  const { terrain, ...found } = await loadTerrain(options.terrain, extract, workDir, beginStage);
+  const info = describeRegion(options, { bbox, outline, terrain });
+  const counts = { nodes: nodes.count, ways: ways.count, relations: relations.count };
+
+  const db = createRegionFile(regionFileIn(workDir), { info, terrain });
+  try {
+    for (const [stage, store] of Object.entries(STEPS)) {
+      beginStage(stage);
+      Object.assign(counts, await store({ db, extract, outline, terrain }));
+    }
+  } finally {
+    db.close();
+  }
+  return { info, counts: { ...counts, ...found.counts }, warnings: found.warnings };
 }
 
 /** The file reaches the disk before it gets its name, so a power cut leaves one whole region. */
@@ -75,35 +95,10 @@ async function moveIntoPlace(draft, file) {
  * @param {(progress: {stage: string, share: number}) => void} [options.onProgress]
  * @returns {Promise<{info: object, counts: Record<string, number>, warnings: string[]}>}
  */
-export async function importRegion(options) {
-  const { dataDir, onProgress } = options;
-  function beginStage(stage) {
-    onProgress?.({ stage, share: 0 });
-    return (share) => onProgress?.({ stage, share });
-  }
-
-  const workDir = await makeWorkDir(dataDir);
-  let db;
-  try {
-    const extract = await loadExtract(options.extract, workDir, beginStage);
-    beginStage('Tracing the outline');
-    const outline = traceOutline(extract);
-    extract.bbox = bboxOfLine(outline.flat(2));
-    const { bbox, nodes, ways, relations } = extract;
-    const { terrain, ...found } = await loadTerrain(options.terrain, bbox, workDir, beginStage);
-    const info = describeRegion(options, { bbox, outline, terrain });
-    const counts = { nodes: nodes.count, ways: ways.count, relations: relations.count };
-
-    db = createRegionFile(regionFileIn(workDir), { info, terrain });
-    for (const [stage, store] of Object.entries(STEPS)) {
-      beginStage(stage);
-      Object.assign(counts, await store({ db, extract, outline, terrain }));
-    }
-    db.close();
-    await moveIntoPlace(regionFileIn(workDir), regionFileIn(dataDir));
-    return { info, counts: { ...counts, ...found.counts }, warnings: found.warnings };
-  } finally {
-    db?.close();
-    await rm(workDir, { recursive: true, force: true });
-  }
+export function importRegion(options) {
+  return inWorkDir(options.dataDir, async (workDir) => {
+    const result = await buildRegion(options, workDir);
+    await moveIntoPlace(regionFileIn(workDir), regionFileIn(options.dataDir));
+    return result;
+  });
 }

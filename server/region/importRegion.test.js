@@ -1,10 +1,24 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { EventEmitter, once } from 'node:events';
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
-import { listenOnLoopback, regionSources, tempFolder } from '../../tests/support/testRegion.mjs';
+import {
+  importTestRegion,
+  listenOnLoopback,
+  regionSources,
+  tempFolder,
+} from '../../tests/support/testRegion.mjs';
 import { createBlobTable, readBlob, writeBlob } from './blobs.js';
 import { importRegion } from './importRegion.js';
 import { openRegion } from './openRegion.js';
@@ -31,12 +45,66 @@ test('terrain is stored with the region, in memory that workers can share', asyn
 test('a new import replaces the old one, and clears what a killed one left', async () => {
   const dataDir = tempFolder();
   const first = await importRegion({ extract, dataDir });
-  mkdirSync(path.join(dataDir, 'importing-killed'));
+  mkdirSync(path.join(dataDir, 'importing'));
+  writeFileSync(regionFileIn(path.join(dataDir, 'importing')), 'half a region');
   await importRegion({ extract, dataDir, name: 'Elsewhere', attribution: 'Made up' });
   const { name, attribution, version, terrainResolutionM } = storedInfo(dataDir);
   assert.deepEqual([name, attribution, terrainResolutionM], ['Elsewhere', 'Made up', null]);
   assert.notEqual(version, first.info.version);
-  assert.deepEqual(readdirSync(dataDir), ['region.sqlite']);
+  assert.deepEqual(readdirSync(dataDir), ['import.lock', 'region.sqlite']);
+});
+
+test('a second import is refused while the first one runs, and does it no harm', async (t) => {
+  const asked = new EventEmitter();
+  const { url, close } = await listenOnLoopback((_, response) => asked.emit('asked', response));
+  t.after(close);
+  const dataDir = tempFolder();
+  const first = importRegion({ extract: `${url}/first.osm.pbf`, dataDir });
+  const [response] = await once(asked, 'asked');
+  await assert.rejects(importRegion({ extract, dataDir }), /Another import .* is running/);
+  response.end(readFileSync(extract));
+  assert.deepEqual((await first).info, storedInfo(dataDir));
+});
+
+test('an import that is killed at any stage leaves a whole region, and no growing litter', async () => {
+  const dataDir = tempFolder();
+  await importRegion({ extract, dataDir });
+  for (const stage of ['Reading the terrain', 'Preparing the map', 'Finding the forests']) {
+    const command = [path.join(import.meta.dirname, 'cli.js'), extract, '--terrain', terrain];
+    const child = spawn(process.execPath, command, { env: { DATA_DIR: dataDir } });
+    child.stdout.on('data', (text) => text.includes(stage) && child.kill('SIGKILL'));
+    await once(child, 'close');
+    assert.ok(child.killed);
+    const { db, close } = openRegion(dataDir);
+    assert.equal(db.pragma('integrity_check', { simple: true }), 'ok');
+    close();
+    const files = readdirSync(dataDir).filter((name) => name !== 'importing');
+    assert.deepEqual(files, ['import.lock', 'region.sqlite']);
+  }
+});
+
+test('the sea is level although the terrain holds its bed, and low land stays low', async () => {
+  const { region } = await importTestRegion({
+    bbox: VILLAGE.bbox,
+    heightAt: () => -40,
+    draw: (sketch) =>
+      sketch.way(
+        [9.4, 9.6].map((lon) => [lon, 47.5]),
+        { natural: 'coastline' },
+      ),
+  });
+  region.close();
+  const heights = [47.45, 47.55].map((lat) => Math.round(region.terrain.heightAt(9.5, lat)));
+  assert.deepEqual(heights, [0, -40]);
+});
+
+test('the name comes from the file, however it was saved', async () => {
+  for (const name of ['upper-valley-latest.osm (1).pbf', 'upper_valley-260702.OSM.PBF.1']) {
+    const copy = path.join(tempFolder(), name);
+    copyFileSync(extract, copy);
+    const { info } = await importRegion({ extract: copy, dataDir: tempFolder() });
+    assert.equal(info.name, 'Upper Valley');
+  }
 });
 
 test('an extract is downloaded, and no failure harms the previous region', async (t) => {
@@ -65,7 +133,7 @@ test('an extract is downloaded, and no failure harms the previous region', async
   ]) {
     await assert.rejects(importRegion({ ...sources, dataDir }), { name: 'RegionError', message });
     assert.deepEqual(storedInfo(dataDir), info);
-    assert.deepEqual(readdirSync(dataDir), ['region.sqlite']);
+    assert.deepEqual(readdirSync(dataDir), ['import.lock', 'region.sqlite']);
   }
 });
 

@@ -1,15 +1,16 @@
-const endKey = ([lon, lat]) => `${lon},${lat}`;
+/** A number is a far cheaper key than a text. Two points hardly ever share one, but they may. */
+const endKey = (point) => point[0] + point[1] * Math.PI;
 
-export function isClosed(line) {
-  const last = line.at(-1);
-  return line[0][0] === last[0] && line[0][1] === last[1];
-}
+const isSamePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
+
+export const isClosed = (line) => isSamePoint(line[0], line.at(-1));
 
 /**
  * Joins `[lon, lat]` lines that share an end, in any order and direction.
  * @returns Closed rings, and open lines where nothing continues them.
  */
 export function joinLines(lines) {
+  if (lines.length === 1) return [lines[0]];
   const joined = lines.filter(isClosed);
   const unused = new Set(lines.filter((line) => !isClosed(line)));
   const linesByEnd = new Map();
@@ -21,11 +22,12 @@ export function joinLines(lines) {
 
   function extend(chain) {
     while (!isClosed(chain)) {
-      const key = endKey(chain.at(-1));
-      const next = linesByEnd.get(key).find((line) => unused.has(line));
+      const end = chain.at(-1);
+      const meetsEnd = (line) => isSamePoint(line[0], end) || isSamePoint(line.at(-1), end);
+      const next = linesByEnd.get(endKey(end)).find((line) => unused.has(line) && meetsEnd(line));
       if (!next) break;
       unused.delete(next);
-      const onward = endKey(next[0]) === key ? next : next.toReversed();
+      const onward = isSamePoint(next[0], end) ? next : next.toReversed();
       for (let i = 1; i < onward.length; i++) chain.push(onward[i]);
     }
     return chain;

@@ -65,13 +65,18 @@ export class Nodes extends Elements {
 }
 
 export class Ways extends Elements {
-  constructor(columns, dictionary, indexOf) {
+  constructor(columns, dictionary, indexOf, nodeCount) {
     super('way', columns, dictionary);
     const refIds = columns.refIds.finish();
     /** @type {Uint32Array} Way `i` has the refs from `refStarts[i]` up to `refStarts[i + 1]`. */
     this.refStarts = columns.refStarts.finish();
     this.refs = new Int32Array(refIds.length);
     for (let at = 0; at < refIds.length; at++) this.refs[at] = indexOf.node(refIds[at]);
+    /** @type {Uint8ClampedArray} For each node, how often ways visit it. */
+    this.visits = new Uint8ClampedArray(nodeCount);
+    for (let at = 0; at < refIds.length; at++) {
+      if (this.refs[at] !== MISSING) this.visits[this.refs[at]]++;
+    }
     this.closed = new Uint8Array(this.count).map((_, way) => {
       const first = this.refStarts[way];
       const last = this.refStarts[way + 1] - 1;

@@ -21,7 +21,7 @@ const LOOKALIKES = [
   [/^\W*<(!doctype html|html)/i, 'it is a web page. Use the address of the .osm.pbf file itself.'],
   [/^\W*<(\?xml|osm)/, `it is XML. ${CONVERT}`],
   [/^BZh/, `it is a bzip2 archive. ${CONVERT}`],
-  [/^.\x8b/, `it is a gzip archive. ${CONVERT}`],
+  [/^.\x8b/, 'it is a gzip archive. Unpack it with gunzip.'],
   [/^PK/, 'it is a zip archive. Unpack it, or download the .osm.pbf version.'],
 ];
 

@@ -1,4 +1,5 @@
-import { RegionError } from '../RegionError.js';
+import { isOnEarth } from '@tarnway/core/geo/bbox';
+import { CUT_A_PART, RegionError } from '../RegionError.js';
 import { Nodes, Relations, UNITS_PER_DEGREE, Ways } from './elements.js';
 import { indexIds } from './indexIds.js';
 import { readBlocks } from './readBlocks.js';
@@ -18,6 +19,7 @@ import { readHeader } from './readHeader.js';
  *   relation that holds a way. They are shared between ways: don't change them.
  */
 
+const MOST_UNUSED_NODES = { count: 1000, share: 0.1 };
 const NO_ROUTES = Object.freeze([]);
 const FILE_FAULTS = {
   ENOENT: 'there is no such file.',
@@ -52,11 +54,30 @@ function checkNodes({ count, lons, lats, tagStarts }) {
   if ([lons.length, lats.length, tagStarts.length - 1].some((length) => length !== count)) {
     throw new Error('a node lacks its id or position');
   }
+  for (let node = 0; node < count; node++) {
+    if (!isOnEarth([lons[node] / UNITS_PER_DEGREE, lats[node] / UNITS_PER_DEGREE])) {
+      throw new Error('a node lies off the earth');
+    }
+  }
+}
+
+/** PBF has no end marker, so a file that is cut between two blocks shows it only in this way. */
+function checkNoWaysAreLost(nodes, { visits }) {
+  let unused = 0;
+  for (let node = 0; node < nodes.count; node++) {
+    if (visits[node] === 0 && !nodes.hasTags(node)) unused++;
+  }
+  if (unused > MOST_UNUSED_NODES.count + MOST_UNUSED_NODES.share * nodes.count) {
+    throw new RegionError('it is cut off, since many nodes lack their ways. Download it again.');
+  }
 }
 
 function checkBbox([west, south, east, north]) {
-  if (west < -180 || east > 180 || south < -90 || north > 90) {
+  if (!isOnEarth([west, south]) || !isOnEarth([east, north])) {
     throw new Error('its box lies off the earth');
+  }
+  if (east - west > 180) {
+    throw new RegionError(`it crosses the 180th meridian, or half the earth. ${CUT_A_PART}`);
   }
 }
 
@@ -72,9 +93,10 @@ function assemble(columns, [header, ...moreHeaders]) {
     relation: indexIds(columns.relations.ids.finish()),
   };
   const nodes = new Nodes(columns.nodes, dictionary);
-  const ways = new Ways(columns.ways, dictionary, indexOf);
+  const ways = new Ways(columns.ways, dictionary, indexOf, nodes.count);
   const relations = new Relations(columns.relations, dictionary, indexOf);
   checkNodes(nodes);
+  checkNoWaysAreLost(nodes, ways);
   const bbox = header.bbox ?? bboxOfNodes(nodes);
   checkBbox(bbox);
   return { bbox, nodes, ways, relations, routesOf: indexRoutes(relations) };

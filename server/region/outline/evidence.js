@@ -33,13 +33,6 @@ function flagMultipolygonWays({ ways, relations }) {
   return flags;
 }
 
-/** For each node, how often ways visit it. */
-function countVisits({ nodes, ways }) {
-  const visits = new Uint8ClampedArray(nodes.count);
-  for (let at = 0; at < ways.refs.length; at++) visits[ways.refs[at]]++;
-  return visits;
-}
-
 /**
  * A way is in an extract if any one of its nodes is inside, so a river or a forest can run on far
  * beyond the cut. Land is `proven` to be inside only by a lone node, by a small way, or by a trail
@@ -50,7 +43,7 @@ function countVisits({ nodes, ways }) {
 export function markContents(sheet, extract) {
   const { nodes, ways } = extract;
   const [anything, proven] = [sheet.noMarks(), sheet.noMarks()];
-  const visits = countVisits(extract);
+  const { visits } = ways;
   const cells = new Int32Array(nodes.count);
   for (let node = 0; node < nodes.count; node++) {
     cells[node] = sheet.cellAt(nodes.lonOf(node), nodes.latOf(node));

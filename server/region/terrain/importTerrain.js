@@ -1,6 +1,6 @@
 import { growBbox } from '@tarnway/core/geo/bbox';
 import { createTerrain, NO_HEIGHT } from '@tarnway/core/terrain/terrain';
-import { RegionError } from '../RegionError.js';
+import { CUT_A_PART, RegionError } from '../RegionError.js';
 import { fillVoids, VOID } from './fillVoids.js';
 import { openTileSource, tileCorners, tileName } from './tileSource.js';
 
@@ -54,7 +54,7 @@ export async function importTerrain({ source, bbox, workDir, onProgress }) {
   const corners = tileCorners(area);
   if (corners.length > MAX_TILES) {
     throw new RegionError(
-      `The region spans ${corners.length} terrain tiles, and the limit is ${MAX_TILES}. Use a smaller extract.`,
+      `The region spans ${corners.length} terrain tiles, and the limit is ${MAX_TILES}. ${CUT_A_PART}`,
     );
   }
 
@@ -69,7 +69,7 @@ export async function importTerrain({ source, bbox, workDir, onProgress }) {
   }
   if (tiles.length === 0) {
     throw new RegionError(
-      `${source} has no terrain for this region. It needs ${missingTiles.join(', ')}, as .hgt or .hgt.gz.`,
+      `${source} has no terrain for this region. It needs ${missingTiles.join(', ')}, as .hgt or .hgt.gz. Unpack any .zip files first.`,
     );
   }
 

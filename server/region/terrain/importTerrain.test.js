@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
 import { writeTerrainTile } from '../../../dev/osm/writeTerrainTile.mjs';
 import { assertNear } from '../../../tests/support/assertNear.mjs';
 import { listenOnLoopback, tempFolder } from '../../../tests/support/testRegion.mjs';
@@ -85,4 +86,37 @@ test('wrong terrain is refused with its cause', async () => {
   await assert.rejects(load(path.join(short, 'gone')), /no such folder/);
   await assert.rejects(load(folderWith('N47E009.hgt', tile)), /It needs S34W071/);
   await assert.rejects(load(short, [-80, -50, -60, -20]), /the limit is 150/);
+  await assert.rejects(load(folderWith('S34W071.hgt', Buffer.from(tile).swap16())), /big-endian/);
+  const allVoid = Buffer.alloc(tile.length, '8000', 'hex');
+  await assert.rejects(load(folderWith('S34W071.hgt', allVoid)), /It needs S34W071/);
+});
+
+test('-9999 is a void, as GIS programs write it', async () => {
+  const folder = tempFolder();
+  const isVoid = (lat) => Math.abs(lat + 33.5) < 0.001;
+  writeTerrainTile(folder, corner, (lon, lat) => (isVoid(lat) ? -9999 : slope(lon, lat)));
+  assertOnSlope(await load(folder), -70.5, -33.5, 3);
+});
+
+test('a damaged tile gives a refusal or possible heights, never a crash or a hang', async () => {
+  const originals = [tile, gzipSync(tile)];
+  const folder = tempFolder();
+  const damage = fc.record({
+    form: fc.nat(1),
+    percent: fc.nat(99),
+    noise: fc.uint8Array({ minLength: 1, maxLength: 8 }),
+    length: fc.nat(6000),
+    isCut: fc.boolean(),
+  });
+  const property = fc.asyncProperty(damage, ({ form, percent, noise, length, isCut }) => {
+    const bytes = Buffer.from(originals[form]);
+    const at = Math.floor((percent / 100) * bytes.length);
+    bytes.subarray(at, at + length).fill(noise);
+    writeFileSync(path.join(folder, 'S34W071.hgt'), isCut ? bytes.subarray(0, at + 1) : bytes);
+    return load(folder).then(
+      ({ terrain }) => terrain.grid.heights.every((height) => Math.abs(height) <= 11_000),
+      (error) => error.name === 'RegionError' && /S34W071 is damaged/.test(error.message),
+    );
+  });
+  await fc.assert(property, { seed: 1, numRuns: 40 });
 });

@@ -2,14 +2,20 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { NO_HEIGHT } from '@tarnway/core/terrain/terrain';
 import { download, isUrl } from '../download.js';
 import { RegionError } from '../RegionError.js';
 
 /** At 3 and at 1 arc-seconds. Neighbouring tiles share their edge. */
 const TILE_SIDES = [1201, 3601];
 const MAX_TILE_BYTES = Math.max(...TILE_SIDES) ** 2 * Int16Array.BYTES_PER_ELEMENT;
-const TILE_FILE = /^([NS]\d\d[EW]\d\d\d)\b.*\.hgt(\.gz)?$/i;
+const TILE_FILE = /^([NS]\d\d[EW]\d\d\d).*\.hgt(\.gz)?$/i;
 const GZIP_SIGNATURE = '1f8b';
+/** What tools other than NASA's write for a void. */
+const OTHER_VOIDS = [-9999, -32767, 32767];
+const [DEEPEST_M, HIGHEST_M] = [-11_000, 9000];
+/** Up to this share of impossible heights are taken as voids. */
+const MOST_IMPOSSIBLE = 0.001;
 const FOLDER_FAULTS = {
   ENOENT: 'there is no such folder',
   ENOTDIR: 'it is a file. Give its folder',
@@ -53,6 +59,24 @@ function urlFinder(template, workDir) {
   };
 }
 
+function unifyVoids(heights) {
+  let impossible = 0;
+  for (let at = 0; at < heights.length; at++) {
+    const height = heights[at];
+    if (Math.abs(height) <= HIGHEST_M || height === NO_HEIGHT) continue;
+    if (OTHER_VOIDS.includes(height)) {
+      heights[at] = NO_HEIGHT;
+    } else if (height > HIGHEST_M || height < DEEPEST_M) {
+      heights[at] = NO_HEIGHT;
+      impossible++;
+    }
+  }
+  if (impossible > MOST_IMPOSSIBLE * heights.length) {
+    throw new Error('it holds impossible heights. They must be big-endian whole metres');
+  }
+}
+
+/** A tile of nothing but voids is as good as missing. */
 function decodeTile(stored, { west, south }) {
   // A name can't tell: fetch has already unpacked a .gz that was served with a Content-Encoding.
   const isPacked = stored.toString('hex', 0, 2) === GZIP_SIGNATURE;
@@ -62,6 +86,8 @@ function decodeTile(stored, { west, south }) {
     throw new Error(`${bytes.length} bytes fit neither 1 nor 3 arc-seconds`);
   }
   const heights = new Int16Array(bytes.swap16().buffer, bytes.byteOffset, side * side);
+  unifyVoids(heights);
+  if (heights.every((height) => height === NO_HEIGHT)) return null;
   return { west, north: south + 1, samplesPerDegree: side - 1, columns: side, rows: side, heights };
 }
 

@@ -75,7 +75,7 @@ export function draftLakes(draft, extract, waterways, obstacles) {
     return parts;
   }
 
-  for (const { tags, polygons } of readAreas(extract, isLake)) {
+  for (const { tags, polygons } of readAreas(extract, isLake, ['natural', 'landuse'])) {
     for (const shore of polygons) {
       if (polygonsAreaM2([shore]) < MIN_LAKE_M2) continue;
       if (!tags.water && isSplitByDrop(shore, obstacles)) continue;

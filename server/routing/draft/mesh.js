@@ -1,11 +1,13 @@
-import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { bboxOfLine, bboxRing } from '@tarnway/core/geo/bbox';
 import { longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
-import { polygonsAreaM2, polygonsContain } from '@tarnway/core/geo/polygon';
+import { polygonsAreaM2, polygonsContain, ringAreaM2 } from '@tarnway/core/geo/polygon';
 import { staysInside } from '@tarnway/core/routing/crossings';
 import { gapM } from './Draft.js';
 
 const MIN_SPACING_M = 25;
 const MAX_KNOTS = 400;
+/** One misplaced node makes a pond a sliver whose box spans a continent. */
+const MAX_CELLS = 200_000;
 
 /** Half of the eight neighbours, as `[column, row]` steps, so that each pair comes up once. */
 const NEIGHBOURS = [
@@ -38,7 +40,9 @@ function placeKnots(draft, polygon, spacingM) {
  *   `point`, and a strand is two knots. `knotsNear(point, marginM)` lists the nearest first.
  */
 export function weaveMesh(draft, polygon) {
-  const spacingM = Math.max(Math.sqrt(polygonsAreaM2([polygon]) / MAX_KNOTS), MIN_SPACING_M);
+  const boxM2 = ringAreaM2(bboxRing(bboxOfLine(polygon[0])));
+  const cellM2 = Math.max(polygonsAreaM2([polygon]) / MAX_KNOTS, boxM2 / MAX_CELLS);
+  const spacingM = Math.max(Math.sqrt(cellM2), MIN_SPACING_M);
   const knotsByCell = placeKnots(draft, polygon, spacingM);
   const knots = [...knotsByCell.values()];
   const strands = knots.flatMap((knot) =>

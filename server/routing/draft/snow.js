@@ -59,7 +59,7 @@ function draftLiftsAndPistes(draft, extract, terrain) {
 function draftPisteAreas(draft, extract, terrain) {
   const heightOf = (knot) => terrain.heightAt(...knot.point) ?? NaN;
   const areas = [];
-  for (const { tags, polygons } of readAreas(extract, isPisteArea)) {
+  for (const { tags, polygons } of readAreas(extract, isPisteArea, ['piste:type'])) {
     const way = { ...readSnowWay(tags), kind: 'pisteArea', oneway: 1 };
     for (const polygon of polygons) {
       const mesh = weaveMesh(draft, polygon);
