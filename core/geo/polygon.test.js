@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { bboxRing } from './bbox.js';
 import { assertNear } from '../../tests/support/assertNear.mjs';
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from './distance.js';
-import { polygonsAreaM2, polygonsContain, ringAreaM2, ringContains } from './polygon.js';
+import {
+  polygonsAreaM2,
+  polygonsContain,
+  polygonsEnclose,
+  ringAreaM2,
+  ringContains,
+} from './polygon.js';
 
 const lakeWithIsland = [bboxRing([0, 0, 0.4, 0.4]), bboxRing([0.1, 0.1, 0.3, 0.3])];
 
@@ -32,4 +38,13 @@ test('a degree square has the area that it has on the sphere', () => {
 
 test('holes are taken off the area', () => {
   assertNear(polygonsAreaM2([lakeWithIsland]) / ringAreaM2(lakeWithIsland[0]), 0.75, 1e-4);
+});
+
+test('a box is enclosed unless an edge cuts it or a hole lies in it', () => {
+  const triangle = bboxRing([0, 0, 1, 1]).slice(0, 3);
+  assert.equal(polygonsEnclose([[triangle]], [0.6, 0, 1, 0.5]), true);
+  assert.equal(polygonsEnclose([[triangle]], [0.4, 0, 1, 0.5]), false);
+  assert.equal(polygonsEnclose([[triangle]], [0, 0.6, 0.5, 1]), false);
+  const hole = bboxRing([0.9, 0.1, 0.95, 0.15]);
+  assert.equal(polygonsEnclose([[triangle, hole]], [0.6, 0, 1, 0.5]), false);
 });

@@ -58,6 +58,7 @@ function explain(error) {
   const { code = '', message } = error;
   if (code.startsWith('ERR_PARSE_ARGS')) return `${message}\n\n${USAGE}`;
   if (code === 'ENOSPC' || code === 'SQLITE_FULL') return 'The disk that holds DATA_DIR is full.';
+  if (error.syscall === 'mkdir') return `DATA_DIR must be a folder to write in (${message}).`;
   const isExpected = error instanceof RegionError || error instanceof SettingsError;
   return isExpected || error.syscall ? message : error.stack;
 }

@@ -23,5 +23,8 @@ export function indexIds(ids) {
   }
 
   for (let index = 0; index < ids.length; index++) slots[slotOf(ids[index])] = index;
-  return (id) => slots[slotOf(id)];
+
+  // A way's nodes often follow each other in the file, where they are quicker to find.
+  let found = MISSING;
+  return (id) => (found = ids[found + 1] === id ? found + 1 : slots[slotOf(id)]);
 }

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { PbfReader } from 'pbf';
 import { RegionError } from '../RegionError.js';
+import { checkSize } from './checkSize.js';
 
 const inflate = promisify(zlib.inflate);
 
@@ -46,7 +47,7 @@ async function openCursor(file) {
     return bytes;
   }
 
-  return { peek, take, shareRead: () => position / size, close: () => handle.close() };
+  return { size, peek, take, shareRead: () => position / size, close: () => handle.close() };
 }
 
 function checkOpening(bytes) {
@@ -77,6 +78,7 @@ export async function* readBlocks(file) {
   const cursor = await openCursor(file);
   try {
     checkOpening(await cursor.peek(64));
+    checkSize(cursor.size);
     while (cursor.shareRead() < 1) {
       const labelSize = (await cursor.take(LENGTH_BYTES)).readUInt32BE();
       const labelBytes = await cursor.take(labelSize, MAX_LABEL_BYTES);

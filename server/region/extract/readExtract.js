@@ -21,6 +21,7 @@ import { readHeader } from './readHeader.js';
 
 const MOST_UNUSED_NODES = { count: 1000, share: 0.1 };
 const NO_ROUTES = Object.freeze([]);
+const OUT_OF_ROOM = /maximum size exceeded|allocation failed/;
 const FILE_FAULTS = {
   ENOENT: 'there is no such file.',
   EISDIR: 'it is a folder, not a file.',
@@ -104,6 +105,7 @@ function assemble(columns, [header, ...moreHeaders]) {
 
 function reasonFor(error) {
   if (error instanceof RegionError) return error.message;
+  if (OUT_OF_ROOM.test(error.message)) return `it is too large. ${CUT_A_PART}`;
   return FILE_FAULTS[error.code] ?? `it is damaged (${error.message}). Download it again.`;
 }
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
@@ -124,6 +124,12 @@ for (const [input, bytes, reason] of [
   test(`${input} is refused with its cause`, () =>
     assert.rejects(readBytes(bytes), { name: 'RegionError', message: reason }));
 }
+
+test('a file past the limit is refused before it is read', async () => {
+  writeFileSync(file, whole);
+  truncateSync(file, 3e9);
+  await assert.rejects(readExtract(file), /3000 MB, and the limit is 2000 MB.*osmium extract/);
+});
 
 test('a missing file and a folder are refused with their cause', async () => {
   await assert.rejects(readExtract(`${file}.gone`), /no such file/);

@@ -1,4 +1,7 @@
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import * as pixelMaths from '../raster/pixels.js';
+
+const { isPositive } = pixelMaths;
 
 /**
  * The colours in a tile, with those that hardly differ taken together. Clear pixels have none.
@@ -7,13 +10,11 @@ import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
  * @typedef {object} Shades
  * @property {Int32Array} counts How many pixels have each shade.
  * @property {Float64Array[]} channels Each shade's mean red, green, blue and alpha.
- * @property {Int32Array} runStarts Where each run of equal pixels within a row starts.
- * @property {Int32Array} shadeOfRun Negative for a clear one.
+ * @property {Int32Array} places The pixels that are not clear.
+ * @property {Int32Array} shadeOfPlace In the same order.
  */
 
-const SIZE = TILE_PIXELS;
-const PIXEL_COUNT = SIZE * SIZE;
-const NO_SHADE = -1;
+const PIXEL_COUNT = TILE_PIXELS * TILE_PIXELS;
 const COLOR_BITS = 18;
 const ALPHA_BITS = 4;
 
@@ -21,54 +22,51 @@ const ALPHA_BITS = 4;
 const shadeByKey = new Int32Array(1 << (COLOR_BITS + ALPHA_BITS));
 const keys = new Int32Array(PIXEL_COUNT);
 const counts = new Int32Array(PIXEL_COUNT);
-const runStarts = new Int32Array(PIXEL_COUNT + 1);
-const shadeOfRun = new Int32Array(PIXEL_COUNT);
+const places = new Int32Array(PIXEL_COUNT);
+const shadeOfPlace = new Int32Array(PIXEL_COUNT);
 const channelSums = Array.from({ length: 4 }, () => new Int32Array(PIXEL_COUNT));
 const [reds, greens, blues, alphas] = channelSums;
 
-/** The first six bits of each colour, and the first four of alpha. */
+/**
+ * The first six bits of each colour, and the first four of alpha. The coarse half of all colours
+ * comes before the fine half, so that like shades lie close together in memory.
+ */
 function keyOf(pixel) {
-  const color = ((pixel >> 2) & 0x3f) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000);
-  return ((pixel >>> (32 - ALPHA_BITS)) << COLOR_BITS) | color;
+  const coarse = ((pixel >> 5) & 0o7) | ((pixel >> 10) & 0o70) | ((pixel >> 15) & 0o700);
+  const fine = ((pixel >> 2) & 0o7) | ((pixel >> 7) & 0o70) | ((pixel >> 12) & 0o700);
+  return ((pixel >>> (32 - ALPHA_BITS)) << COLOR_BITS) | (coarse << (COLOR_BITS / 2)) | fine;
 }
 
-function listRunsInRow(pixels, rowStart, runsBefore) {
-  let runCount = runsBefore;
-  let previous = ~pixels[rowStart];
-  for (let place = rowStart; place < rowStart + SIZE; place++) {
-    const pixel = pixels[place];
-    if (pixel !== previous) runStarts[runCount++] = place;
-    previous = pixel;
+/** Most of an overlay is clear, so it is passed over four pixels at a time. */
+function listPlaces(pixels) {
+  let count = 0;
+  for (let at = 0; at < PIXEL_COUNT; at += 4) {
+    if ((pixels[at] | pixels[at + 1] | pixels[at + 2] | pixels[at + 3]) === 0) continue;
+    for (let place = at; place < at + 4; place++) {
+      places[count] = place;
+      count += isPositive(pixels[place] >>> 24);
+    }
   }
-  return runCount;
+  return count;
 }
 
-function listRuns(pixels) {
-  let runCount = 0;
-  for (let row = 0; row < SIZE; row++) runCount = listRunsInRow(pixels, row * SIZE, runCount);
-  runStarts[runCount] = PIXEL_COUNT;
-  return runCount;
-}
-
-function sumByShade(pixels, runCount) {
+function sumByShade(pixels, placeCount) {
   let shadeCount = 0;
-  for (let run = 0; run < runCount; run++) {
-    const pixel = pixels[runStarts[run]];
-    shadeOfRun[run] = NO_SHADE;
-    if (pixel === 0) continue;
+  for (let i = 0; i < placeCount; i++) {
+    const pixel = pixels[places[i]];
     const key = keyOf(pixel);
-    if (shadeByKey[key] === 0) {
-      keys[shadeCount++] = key;
+    let shade = shadeByKey[key] - 1;
+    if (shade < 0) {
+      shade = shadeCount++;
+      keys[shade] = key;
       shadeByKey[key] = shadeCount;
     }
-    const shade = shadeByKey[key] - 1;
-    const length = runStarts[run + 1] - runStarts[run];
-    shadeOfRun[run] = shade;
-    reds[shade] += (pixel & 0xff) * length;
-    greens[shade] += ((pixel >> 8) & 0xff) * length;
-    blues[shade] += ((pixel >> 16) & 0xff) * length;
-    alphas[shade] += (pixel >>> 24) * length;
-    counts[shade] += length;
+    shadeOfPlace[i] = shade;
+    reds[shade] += pixel & 0xff;
+    greens[shade] += (pixel >> 8) & 0xff;
+    blues[shade] += (pixel >> 16) & 0xff;
+    alphas[shade] += pixel >>> 24;
+    counts[shade]++;
   }
   return shadeCount;
 }
@@ -82,13 +80,13 @@ function takeMeans(sums, shadeCount) {
 
 /** @type {(pixels: import('../raster/pixels.js').Pixels) => Shades} */
 export function countShades(pixels) {
-  const runCount = listRuns(pixels);
-  const shadeCount = sumByShade(pixels, runCount);
+  const placeCount = listPlaces(pixels);
+  const shadeCount = sumByShade(pixels, placeCount);
   const shades = {
     counts: counts.slice(0, shadeCount),
     channels: channelSums.map((sums) => takeMeans(sums, shadeCount)),
-    runStarts,
-    shadeOfRun: shadeOfRun.subarray(0, runCount),
+    places: places.subarray(0, placeCount),
+    shadeOfPlace,
   };
   counts.fill(0, 0, shadeCount);
   for (let shade = 0; shade < shadeCount; shade++) shadeByKey[keys[shade]] = 0;

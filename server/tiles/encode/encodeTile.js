@@ -36,14 +36,11 @@ const HEADER = Buffer.from([
 /** Each row starts with a zero, which says that it is not filtered. */
 const rows = new Uint8Array((SIZE + 1) * SIZE);
 
-function fillRows({ runStarts, shadeOfRun }, colorOfShade) {
+function fillRows({ places, shadeOfPlace }, colorOfShade) {
   rows.fill(0);
-  for (let run = 0; run < shadeOfRun.length; run++) {
-    if (shadeOfRun[run] < 0) continue;
-    const color = colorOfShade[shadeOfRun[run]];
-    const rowsBegun = ((runStarts[run] / SIZE) | 0) + 1;
-    const end = runStarts[run + 1] + rowsBegun;
-    for (let at = runStarts[run] + rowsBegun; at < end; at++) rows[at] = color;
+  for (let i = 0; i < places.length; i++) {
+    const rowsBegun = ((places[i] / SIZE) | 0) + 1;
+    rows[places[i] + rowsBegun] = colorOfShade[shadeOfPlace[i]];
   }
 }
 
@@ -66,7 +63,8 @@ export function encodeTile(pixels) {
   const { colors, colorOfShade } = choosePalette(shades);
   fillRows(shades, colorOfShade);
   // An overlay is mostly runs of nothing, so looking for other repeats gains it little.
-  const strategy = pixels.includes(0) ? constants.Z_RLE : constants.Z_DEFAULT_STRATEGY;
+  const isOverlay = shades.places.length < pixels.length;
+  const strategy = isOverlay ? constants.Z_RLE : constants.Z_DEFAULT_STRATEGY;
   return Buffer.concat([
     PNG_SIGNATURE,
     ...chunk('IHDR', HEADER),

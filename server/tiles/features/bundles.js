@@ -55,6 +55,12 @@ export class BundleWriter {
   }
 }
 
+/** `readSVarint` for numbers of 32 bits, which spares it a division. */
+function readStep(pbf) {
+  const zigzag = pbf.readVarint();
+  return (zigzag >>> 1) ^ -(zigzag & 1);
+}
+
 /** The scale is a power of two, so no sum rounds, and tiles agree exactly on where a point lies. */
 function readBody(pbf, traits, left, top, scale) {
   const end = pbf.readVarint() + pbf.pos;
@@ -64,8 +70,8 @@ function readBody(pbf, traits, left, top, scale) {
   while (pbf.pos < end) {
     const xy = new Array(pbf.readVarint());
     for (let at = 0; at < xy.length; at += 2) {
-      x += pbf.readSVarint() * scale;
-      y += pbf.readSVarint() * scale;
+      x += readStep(pbf) * scale;
+      y += readStep(pbf) * scale;
       xy[at] = x;
       xy[at + 1] = y;
     }

@@ -9,6 +9,8 @@ const HIGHEST_LEVEL = 3;
 
 const line = (kind, zoom, nameKind, nameZoom) => ({ kind, zoom, nameKind, nameZoom });
 
+const SIDING = line('siding', 14);
+
 const lineOf = tagTable([
   ['waterway', 'river', line('river', 8, 'riverName', 12)],
   ['waterway', 'canal', line('canal', 11, 'streamName', 14)],
@@ -18,15 +20,15 @@ const lineOf = tagTable([
   ['railway', 'rail', line('rail', 8)],
   ['railway', 'narrow_gauge light_rail', line('rail', 11)],
   ['railway', 'funicular', line('rail', 12, 'liftName', 15)],
-  ['railway', 'tram subway monorail', line('siding', 14)],
+  ['railway', 'tram subway monorail', SIDING],
   ['aerialway', 'cable_car gondola mixed_lift chair_lift', line('lift', 12, 'liftName', 14)],
   ['aerialway', 'drag_lift t-bar j-bar platter', line('dragLift', 13, 'liftName', 15)],
   ['aerialway', 'rope_tow magic_carpet', line('dragLift', 15, 'liftName', 17)],
   ['aeroway', 'runway', line('runway', 10)],
   ['aeroway', 'taxiway', line('taxiway', 13)],
   ['natural', 'cliff', line('cliff', 13, 'ridgeName', 15)],
-  ['natural', 'arete ridge', line(undefined, undefined, 'ridgeName', 13)],
-  ['natural', 'valley gorge', line(undefined, undefined, 'ridgeName', 12)],
+  ['natural', 'arete ridge', { nameKind: 'ridgeName', nameZoom: 13 }],
+  ['natural', 'valley gorge', { nameKind: 'ridgeName', nameZoom: 12 }],
   ['natural', 'tree_row', line('hedge', 15)],
   ['barrier', 'hedge', line('hedge', 17)],
   ['barrier', 'city_wall', line('wall', 15)],
@@ -59,7 +61,7 @@ function levelOf(tags) {
 
 function plainLineOf(tags) {
   const found = lineOf(tags);
-  return found?.kind === 'rail' && tags.service ? lineOf({ railway: 'tram' }) : found;
+  return found?.kind === 'rail' && tags.service ? SIDING : found;
 }
 
 function plainMarksOf(tags, level) {
@@ -78,14 +80,12 @@ function pisteMarksOf(tags) {
   const use = pisteOf(tags);
   if (!use) return [];
   const grade = use === 'downhill' ? (pisteDifficultyOf(tags) ?? 'ungraded') : use;
-  const text = mapNameOf({ name: tags['piste:name'] ?? (tags.highway ? undefined : tags.name) });
+  const name = mapNameOf({ name: tags['piste:name'] ?? (tags.highway ? undefined : tags.name) });
   const number = shieldTextOf({ ref: tags['piste:ref'] ?? (tags.highway ? undefined : tags.ref) });
+  const text = name ?? number;
   return [
     { traits: { kind: 'piste', zoom: 13, level: 0, grade } },
-    ...[text, number]
-      .filter(Boolean)
-      .slice(0, 1)
-      .map((words) => ({ traits: { kind: 'pisteName', zoom: 15, grade }, text: words })),
+    text && { traits: { kind: 'pisteName', zoom: 15, grade }, text },
   ];
 }
 

@@ -5,7 +5,7 @@ const DRAWABLE =
 const NAME_KEYS = ['name', 'name:latin', 'int_name', 'name:en'];
 
 /** A tag's value as it can stand on the map, or undefined. */
-export function drawableText(value, longest = LONGEST_NAME) {
+function drawableText(value, longest = LONGEST_NAME) {
   const text = value?.normalize('NFC').replace(/\s+/g, ' ').trim();
   return text && text.length <= longest && DRAWABLE.test(text) ? text : undefined;
 }

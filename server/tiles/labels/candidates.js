@@ -28,11 +28,6 @@ const LOTS = 2 ** 24;
 
 /** One place where a label could go. Of a label's candidates, the first that fits bars the rest. */
 export class Candidate {
-  /** @type {boolean | undefined} */
-  isShown = undefined;
-  #layout;
-  #layOut;
-
   /**
    * @param {{look: object, text: string, rank: number}} label
    * @param {{x: number, y: number, along?: number}} anchor In world pixels, and how far along its line.
@@ -52,12 +47,15 @@ export class Candidate {
     this.reach = (reach + look.padding + ROUNDING_PX) | 0;
     // Lots are drawn among equals: an order by position would chain labels across the whole map.
     this.turn = ((choice + scatter(this.x, this.y)) * LOTS) | 0;
-    this.#layOut = layOut;
+    this.layOut = layOut;
+    this.knownLayout = undefined;
+    /** @type {boolean | undefined} */
+    this.isShown = undefined;
   }
 
   get layout() {
-    if (this.#layout === undefined) this.#layout = this.#layOut(this);
-    return this.#layout;
+    if (this.knownLayout === undefined) this.knownLayout = this.layOut(this);
+    return this.knownLayout;
   }
 }
 
@@ -106,8 +104,10 @@ function fitToLine({ look, text }, line) {
     : { length: row.width, reach, layOut: ({ along }) => layOutAlong(row, look, line, along) };
 }
 
-/** Cuts a line into stretches about `look.every` long, and tries a few places in each. */
-export function lineCandidates(label, xy, isWanted) {
+const gapToBox = ({ x, y }, box) => Math.max(box[0] - x, box[1] - y, x - box[2], y - box[3]);
+
+/** Cuts a line into stretches about `look.every` long, and tries a few places in those near `box`. */
+export function lineCandidates(label, xy, box) {
   const line = new MeasuredLine(xy);
   const { length, reach, layOut } = fitToLine(label, line);
   if (line.length < length) return [];
@@ -117,11 +117,16 @@ export function lineCandidates(label, xy, isWanted) {
   const choices = Math.min(1 + 2 * Math.floor(spare / ROOM_PER_SHIFT_PX), SHIFTS.length);
   const candidates = [];
   for (let index = 0; index < count; index++) {
+    const middle = (index + 0.5) * stretch;
+    const stretchesAway = Math.round(gapToBox(line.pointAt(middle), box) / stretch);
+    if (stretchesAway > 0) {
+      index += stretchesAway - 1;
+      continue;
+    }
     for (let choice = 0; choice < choices; choice++) {
-      const along = (index + 0.5) * stretch + SHIFTS[choice] * spare;
+      const along = middle + SHIFTS[choice] * spare;
       const { x, y } = line.pointAt(along);
-      const anchor = { x, y, along };
-      if (isWanted(anchor)) candidates.push(new Candidate(label, anchor, reach, choice, layOut));
+      candidates.push(new Candidate(label, { x, y, along }, reach, choice, layOut));
     }
   }
   return candidates;

@@ -45,11 +45,13 @@ function overlaps(a, b) {
  */
 export function createPlacer({ zoom, regionBox }, candidatesIn) {
   const placerNumber = placerCount++;
+  const tilesAcross = 2 ** zoom;
+  const tileOf = (pixel) => Math.min(Math.max(Math.floor(pixel / TILE_PIXELS), 0), tilesAcross - 1);
   /** The tiles in use, which must stay the same objects even if `kept` lets go of them. */
   const inUse = new Map();
 
   function candidatesOfTile(x, y) {
-    const tileNumber = y * 2 ** zoom + x;
+    const tileNumber = y * tilesAcross + x;
     if (!inUse.has(tileNumber)) {
       const key = `${placerNumber}/${tileNumber}`;
       const candidates =
@@ -61,7 +63,6 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
   }
 
   function candidatesAround([left, top, right, bottom], margin) {
-    const tileOf = (pixel) => Math.min(Math.max(Math.floor(pixel / TILE_PIXELS), 0), 2 ** zoom - 1);
     const lists = [];
     for (let y = tileOf(top - margin); y <= tileOf(bottom + margin); y++) {
       for (let x = tileOf(left - margin); x <= tileOf(right + margin); x++) {

@@ -1,4 +1,3 @@
-import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { ruleApplies, stepAtZoom } from '../paint/rules.js';
 import { pressStamp } from '../raster/stamps.js';
 import { boxOfView, wholeWorld } from '../tileView.js';
@@ -34,16 +33,16 @@ export function labelCoat({ rules, halo, contours }, scene) {
   const contourLook = contourStep && lookOf(contours, rules.length, halo, zoom);
 
   function candidatesIn(view) {
-    const isInTile = ({ x, y }) =>
-      x >= view.left && x < view.left + TILE_PIXELS && y >= view.top && y < view.top + TILE_PIXELS;
+    const box = boxOfView(view);
+    const isInTile = ({ x, y }) => x >= box[0] && y >= box[1] && x < box[2] && y < box[3];
     const candidates = contourStep
       ? contourCandidates(contourLook, contourStep, surface, view)
       : [];
-    for (const { traits, text, rank, parts } of labelsIn(boxOfView(view), wholeWorld(zoom))) {
+    for (const { traits, text, rank, parts } of labelsIn(box, wholeWorld(zoom))) {
       const [xy] = parts;
       const candidatesOf = xy.length === 2 ? pointCandidates : lineCandidates;
       for (const look of looksByTraits.get(traits)) {
-        candidates.push(...candidatesOf({ look, text, rank }, xy, isInTile));
+        candidates.push(...candidatesOf({ look, text, rank }, xy, box));
       }
     }
     const inTile = candidates.filter(isInTile);

@@ -27,6 +27,8 @@ const SYMBOL_GAP = 1;
 const NOTE_SCALE = 0.88;
 const SHIELD_HEIGHT = 1.4;
 
+const shieldsOfHeight = remember((height) => remember((width) => shieldSign(width, height)));
+
 /** A label rule at one zoom: in pixels, with its inks and type made ready. */
 export function lookOf(givenRule, order, halo, zoom) {
   const rule = { ...USUAL, ...givenRule };
@@ -59,7 +61,7 @@ export function lookOf(givenRule, order, halo, zoom) {
     },
     shield: rule.shield && {
       inks: { body: inkOf(rule.shield), halo: inkOf(rule.color) },
-      signOf: remember((width) => shieldSign(width, shieldHeight)),
+      signOf: shieldsOfHeight(shieldHeight),
       height: shieldHeight,
     },
   };

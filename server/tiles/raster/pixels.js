@@ -1,3 +1,5 @@
+// Loops over pixels copy what they use from here into constants of their own, because V8 looks an
+// import up again at each use.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 
 /**
@@ -7,11 +9,18 @@ import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
  *   lies below, from 0 to `FULL`.
  */
 
+const SHARE_BITS = 8;
 /** Shares are whole numbers out of this, so that blending shifts instead of dividing. */
-export const FULL = 256;
+export const FULL = 1 << SHARE_BITS;
 
 /** A share of a share. */
-export const shareOf = (cover, strength) => (cover * strength) >> 8;
+export const shareOf = (cover, strength) => Math.imul(cover, strength) >> SHARE_BITS;
+
+/** `Math.max(whole, 0)` without a branch, which the processor would guess wrong at every edge. */
+export const atLeastZero = (whole) => whole & ~(whole >> 31);
+
+/** 1 for a whole number above zero, else 0, and likewise without a branch. */
+export const isPositive = (whole) => -whole >>> 31;
 
 const RED_AND_BLUE = 0x00ff00ff;
 
@@ -26,7 +35,7 @@ export function inkOf(hex, opacity = 1) {
 
 /** Lays `share` of a colour over a pixel, two channels to a multiplication. */
 export function blend(under, color, share) {
-  const rest = FULL - share;
+  const rest = (1 << SHARE_BITS) - share;
   const redBlue = Math.imul(color & RED_AND_BLUE, share) + Math.imul(under & RED_AND_BLUE, rest);
   const greenAlpha =
     Math.imul((color >>> 8) & RED_AND_BLUE, share) + Math.imul((under >>> 8) & RED_AND_BLUE, rest);

@@ -1,7 +1,9 @@
 // Letters and symbols are drawn once by Skia, and from then on pressed onto tiles like stamps.
 import { createCanvas } from '@napi-rs/canvas';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, shareOf } from './pixels.js';
+import * as pixelMaths from './pixels.js';
+
+const { blend, shareOf } = pixelMaths;
 
 /**
  * @typedef {object} Stamp Its lengths are in grains.

@@ -2,7 +2,9 @@
 // lets a road and its casing share one pass, and makes a pixel the same whichever tile it is in.
 // The canvas takes several times as long over the same roads.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, FULL, shareOf } from './pixels.js';
+import * as pixelMaths from './pixels.js';
+
+const { atLeastZero, blend, FULL, isPositive, shareOf } = pixelMaths;
 
 /**
  * @typedef {Int32Array} Trace The pixels that some lines cover. The low `DEPTH_BITS` of each say
@@ -31,12 +33,6 @@ export function compileDashes(lengths) {
   return Int32Array.from(depths);
 }
 
-/** `Math.max(whole, 0)` without a branch, which the processor would guess wrong at every edge. */
-const atLeastZero = (whole) => whole & ~(whole >> 31);
-
-/** 1 for a whole number above zero, else 0, and likewise without a branch. */
-const isPositive = (whole) => -whole >>> 31;
-
 function traceSegment(xy, at, reach, dashes, travelled) {
   // Half a pixel is taken off, so that whole numbers are the middles of pixels.
   const startX = xy[at] - 0.5;
@@ -46,10 +42,13 @@ function traceSegment(xy, at, reach, dashes, travelled) {
   const length = Math.sqrt(dx * dx + dy * dy);
   const cos = dx / length;
   const sin = dy / length;
-  const left = Math.max(startX + Math.min(dx, 0) - reach, 0);
-  const right = Math.min(startX + Math.max(dx, 0) + reach, SIZE - 1);
-  const top = Math.ceil(Math.max(startY + Math.min(dy, 0) - reach, 0)) | 0;
-  const bottom = Math.min(startY + Math.max(dy, 0) + reach, SIZE - 1) | 0;
+  // Within a line, the round end of the segment before already covers what lies behind the start.
+  const backX = at === 0 ? reach : reach * Math.abs(sin);
+  const backY = at === 0 ? reach : reach * Math.abs(cos);
+  const left = Math.max(startX + Math.min(dx - reach, -backX), 0);
+  const right = Math.min(startX + Math.max(dx + reach, backX), SIZE - 1);
+  const top = Math.ceil(Math.max(startY + Math.min(dy - reach, -backY), 0)) | 0;
+  const bottom = Math.min(startY + Math.max(dy + reach, backY), SIZE - 1) | 0;
   const shiftPerRow = dy === 0 ? 0 : dx / dy;
   const halfSpan = reach / Math.abs(sin);
   let count = touchedCount;

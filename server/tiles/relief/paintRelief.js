@@ -1,6 +1,8 @@
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
-import { blend, FULL } from '../raster/pixels.js';
+import * as pixelMaths from '../raster/pixels.js';
 import { FIELD_SIZE } from './createSurface.js';
+
+const { blend, FULL } = pixelMaths;
 
 const SIZE = TILE_PIXELS;
 const ROW = FIELD_SIZE;
