@@ -1,5 +1,5 @@
 export const MAX_GPX_BYTES = 20 * 2 ** 20;
-export const MAX_GPX_POINTS = 200_000;
+const MAX_GPX_POINTS = 200_000;
 
 /** A file is refused. The message is written for the user. */
 export class GpxError extends Error {

@@ -1,5 +1,5 @@
 /** Raise it with any change that older stored data does not meet, and migrate in `unpack`. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 export const storageKey = (...parts) => ['tarnway', ...parts].join('/');
 
