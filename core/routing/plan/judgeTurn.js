@@ -3,6 +3,7 @@ import { edgeOf, oppositeLane, turnDeg, wayOfLane } from '../graph.js';
 const STRAIGHT_DEG = 25;
 const SLIGHT_DEG = 55;
 const SHARP_DEG = 135;
+const U_TURN_DEG = 160;
 
 /** Another way looks like the way ahead unless it turns off this much more than the route does. */
 const CLEAR_MARGIN_DEG = 25;
@@ -87,6 +88,19 @@ export function judgeTurn(setting, before, after) {
   if (rivalDeg === null) return isSameWay || !isCrossroads(graph, after) ? null : turnType(deg);
   const isMereBend = isSameWay && Math.abs(rivalDeg) > Math.abs(deg);
   return isMereBend ? null : turnType(deg);
+}
+
+/**
+ * The one step for two turns in a row, each from a lane onto another. Told to turn around, one goes
+ * back the same way, so that is said only of the other side of the same road.
+ */
+export function joinTurns(graph, first, second) {
+  const deg = turnDeg(graph, first.from, second.onto);
+  if (Math.abs(deg) <= SHARP_DEG) return turnType(deg) ?? 'straight';
+  if (Math.abs(deg) > U_TURN_DEG && shareName(graph, first.from, second.onto)) return 'uTurn';
+  const swingDeg =
+    turnDeg(graph, first.from, first.onto) + turnDeg(graph, second.from, second.onto);
+  return swingDeg < 0 ? 'sharpLeft' : 'sharpRight';
 }
 
 /** A corner is announced where other ways meet, even if they are all closed to this activity. */

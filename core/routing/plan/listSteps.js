@@ -1,9 +1,8 @@
-import { edgeOf, exitsOf, turnDeg, wayOfLane } from '../graph.js';
-import { judgeTurn, turnType } from './judgeTurn.js';
+import { edgeOf, exitsOf, wayOfLane } from '../graph.js';
+import { joinTurns, judgeTurn } from './judgeTurn.js';
 
 /** Turns closer together than this are one manoeuvre, such as crossing a street with a jog. */
 const ONE_MANOEUVRE_M = 15;
-const U_TURN_DEG = 160;
 
 /** There are no ways to tell apart on open snow, or on a carry that the map does not show. */
 const PATHLESS_KINDS = new Set(['pisteArea', 'skiLink', 'unmappedPortage', 'lake']);
@@ -56,8 +55,7 @@ function listManoeuvres(setting, stretches, distances) {
       manoeuvres.push(turn);
       return;
     }
-    const deg = turnDeg(graph, last.from, after.lane);
-    last.type = Math.abs(deg) > U_TURN_DEG ? 'uTurn' : (turnType(deg) ?? 'straight');
+    last.type = joinTurns(graph, last, turn);
     last.onto = after.lane;
   }
 

@@ -91,3 +91,16 @@ test('a turn at a waypoint is told, and so is turning back there', async () => {
   const route = plan('hike', '0,-900 0,-400 0,0 500,0 200,0');
   assert.deepEqual(directions(route), ['waypoint', 'waypoint', 'right', 'waypoint', 'uTurn']);
 });
+
+test('doubling back is a sharp turn onto another way, and turning around on the same', async () => {
+  async function directionsOnto(name) {
+    const { plan } = await routingMap((map) => {
+      map.way('0,-900 0,0 0,900', 'highway=residential name=Ache');
+      map.way('12,-900 12,0 12,900', `highway=residential name=${name}`);
+      map.way('0,0 12,0', 'highway=residential');
+    });
+    return directions(plan('cycle', '-5,-200 17,-200'));
+  }
+  assert.deepEqual(await directionsOnto('Damm'), ['sharpRight Damm']);
+  assert.deepEqual(await directionsOnto('Ache'), ['uTurn Ache']);
+});
