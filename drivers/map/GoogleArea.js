@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Polygon } from 'react-native-maps';
 import { fromLine } from './coordinates';
+import Feature from './Feature';
 
 let shapeCount = 0;
 
@@ -15,12 +16,14 @@ export default function GoogleArea({ outline, holes, strokeColor, strokeWidth = 
     [outline, holes],
   );
   return (
-    <Polygon
-      key={key}
-      {...shape}
-      {...style}
-      strokeColor={strokeColor ?? 'transparent'}
-      strokeWidth={strokeWidth}
-    />
+    <Feature>
+      <Polygon
+        key={key}
+        {...shape}
+        {...style}
+        strokeColor={strokeColor ?? 'transparent'}
+        strokeWidth={strokeWidth}
+      />
+    </Feature>
   );
 }

@@ -3,6 +3,7 @@ import { useContext, useMemo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
 import { fromLine } from './coordinates';
+import Feature from './Feature';
 import ZoomContext from './ZoomContext';
 
 /** Android measures dashes in pixels, and iOS in metres on the ground. */
@@ -15,16 +16,18 @@ export default function GoogleLine({ points, color, width, isDashed = false, zIn
   const zoom = useContext(ZoomContext);
   const coordinates = useMemo(() => fromLine(points), [points]);
   return (
-    <Polyline
-      // Neither platform clears a pattern once it is set.
-      key={isDashed ? 'dashed' : 'solid'}
-      coordinates={coordinates}
-      strokeColor={color}
-      strokeWidth={width}
-      lineCap={isDashed ? 'butt' : 'round'}
-      lineJoin="round"
-      zIndex={zIndex}
-      {...(isDashed && { lineDashPattern: dashPattern(width, points[0][1], zoom) })}
-    />
+    <Feature>
+      <Polyline
+        // Neither platform clears a pattern once it is set.
+        key={isDashed ? 'dashed' : 'solid'}
+        coordinates={coordinates}
+        strokeColor={color}
+        strokeWidth={width}
+        lineCap={isDashed ? 'butt' : 'round'}
+        lineJoin="round"
+        zIndex={zIndex}
+        {...(isDashed && { lineDashPattern: dashPattern(width, points[0][1], zoom) })}
+      />
+    </Feature>
   );
 }

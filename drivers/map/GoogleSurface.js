@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { fromPlace, placeAt } from './coordinates';
+import FeatureList from './FeatureList';
 import ZoomContext from './ZoomContext';
 
 function fromCamera({ center, zoom, headingDeg = 0 }) {
@@ -16,6 +17,7 @@ function fromCamera({ center, zoom, headingDeg = 0 }) {
 export default function GoogleSurface(props) {
   const { ref, initialCamera, isInteractive, onPress, onLongPress, onSettle, children } = props;
   const view = useRef(null);
+  const [isReady, setIsReady] = useState(false);
   const [roundedZoom, setRoundedZoom] = useState(Math.round(initialCamera.zoom));
 
   useImperativeHandle(ref, () => ({
@@ -25,6 +27,11 @@ export default function GoogleSurface(props) {
       else view.current.setCamera(fromCamera(camera));
     },
   }));
+
+  function handleReady() {
+    setIsReady(true);
+    props.onReady();
+  }
 
   async function handleSettle() {
     // It rejects when the map has just left the screen.
@@ -46,7 +53,8 @@ export default function GoogleSurface(props) {
       mapType={props.isSatellite ? 'satellite' : 'standard'}
       userInterfaceStyle="light"
       initialCamera={fromCamera(initialCamera)}
-      mapPadding={props.padding}
+      // Android crashes on a padding that comes after the layout and before the map.
+      mapPadding={isReady || Platform.OS === 'ios' ? props.padding : undefined}
       minZoomLevel={props.minZoom}
       maxZoomLevel={props.maxZoom}
       scrollEnabled={isInteractive}
@@ -58,7 +66,7 @@ export default function GoogleSurface(props) {
       showsBuildings={false}
       showsIndoors={false}
       moveOnMarkerPress={false}
-      onMapReady={props.onReady}
+      onMapReady={handleReady}
       onPress={handlePress}
       // Google's own places lie unseen under our tiles, and would swallow the tap.
       onPoiClick={handlePress}
@@ -66,7 +74,9 @@ export default function GoogleSurface(props) {
       onPanDrag={props.onPan}
       onRegionChangeComplete={handleSettle}
     >
-      <ZoomContext value={roundedZoom}>{children}</ZoomContext>
+      <ZoomContext value={roundedZoom}>
+        <FeatureList>{children}</FeatureList>
+      </ZoomContext>
     </MapView>
   );
 }

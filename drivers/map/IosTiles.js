@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { UrlTile } from 'react-native-maps';
+import Feature from './Feature';
 
 const TIME_TO_MOUNT_MS = 100;
 
@@ -14,11 +15,13 @@ export default function IosTiles({ urlTemplate, zIndex }) {
   }, [urlTemplate]);
 
   return (
-    <UrlTile
-      // A changed template is never attached to the map.
-      key={urlTemplate}
-      urlTemplate={urlTemplate}
-      zIndex={mountedTemplate === urlTemplate ? zIndex : zIndex - 1}
-    />
+    <Feature>
+      <UrlTile
+        // A changed template is never attached to the map.
+        key={urlTemplate}
+        urlTemplate={urlTemplate}
+        zIndex={mountedTemplate === urlTemplate ? zIndex : zIndex - 1}
+      />
+    </Feature>
   );
 }

@@ -18,6 +18,8 @@ import IosTiles from './IosTiles';
  *   `padding` (`{top, right, bottom, left}`), `minZoom`, `maxZoom`, `isSatellite`, `isInteractive`,
  *   `onReady()`, `onPress(place)`, `onLongPress(place)`, `onPan()` while the user drags, and
  *   `onSettle(camera)`. Its ref has `moveCamera(camera, durationMs)`, where `zoom` may be left out.
+ * @property {boolean} survivesHiding Whether a Surface may stay while its screen lies under another.
+ *   Android's comes back with every line as it first was.
  * @property {Function} Tiles Props: `urlTemplate`, `zIndex`. Where `savesTiles` holds, also
  *   `folderUri` and `isOffline`; elsewhere a template may be an address from `tileFiles.uriOf`.
  *   Saved tiles may end at a `deepestZoom`.
@@ -38,6 +40,7 @@ const isAndroid = Platform.OS === 'android';
 /** @type {MapDriver} */
 export const map = {
   Surface: GoogleSurface,
+  survivesHiding: !isAndroid,
   Tiles: isAndroid ? AndroidTiles : IosTiles,
   savesTiles: isAndroid,
   enlargesTiles: isAndroid,

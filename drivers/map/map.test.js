@@ -1,10 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render as renderIn, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, Text } from 'react-native';
 import { Marker, Polygon, Polyline } from 'react-native-maps';
 import { map } from '.';
+import FeatureList from './FeatureList';
 import ZoomContext from './ZoomContext';
 
 const { Area, Line, Pin } = map;
+const render = (element) => renderIn(element, { wrapper: FeatureList });
 const propsOf = (type) => screen.UNSAFE_getByType(type).props;
 const triangle = (lon) => [
   [lon, 60],
@@ -51,4 +53,20 @@ test('a dragged pin reports where it was dropped', () => {
   const coordinate = { latitude: 47.5, longitude: 9.5 };
   fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', { nativeEvent: { coordinate } });
   expect(onMove).toHaveBeenCalledWith({ lat: 47.5, lon: 9.5 });
+});
+
+test('the map gets each new feature last, wherever it stands among the layers', () => {
+  const pins = (...labels) => (
+    <>
+      {labels.map((label) => (
+        <Pin key={label} label={label} place={{ lat: 47, lon: 9 }} />
+      ))}
+    </>
+  );
+  const order = () => screen.UNSAFE_getAllByType(Marker).map((pin) => pin.props.accessibilityLabel);
+  render(pins('b', 'd'));
+  screen.rerender(pins('a', 'b', 'c', 'd'));
+  expect(order()).toEqual(['b', 'd', 'a', 'c']);
+  screen.rerender(pins('e', 'c', 'd'));
+  expect(order()).toEqual(['d', 'c', 'e']);
 });

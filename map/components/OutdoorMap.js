@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
@@ -12,6 +13,7 @@ import FocusMaskLayer from '../layers/FocusMaskLayer';
 import TileLayers from '../layers/TileLayers';
 import Attribution from './Attribution';
 
+const UNCOVERED = { top: 0, bottom: 0, left: 0 };
 const PICKED_GROUND = (
   <>
     <TileLayers />
@@ -28,8 +30,9 @@ const PICKED_GROUND = (
 export default function OutdoorMap(props) {
   const { ref, initialBbox, initialCamera, covered, onSettle, ...rest } = props;
   const { ground = PICKED_GROUND, children, ...surfaceProps } = rest;
-  const { top = 0, bottom = 0, left = 0 } = covered ?? {};
-  const { Surface } = useMapDriver();
+  const { top, bottom, left } = { ...UNCOVERED, ...covered };
+  const { Surface, survivesHiding } = useMapDriver();
+  const hasSurface = useIsFocused() || survivesHiding;
   const isSatellite = useSetting('baseLayer') === 'satellite';
   const [layout, setLayout] = useState(null);
   const [camera, setCamera] = useState(null);
@@ -39,7 +42,7 @@ export default function OutdoorMap(props) {
     () => camera && { camera, bbox: drawnBbox(camera, frame) },
     [camera, frame],
   );
-  const handleProps = useMapHandle(ref, frame, camera);
+  const handleProps = useMapHandle(ref, frame, camera, hasSurface);
   const maxZoom = useZoomLimit(handleProps.ref, camera);
 
   function handleLayout({ nativeEvent }) {
@@ -58,7 +61,7 @@ export default function OutdoorMap(props) {
   return (
     <View testID="map" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       <ThemeProvider theme={mapTheme}>
-        {viewport && (
+        {viewport && hasSurface && (
           <Surface
             isInteractive
             isSatellite={isSatellite}

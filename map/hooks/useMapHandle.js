@@ -14,10 +14,11 @@ const GLIDE_MS = 400;
  */
 
 /** Fills `ref` with a MapHandle. A move asked for before the map is ready is made once it is. */
-export default function useMapHandle(ref, frame, camera) {
+export default function useMapHandle(ref, frame, camera, hasSurface) {
   const surface = useRef(null);
   const waiting = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  if (isReady && !hasSurface) setIsReady(false);
 
   useEffect(() => {
     if (!isReady || !waiting.current) return;

@@ -2,11 +2,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { Polygon, UrlTile } from 'react-native-maps';
+import MapView, { Polygon, UrlTile } from 'react-native-maps';
 import { bboxRing } from '@tarnway/core/geo/bbox';
 import { pngBytes } from '../support/pngBytes.mjs';
 import { answers, REGION } from './support/fakeNetwork';
-import { launchApp, tapMap } from './support/launchApp';
+import { launchApp, readyMap, tapMap } from './support/launchApp';
 
 const mockLoaded = jest.fn();
 jest.mock('opening_hours', () => mockLoaded('opening_hours'));
@@ -52,6 +52,7 @@ if (Platform.OS === 'android') {
       maximumNativeZ: 18,
       offlineMode: false,
       zIndex,
+      style: expect.objectContaining({ position: 'static' }),
     });
     expect(tilesOn(map)).toEqual([propsFor('outdoor', -30), propsFor('slope', -20)]);
 
@@ -59,6 +60,14 @@ if (Platform.OS === 'android') {
     expect(tilesOn(map).map((tiles) => tiles.offlineMode)).toEqual([true, true]);
     await setNetwork(true);
     expect(tilesOn(map).map((tiles) => tiles.offlineMode)).toEqual([false, false]);
+  });
+
+  test('Android builds the map anew after another screen has covered it', async () => {
+    await launchApp();
+    fireEvent.press(screen.getByLabelText('Library'));
+    expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+    fireEvent.press(screen.getByLabelText('Map'));
+    expect(templatesOn(await readyMap())).toContain(served('outdoor'));
   });
 } else {
   test('on iOS the app saves what is in view, and hands the map those files', async () => {

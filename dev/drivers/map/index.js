@@ -8,6 +8,7 @@ import LeafletTiles from './LeafletTiles';
 /** @type {import('../../../drivers/map').MapDriver} */
 export const map = {
   Surface: LeafletSurface,
+  survivesHiding: true,
   Tiles: LeafletTiles,
   savesTiles: false,
   enlargesTiles: true,

@@ -29,5 +29,8 @@ expoModules.requireOptionalNativeModule = remembering(expoModules.requireOptiona
 
 // Under Jest no view has a native handle, which the sheet and the sortable list keep pointing out.
 const MISSING_HANDLE = /scrollable node handle|animatedRef is not initialized/;
+// jest-expo passes for Expo Go.
+const IN_EXPO_GO = /limited in Expo Go/;
 const { warn } = console;
-console.warn = (message, ...rest) => MISSING_HANDLE.test(message) || warn(message, ...rest);
+console.warn = (message, ...rest) =>
+  MISSING_HANDLE.test(message) || IN_EXPO_GO.test(message) || warn(message, ...rest);
