@@ -2,6 +2,7 @@
 // unit and origin; each feature has its traits' number and its box, and then a body that a reader
 // can skip: rank, text, and the parts as steps from one point to the next.
 import { PbfReader, PbfWriter } from 'pbf';
+import { NumberList } from '../../region/extract/NumberList.js';
 import { unitsPerPixel } from '../tileView.js';
 
 function writeBody({ feature, parts, unit, left, top }, pbf) {
@@ -65,15 +66,15 @@ function readStep(pbf) {
 function readBody(pbf, traits, left, top, scale) {
   const end = pbf.readVarint() + pbf.pos;
   const feature = { traits, rank: pbf.readVarint(), text: pbf.readString(), parts: [] };
-  let x = left;
-  let y = top;
+  let x = 0;
+  let y = 0;
   while (pbf.pos < end) {
     const xy = new Array(pbf.readVarint());
     for (let at = 0; at < xy.length; at += 2) {
-      x += readStep(pbf) * scale;
-      y += readStep(pbf) * scale;
-      xy[at] = x;
-      xy[at + 1] = y;
+      x += readStep(pbf);
+      y += readStep(pbf);
+      xy[at] = left + x * scale;
+      xy[at + 1] = top + y * scale;
     }
     feature.parts.push(xy);
   }
@@ -81,29 +82,28 @@ function readBody(pbf, traits, left, top, scale) {
 }
 
 const [TRAITS, LEFT, TOP, RIGHT, BOTTOM, BODY, HEAD_FIELDS] = [0, 1, 2, 3, 4, 5, 6];
-const BYTES_PER_NUMBER = 8;
 const BYTES_PER_BUNDLE = 600;
 
 /** A stored bundle, with its features' boxes read and their bodies left until they are wanted. */
 export class Bundle {
-  heads = [];
-
   constructor(bytes) {
     const pbf = new PbfReader(bytes);
     const [unit, originX, originY] = [pbf.readSVarint(), pbf.readSVarint(), pbf.readSVarint()];
+    const heads = new NumberList(Int32Array);
     while (pbf.pos < pbf.length) {
       const traitsNumber = pbf.readVarint();
-      const left = (originX + pbf.readSVarint()) * unit;
-      const top = (originY + pbf.readSVarint()) * unit;
+      const left = (originX + readStep(pbf)) * unit;
+      const top = (originY + readStep(pbf)) * unit;
       const right = left + pbf.readVarint() * unit;
       const bottom = top + pbf.readVarint() * unit;
-      this.heads.push(traitsNumber, left, top, right, bottom, pbf.pos);
+      for (const field of [traitsNumber, left, top, right, bottom, pbf.pos]) heads.push(field);
       pbf.pos = pbf.readVarint() + pbf.pos;
     }
+    this.heads = heads.finish();
     this.pbf = pbf;
     this.unit = unit;
     /** About how much memory it takes. */
-    this.size = BYTES_PER_BUNDLE + bytes.length + BYTES_PER_NUMBER * this.heads.length;
+    this.size = BYTES_PER_BUNDLE + bytes.length + this.heads.buffer.byteLength;
   }
 
   /**
@@ -120,7 +120,7 @@ export class Bundle {
       if (heads[at + TOP] > bottom || heads[at + BOTTOM] < top) continue;
       const traits = wanted[heads[at + TRAITS]];
       if (traits === null) continue;
-      pbf.pos = heads[at + BODY] | 0;
+      pbf.pos = heads[at + BODY];
       const x = heads[at + LEFT] / pixel - view.left;
       const y = heads[at + TOP] / pixel - view.top;
       found.push(readBody(pbf, traits, x, y, this.unit / pixel));

@@ -54,9 +54,11 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
     const tileNumber = y * tilesAcross + x;
     if (!inUse.has(tileNumber)) {
       const key = `${placerNumber}/${tileNumber}`;
-      const candidates =
-        kept.get(key) ?? candidatesIn(viewOfTile({ z: zoom, x, y })).sort(byPrecedence);
-      kept.set(key, candidates);
+      let candidates = kept.get(key);
+      if (!candidates) {
+        candidates = candidatesIn(viewOfTile({ z: zoom, x, y })).sort(byPrecedence);
+        kept.set(key, candidates);
+      }
       inUse.set(tileNumber, candidates);
     }
     return inUse.get(tileNumber);
