@@ -3,21 +3,20 @@ const { version } = require('./package.json');
 const BACKGROUND = '#101014';
 const LOCATION_PURPOSE =
   'Tarnway shows where you are, records your track and guides you, also with the screen off.';
-const { API_URL, EAS_BUILD_PROFILE, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const { ANDROID_AUTO, CARPLAY, EAS_BUILD_PLATFORM, EAS_BUILD_PROFILE } = process.env;
 
-if (['preview', 'production'].includes(EAS_BUILD_PROFILE) && !API_URL?.startsWith('https://')) {
-  throw new Error('Set API_URL to the https address of your Tarnway server for this build.');
+if (['preview', 'production'].includes(EAS_BUILD_PROFILE)) {
+  const keyName = EAS_BUILD_PLATFORM && `GOOGLE_MAPS_${EAS_BUILD_PLATFORM.toUpperCase()}_KEY`;
+  if (!API_URL?.startsWith('https://')) {
+    throw new Error('Set API_URL to the https address of your Tarnway server for this build.');
+  }
+  if (keyName && !process.env[keyName]) throw new Error(`Set ${keyName} for this build.`);
 }
 
-/** Whether a car platform is turned on. Its map would crash without a key. */
-function isBuiltFor(setting, key) {
-  const isOn = process.env[setting] === 'true';
-  if (isOn && !process.env[key]) throw new Error(`${setting} needs ${key} to be set.`);
-  return isOn;
-}
-
-const androidAuto = isBuiltFor('ANDROID_AUTO', 'GOOGLE_MAPS_ANDROID_KEY');
-const carPlay = isBuiltFor('CARPLAY', 'GOOGLE_MAPS_IOS_KEY');
+const androidAuto = Boolean(GOOGLE_MAPS_ANDROID_KEY) && ANDROID_AUTO !== 'false';
+const carPlay = CARPLAY === 'true';
+if (carPlay && !GOOGLE_MAPS_IOS_KEY) throw new Error('CARPLAY needs GOOGLE_MAPS_IOS_KEY.');
 
 module.exports = {
   name: 'Tarnway',
@@ -28,11 +27,20 @@ module.exports = {
   icon: './assets/brand/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND,
-  ios: { bundleIdentifier: 'app.tarnway', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.tarnway',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: 'app.tarnway',
     // expo-task-manager schedules lasting jobs, and crashes at the first fix without the first.
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       backgroundColor: BACKGROUND,
@@ -50,7 +58,11 @@ module.exports = {
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
       },
     ],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // Its background playback is a media service. Guidance needs only the `audio` mode above.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     [
       'expo-image-picker',
       {
@@ -65,14 +77,21 @@ module.exports = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysPermission: false,
+        // The library links Core Motion, for which the App Store demands a text.
+        motionUsagePermission: 'Tarnway does not use your motion activity.',
+        androidForegroundServiceIcon: './assets/brand/notification.png',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    './modules/backup-rules/app.plugin.js',
+    './plugins/withBackupRules.js',
+    './plugins/withHeadlessLaunch.js',
+    './plugins/withLargerStore.js',
+    './plugins/withoutBackgroundFetch.js',
     // The later of two plugins edits first, and CarPlay adds its scene to the phone's.
     ['./modules/car-display/app.plugin.js', { androidAuto, carPlay }],
-    ['expo-build-properties', { ios: { enableSceneSupport: carPlay } }],
+    // Built with Xcode 27, an app without scenes does not launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
   extra: { apiUrl: API_URL || 'http://localhost:8080' },
 };

@@ -49,6 +49,33 @@ const layerRules = ROWS.flatMap((row, depth) =>
   }),
 );
 
+const NOT_ON_PHONES = 'Hermes, which runs the app on a phone, lacks this.';
+const PHONE_GLOBALS = `AbortController AbortSignal FormData URL URLSearchParams clearInterval
+  clearTimeout console fetch performance queueMicrotask setInterval setTimeout`.split(/\s+/);
+
+const hermesRules = {
+  files: ['index.js', `{${APP_FOLDERS},drivers,core}/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...Object.keys(globals['shared-node-browser'])
+        .filter((name) => !PHONE_GLOBALS.includes(name))
+        .map((name) => ({ name, message: 'A phone lacks it, or has only part of it.' })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        'Identifier[name=/^(Atomics|FinalizationRegistry|Iterator|SharedArrayBuffer)$/]',
+        'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|formatToParts)$/]',
+        'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+        'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+        'Literal[regex.flags=/v/]',
+      ].map((selector) => ({ selector, message: NOT_ON_PHONES })),
+    ],
+  },
+};
+
 export default [
   { ignores: ['**/.expo/', '**/.cache/', 'android/', 'ios/', 'data/', 'dist/', 'test-results/'] },
   js.configs.recommended,
@@ -93,7 +120,8 @@ export default [
     files: [`{${APP_FOLDERS},drivers}/**/*.test.js`, 'tests/phone/**'],
     languageOptions: { globals: globals.jest },
   },
-  { files: ['modules/**/*.js'], languageOptions: { sourceType: 'commonjs' } },
+  { files: ['{modules,plugins}/**/*.js'], languageOptions: { sourceType: 'commonjs' } },
+  hermesRules,
   ...layerRules,
   restrict('drivers', [ban(folders(APP_FOLDERS), 'Drivers decide nothing.'), NO_DEV, NO_SERVER]),
   restrict('server', [NO_DEV]),

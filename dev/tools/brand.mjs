@@ -27,6 +27,12 @@ const MARK = `
     <path id="ripples" stroke="${SNOW}" d="M-22 32 H6 M14 32 H22 M-9 40 H11" />
   </g>`;
 
+/** Android's status bar keeps only the outline of a picture. */
+const SILHOUETTE = `
+  <g fill="${SNOW}" stroke="${SNOW}" stroke-width="8" stroke-linejoin="round" stroke-linecap="round">
+    <path d="M-46 16 L-26 -12 L-15 -2 L10 -38 L46 16 Z M-30 34 H6 M20 34 H30" />
+  </g>`;
+
 /** `share` is how much of the picture's width the mark takes. */
 const PICTURES = [
   { name: 'icon.png', size: 1024, share: 0.8, ground: NIGHT },
@@ -35,14 +41,15 @@ const PICTURES = [
   // Android's splash screen masks everything outside a circle of two thirds.
   { name: 'splash.png', size: 1024, share: 0.66 },
   { name: 'favicon.png', size: 48, share: 1 },
+  { name: 'notification.png', size: 96, share: 0.92, mark: SILHOUETTE },
 ];
 
-function drawPicture({ size, share, ground = 'none' }) {
+function drawPicture({ size, share, ground = 'none', mark = MARK }) {
   const scale = (size * share) / MARK_SPAN;
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">
       <rect width="${size}" height="${size}" fill="${ground}" />
-      <g transform="translate(${size / 2} ${size / 2}) scale(${scale})">${MARK}</g>
+      <g transform="translate(${size / 2} ${size / 2}) scale(${scale})">${mark}</g>
     </svg>`;
 }
 

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { runExpo } from '../../dev/expoCli.mjs';
 
 const INTROSPECT = ['config', '--type', 'introspect', '--json'];
 const SETTINGS = {
+  ANDROID_AUTO: '',
   API_URL: 'https://tarnway.example',
   GOOGLE_MAPS_ANDROID_KEY: 'android-key',
   GOOGLE_MAPS_IOS_KEY: 'ios-key',
@@ -23,9 +25,15 @@ test('the server address and both map keys come from the environment', () => {
   assert.equal(infoPlist.GMSApiKey, 'ios-key');
 });
 
-test('a release build without an https server address is refused', async () => {
-  const env = { EAS_BUILD_PROFILE: 'production', API_URL: 'http://tarnway.example' };
-  await assert.rejects(runExpo(['config'], env), /Set API_URL/);
+test('a release build without an https server address or its map key is refused', () => {
+  const release = { ...SETTINGS, EAS_BUILD_PROFILE: 'production', EAS_BUILD_PLATFORM: 'ios' };
+  const readConfig = (changes) => () =>
+    execFileSync(process.execPath, ['app.config.js'], {
+      env: { ...release, ...changes },
+      stdio: 'pipe',
+    });
+  assert.throws(readConfig({ API_URL: 'http://tarnway.example' }), /Error: Set API_URL/);
+  assert.throws(readConfig({ GOOGLE_MAPS_IOS_KEY: '' }), /Error: Set GOOGLE_MAPS_IOS_KEY/);
 });
 
 test('Android’s backup follows our rules, which leave offline areas out', () => {
@@ -34,27 +42,33 @@ test('Android’s backup follows our rules, which leave offline areas out', () =
   assert.equal(application['android:dataExtractionRules'], '@xml/extraction_rules');
 });
 
-test('guidance can speak with the screen off, and asks for no microphone', () => {
-  assert.ok(infoPlist.UIBackgroundModes.includes('audio'));
-  assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
-});
-
-test('fixes can go on with the screen off, under the while-in-use permission alone', () => {
-  const names = manifest['uses-permission'].map(({ $ }) => $['android:name'].split('.').at(-1));
-  const needed = [
+test('Android asks for what the app needs, and not for the location at all times', () => {
+  const names = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].split('.').at(-1));
+  assert.deepEqual(names.sort(), [
+    'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_SURFACE',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'NAVIGATION_TEMPLATES',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
-  ];
-  for (const name of needed) assert.ok(names.includes(name), name);
-  assert.ok(!names.includes('ACCESS_BACKGROUND_LOCATION'));
-  assert.ok(infoPlist.UIBackgroundModes.includes('location'));
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('an iPhone can locate and speak with the screen off, and do nothing else', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes.toSorted(), ['audio', 'location']);
   assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /records your track.*screen off/);
 });
 
-test('the camera is asked for in Tarnway’s words, and the microphone never', () => {
+test('every purpose is in Tarnway’s words, and the microphone has none', () => {
   assert.match(infoPlist.NSCameraUsageDescription, /add to the map/);
+  assert.doesNotMatch(JSON.stringify(infoPlist), /Allow \$\(PRODUCT_NAME\)/);
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
 });

@@ -3,11 +3,11 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { carContract, carSources } from '../support/carContract.mjs';
+import { carContract, nativeSources } from '../support/carContract.mjs';
 
 registerDynamicLanguage({ kotlin, swift });
 
-const ANDROID_ONLY = { onPinch: ['factor'], onNavigate: ['uri'] };
+const ANDROID_ONLY = { onPinch: ['factor'], onNavigate: ['uri'], onTestDrive: [] };
 const [android, ios] = ['android', 'ios'].map(carContract);
 
 /** The lines where the parser skipped something, or made up a token that is missing. */
@@ -20,7 +20,7 @@ function faultyLines(node) {
 
 for (const [platform, language] of Object.entries({ android: 'kotlin', ios: 'swift' })) {
   test(`every ${language} file parses, and none does with a bracket left out`, () => {
-    for (const [path, code] of Object.entries(carSources(platform))) {
+    for (const [path, code] of Object.entries(nativeSources('modules', platform))) {
       assert.deepEqual({ [path]: faultyLines(parse(language, code).root()) }, { [path]: [] });
       const broken = code.replace(/\)(?=[^)]*$)/, '');
       assert.notDeepEqual(faultyLines(parse(language, broken).root()), [], path);

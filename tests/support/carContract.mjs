@@ -1,9 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-const LANGUAGES = {
-  android: { folder: 'android/src/main/java/app/tarnway/cardisplay', ending: '.kt' },
-  ios: { folder: 'ios', ending: '.swift' },
-};
+const ENDINGS = { android: '.kt', ios: '.swift' };
 
 const groupsOf = (text, pattern) => [...text.matchAll(pattern)].map((match) => match.slice(1));
 const tableOf = (text, pattern, read) =>
@@ -17,14 +14,15 @@ const plainType = (type = 'Void') =>
     .replace('Boolean', 'Bool')
     .replace('UIColor', 'String');
 
-/** The text of each of the car module's source files for `android` or `ios`, by path. */
-export function carSources(platform) {
-  const { folder, ending } = LANGUAGES[platform];
-  const paths = readdirSync(`modules/car-display/${folder}`)
-    .filter((name) => name.endsWith(ending))
-    .map((name) => `modules/car-display/${folder}/${name}`);
+/** The text of each source file for `android` or `ios` in a folder, by path. */
+export function nativeSources(folder, platform) {
+  const paths = readdirSync(folder, { recursive: true })
+    .filter((name) => name.endsWith(ENDINGS[platform]))
+    .map((name) => `${folder}/${name}`);
   return Object.fromEntries(paths.map((path) => [path, readFileSync(path, 'utf8')]));
 }
+
+export const carSources = (platform) => nativeSources('modules/car-display', platform);
 
 /** What the native code of one platform takes from JavaScript and sends to it. */
 export function carContract(platform) {

@@ -13,6 +13,7 @@ const KEYS = { GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios
 const FILES = {
   manifest: 'android/app/src/main/AndroidManifest.xml',
   gradle: 'android/settings.gradle',
+  properties: 'android/gradle.properties',
   plist: 'ios/Tarnway/Info.plist',
   entitlements: 'ios/Tarnway/Tarnway.entitlements',
   appDelegate: 'ios/Tarnway/AppDelegate.swift',
@@ -22,7 +23,7 @@ const FILES = {
 /** Generates both native projects in a copy of the app, and answers the text of FILES. */
 async function prebuild(settings) {
   const copy = tempFolder();
-  for (const name of ['package.json', 'app.config.js', 'modules']) {
+  for (const name of ['package.json', 'app.config.js', 'modules', 'plugins']) {
     cpSync(name, path.join(copy, name), { recursive: true });
   }
   for (const name of ['node_modules', 'assets']) {
@@ -35,29 +36,41 @@ async function prebuild(settings) {
 
 function linked(platform, ...options) {
   const command = [AUTOLINKING, 'resolve', '--json', '--platform', platform, ...options];
-  const { modules } = JSON.parse(execFileSync(process.execPath, command));
-  return modules.find(({ packageName }) => packageName === 'car-display');
+  return JSON.stringify(JSON.parse(execFileSync(process.execPath, command)).modules);
 }
 
 const codeOf = (platform) => Object.values(carSources(platform)).join('\n');
 
-const [plain, forCars] = await Promise.all(
-  ['false', 'true'].map((isOn) => prebuild({ ANDROID_AUTO: isOn, CARPLAY: isOn })),
-);
+const [plain, forCars] = await Promise.all([
+  prebuild({ ANDROID_AUTO: 'false', CARPLAY: '' }),
+  prebuild({ ANDROID_AUTO: '', CARPLAY: 'true' }),
+]);
 
-test('a normal build neither compiles nor declares anything for cars', () => {
+test('every iPhone build has scenes, and starts JavaScript without one', () => {
+  assert.match(plain.plist, /EXExpoAppSceneDelegate/);
+  assert.match(plain.appDelegate, /let factory = .*initializeReactHost.*return super/s);
+});
+
+test('iCloud backs up the records and no offline area, and Android’s store can grow', () => {
+  assert.match(plain.plist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  assert.match(plain.appDelegate, /"areas".*isExcludedFromBackup = true/s);
+  assert.match(plain.properties, /^AsyncStorage_db_size_in_MB=200$/m);
+});
+
+test('a build without cars neither compiles nor declares anything for them', () => {
   assert.match(plain.gradle, /exclude = \['car-display'\]; expoAutolinking.useExpoModules/);
   assert.match(plain.podfile, /use_expo_modules!\(exclude: \['car-display'\]\)/);
-  assert.equal(linked('android', '--exclude', 'car-display'), undefined);
+  assert.deepEqual(linked('android', '--exclude', 'car-display').match(/app\.tarnway[\w.]+/g), [
+    'app.tarnway.guidancevoice.GuidanceVoiceModule',
+  ]);
   assert.doesNotMatch(plain.manifest, /\.car\./);
-  assert.doesNotMatch(plain.plist + plain.entitlements, /SceneManifest|carplay/);
-  assert.doesNotMatch(plain.appDelegate, /initializeReactHost/);
+  assert.doesNotMatch(plain.plist + plain.entitlements, /CPTemplate|carplay/);
 });
 
 test('a build for cars links the module on both platforms', () => {
   assert.doesNotMatch(forCars.gradle + forCars.podfile, /car-display/);
-  assert.match(JSON.stringify(linked('android')), /app\.tarnway\.cardisplay\.CarDisplayModule/);
-  assert.match(JSON.stringify(linked('apple')), /"podName":"CarDisplay".*"CarDisplayModule"/);
+  assert.match(linked('android'), /app\.tarnway\.cardisplay\.CarDisplayModule/);
+  assert.match(linked('apple'), /"podName":"CarDisplay".*"CarDisplayModule"/);
 });
 
 test('the manifest declares a navigation app, whose service and description exist', () => {
