@@ -23,6 +23,7 @@ import { AppRegistry } from 'react-native';
  * @property {{text}} onSearchText
  * @property {{id}} onPick A row of the search.
  * @property {{uri}} onNavigate A `geo:` link. Only Android Auto.
+ * @property {{}} onTestDrive Drives are to be simulated, until it disconnects. Only Android Auto.
  * @property {{lat, lon, timeMs, speedMs, headingDeg, accuracyM}} onFix The last three may be null.
  *
  * @typedef {object} CarParts
@@ -58,6 +59,7 @@ const EVENTS = [
   'onSearchText',
   'onPick',
   'onNavigate',
+  'onTestDrive',
   'onFix',
 ];
 
@@ -68,11 +70,20 @@ AppRegistry.registerHeadlessTask('CarDisplay', () => () => new Promise(() => {})
 
 const note = (error) => console.warn(`The car will show no icons: ${error.message}`);
 
+let isConnected = false;
+
+export const isCarConnected = () => isConnected;
+
 /** @type {CarLinkDriver} */
 export const carLink = {
   async listen(onEvent) {
     if (!native) return;
-    for (const name of EVENTS) native.addListener(name, (event) => onEvent(name, event));
+    for (const name of EVENTS) {
+      native.addListener(name, (event) => {
+        isConnected = name === 'onConnect' || (isConnected && name !== 'onDisconnect');
+        onEvent(name, event);
+      });
+    }
     await MaterialIcons.loadFont().catch(note);
     native.start();
   },

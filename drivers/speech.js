@@ -1,4 +1,6 @@
+import { requireOptionalNativeModule } from 'expo';
 import * as Speech from 'expo-speech';
+import { isCarConnected } from './carLink';
 
 /**
  * @typedef {object} SpeechDriver
@@ -6,13 +8,27 @@ import * as Speech from 'expo-speech';
  * @property {() => Promise<void>} stop
  */
 
+const androidVoice = requireOptionalNativeModule('GuidanceVoice');
+
+/**
+ * On Android, expo-speech falls silent for good once the app's window has been swiped away, though
+ * guidance goes on. And it speaks as music, which a car that plays its radio does not let through.
+ */
+const needsOwnVoice = () => androidVoice && (isCarConnected() || androidVoice.hasLostActivity());
+
+function speak(text) {
+  return new Promise((resolve) => {
+    const onEnd = () => resolve();
+    // Android takes a tag such as en-GB for an unknown language, and reads on in the phone's own.
+    Speech.speak(text, { language: 'en', onDone: onEnd, onStopped: onEnd, onError: onEnd });
+  });
+}
+
 /** @type {SpeechDriver} */
 export const speech = {
-  say: (text) =>
-    new Promise((resolve) => {
-      const onEnd = () => resolve();
-      // Android takes a tag such as en-GB for an unknown language, and reads on in the phone's own.
-      Speech.speak(text, { language: 'en', onDone: onEnd, onStopped: onEnd, onError: onEnd });
-    }),
-  stop: () => Speech.stop(),
+  say: (text) => (needsOwnVoice() ? androidVoice.say(text) : speak(text)),
+
+  async stop() {
+    await Promise.all([Speech.stop(), androidVoice?.stop()]);
+  },
 };

@@ -42,7 +42,7 @@ export function createGuide({ drivers, storage, settings, api, fixStream, notice
   const announcer = createAnnouncer({ drivers, settings });
   const memory = createMemory({ drivers, storage });
   const loaded = resume().catch(() => notices.warn(NOT_RESUMED));
-  const gps = fixStream.join({ purpose: 'Guiding you', loaded, onFixes: takeFixes });
+  const gps = fixStream.join({ purpose: 'Guiding you', loaded, onFixes: takeRealFixes });
   let outing = null;
 
   store.subscribe(({ status }) =>
@@ -72,6 +72,10 @@ export function createGuide({ drivers, storage, settings, api, fixStream, notice
     if (status === 'arrived') memory.forget();
     else memory.note(outing.progress, events.length > 0);
     publish(status === 'following' && { rerouting: null });
+  }
+
+  function takeRealFixes(fixes) {
+    if (!outing?.isSimulated) takeFixes(fixes);
   }
 
   async function reroute() {
@@ -122,6 +126,12 @@ export function createGuide({ drivers, storage, settings, api, fixStream, notice
 
     /** While the user is not on the line, finds a way to its start or to rejoin it ahead. */
     reroute,
+
+    /** Takes a fix of a car's test drive. From then on, this guidance ignores the GPS. */
+    simulate(fix) {
+      if (outing) outing.isSimulated = true;
+      takeFixes([fix]);
+    },
 
     repeat() {
       if (outing) announcer.announce([{ ...eventOf(store.getState()), timeMs: drivers.now() }]);

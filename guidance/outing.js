@@ -11,6 +11,7 @@ import { hazardsOf } from './hazards';
  * @property {import('@tarnway/core/following/course').Course} course
  * @property {import('@tarnway/core/following/follow').Progress} progress
  * @property {number} sinceMs When the user started it.
+ * @property {boolean} [isSimulated]
  */
 
 /** A fix from this long before the start comes from the phone's cache, and may be far away. */

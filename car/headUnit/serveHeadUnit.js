@@ -1,7 +1,9 @@
+import { wakeJobs } from '@tarnway/core/jobs/runInSlices';
 import { placeKey } from '../../places/place';
 import { createViewpoint } from '../createViewpoint';
 import { createCarSearch } from './createCarSearch';
 import { createPainter } from './createPainter';
+import { createTestDrive } from './createTestDrive';
 import { readGeoLink } from './geoLink';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -11,9 +13,14 @@ function openSession(services) {
   const { dashboard, connection, fixStream, knownRegion, position, recentSearches } = services;
   const viewpoint = createViewpoint(services);
   const search = createCarSearch(services);
+  const testDrive = createTestDrive(services);
   const paint = createPainter(services, { viewpoint, search });
   const sources = [dashboard.store, viewpoint.store, search.store, knownRegion, connection];
-  const stops = [viewpoint.open(), ...sources.map((source) => source.subscribe(paint))];
+  const stops = [
+    viewpoint.open(),
+    testDrive.stop,
+    ...sources.map((source) => source.subscribe(paint)),
+  ];
 
   const actions = {
     ...dashboard.actions,
@@ -41,6 +48,7 @@ function openSession(services) {
     onPan: viewpoint.panBy,
     onPinch: ({ factor }) => viewpoint.zoomBy(Math.log2(factor), { isPinch: true }),
     onSearchText: ({ text }) => search.type(text),
+    onTestDrive: testDrive.start,
 
     onPick({ id }) {
       const place = search.store.getState().places.find((found) => placeKey(found) === id);
@@ -65,6 +73,7 @@ function openSession(services) {
 export function serveHeadUnit(services) {
   let session = null;
   services.drivers.carLink.listen((name, event) => {
+    wakeJobs();
     if (name !== 'onConnect' && name !== 'onDisconnect') return session?.[name](event);
     session?.close();
     session = name === 'onConnect' ? openSession(services) : null;

@@ -7,7 +7,18 @@
 
 const SLICE_MS = 30;
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
+const pausedJobs = new Set();
+
+function nextTurn() {
+  return new Promise((resolve) => {
+    const wake = () => pausedJobs.delete(wake) && resolve();
+    pausedJobs.add(wake);
+    setTimeout(wake, 0);
+  });
+}
+
+/** Gives every job its next slice now. A locked iPhone in a car runs no timer that would. */
+export const wakeJobs = () => pausedJobs.forEach((wake) => wake());
 
 /** Hermes' AbortSignal has neither `throwIfAborted` nor `reason`. */
 function stopIfAborted(signal) {

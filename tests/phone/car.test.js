@@ -195,6 +195,20 @@ test('a panned map stays put while the car moves, until it is recentred', async 
   expect(placeGapM(parts.setCamera, before)).toBeCloseTo(100, -1);
 });
 
+test('bookmarks that take many slices to store are offered with no timer', async () => {
+  const { lat, lon } = placeAt(50, 0);
+  const bookmark = (_, id) => ({
+    id: `${id}`,
+    name: 'Spring',
+    shape: 'point',
+    coords: [[lon, lat]],
+  });
+  services.bookmarks.put(Array.from({ length: 50 }, bookmark));
+  await driveThrough('0,0 2000,0');
+  await press('search');
+  expect(titles()).toContain('Spring');
+});
+
 if (Platform.OS === 'android') {
   test.each([
     ['geo:47.01,9.52', '47.01000, 9.52000'],
@@ -204,6 +218,19 @@ if (Platform.OS === 'android') {
     await car.emit('onNavigate', { uri });
     expect(parts.setNotice.title).toBe(name);
     expect(parts.setRoute.signs).toMatchObject([{ lat: 47.01, lon: 9.52 }]);
+  });
+
+  test('a test drive reaches the end by itself, whatever the GPS says', async () => {
+    await car.emit('onTestDrive');
+    await previewHut();
+    await press('start');
+    const atDesk = { ...placeAt(0, 0), timeMs: 0, speedMs: 0, headingDeg: null, accuracyM: 5 };
+    for (let seconds = 0; seconds < 210; seconds++) {
+      jest.advanceTimersByTime(1000);
+      await car.emit('onFix', { ...atDesk, timeMs: (clockMs = Date.now()) });
+      if (seconds === 100) expect(parts.setTrip.remaining).toEqual({ value: 2, unit: 'km' });
+    }
+    expect(parts.setNotice).toMatchObject({ title: 'Hut', buttons: [{ label: 'Done' }] });
   });
 
   test('a link with only a name opens the search', async () => {
