@@ -1,8 +1,12 @@
+/* global require */
 import { registerRootComponent } from 'expo';
 import { phoneDrivers } from './drivers';
 import { createServices } from './shell/createServices';
-import Shell from './shell/Shell';
 
 const services = createServices(phoneDrivers);
 
-registerRootComponent(() => <Shell services={services} />);
+registerRootComponent(function Tarnway() {
+  // A launch by the GPS or by a car has no screen, and need not load any.
+  const Shell = require('./shell/Shell').default;
+  return <Shell services={services} />;
+});

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /**
  * Files that come from other apps, or go to them.
@@ -24,6 +25,13 @@ import { shareAsync } from 'expo-sharing';
 const OUTGOING = 'outgoing';
 /** Where expo-document-picker puts its copies. */
 const INCOMING = 'DocumentPicker';
+
+const IOS_TRANSITION_MS = 500;
+
+/** iOS silently drops a sheet or a dialog that opens while another is still coming or going. */
+async function afterTransition() {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_TRANSITION_MS));
+}
 
 function removeCacheFolder(name) {
   const folder = new Directory(Paths.cache, name);
@@ -54,6 +62,7 @@ export const documents = {
     // Phones know no MIME type for GPX, so a filter would grey those files out.
     const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
     if (canceled) return null;
+    await afterTransition();
     const file = new File(assets[0].uri);
     return {
       name: assets[0].name,
@@ -66,7 +75,7 @@ export const documents = {
 
   async share({ name, mimeType }, write) {
     const file = replaceOutgoingFile(name);
-    await write((chunk) => file.write(chunk, { append: true }));
+    await Promise.all([write((chunk) => file.write(chunk, { append: true })), afterTransition()]);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 

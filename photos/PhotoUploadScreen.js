@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import styled from 'styled-components/native';
 import Banner from '../ui/components/Banner';
 import Button from '../ui/components/Button';
+import KeyboardRoom from '../ui/components/KeyboardRoom';
 import { ScrollPage } from '../ui/components/layout';
 import OfflineBanner from '../ui/components/OfflineBanner';
 import { radius } from '../ui/theme';
@@ -32,31 +33,37 @@ export default function PhotoUploadScreen({ navigation, route }) {
   }, [isQueued, navigation]);
 
   return (
-    <ScrollPage>
-      <Preview uri={uri} label="Your photo" style={{ width: (PREVIEW_HEIGHT * width) / height }} />
-      <PositionSection
-        draft={draft}
-        place={place}
-        error={form.errors.place}
-        onLocate={(here) => navigation.setParams({ place: here })}
-        onPin={() => navigation.navigate('PhotoPlace', { place })}
-      />
-      <PhotoFields form={form} />
-      <Banner
-        tone="accent"
-        icon="earth"
-        text={`The photo, its position, date and caption, and ${form.savedName ? `the name “${form.savedName}”` : 'your display name'} become public.`}
-      />
-      <OfflineBanner text="The photo waits on your phone, and uploads later." />
-      <FaultLabel text={faultOf(form)} />
-      <Button
-        icon="cloud-upload-outline"
-        label="Upload"
-        isBusy={form.status === 'pending'}
-        onPress={form.submit}
-      />
-      <DiscardGuard isOn={hasWork && !isQueued} />
-    </ScrollPage>
+    <KeyboardRoom isUnderHeader>
+      <ScrollPage>
+        <Preview
+          uri={uri}
+          label="Your photo"
+          style={{ width: (PREVIEW_HEIGHT * width) / height }}
+        />
+        <PositionSection
+          draft={draft}
+          place={place}
+          error={form.errors.place}
+          onLocate={(here) => navigation.setParams({ place: here })}
+          onPin={() => navigation.navigate('PhotoPlace', { place })}
+        />
+        <PhotoFields form={form} />
+        <Banner
+          tone="accent"
+          icon="earth"
+          text={`The photo, its position, date and caption, and ${form.savedName ? `the name “${form.savedName}”` : 'your display name'} become public.`}
+        />
+        <OfflineBanner text="The photo waits on your phone, and uploads later." />
+        <FaultLabel text={faultOf(form)} />
+        <Button
+          icon="cloud-upload-outline"
+          label="Upload"
+          isBusy={form.status === 'pending'}
+          onPress={form.submit}
+        />
+        <DiscardGuard isOn={hasWork && !isQueued} />
+      </ScrollPage>
+    </KeyboardRoom>
   );
 }
 

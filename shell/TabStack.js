@@ -19,11 +19,11 @@ const guarded = ({ children }) => (
 export default function TabStack({ screens }) {
   return (
     <Stack.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
-      {Object.entries(screens).map(([name, { component, title }]) => (
+      {Object.entries(screens).map(([name, { load, title }]) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={() => load().default}
           options={{ title, headerShown: Boolean(title) }}
         />
       ))}

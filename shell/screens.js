@@ -1,36 +1,14 @@
-import CarScreen from '../car/CarScreen';
-import CompareScreen from '../compare/CompareScreen';
-import PartnerScreen from '../compare/PartnerScreen';
-import DestinationScreen from '../guidance/DestinationScreen';
-import GuidanceScreen from '../guidance/GuidanceScreen';
-import HomeScreen from '../home/HomeScreen';
-import DetailScreen from '../library/DetailScreen';
-import LibraryScreen from '../library/LibraryScreen';
-import LineMapScreen from '../library/LineMapScreen';
-import TrimScreen from '../library/TrimScreen';
-import AreaFrameScreen from '../offline/AreaFrameScreen';
-import AreaScreen from '../offline/AreaScreen';
-import AreasScreen from '../offline/AreasScreen';
-import NewAreaScreen from '../offline/NewAreaScreen';
-import WhereAmIScreen from '../offline/WhereAmIScreen';
-import OwnPhotosScreen from '../photos/OwnPhotosScreen';
-import PhotoClusterScreen from '../photos/PhotoClusterScreen';
-import PhotoPlaceScreen from '../photos/PhotoPlaceScreen';
-import PhotoScreen from '../photos/PhotoScreen';
-import PhotoUploadScreen from '../photos/PhotoUploadScreen';
-import BookmarksScreen from '../places/BookmarksScreen';
-import PlannerScreen from '../planner/PlannerScreen';
-import RecordingScreen from '../recording/RecordingScreen';
-import SettingsScreen from '../settings/SettingsScreen';
-import SkyScreen from '../sky/SkyScreen';
+/* global require */
+
+// A screen's code, and every library that only it needs, loads when it is first opened.
 
 /** These are reached from every tab. */
 const OFFLINE_SCREENS = {
-  Areas: { component: AreasScreen, title: 'Offline areas' },
-  Area: { component: AreaScreen, title: 'Offline area' },
-  AreaFrame: { component: AreaFrameScreen },
-  NewArea: { component: NewAreaScreen, title: 'Download an area' },
-  WhereAmI: { component: WhereAmIScreen, title: 'Where am I' },
+  Areas: { load: () => require('../offline/AreasScreen'), title: 'Offline areas' },
+  Area: { load: () => require('../offline/AreaScreen'), title: 'Offline area' },
+  AreaFrame: { load: () => require('../offline/AreaFrameScreen') },
+  NewArea: { load: () => require('../offline/NewAreaScreen'), title: 'Download an area' },
+  WhereAmI: { load: () => require('../offline/WhereAmIScreen'), title: 'Where am I' },
 };
 
 /** The tabs, and the stack of screens in each. A screen with no title has no header bar. */
@@ -39,19 +17,19 @@ export const TABS = {
     title: 'Map',
     icon: 'map',
     screens: {
-      Home: { component: HomeScreen },
-      Planner: { component: PlannerScreen },
-      Bookmarks: { component: BookmarksScreen, title: 'Bookmarks' },
-      Recording: { component: RecordingScreen },
-      Destination: { component: DestinationScreen },
-      Guidance: { component: GuidanceScreen },
-      Car: { component: CarScreen, hidesTabs: true },
-      OwnPhotos: { component: OwnPhotosScreen, title: 'Your photos' },
-      PhotoUpload: { component: PhotoUploadScreen, title: 'Share a photo' },
-      PhotoPlace: { component: PhotoPlaceScreen },
-      PhotoCluster: { component: PhotoClusterScreen, title: 'Photos here' },
-      Photo: { component: PhotoScreen, title: 'Photo' },
-      Sky: { component: SkyScreen, title: 'Sun & moon' },
+      Home: { load: () => require('../home/HomeScreen') },
+      Planner: { load: () => require('../planner/PlannerScreen') },
+      Bookmarks: { load: () => require('../places/BookmarksScreen'), title: 'Bookmarks' },
+      Recording: { load: () => require('../recording/RecordingScreen') },
+      Destination: { load: () => require('../guidance/DestinationScreen') },
+      Guidance: { load: () => require('../guidance/GuidanceScreen') },
+      Car: { load: () => require('../car/CarScreen'), hidesTabs: true },
+      OwnPhotos: { load: () => require('../photos/OwnPhotosScreen'), title: 'Your photos' },
+      PhotoUpload: { load: () => require('../photos/PhotoUploadScreen'), title: 'Share a photo' },
+      PhotoPlace: { load: () => require('../photos/PhotoPlaceScreen') },
+      PhotoCluster: { load: () => require('../photos/PhotoClusterScreen'), title: 'Photos here' },
+      Photo: { load: () => require('../photos/PhotoScreen'), title: 'Photo' },
+      Sky: { load: () => require('../sky/SkyScreen'), title: 'Sun & moon' },
       ...OFFLINE_SCREENS,
     },
   },
@@ -59,12 +37,12 @@ export const TABS = {
     title: 'Library',
     icon: 'albums',
     screens: {
-      Library: { component: LibraryScreen, title: 'Library' },
-      Detail: { component: DetailScreen, title: 'Details' },
-      LineMap: { component: LineMapScreen },
-      Trim: { component: TrimScreen },
-      Partner: { component: PartnerScreen, title: 'Compare' },
-      Compare: { component: CompareScreen },
+      Library: { load: () => require('../library/LibraryScreen'), title: 'Library' },
+      Detail: { load: () => require('../library/DetailScreen'), title: 'Details' },
+      LineMap: { load: () => require('../library/LineMapScreen') },
+      Trim: { load: () => require('../library/TrimScreen') },
+      Partner: { load: () => require('../compare/PartnerScreen'), title: 'Compare' },
+      Compare: { load: () => require('../compare/CompareScreen') },
       ...OFFLINE_SCREENS,
     },
   },
@@ -72,7 +50,7 @@ export const TABS = {
     title: 'Settings',
     icon: 'settings',
     screens: {
-      Settings: { component: SettingsScreen, title: 'Settings' },
+      Settings: { load: () => require('../settings/SettingsScreen'), title: 'Settings' },
       ...OFFLINE_SCREENS,
     },
   },

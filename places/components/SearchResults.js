@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import EmptyState from '../../ui/components/EmptyState';
+import KeyboardRoom from '../../ui/components/KeyboardRoom';
 import Spinner from '../../ui/components/Spinner';
 import { placeKey } from '../place';
 import PlaceRow from './PlaceRow';
@@ -24,12 +25,14 @@ const WITHOUT_HITS = {
 
 export default function SearchResults({ status, hits, Suggestions, onPick }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
-      {status === 'tooShort' && <Suggestions onPick={onPick} />}
-      {hits.length === 0 && WITHOUT_HITS[status]}
-      {hits.map((hit) => (
-        <PlaceRow key={placeKey(hit)} place={hit} onPress={onPick} />
-      ))}
-    </ScrollView>
+    <KeyboardRoom>
+      <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+        {status === 'tooShort' && <Suggestions onPick={onPick} />}
+        {hits.length === 0 && WITHOUT_HITS[status]}
+        {hits.map((hit) => (
+          <PlaceRow key={placeKey(hit)} place={hit} onPress={onPick} />
+        ))}
+      </ScrollView>
+    </KeyboardRoom>
   );
 }

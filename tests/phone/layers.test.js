@@ -11,6 +11,8 @@ import { launchApp, readyMap, tapMap } from './support/launchApp';
 const mockLoaded = jest.fn();
 jest.mock('opening_hours', () => mockLoaded('opening_hours'));
 jest.mock('@rapideditor/country-coder', () => mockLoaded('country-coder'));
+jest.mock('react-native-calendars', () => mockLoaded('calendars'));
+jest.mock('react-native-sortables', () => mockLoaded('sortables'));
 jest.useFakeTimers();
 answers['/tiles/*'] = ({ url }) => pngBytes(url);
 
@@ -35,7 +37,7 @@ async function launchWithSlopes() {
   return map;
 }
 
-test('the app starts without loading the holidays and borders of the world', async () => {
+test('the app starts without loading the large libraries of other screens', async () => {
   await launchApp();
   expect(mockLoaded).not.toHaveBeenCalled();
 });

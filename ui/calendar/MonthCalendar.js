@@ -1,4 +1,4 @@
-import { Calendar } from 'react-native-calendars';
+/* global require */
 import DayCell from './DayCell';
 import MonthHeader from './MonthHeader';
 
@@ -7,6 +7,8 @@ const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
 
 /** A month of days, of which `date` is chosen. */
 export default function MonthCalendar({ date, today, onPick }) {
+  // It brings all of lodash, which a screen that only might open it should not wait for.
+  const { Calendar } = require('react-native-calendars');
   return (
     <Calendar
       initialDate={date}
