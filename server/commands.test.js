@@ -52,7 +52,7 @@ test('the server says what keeps it from starting', async (t) => {
   assertRefused(run([SERVER], { DATA_DIR, PORT: new URL(url).port }), /PORT.*already in use/);
 });
 
-test('the server answers a running request before it stops', async (t) => {
+test('the server refuses broken HTTP as JSON, and answers a running request before it stops', async (t) => {
   const server = spawn(process.execPath, [SERVER], { env: { DATA_DIR, PORT: '0', HOST: '' } });
   t.after(() => server.kill('SIGKILL'));
   const exit = once(server, 'exit');
@@ -61,6 +61,9 @@ test('the server answers a running request before it stops', async (t) => {
 
   const { url } = await nextLogLine();
   assert.match(url, /^http:\/\/127\.0\.0\.1:/);
+  const overlong = await fetch(`${url}/search?q=${'a'.repeat(20_000)}`);
+  assert.deepEqual([overlong.status, (await overlong.json()).error.code], [431, 'tooLarge']);
+
   const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
   const running = request(`${url}/elevation`, { method: 'POST', headers });
   await once(running, 'continue');

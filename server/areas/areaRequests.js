@@ -10,6 +10,10 @@ import { validate } from '../http/validate.js';
 
 const TOO_LARGE = `An area has at most ${MAX_AREA_M2 / 1e6} km², and is at most ${MAX_SPAN_M / 1e3} km across.`;
 
+/** More than the largest area has, even in Svalbard, where cells are small. */
+const MOST_CELLS = 20_000;
+const LAYERS = [...BASE_TILE_LAYERS, ...OVERLAY_TILE_LAYERS];
+
 const distinct = (list) => [...new Set(list)];
 
 function isAreaTile(path) {
@@ -24,12 +28,14 @@ const cell = z
 const cells = z
   .array(cell)
   .min(1)
+  .max(MOST_CELLS, TOO_LARGE)
   .transform((list) => distinct(list).sort((a, b) => a - b));
-const layer = z.enum([...BASE_TILE_LAYERS, ...OVERLAY_TILE_LAYERS]);
+const layer = z.enum(LAYERS);
+const layers = z.array(layer).max(LAYERS.length).transform(distinct);
 const tile = z.string().refine(isAreaTile, `Expected z/x/y, up to zoom ${DEEPEST_AREA_ZOOM}`);
 const version = z.string();
 
-const manifestRequest = z.object({ cells, layers: z.array(layer).transform(distinct) });
+const manifestRequest = z.object({ cells, layers });
 const fileRequest = z.object({ version, cells, name: z.enum(AREA_FILES), offset: z.int().min(0) });
 const tilesRequest = z.object({ version, layer, tiles: z.array(tile).max(MAX_TILES_PER_PACK) });
 

@@ -4,7 +4,7 @@ import { Router } from 'express';
 import pLimit from 'p-limit';
 import { AREA_FORMAT, encodePack, PIECE_BYTES } from '@tarnway/core/areas/areaFiles';
 import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
-import { HttpError } from '../http/HttpError.js';
+import { busy, createQueue } from '../http/queue.js';
 import { createRequestReader } from './areaRequests.js';
 import { createAreaCutter } from './createAreaCutter.js';
 import { sampleTiles } from './sampleTiles.js';
@@ -27,7 +27,11 @@ export function createAreaService({ region, graph, tiles }) {
   const cutter = createAreaCutter({ region, graph });
   // Downloads never queue up for a thread, so a tile for someone's screen gets the next free one.
   const whenFree = pLimit(tiles.threads);
-  let openCalls = 0;
+  const calls = createQueue({
+    atOnce: MOST_OPEN_CALLS,
+    waiting: 0,
+    refusal: () => busy('Too many areas are being downloaded.', RETRY_AFTER_S),
+  });
 
   function drawAll(layer, paths, response) {
     function draw(path) {
@@ -80,14 +84,7 @@ export function createAreaService({ region, graph, tiles }) {
     response.type('bin').end(encodePack(pngs));
   }
 
-  const unlessBusy = (send) => async (request, response) => {
-    if (openCalls >= MOST_OPEN_CALLS) {
-      response.setHeader('Retry-After', RETRY_AFTER_S);
-      throw new HttpError(503, 'busy', 'Too many areas are being downloaded. Try again soon.');
-    }
-    openCalls += 1;
-    await send(request.body, response).finally(() => (openCalls -= 1));
-  };
+  const unlessBusy = (send) => (request, response) => calls.run(() => send(request.body, response));
 
   const router = Router()
     .post('/areas/manifest', unlessBusy(sendManifest))

@@ -14,7 +14,7 @@ import { createTileService } from '../tiles/createTileService.js';
 import { createTrafficService } from '../traffic/createTrafficService.js';
 import { answerErrors, MAX_BODY_MB, refuseUnknownPath } from './errors.js';
 import { limitRate } from './limitRate.js';
-import { logRequests } from './logRequests.js';
+import { logRequests } from './logging.js';
 
 const PREFLIGHT_LIFETIME_S = 24 * 60 * 60;
 /** TCP sends this much at once, so packing a smaller answer would only delay it. */
@@ -52,7 +52,7 @@ export function createApp({
   app.use(logRequests(logger));
   // The API is public and takes no cookies, so pages on any origin may load its tiles and JSON.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(cors({ maxAge: PREFLIGHT_LIFETIME_S }));
+  app.use(cors({ maxAge: PREFLIGHT_LIFETIME_S, exposedHeaders: 'Retry-After' }));
   app.get('/health', (_request, response) => response.sendStatus(204));
   // Pictures come by the hundred and are compressed already, so they skip what follows.
   app.use(tiles.router);

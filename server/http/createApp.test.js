@@ -124,5 +124,14 @@ test('an unexpected fault is logged, and answered without its cause', async (t) 
   const { status, code, message } = await refusal(broken.get('/search?q=oberau'));
   assert.deepEqual([status, code], [500, 'internal']);
   assert.doesNotMatch(message, /database/);
-  assert.match(lines.join(''), /database connection is not open/);
+  assert.match(lines.join(''), /"route":"\/search","error":"TypeError".*nameIndex\.js:\d+/);
+});
+
+test('a fault that quotes the request is logged without its words', async (t) => {
+  t.mock.method(server.region.terrain, 'heightAt', (lon, lat) => {
+    throw new RangeError(`No height\n    at ${lon}, ${lat}`);
+  });
+  assert.equal((await postText('{"points": [[9.54321, 47.54321]]}')).status, 500);
+  assert.match(logLines.join(''), /"error":"RangeError".*regionRouter\.js/);
+  assert.doesNotMatch(logLines.join(''), /\.54321/);
 });

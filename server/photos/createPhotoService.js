@@ -10,7 +10,7 @@ import { explainFullDisk } from './diskRoom.js';
 import { IMAGE_SIZES, openPhotoStore } from './openPhotoStore.js';
 import { createUploadReceiver, idSchema } from './receiveUpload.js';
 
-/** Uploads, and reports too, may be this share of a client's requests. */
+/** Each kind of request that takes room on the disk may be this share of a client's requests. */
 const WRITE_SHARE = 1 / 20;
 /** An image never changes, but a deleted one must soon leave every cache. */
 const IMAGE_OPTIONS = { maxAge: '1h', dotfiles: 'allow' };
@@ -42,7 +42,9 @@ function createImageRouter(store) {
 }
 
 function createRouter(store, { rateLimitPerMinute }) {
-  const limitWrites = () => limitRate(Math.ceil(rateLimitPerMinute * WRITE_SHARE));
+  const limitWrites = (options) => limitRate(Math.ceil(rateLimitPerMinute * WRITE_SHARE), options);
+  // Deleting an unknown id stores a withdrawal.
+  const limitMisses = limitWrites({ skipSuccessfulRequests: true });
   const receiveUpload = createUploadReceiver(store);
   return Router()
     .post('/photos', limitWrites(), async (request, response) => {
@@ -59,7 +61,7 @@ function createRouter(store, { rateLimitPerMinute }) {
         .set('Cache-Control', 'no-cache')
         .json(urlAdder(request)({ remoteId: request.params.id }));
     })
-    .delete('/photos/:id', async ({ params: { id }, headers }, response) => {
+    .delete('/photos/:id', limitMisses, async ({ params: { id }, headers }, response) => {
       const deviceId = validate(ownerHeader, headers['x-device-id'] || null);
       const remoteId = store.findOwn(deviceId, validate(idSchema, id));
       if (!remoteId) {

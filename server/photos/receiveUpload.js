@@ -1,22 +1,30 @@
 import fs from 'node:fs/promises';
 import { promisify } from 'node:util';
 import multer from 'multer';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { believableTime } from '@tarnway/core/photos/exif';
 import { photoFormSchema } from '@tarnway/core/photos/photoRules';
 import { HttpError } from '../http/HttpError.js';
+import { busy, createQueue } from '../http/queue.js';
 import { latitudeParam, longitudeParam } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
 import { checkRoom } from './diskRoom.js';
 import { redrawImage } from './redrawImage.js';
 
 const MAX_IMAGE_MB = 20;
-const FORM_LIMITS = { fileSize: MAX_IMAGE_MB * 2 ** 20, files: 1, fields: 16, fieldSize: 4096 };
+const FORM_LIMITS = {
+  fileSize: MAX_IMAGE_MB * 2 ** 20,
+  files: 1,
+  fields: 16,
+  fieldSize: 4096,
+  // A name such as `a[4000000000]` would make an array that long, and have it walked.
+  fieldNestingDepth: 0,
+};
 const MAX_FORM_BYTES = FORM_LIMITS.fileSize + FORM_LIMITS.fields * FORM_LIMITS.fieldSize;
 /** This bounds memory, and leaves two of Node's four threads to files and compression. */
 const DECODED_AT_ONCE = 2;
 const MAX_WAITING = 64;
+const RETRY_AFTER_S = 10;
 
 /** It must also fit in a header or a path. */
 export const idSchema = z
@@ -54,23 +62,17 @@ export function createUploadReceiver(store) {
   const readForm = promisify(
     multer({ dest: store.pendingDir, limits: FORM_LIMITS }).single('image'),
   );
-  const inLine = pLimit(DECODED_AT_ONCE);
-
-  function checkLine() {
-    if (inLine.pendingCount >= MAX_WAITING) {
-      throw new HttpError(503, 'busy', 'The server is busy with other photos. Try again soon.');
-    }
-  }
-
-  /** The line is checked again, since it was still empty for all the uploads of one burst. */
-  function redrawInTurn(file) {
-    checkLine();
-    return inLine(redrawImage, file);
-  }
+  const queue = createQueue({
+    atOnce: DECODED_AT_ONCE,
+    waiting: MAX_WAITING,
+    refusal: () => busy('The server is busy with other photos.', RETRY_AFTER_S),
+  });
+  const redrawInTurn = (file) => queue.run(() => redrawImage(file));
 
   return async function receiveUpload(request, response) {
     if (request.get('Content-Length') > MAX_FORM_BYTES) throw tooLarge();
-    checkLine();
+    // This spares the sender an upload that would be refused at its end.
+    queue.refuseIfFull();
     await checkRoom(store.pendingDir);
     await readForm(request, response).catch(refuseForm);
     if (!request.file) throw invalid('Send multipart/form-data with the file as “image”.');

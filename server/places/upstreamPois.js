@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { bboxContains, bboxOfLine } from '@tarnway/core/geo/bbox';
 import { HttpError } from '../http/HttpError.js';
+import { createQueue } from '../http/queue.js';
 import { askOverpass } from './overpassClient.js';
 
 const CELLS_PER_DEGREE = 10;
@@ -9,13 +10,15 @@ const MAX_CACHED_POIS = 100_000;
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 /** Within the 10 s that the app waits, queueing included. */
 const TIMEOUT_S = 8;
-const MAX_WAITING = 8;
+const MAX_WAITING = 7;
 /** Public Overpass servers ban clients that keep asking after a refusal. */
 const REST_AFTER_FAILURE_MS = 30_000;
 
 const cellIndex = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
 const unavailable = () =>
-  new HttpError(503, 'upstreamUnavailable', 'Places outside the region are unavailable just now.');
+  new HttpError(503, 'upstreamUnavailable', 'Places outside the region are unavailable just now.', {
+    retryAfterS: REST_AFTER_FAILURE_MS / 1000,
+  });
 
 function cellsOf(bbox) {
   const [left, bottom, right, top] = bbox.map(cellIndex);
@@ -46,8 +49,7 @@ export function createUpstreamPois({ url, terrain, logger }) {
     sizeCalculation: (pois) => pois.length + 1,
     ttl: CACHE_LIFETIME_MS,
   });
-  let lastTurn = Promise.resolve();
-  let waiting = 0;
+  const queue = createQueue({ atOnce: 1, waiting: MAX_WAITING, refusal: unavailable });
   let restUntil = 0;
 
   async function ask(cells, signal) {
@@ -76,12 +78,8 @@ export function createUpstreamPois({ url, terrain, logger }) {
   }
 
   function loadInTurn(cells) {
-    if (waiting >= MAX_WAITING) throw unavailable();
-    waiting++;
     const signal = AbortSignal.timeout(TIMEOUT_S * 1000);
-    const turn = lastTurn.then(() => load(cells, signal));
-    lastTurn = Promise.allSettled([turn]).then(() => waiting--);
-    return turn;
+    return queue.run(() => load(cells, signal));
   }
 
   return async (bbox) => {

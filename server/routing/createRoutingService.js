@@ -5,7 +5,7 @@ import { lineLengthM } from '@tarnway/core/geo/distance';
 import { createRouter } from '@tarnway/core/routing/createRouter';
 import { chooseNetwork, listChoices } from '@tarnway/core/routing/network/choices';
 import { routeRequestSchema } from '@tarnway/core/routing/routeRequest';
-import { HttpError } from '../http/HttpError.js';
+import { busy, createQueue } from '../http/queue.js';
 import { validate } from '../http/validate.js';
 import { routeJson } from './routeJson.js';
 import { share } from './share.js';
@@ -23,7 +23,6 @@ const FEWEST_NETWORKS = 9;
 const QUICK_ROUTE_M = 100_000;
 
 export const MOST_WAITING_TASKS = 40;
-const RETRY_AFTER_S = 2;
 const WORKER_THREADS = 2;
 const WORKER_IDLE_MS = 60_000;
 
@@ -39,11 +38,12 @@ export function createRoutingService({ region }) {
     maxThreads: WORKER_THREADS,
     idleTimeout: WORKER_IDLE_MS,
   });
-
-  function inWorker(name, task) {
-    if (workers.queueSize < MOST_WAITING_TASKS) return workers.run(task, { name });
-    throw new HttpError(503, 'busy', 'Too many routes are waiting to be planned. Try again soon.');
-  }
+  const queue = createQueue({
+    atOnce: WORKER_THREADS,
+    waiting: MOST_WAITING_TASKS,
+    refusal: () => busy('Too many routes are waiting to be planned.'),
+  });
+  const inWorker = (name, task) => queue.run(() => workers.run(task, { name }));
 
   const fitting = NETWORK_MEMORY_BYTES / (graph.edgeWays.length * NETWORK_BYTES_PER_EDGE);
   const likelyChoices = listChoices().slice(0, Math.max(fitting, FEWEST_NETWORKS));
@@ -65,10 +65,7 @@ export function createRoutingService({ region }) {
   }
 
   const router = Router().post('/route', async (request, response) => {
-    const json = await answerAsJson(validate(routeRequestSchema, request.body)).catch((error) => {
-      if (error.code === 'busy') response.setHeader('Retry-After', RETRY_AFTER_S);
-      throw error;
-    });
+    const json = await answerAsJson(validate(routeRequestSchema, request.body));
     // `send` would hash the whole answer for an ETag, which is of no use on a POST.
     response.type('json').end(json);
   });

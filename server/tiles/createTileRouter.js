@@ -4,14 +4,13 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@tarnway/core/cartography/layers';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
-import { HttpError } from '../http/HttpError.js';
+import { busy } from '../http/queue.js';
 import { validate } from '../http/validate.js';
 import { createDrawQueue } from './createDrawQueue.js';
 import { encodeTile } from './encode/encodeTile.js';
 import { clearPixels } from './raster/pixels.js';
 import { boxOfView, projectBbox, viewOfTile, worldPixels } from './tileView.js';
 
-const RETRY_AFTER_S = 2;
 const CACHE_CONTROL = `public, max-age=${24 * 60 * 60}`;
 /** What a cached tile takes beside its picture. For open sea, that is more than the picture. */
 const ENTRY_BYTES = 600;
@@ -69,8 +68,7 @@ export function createTileRouter({ prefix, layers, bbox, limits, draw }) {
   function drawFor(response, tile) {
     if (!hasDetail(tile)) return blank;
     if (queue.countWaiting() >= limits.waiting && !queue.has(keyOf(tile))) {
-      response.setHeader('Retry-After', RETRY_AFTER_S);
-      throw new HttpError(503, 'busy', 'Too many tiles are waiting to be drawn. Try again soon.');
+      throw busy('Too many tiles are waiting to be drawn.');
     }
     const { result, leave } = queue.join(keyOf(tile), tile);
     response.once('close', leave);

@@ -5,8 +5,16 @@ import { COUNTRIES } from './countries.js';
 
 const SHARES_ACROSS = [0, 0.25, 0.5, 0.75, 1];
 
+/** Near a border, several feeds ask about each point of a line. */
+const territories = new WeakMap();
+
 /** Null on the open sea. Åland and the like count apart from their countries. */
-const territoryAt = ({ lat, lon }) => iso1A2Code([lon, lat], { level: 'territory' });
+function territoryAt(place) {
+  if (!territories.has(place)) {
+    territories.set(place, iso1A2Code([place.lon, place.lat], { level: 'territory' }));
+  }
+  return territories.get(place);
+}
 
 /** Whether a country's feed reports on the roads at a place. */
 export function isCoveredBy(code, place) {

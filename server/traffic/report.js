@@ -7,8 +7,9 @@ import { joinPeriods } from './periods.js';
 
 /**
  * @typedef {object} Notice What a reader makes of one record. Beside these, it has an Incident's
- *   `id`, `kind` and `title`, and may have its `road`, `text`, `delayS`, `headingDeg`, `isBothWays`
- *   and `isSlipRoad`.
+ *   `id`, `kind` and `title`, and may have its `road`, `delayS`, `headingDeg`, `isBothWays` and
+ *   `isSlipRoad`.
+ * @property {unknown[]} remarks Those that are texts become the lines of its `text`.
  * @property {number[][][]} lines Where it is: each one point, two ends or the course of a stretch.
  * @property {import('./periods.js').Period[]} periods When it holds.
  *
@@ -23,6 +24,8 @@ const LINE = { toleranceM: 3, maxPoints: 300 };
 /** A line of no more points than this, lying so far apart, does not show how the road runs. */
 const SKETCHY = { points: 4, spacingM: 300 };
 const SAME_SPOT_M = 10;
+/** A longer delay is a typing error, and would wreck the arrival time. */
+const LONGEST_DELAY_S = 24 * 3600;
 
 const words = (maxLength) =>
   z
@@ -40,7 +43,7 @@ const facts = z.object({
   title: z.string(),
   road: words(60),
   text: words(600),
-  delayS: onlyIfValid(z.number().positive()),
+  delayS: onlyIfValid(z.number().positive().max(LONGEST_DELAY_S)),
   isBothWays: onlyIfValid(z.literal(true)),
   isSlipRoad: onlyIfValid(z.literal(true)),
 });
@@ -72,7 +75,8 @@ function extentOf(line, { headingDeg }) {
  * @type {(notice: Notice, feed: {code: string, source: string}) => Report[]}
  */
 export function reportsOf(notice, { code, source }) {
-  const { id, ...told } = facts.parse(notice);
+  const text = notice.remarks.filter((remark) => remark && typeof remark === 'string').join('\n');
+  const { id, ...told } = facts.parse({ ...notice, text });
   const lines = notice.lines.map((line) => line.map(toMetre));
   if (lines.length === 0 || !lines.every((line) => line.length > 0 && line.every(isOnEarth))) {
     throw new Error('A record has no position');

@@ -38,7 +38,7 @@ export const autobahn = {
       ...event,
       lines: [lineOf(record)],
       road: decodeURIComponent(reading.part.split('/')[0]),
-      text: record.description.filter(isWorthShowing).join('\n'),
+      remarks: record.description.filter(isWorthShowing),
       delayS: 60 * Number(record.delayTimeValue),
       periods: periodsOf(record, reading),
     };

@@ -46,11 +46,11 @@ function periodsOf({ overrunning, validityTimeSpecification: times }, reading) {
     .map((period) => periodWithin(overall, period));
 }
 
-function textOf(record) {
+function commentsOf(record) {
   const comments = listOf(record.generalPublicComment)
     .filter(({ commentType }) => !['internalNote', 'locationDescriptor'].includes(commentType))
     .map((comment) => findFirst(comment, 'value'));
-  return [...new Set(comments)].join('\n');
+  return [...new Set(comments)];
 }
 
 /** @type {import('./readDocument.js').Reader} */
@@ -77,7 +77,7 @@ export const datex = {
       id: record['@id'],
       ...event,
       ...location,
-      text: textOf(record),
+      remarks: commentsOf(record),
       delayS: Number(record.impact?.delays?.delayTimeValue),
       periods: periodsOf(record.validity, reading),
     };

@@ -13,7 +13,8 @@ const COMPASS = 'north northEast east southEast south southWest west northWest'.
 const SLIP_ROADS = /SlipRoad|slipRoads|connectingCarriageway|parallelCarriageway/;
 const DIRECTION_FIELDS = ['tpegDirection', 'tpegDirectionRoad', 'alertCDirectionCoded'];
 
-function readLineString({ posList, '@srsName': system = '', '@srsDimension': dimension = 2 }) {
+function readLineString({ posList, '@srsName': system = '', '@srsDimension': axes }) {
+  const dimension = axes === '3' ? 3 : 2;
   const numbers = posList.split(/\s+/).map(Number);
   return Array.from({ length: numbers.length / dimension }, (_, index) => {
     const [first, second] = [numbers[index * dimension], numbers[index * dimension + 1]];
@@ -40,7 +41,7 @@ function linesOf(location) {
 function headingOf(location) {
   // The Dutch feed has many more bearings of 0 than chance would give: it stands for "unknown".
   const bearing = Number(findFirst(location, 'bearing'));
-  if (bearing > 0) return bearing;
+  if (bearing > 0 && bearing <= 360) return bearing;
   const eighths = COMPASS.indexOf(findFirst(location, 'tpegDirection')?.replace('Bound', ''));
   return eighths < 0 ? undefined : 45 * eighths;
 }

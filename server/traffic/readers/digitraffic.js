@@ -35,7 +35,7 @@ function readAnnouncement(announcement, properties) {
     id: properties.situationId,
     ...eventOf(properties, phrases),
     ...roadOf(announcement),
-    text: [location?.description ?? title, ...phrases, comment].filter(Boolean).join('\n'),
+    remarks: [location?.description ?? title, ...phrases, comment],
     periods: [periodOf(announcement)],
   };
 }

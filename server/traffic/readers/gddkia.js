@@ -37,7 +37,7 @@ export const gddkia = {
       ...(record.droga_zamknieta === 'true' ? closure : (EVENTS[record.typ] ?? hazard))(),
       lines: [[point]],
       road: /^\d/.test(road) ? `DK${road}` : road,
-      text: [record.nazwa_odcinka, record.objazd].filter(Boolean).join('\n'),
+      remarks: [record.nazwa_odcinka, record.objazd],
       periods: [period],
     };
     return [notice, ...waitsOf(record, period, reading).map((wait) => ({ ...notice, ...wait }))];

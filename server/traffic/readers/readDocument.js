@@ -19,6 +19,14 @@ const READERS = { autobahn, datex, digitraffic, gddkia };
 /** Feeds do hold the odd record that makes no sense. */
 const ALWAYS_TOLERATED = 2;
 
+function openText(open, text) {
+  try {
+    return open(text);
+  } catch ({ message }) {
+    throw new Error(`It is damaged, or of another format: ${message}`);
+  }
+}
+
 /**
  * Reads one document of a country's feed. It runs in a worker thread. It throws if the document or
  * most of its records can't be read, since a changed format must not pass for clear roads.
@@ -29,7 +37,7 @@ const ALWAYS_TOLERATED = 2;
 export default function readDocument({ code, part, bytes, nowMs }) {
   const { format, source, zone, bbox } = COUNTRIES[code];
   const { open, read } = READERS[format];
-  const { records, publishedAt } = open(new TextDecoder().decode(bytes));
+  const { records, publishedAt } = openText(open, new TextDecoder().decode(bytes));
   if (!Array.isArray(records)) throw new Error('It holds no list of incidents');
 
   const reading = { part, clock: createClock(zone, bbox[0]), nowMs };
