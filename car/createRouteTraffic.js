@@ -14,13 +14,14 @@ export function createRouteTraffic(services) {
     onRoute: [],
   }));
   let geometry = null;
+  let steps;
 
   function match() {
     const last = store.getState();
     const traffic = watch.store.getState();
     const isMatched = geometry === last.geometry && traffic.incidents === last.traffic.incidents;
     if (!isMatched) {
-      const onRoute = geometry ? incidentsOnRoute(geometry, traffic.incidents) : [];
+      const onRoute = geometry ? incidentsOnRoute(geometry, traffic.incidents, steps) : [];
       store.setState({ geometry, traffic, onRoute });
     } else if (traffic !== last.traffic) {
       store.setState({ traffic });
@@ -36,6 +37,7 @@ export function createRouteTraffic(services) {
     follow(route) {
       if (!route && !geometry) return;
       geometry = route?.geometry ?? null;
+      steps = route?.steps;
       if (geometry) watch.look({ geometry });
       else watch.stop();
       match();

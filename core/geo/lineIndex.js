@@ -42,6 +42,8 @@ export function indexLine(line) {
   }
 
   return {
+    distances,
+
     /** The few stretches that lie about nearest to a place, each as its first and last point. */
     stretchesNearest: ({ lat, lon }, count) =>
       boxes.neighbors(lon, lat, count).map((box) => ({

@@ -1,3 +1,4 @@
+import { placeAlong } from '../following/course.js';
 import { bearingDeg, distancesAlong, placeGapM } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 
@@ -15,10 +16,20 @@ const NEARLY_ALL = 0.9;
 
 const indexes = new WeakMap();
 
-function openRoute(geometry) {
+/** The same for a feed's `N0164` and a map's `N 164`. */
+const roadKey = (name) => name?.toUpperCase().replace(/[\s-]|(?<!\d)0+/g, '');
+
+function openRoute(geometry, steps) {
   if (!indexes.has(geometry)) indexes.set(geometry, indexLine(geometry));
-  const { passesNear } = indexes.get(geometry);
-  return { geometry, passesAt: (place) => passesNear(place, REACH_M) };
+  const { distances, passesNear } = indexes.get(geometry);
+  return {
+    geometry,
+    passesAt: (place) => passesNear(place, REACH_M),
+    placeAt: (atM) => placeAlong({ line: geometry, distances }, atM),
+    roads: steps
+      .slice(0, -1)
+      .map(({ name, atM }, i) => ({ key: roadKey(name), fromM: atM, toM: steps[i + 1].atM })),
+  };
 }
 
 /** The stretches on which the route goes from one place to another that lies `gapM` on. */
@@ -42,9 +53,24 @@ function meetSpot({ geometry, passesAt }, place, { headingDeg, isBothWays }) {
     .map(({ atM }) => ({ fromM: atM, toM: atM }));
 }
 
+/** Of a route that joins and leaves a long stretch between its ends, only the road's number tells. */
+function meetBetweenEnds({ roads, placeAt }, incident) {
+  const { end, road, isBothWays } = incident;
+  const [key, gapM] = [roadKey(road), placeGapM(incident, end)];
+  const isBetween = (place) => Math.hypot(placeGapM(place, incident), placeGapM(place, end)) < gapM;
+  const pieces = roads.filter((piece) => {
+    if (!key || piece.key !== key) return false;
+    const [from, to] = [placeAt(piece.fromM), placeAt(piece.toM)];
+    const isItsDirection = isBothWays || placeGapM(to, end) < placeGapM(from, end);
+    return isItsDirection && isBetween(from) && isBetween(to);
+  });
+  return joinStretches(pieces, 0);
+}
+
 function meetEnds(route, incident) {
   const { end, isBothWays } = incident;
   const [atStart, atEnd] = [route.passesAt(incident), route.passesAt(end)];
+  if (atStart.length + atEnd.length === 0) return meetBetweenEnds(route, incident);
   if (atStart.length === 0 || atEnd.length === 0) {
     const headingDeg = bearingDeg(incident.lon, incident.lat, end.lon, end.lat);
     return meetSpot(route, atStart.length > 0 ? incident : end, { headingDeg, isBothWays });
@@ -77,7 +103,7 @@ function joinStretches(pieces, longestGapM) {
   for (const piece of pieces.sort((a, b) => a.fromM - b.fromM)) {
     const last = joined[joined.length - 1];
     if (last && piece.fromM - last.toM <= longestGapM) last.toM = Math.max(last.toM, piece.toM);
-    else joined.push(piece);
+    else joined.push({ ...piece });
   }
   return joined;
 }
@@ -123,11 +149,12 @@ function asHazard(incident, { fromM, toM, share = 1 }, time) {
  *
  * @param {number[][]} geometry Two or more points.
  * @param {import('./incident.js').Incident[]} incidents
+ * @param {{name?: string, atM: number}[]} [steps] The route's, which name its roads.
  * @returns {(import('../following/course.js').Hazard & {incident: object})[]}
  */
-export function incidentsOnRoute(geometry, incidents) {
+export function incidentsOnRoute(geometry, incidents, steps = []) {
   if (incidents.length === 0) return [];
-  const route = openRoute(geometry);
+  const route = openRoute(geometry, steps);
   return incidents
     .flatMap((incident) => meet(route, incident).map((met, time) => asHazard(incident, met, time)))
     .sort((a, b) => a.atM - b.atM);

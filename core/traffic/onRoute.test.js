@@ -86,3 +86,22 @@ test('what is passed twice is listed twice, under two ids', () => {
   assert.equal(met(works, thereAndBack), '1000+1000 4200+1000');
   assert.equal(new Set(incidentsOnRoute(thereAndBack, [works]).map(({ id }) => id)).size, 2);
 });
+
+test('a route that touches neither end of a stretch meets it by the number of its road', () => {
+  const route = lineOf('3000,-900 3000,200 6000,200 6000,900');
+  const steps = [
+    { name: 'D 5', atM: 0 },
+    { name: 'N 164', atM: 1100 },
+    { atM: 4100 },
+    { atM: 4800 },
+  ];
+  function spans(from, to, road) {
+    const found = incidentsOnRoute(route, [spot(from, { end: placeOf(to), road })], steps);
+    return found.map(({ atM, lengthM }) => [atM, lengthM]);
+  }
+  assert.deepEqual(spans('0,0', '9000,0', 'N0164'), [[1100, 3000]]);
+  assert.deepEqual(spans('9000,0', '0,0', 'N0164'), []);
+  assert.deepEqual(spans('7000,0', '19000,0', 'N0164'), []);
+  assert.deepEqual(spans('0,0', '9000,0', 'N1064'), []);
+  assert.deepEqual(spans('0,0', '9000,0'), []);
+});

@@ -102,6 +102,21 @@ test('DATEX: what is over, to come, withdrawn, private or not for cars is left o
   assert.deepEqual(pluck(fromDatex(overrunning), 'id'), ['NL/o']);
 });
 
+test('DATEX: a generic record is what its cause says', () => {
+  const generic = (causeType) =>
+    situation(causeType, {
+      type: 'GenericSituationRecord',
+      where: coordinates(52, 5 + causeType.length / 100),
+      more: tag('cause', tags({ causeType })),
+    });
+  const causes = ['accident', 'vehicleObstruction', 'roadMaintenance', 'other'];
+  assert.deepEqual(pluck(fromDatex(...causes.map(generic)), 'title'), [
+    'Accident',
+    'Stopped vehicle',
+    'Roadworks',
+  ]);
+});
+
 test('DATEX: the gravest record at a spot stands for the others, and keeps their words', () => {
   const works = situation('w', { type: 'MaintenanceWorks', more: comment('Asfalt', 'other') });
   const [only, ...others] = fromDatex(works, situation('c', measure('roadClosed')));
