@@ -66,7 +66,7 @@ const EVENTS = [
 const native = requireOptionalNativeModule('CarDisplay');
 
 // With no screen, Android runs timers and requests only during a task. The module ends this one.
-AppRegistry.registerHeadlessTask('CarDisplay', () => () => new Promise(() => {}));
+if (native) AppRegistry.registerHeadlessTask('CarDisplay', () => () => new Promise(() => {}));
 
 const note = (error) => console.warn(`The car will show no icons: ${error.message}`);
 
