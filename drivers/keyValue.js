@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /**
- * Small texts by key. Android caps the whole store at a few megabytes: points belong in files.
+ * Small texts by key. Android can't read back one of over 2 MB: points belong in files.
  *
  * @typedef {object} KeyValueDriver
  * @property {() => Promise<string[]>} keys
