@@ -6,6 +6,7 @@ export const STACKING = {
   areaTiles: -45,
   savedBaseTiles: -40,
   baseTiles: -30,
+  standInTiles: -27,
   areaTilesOnTop: -25,
   slopeTiles: -20,
   roadTiles: -10,

@@ -38,7 +38,7 @@ export default function AreaFrameScreen({ navigation }) {
   const [frame, setFrame] = useState(null);
   const covered = { top: useSafeAreaInsets().top + size.mapButton, bottom: SHEET_HEIGHT };
   const bbox = frame && clearBbox(camera, { ...frame, padding: NO_PADDING });
-  const choice = bbox && region ? finishJob(chooseCells({ bbox }, region.bbox)) : {};
+  const choice = bbox && region ? finishJob(chooseCells({ bbox }, region)) : {};
   const { title, text } = wordsFor(choice, useQuantities());
   const handleNext = () => navigation.navigate('NewArea', { bbox });
 

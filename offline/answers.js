@@ -2,7 +2,7 @@
 // null where the areas hold too little for it to be true.
 import { cellAt, cellsInBbox } from '@tarnway/core/areas/cells';
 import { indexAreaNames } from '@tarnway/core/areas/indexAreaNames';
-import { bboxContains, bboxesOverlap, bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
+import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { bestPois } from '@tarnway/core/places/poiCells';
 import { searchIn } from '@tarnway/core/places/rankPlaces';
@@ -10,10 +10,9 @@ import { traceHorizon } from '@tarnway/core/sky/horizon';
 import { traceSunlight } from '@tarnway/core/sky/sunlight';
 import { heightsAt } from '@tarnway/core/terrain/terrain';
 import { inBatches } from '@tarnway/core/jobs/runInSlices';
-import { areasAt } from '../services/useAreas';
+import { areasAt, holdAll } from '../services/useAreas';
+import { routeInAreas } from './routeInAreas';
 
-/** Of several areas, a route is planned in the one that holds most of this much around it. */
-const DETOUR_ROOM_M = 3000;
 const STOPS_PER_BATCH = 20;
 
 const areasAround = (areas, places) =>
@@ -37,36 +36,12 @@ async function allOpen(open, areas, name) {
   return opened;
 }
 
-function roomiestFirst(areas, waypoints) {
-  const box = growBbox(bboxOfLine(waypoints.map(({ lon, lat }) => [lon, lat])), DETOUR_ROOM_M);
-  const roomIn = ({ cells }) => [...cellsInBbox(box)].filter((cell) => cells.has(cell)).length;
-  return areasAround(areas, waypoints).sort((a, b) => roomIn(b) - roomIn(a));
-}
-
-async function route(request, { areas, open }) {
-  let answer = null;
-  for (const area of roomiestFirst(areas, request.waypoints)) {
-    const planned = await (await open(area, 'graph'))?.(request);
-    if (planned?.legs.every((leg) => !leg.unrouted)) return planned;
-    answer ??= planned;
-  }
-  // There may well be a way, beyond the area's edge.
-  const blameArea = (leg) => (leg.unrouted ? { ...leg, unrouted: 'notInArea' } : leg);
-  return answer && { ...answer, legs: answer.legs.map(blameArea) };
-}
-
 async function search({ q, near }, { areas, open }) {
   const [lon, lat] = near.split(',').map(Number);
   const opened = await allOpen(open, areas, 'names');
   const hits = searchIn(indexAreaNames(opened.map((area) => area.records)))(q, { lat, lon });
   // Far from every area, to find nothing says nothing.
   return hits.length > 0 || areasAt(opened, { lat, lon }).length > 0 ? hits : null;
-}
-
-function holdAll(areas, bbox) {
-  for (const cell of cellsInBbox(bbox))
-    if (!areas.some(({ cells }) => cells.has(cell))) return false;
-  return true;
 }
 
 /** The list has `isPartial` where a part of the box lies outside the areas. */
@@ -81,7 +56,7 @@ async function pois({ bbox, category }, { areas, open }) {
   const categories = category?.split(',');
   const isWanted = (poi) => bboxContains(box, poi) && (categories?.includes(poi.category) ?? true);
   const best = bestPois(opened.flatMap(({ records }) => records.filter(isWanted)));
-  return holdAll(opened, box) ? best : Object.assign(best, { isPartial: true });
+  return holdAll(opened, cellsInBbox(box)) ? best : Object.assign(best, { isPartial: true });
 }
 
 async function shapes(place, { areas, open }) {
@@ -94,7 +69,7 @@ async function shapes(place, { areas, open }) {
 async function shapeWithId(id, { areas, open }) {
   const all = (await allOpen(open, areas, 'shapes')).flatMap((area) => area.records);
   const { areaM2, ...shape } = all.find((one) => one.id === id) ?? {};
-  return shape.id && shape;
+  return shape.id ? shape : null;
 }
 
 async function elevation({ points }, { areas, open }) {
@@ -110,7 +85,8 @@ async function horizon(viewpoint, { areas, open }) {
 
 /** Where the route leaves the terrain, the answer itself says that its shade is unknown. */
 async function sunlight({ startAt, stops }, { areas, open, run }) {
-  const land = await firstOpen(open, areasAround(areas, [stops[0], stops.at(-1)]), 'land');
+  const nearest = [...areasAround(areas, [stops[0], stops.at(-1)]), ...areasAt(areas, stops[0])];
+  const land = await firstOpen(open, nearest, 'land');
   if (!land) return null;
   const lights = [];
   const trace = (start, end) =>
@@ -119,7 +95,7 @@ async function sunlight({ startAt, stops }, { areas, open, run }) {
   return { lights };
 }
 
-const ANSWERS = { route, search, pois, shapes, elevation, horizon, sunlight };
+const ANSWERS = { route: routeInAreas, search, pois, shapes, elevation, horizon, sunlight };
 
 /**
  * @param {object} input The call's query or body.
@@ -127,7 +103,6 @@ const ANSWERS = { route, search, pois, shapes, elevation, horizon, sunlight };
  */
 export async function answerFromAreas(url, input, source) {
   const [, endpoint, id] = url.split('/');
-  if (endpoint === 'shapes' && id)
-    return (await shapeWithId(decodeURIComponent(id), source)) ?? null;
+  if (endpoint === 'shapes' && id) return shapeWithId(decodeURIComponent(id), source);
   return (await ANSWERS[endpoint]?.(input, source)) ?? null;
 }

@@ -1,50 +1,62 @@
 import { decodeRecords } from '@tarnway/core/areas/areaFiles';
-import { openAreaRouter } from '@tarnway/core/routing/openAreaRouter';
-import { UNKNOWN_LAND } from '@tarnway/core/terrain/land';
+import { createAreaRouter } from '@tarnway/core/routing/createAreaRouter';
+import { decodeGraph } from '@tarnway/core/routing/graphFile';
+import { joinGraphs } from '@tarnway/core/routing/joinGraphs';
 import { decodeLand } from '@tarnway/core/terrain/landFile';
 
-/** The large files stay open for this many areas. */
-const MOST_OPEN = { graph: 2, land: 2 };
+/** How many of each large thing stay in memory. */
+const MOST_OPEN = { graph: 2, land: 2, router: 2 };
 
 /**
- * Opens an area's files as they are needed. `open(area, name)` resolves to a router, a Land or
- * records. For a file that is damaged it calls `onDamage(area)`, and resolves to null.
+ * Opens areas' files as they are needed. Where one is damaged it calls `onDamage(area)`, and
+ * resolves to null.
  */
 export function createAreaOpener({ disk, run, onDamage }) {
   let opened = [];
+  const forget = (isUnwanted) => void (opened = opened.filter((entry) => !isUnwanted(entry)));
 
-  async function decode(area, name) {
-    const bytes = await disk.readFile(area, name);
-    if (!bytes) throw new Error('It is missing, or fails its checksum.');
-    if (name === 'land') return decodeLand(bytes);
-    if (name !== 'graph') return run(decodeRecords(bytes));
-    const { terrain } = (await open(area, 'land')) ?? UNKNOWN_LAND;
-    return openAreaRouter(bytes, terrain, run);
-  }
-
-  function startOpening(area, name) {
-    const entry = { id: area.id, name, checksum: area.files[name].checksum };
-    entry.content = decode(area, name).catch(() => {
-      opened = opened.filter((other) => other !== entry);
-      onDamage(area);
+  /** What `make()` resolved to for these areas before, unless that failed. */
+  function remembered(name, areas, make) {
+    const key = JSON.stringify(areas.map(({ id, files }) => [id, files]));
+    const alike = opened.filter((entry) => entry.name === name);
+    const entry = alike.find((one) => one.key === key) ?? { name, key, areas, content: make() };
+    const kept = [entry, ...alike.filter((one) => one !== entry)].slice(0, MOST_OPEN[name]);
+    opened = [...kept, ...opened.filter((other) => other.name !== name)];
+    return entry.content.catch(() => {
+      forget((one) => one === entry);
       return null;
     });
-    return entry;
   }
 
-  function open(area, name) {
-    const alike = opened.filter((entry) => entry.name === name);
-    const isWanted = ({ id, checksum }) => id === area.id && checksum === area.files[name].checksum;
-    const entry = alike.find(isWanted) ?? startOpening(area, name);
-    const kept = [entry, ...alike.filter(({ id }) => id !== area.id)].slice(0, MOST_OPEN[name]);
-    opened = [...kept, ...opened.filter((other) => other.name !== name)];
-    return entry.content;
+  async function decode(area, name) {
+    try {
+      const bytes = await disk.readFile(area, name);
+      if (!bytes) throw new Error('It is missing, or fails its checksum.');
+      if (name === 'land') return decodeLand(bytes);
+      return await run(name === 'graph' ? decodeGraph(bytes) : decodeRecords(bytes));
+    } catch (error) {
+      onDamage(area);
+      throw error;
+    }
+  }
+
+  const open = (area, name) => remembered(name, [area], () => decode(area, name));
+
+  async function join(areas) {
+    const openAll = (name) => Promise.all(areas.map((area) => open(area, name)));
+    const graphs = await openAll('graph');
+    if (graphs.includes(null)) throw new Error('A graph is damaged.');
+    const lands = await openAll('land');
+    const heightAt = (lon, lat) =>
+      lands.reduce((heightM, land) => heightM ?? land?.terrain.heightAt(lon, lat) ?? null, null);
+    return createAreaRouter(await run(joinGraphs(graphs)), { heightAt }, run);
   }
 
   return {
+    /** Resolves to a Graph, a Land or records. */
     open,
-    close(id) {
-      opened = opened.filter((entry) => entry.id !== id);
-    },
+    /** Resolves to one router for areas of one version of the map. */
+    openRouter: (areas) => remembered('router', areas, () => join(areas)),
+    close: (id) => forget(({ areas }) => areas.some((area) => area.id === id)),
   };
 }

@@ -13,9 +13,9 @@ function stateOf({ id, download, isDamaged }, { runningId, isWaiting, faults }) 
   return isWaiting ? 'waiting' : 'downloading';
 }
 
-function heldArea({ id, name, cells, layers, isDamaged, held: { files, savedAt } }) {
+function heldArea({ id, name, cells, layers, isDamaged, held: { version, files, savedAt } }) {
   const bbox = bboxOfCells(cells);
-  return { id, name, cells: new Set(cells), bbox, layers, files, savedAt, isDamaged };
+  return { id, name, cells: new Set(cells), bbox, layers, version, files, savedAt, isDamaged };
 }
 
 /**

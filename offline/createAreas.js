@@ -7,6 +7,19 @@ import { createAreaStore } from './createAreaStore';
 import { createAreaCalls } from './download/areaCalls';
 import { createDownloader } from './download/createDownloader';
 
+/** @returns {import('../services/dataOwners').DataOwner} */
+function dataOwnerOf(records, disk, discard) {
+  const ids = () => records.list().map(({ id }) => id);
+  return {
+    erase: () => discard(ids(), disk.removeAll),
+    usage: {
+      label: 'Offline areas',
+      icon: 'cloud-download-outline',
+      measure: async () => ({ bytes: await disk.usedBytes(), count: ids().length }),
+    },
+  };
+}
+
 /** The offline areas. `run` runs a job, as `runInSlices` does. */
 export function createAreas({ drivers, storage, server, connection, notices, run }) {
   const records = createAreaRecords(storage);
@@ -37,6 +50,10 @@ export function createAreas({ drivers, storage, server, connection, notices, run
 
   async function start() {
     await records.loaded();
+    // A kill just as an update ended leaves the files that it replaced.
+    for (const { id, held, download } of records.list()) {
+      if (!download) await Promise.allSettled([disk.removeFilesBut(id, held.files)]);
+    }
     downloader.startNext();
     for (const area of store.getState().held) {
       if (!(await disk.isAllThere(area))) await judge(area, false);
@@ -108,21 +125,9 @@ export function createAreas({ drivers, storage, server, connection, notices, run
 
     async answer(url, input) {
       await Promise.allSettled([records.loaded()]);
-      return answerFromAreas(url, input, { areas: store.getState().held, open: opener.open, run });
+      return answerFromAreas(url, input, { areas: store.getState().held, ...opener, run });
     },
 
-    /** @type {import('../services/dataOwners').DataOwner} */
-    dataOwner: {
-      erase: () =>
-        discard(
-          records.list().map(({ id }) => id),
-          disk.removeAll,
-        ),
-      usage: {
-        label: 'Offline areas',
-        icon: 'cloud-download-outline',
-        measure: async () => ({ bytes: await disk.usedBytes(), count: records.list().length }),
-      },
-    },
+    dataOwner: dataOwnerOf(records, disk, discard),
   };
 }

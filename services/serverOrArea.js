@@ -4,8 +4,16 @@ import { createProbe } from './probe';
 
 /** After a timeout, this is all that a call waits for a sign of life from the server. */
 export const PATIENCE_MS = 1500;
+/** A weak signal lets the odd call through, so one answer does not end the doubt. Time does. */
+const DOUBT_MS = 10 * 60_000;
 
 const areaAnswers = new WeakSet();
+
+const patience = () => new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, 'over'));
+
+/** Whether an area's answer is worth more than a longer wait for the server's. */
+const isTelling = (answer) =>
+  answer && answer.length !== 0 && !answer.legs?.some((leg) => leg.unrouted === 'notInArea');
 
 /** Such an answer may be older or less complete than the server's, so it must not be kept. */
 export const isFromArea = (answer) => areaAnswers.has(answer);
@@ -21,9 +29,13 @@ export const isFromArea = (answer) => areaAnswers.has(answer);
 export function createServerOrArea({ server, askAreas, connection, queries }) {
   const probe = createProbe(server, connection);
   let areasUsedSinceMs = null;
+  let timedOutAtMs = -Infinity;
+  const isInDoubt = () => Math.abs(Date.now() - timedOutAtMs) < DOUBT_MS;
 
-  connection.subscribe((state) => {
-    if (isOffline(state) || areasUsedSinceMs === null) return;
+  connection.subscribe((now, before) => {
+    if (now.hasTimedOut) timedOutAtMs = Date.now();
+    const isBack = !isOffline(now) && (isOffline(before) || !isInDoubt());
+    if (!isBack || areasUsedSinceMs === null) return;
     const sinceMs = areasUsedSinceMs;
     areasUsedSinceMs = null;
     queries.invalidateQueries({ predicate: (query) => query.state.dataUpdatedAt >= sinceMs });
@@ -41,16 +53,23 @@ export function createServerOrArea({ server, askAreas, connection, queries }) {
     const answer = await askAreas(url, input);
     if (answer && isOffline(connection.getState())) return adopt(answer);
     if (!connection.getState().hasTimedOut) return null;
-    await Promise.race([probing, new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+    await Promise.race([probing, patience()]);
     if (connection.getState().hasTimedOut) throw offlineError();
     return null;
+  }
+
+  async function answerIfSlow(url, input, asking) {
+    if ((await Promise.race([Promise.allSettled([asking]), patience()])) !== 'over') return null;
+    const answer = await askAreas(url, input);
+    return isTelling(answer) ? adopt(answer) : null;
   }
 
   async function ask(url, input, askServer) {
     const early = isOffline(connection.getState()) && (await answerOffline(url, input));
     if (early) return early;
+    const asking = askServer();
     try {
-      return await askServer();
+      return (isInDoubt() && (await answerIfSlow(url, input, asking))) || (await asking);
     } catch (error) {
       const answer = error.code === 'offline' && (await askAreas(url, input));
       if (!answer) throw error;

@@ -13,7 +13,8 @@ jest.useFakeTimers();
 function startApp() {
   const signal = { isWeak: true };
   axios.defaults.adapter = async (config) => {
-    if (!signal.isWeak) return { status: 200, data: '["server"]', headers: {}, config };
+    const getsThrough = !signal.isWeak || config.url === signal.letsThrough;
+    if (getsThrough) return { status: 200, data: '["server"]', headers: {}, config };
     await new Promise((resolve) => setTimeout(resolve, config.timeout));
     throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
   };
@@ -44,6 +45,14 @@ test('only the first call on a weak signal waits for its timeout', async () => {
   expect(await outcomeAfter(TIMEOUT_MS, api.get('/inside'))).toBe('area');
   expect(await outcomeAfter(0, api.post('/inside', {}))).toBe('area');
   expect(await outcomeAfter(PATIENCE_MS, api.get('/outside'))).toBe('offline');
+});
+
+test('a weak signal that lets the probe through does not cost another timeout', async () => {
+  const { api, signal, ...app } = startApp();
+  signal.letsThrough = '/health';
+  await outcomeAfter(TIMEOUT_MS + 30_000, api.get('/inside'));
+  expect(app.isOffline()).toBe(false);
+  expect(await outcomeAfter(PATIENCE_MS, api.get('/inside'))).toBe('area');
 });
 
 test('a call that no area can answer reaches a server that is back', async () => {

@@ -15,6 +15,7 @@ import { outlineOf } from './storage/lineCollection';
  * @property {number[]} bbox
  * @property {string[]} layers
  * @property {Record<string, {bytes: number, checksum: number}>} files
+ * @property {string} version That of the server's map.
  * @property {string} savedAt
  * @property {boolean} isDamaged What is left of it still answers, but nothing counts as covered.
  */
@@ -24,12 +25,29 @@ export const useHeldAreas = () => useStore(useServices().areas.store, (state) =>
 
 export const areasAt = (areas, place) => areas.filter(({ cells }) => cells.has(cellAt(place)));
 
-/** A route is planned within one area, so two that each hold a half do not cover it. */
-export const areaCovering = (areas, cells) =>
-  areas.find((area) => !area.isDamaged && [...cells].every((cell) => area.cells.has(cell)));
+/** Whether the areas hold every one of the cells between them. */
+export function holdAll(areas, cells) {
+  for (const cell of cells) if (!areas.some((area) => area.cells.has(cell))) return false;
+  return true;
+}
 
-/** The area that holds every point of a saved route or track, if there is one. */
-export function useAreaOfLine(kind, summary) {
+/** The areas in groups. A route can cross between those of one group, whose ways join up. */
+export const byVersion = (areas) =>
+  [...new Set(areas.map((area) => area.version))].map((version) =>
+    areas.filter((area) => area.version === version),
+  );
+
+/** The sound areas that hold a line's cells: one alone if it can, or undefined if they lack one. */
+export function areasCovering(areas, cells) {
+  const touched = areas.filter(
+    (area) => !area.isDamaged && [...cells].some((cell) => area.cells.has(cell)),
+  );
+  const groups = [...touched.map((area) => [area]), ...byVersion(touched)];
+  return groups.find((group) => holdAll(group, cells));
+}
+
+/** The areas that hold every point of a saved route or track, if there are such. */
+export function useAreasOfLine(kind, summary) {
   const collection = useServices()[kind];
   const areas = useHeldAreas();
   const corners = outlineOf(summary).map(([lon, lat]) => cellAt({ lat, lon }));
@@ -37,8 +55,8 @@ export function useAreaOfLine(kind, summary) {
   const { data: cells } = useQuery({
     queryKey: ['cells', kind, summary.file],
     queryFn: async () => runInSlices(cellsAlong(lineOf(await collection.open(summary.id)))),
-    enabled: Boolean(areaCovering(areas, corners)),
+    enabled: Boolean(areasCovering(areas, corners)),
     staleTime: Infinity,
   });
-  return cells && areaCovering(areas, cells);
+  return cells && areasCovering(areas, cells);
 }

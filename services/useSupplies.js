@@ -5,7 +5,7 @@ import { distancesAlong } from '@tarnway/core/geo/distance';
 import { indexLine } from '@tarnway/core/geo/lineIndex';
 import { useCallback, useMemo } from 'react';
 import { useServices } from './ServicesContext';
-import { areaCovering, useHeldAreas } from './useAreas';
+import { areasCovering, useHeldAreas } from './useAreas';
 
 /**
  * @typedef {{name: string, kind: string, category: 'spring' | 'shelter', lat: number, lon: number,
@@ -42,11 +42,11 @@ function suppliesAlong(geometry, pois) {
     .sort((a, b) => a.atM - b.atM);
 }
 
-/** A box may reach beyond the offline areas, which does no harm if the line itself stays in one. */
+/** A box may reach beyond the offline areas, which does no harm if the line itself stays in them. */
 function isComplete(lists, geometry, areas) {
   if (lists.length === 0 || !lists.every(Boolean)) return false;
   if (!lists.some((list) => list.isPartial)) return true;
-  return Boolean(areaCovering(areas, new Set(geometry.map(([lon, lat]) => cellAt({ lat, lon })))));
+  return Boolean(areasCovering(areas, new Set(geometry.map(([lon, lat]) => cellAt({ lat, lon })))));
 }
 
 /**

@@ -6,6 +6,7 @@ import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createTileCache } from '../map/tiles/createTileCache';
 import { createAreas } from '../offline/createAreas';
+import { keepRouterReady } from '../offline/keepRouterReady';
 import { runJob } from '../offline/runJob';
 import { createOwnPhotos } from '../photos/createOwnPhotos';
 import { createPoiCache } from '../places/poiCache';
@@ -80,6 +81,7 @@ export function createServices(drivers) {
   };
   services.dashboard = createDashboard(services);
   serveHeadUnit(services);
+  keepRouterReady(services);
   const dataOwners = listDataOwners(services);
   return { ...services, dataOwners, eraser: createEraser(services, dataOwners) };
 }

@@ -49,10 +49,21 @@ export function bboxOfCells(cells) {
 export const cellsAreaM2 = (cells) =>
   cells.reduce((sum, cell) => sum + cellWidthM(fromGrid(0, rowOf(cell) + 0.5)[1]) ** 2, 0);
 
+const gridBoxOf = ([west, south, east, north]) =>
+  [...toGrid([west, north]), ...toGrid([east, south])].map(Math.floor);
+
+/** Those of some cells that a box touches. */
+export function cellsMeeting(cells, bbox) {
+  const [left, top, right, bottom] = gridBoxOf(bbox);
+  const [first, last] = [cellOf(left, top), cellOf(right, bottom)];
+  return [...cells].filter(
+    (cell) => cell >= first && cell <= last && rowOf(cell) >= top && rowOf(cell) <= bottom,
+  );
+}
+
 /** The cells that a box touches, in order. */
-export function* cellsInBbox([west, south, east, north]) {
-  const [left, top] = toGrid([west, north]).map(Math.floor);
-  const [right, bottom] = toGrid([east, south]).map(Math.floor);
+export function* cellsInBbox(bbox) {
+  const [left, top, right, bottom] = gridBoxOf(bbox);
   for (let x = left; x <= right; x++) {
     for (let y = top; y <= bottom; y++) yield cellOf(x, y);
   }

@@ -1,5 +1,5 @@
 import { bboxCenter, bboxesOverlap, bboxOfLine, growBbox } from '../geo/bbox.js';
-import { ringContains } from '../geo/polygon.js';
+import { polygonsTouch, ringContains } from '../geo/polygon.js';
 import { inBatches } from '../jobs/runInSlices.js';
 import { bboxOfCell, cellOf, cellsInBbox, cellWidthM, toGrid } from './cells.js';
 import { isTooLarge, isTooWide } from './limits.js';
@@ -59,13 +59,15 @@ const bboxOfShape = ({ bbox, ring, line }) =>
  * @returns {import('../jobs/runInSlices.js').Job<
  *   {cells: number[], leavesRegion: boolean} | {refusal: 'outsideRegion' | 'tooLarge'}>}
  */
-export function* chooseCells(shape, regionBbox) {
+export function* chooseCells(shape, { bbox: regionBbox, outline }) {
   const whole = bboxOfShape(shape);
   if (!bboxesOverlap(whole, regionBbox)) return { refusal: 'outsideRegion' };
   const mapped = whole.map((side, i) => (i < 2 ? Math.max : Math.min)(side, regionBbox[i]));
   if (isTooWide(mapped)) return { refusal: 'tooLarge' };
   const cells = yield* cellsOfShape(shape, [...cellsInBbox(mapped)]);
-  if (cells.length === 0) return { refusal: 'outsideRegion' };
+  const isMapped = (cell) => polygonsTouch(outline, bboxOfCell(cell));
+  if (!cells.some(isMapped)) return { refusal: 'outsideRegion' };
   if (isTooLarge(cells)) return { refusal: 'tooLarge' };
-  return { cells, leavesRegion: mapped.some((side, i) => side !== whole[i]) };
+  const isCut = mapped.some((side, i) => side !== whole[i]);
+  return { cells, leavesRegion: isCut || !cells.every(isMapped) };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { bboxCenter } from '../geo/bbox.js';
+import { bboxCenter, bboxRing } from '../geo/bbox.js';
 import { placeToward } from '../geo/distance.js';
 import { ringContains } from '../geo/polygon.js';
 import { finishJob } from '../jobs/runInSlices.js';
@@ -13,7 +13,8 @@ const SEEDED = { seed: 10, numRuns: 200 };
 
 const share = fc.integer({ min: 0, max: 1000 }).map((thousandths) => thousandths / 1000);
 const point = fc.tuple(share, share).map(([x, y]) => [9 + 0.3 * x, 47 + 0.2 * y]);
-const choose = (shape, region = ALPS) => finishJob(chooseCells(shape, region));
+const choose = (shape, bbox = ALPS, mapped = bbox) =>
+  finishJob(chooseCells(shape, { bbox, outline: [[bboxRing(mapped)]] }));
 
 test('a corridor holds all that lies within its reach, also between far points', () => {
   const holdsPlace = (from, to, along, turn) => {
@@ -66,4 +67,10 @@ test('a shape is cut to the region, and refused if nothing or too much is left',
     'tooLarge',
   );
   assert.equal(choose({ bbox: [0, 0, 0.1, 0.1] }).refusal, 'outsideRegion');
+});
+
+test('within the region’s box, what lies beyond its outline does not pass for mapped', () => {
+  const chooseAt = (west) => choose({ bbox: [west, 47, west + 0.2, 47.1] }, ALPS, [5, 44, 9, 49]);
+  assert.deepEqual([chooseAt(8).leavesRegion, chooseAt(8.9).leavesRegion], [false, true]);
+  assert.equal(chooseAt(10).refusal, 'outsideRegion');
 });

@@ -61,9 +61,16 @@ function edgeMeetsBox([ax, ay], [bx, by], [west, south, east, north]) {
   return sideOf(west, south) !== sideOf(east, north) || sideOf(west, north) !== sideOf(east, south);
 }
 
-/** Whether a box lies wholly inside. */
-export function polygonsEnclose(polygons, bbox) {
+function crossBox(polygons, bbox) {
   const meetsBox = (ring) =>
     ring.some((to, i) => edgeMeetsBox(ring[(i || ring.length) - 1], to, bbox));
-  return polygonsContain(polygons, bboxCenter(bbox)) && !polygons.flat().some(meetsBox);
+  return polygons.flat().some(meetsBox);
 }
+
+/** Whether a box lies wholly inside. */
+export const polygonsEnclose = (polygons, bbox) =>
+  polygonsContain(polygons, bboxCenter(bbox)) && !crossBox(polygons, bbox);
+
+/** Whether any of a box lies inside. */
+export const polygonsTouch = (polygons, bbox) =>
+  polygonsContain(polygons, bboxCenter(bbox)) || crossBox(polygons, bbox);

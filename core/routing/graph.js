@@ -29,7 +29,13 @@ import Flatbush from 'flatbush';
  * @property {Uint32Array} exitStarts Where each junction's exits start.
  * @property {Uint32Array} exits The lanes that leave each junction.
  * @property {Uint8Array} junctionHurdles Indexes into `hurdles`.
+ * @property {Record<string, ArrayLike<number>>} [numbersInRegion] In a part of a region's graph: for
+ *   each kind in NUMBERED, the number that each has in the whole.
+ * @property {{edgeBoxes: Uint8Array, edges: Uint32Array}[]} [parts] In joined parts, in place of
+ *   `edgeBoxes`: each one's index, and the numbers that its edges now have.
  */
+
+export const NUMBERED = ['edges', 'junctions', 'ways', 'names', 'hurdles'];
 
 /** About 10 cm. */
 export const GRAPH_UNITS_PER_DEGREE = 1e6;
@@ -69,7 +75,11 @@ export function turnDeg({ laneBearings }, fromLane, toLane) {
 }
 
 /** @returns {(box: number[]) => number[]} Finds the edges that may touch a box in graph units. */
-export function openEdgeIndex({ edgeBoxes }) {
+export function openEdgeIndex({ edgeBoxes, parts }) {
+  if (parts) {
+    const indexes = parts.map(openEdgeIndex);
+    return (box) => parts.flatMap(({ edges }, i) => indexes[i](box).map((edge) => edges[edge]));
+  }
   if (edgeBoxes.length === 0) return () => [];
   const index = Flatbush.from(edgeBoxes.buffer);
   return (box) => index.search(...box);

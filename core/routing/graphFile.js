@@ -1,10 +1,12 @@
 import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
 import { PbfReader, PbfWriter } from 'pbf';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
+import { NUMBERED } from './graph.js';
 
 /**
  * A graph as one run of bytes: its format version, a JSON header, the index of its edges, and then
  * each array. An array holds the step from each value to the next, which mostly fits in a byte.
+ * A part of a region ends with its `numbersInRegion`.
  */
 const FORMAT_VERSION = 2;
 const VALUES_PER_BATCH = 20_000;
@@ -40,8 +42,12 @@ function writeArray(writer, values) {
   }
 }
 
+const damaged = () => new Error('The routing graph is damaged.');
+
 function* readArray(reader, ArrayType) {
-  const values = new ArrayType(reader.readVarint());
+  const count = reader.readVarint();
+  if (count > reader.length - reader.pos) throw damaged();
+  const values = new ArrayType(count);
   yield* inBatches(values.length, VALUES_PER_BATCH, (start, end) => {
     let value = start > 0 ? values[start - 1] : 0;
     for (let i = start; i < end; i++) values[i] = value += reader.readSVarint();
@@ -51,12 +57,13 @@ function* readArray(reader, ArrayType) {
 
 /** @type {(graph: import('./graph.js').Graph) => Uint8Array} */
 export function encodeGraph(graph) {
-  const { bbox, ways, hurdles, names, bans } = graph;
+  const { bbox, ways, hurdles, names, bans, numbersInRegion } = graph;
   const writer = new PbfWriter();
   writer.writeVarint(FORMAT_VERSION);
   writer.writeBytes(new TextEncoder().encode(JSON.stringify({ bbox, ways, hurdles, names, bans })));
   writer.writeBytes(graph.edgeBoxes);
   for (const name of ARRAY_NAMES) writeArray(writer, graph[name]);
+  if (numbersInRegion) for (const kind of NUMBERED) writeArray(writer, numbersInRegion[kind]);
   return writer.finish();
 }
 
@@ -79,6 +86,11 @@ export function* decodeGraph(bytes) {
   for (const [i, name] of ARRAY_NAMES.entries()) {
     graph[name] = yield* asStage(readArray(reader, ARRAY_TYPES[name]), i * share, (i + 1) * share);
   }
-  if (reader.pos !== bytes.length) throw new Error('The routing graph is damaged.');
+  if (reader.pos < bytes.length) {
+    graph.numbersInRegion = {};
+    for (const kind of NUMBERED)
+      graph.numbersInRegion[kind] = yield* readArray(reader, Uint32Array);
+  }
+  if (reader.pos !== bytes.length) throw damaged();
   return graph;
 }

@@ -4,7 +4,7 @@ import { cellsAlong } from '@tarnway/core/areas/chooseCells';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { areaCovering, useHeldAreas } from '../../services/useAreas';
+import { areasCovering, useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import useRegion from '../../services/useRegion';
 import Banner from '../../ui/components/Banner';
@@ -35,7 +35,7 @@ export default function AreaOffer({ route }) {
     navigation.navigate('NewArea', { isGuided: true });
   }
 
-  if (isOffline || mapped.length === 0 || areaCovering(areas, mapped)) return null;
+  if (isOffline || mapped.length === 0 || areasCovering(areas, mapped)) return null;
   return (
     <Banner
       tone="accent"

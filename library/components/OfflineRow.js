@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAreaOfLine } from '../../services/useAreas';
+import { useAreasOfLine } from '../../services/useAreas';
 import ActionRow from '../../ui/components/ActionRow';
+import { listText } from '../../ui/quantities';
 
 /** Leads to the offline area that covers a route or track, or to the download of one. */
 export default function OfflineRow({ kind, summary }) {
   const navigation = useNavigation();
-  const area = useAreaOfLine(kind, summary);
-  return area ? (
+  const areas = useAreasOfLine(kind, summary);
+  return areas ? (
     <ActionRow
       icon="cloud-done-outline"
       tone="success"
       label="Available offline"
-      hint={`In the area “${area.name}”`}
-      onPress={() => navigation.navigate('Area', { id: area.id })}
+      hint={`In ${listText(areas.map(({ name }) => `“${name}”`))}`}
+      onPress={() => navigation.navigate('Area', { id: areas[0].id })}
     />
   ) : (
     <ActionRow

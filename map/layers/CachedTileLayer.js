@@ -5,7 +5,6 @@ import useOffline from '../../services/useOffline';
 import useAreaLayers from '../hooks/useAreaLayers';
 import useKeepViewedTiles from '../hooks/useKeepViewedTiles';
 import useMapDriver from '../hooks/useMapDriver';
-import useViewport from '../hooks/useViewport';
 import { STACKING } from '../stacking';
 import AreaTileLayer from './AreaTileLayer';
 
@@ -15,7 +14,7 @@ export default function CachedTileLayer({ layer, region, zIndex }) {
   const { tileCache } = useServices();
   const { redrawCount, outageCount } = useStore(tileCache.store);
   const isOffline = useOffline();
-  const isInArea = useAreaLayers(useViewport().camera.center).includes(layer);
+  const isInArea = useAreaLayers().flat().includes(layer);
   useKeepViewedTiles(layer, region);
   const { servedTemplate, savedTemplate, folderUri } = tileCache.addressesOf(layer, region.version);
 

@@ -4,7 +4,6 @@ import { useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import useAreaLayers from '../hooks/useAreaLayers';
 import useMapDriver from '../hooks/useMapDriver';
-import useViewport from '../hooks/useViewport';
 import { STACKING } from '../stacking';
 import AreaEdgeLayer from './AreaEdgeLayer';
 import AreaTileLayer from './AreaTileLayer';
@@ -16,15 +15,18 @@ import AreaTileLayer from './AreaTileLayer';
 export default function OfflineAreasLayer({ base }) {
   const areas = useHeldAreas();
   const isOffline = useOffline();
-  const basesHere = useAreaLayers(useViewport().camera.center).filter(isBaseLayer);
-  const layer = basesHere.includes(base) ? base : (basesHere[0] ?? base);
+  const lacking = useAreaLayers().filter((layers) => !layers.includes(base));
+  const standIns = [...new Set(lacking.flatMap((layers) => layers.find(isBaseLayer) ?? []))];
   const cells = useMemo(() => [...new Set(areas.flatMap((area) => [...area.cells]))], [areas]);
   // Offline, a map that saves its own tiles fills its gaps with blurred ones, which would hide these.
-  const liesOnTop = (useMapDriver().savesTiles && isOffline) || layer !== base;
+  const liesOnTop = (useMapDriver().savesTiles && isOffline) || standIns.length > 0;
   const zIndex = liesOnTop ? STACKING.areaTilesOnTop : STACKING.areaTiles;
   return (
     <>
-      {layer && <AreaTileLayer key={zIndex} layer={layer} zIndex={zIndex} />}
+      {standIns.map((layer) => (
+        <AreaTileLayer key={layer} layer={layer} zIndex={STACKING.standInTiles} />
+      ))}
+      {base && <AreaTileLayer key={zIndex} layer={base} zIndex={zIndex} />}
       {isOffline && <AreaEdgeLayer cells={cells} />}
     </>
   );

@@ -3,10 +3,12 @@ import { isOffline } from '../../services/connection';
 import { downloadArea } from './downloadArea';
 
 const RETRY_MS = 3000;
-/** After these, the manifest and the count of stored tiles can't be trusted. */
-const STARTS_OVER = ['regionChanged', 'incomplete', 'garbled'];
+const TRIED_AGAIN = ['regionChanged', 'incomplete', 'garbled'];
 /** So that a fault which never goes away does not use up the user's data. */
 const MOST_STARTS = 3;
+
+/** After any other fault, the manifest and the count of stored tiles can't be trusted. */
+const isOneBadPack = ({ code }, { download }) => code === 'garbled' && download?.tileCount > 0;
 
 /** Resolves when the app is back online or, if it never went offline, after a short while. */
 function chanceToRetry(connection, signal) {
@@ -57,9 +59,10 @@ export function createDownloader({ records, server, connection, notices, ...part
       const error = await complete(id, signal).catch((thrown) => thrown);
       if (!error || signal.aborted) return;
       if (error.code === 'offline') await waitForServer(signal);
-      else if (STARTS_OVER.includes(error.code) && starts++ < MOST_STARTS) {
+      else if (!TRIED_AGAIN.includes(error.code) || starts++ >= MOST_STARTS) throw error;
+      else if (!isOneBadPack(error, records.byId(id))) {
         await records.amendDownload(id, { manifest: null, tileCount: 0, tileBytes: 0, share: 0 });
-      } else throw error;
+      }
     }
   }
 

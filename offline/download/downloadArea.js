@@ -8,6 +8,10 @@ const PACKS_AT_ONCE = 3;
 
 const fault = (code) => Object.assign(new Error(`The download stopped: ${code}.`), { code });
 
+async function checkRoom(disk, bytes) {
+  if ((await disk.freeBytes()) < bytes + SPARE_BYTES) throw fault('full');
+}
+
 function packsOf({ cells, layers }) {
   const tiles = tilesOfCells(cells);
   return layers.flatMap((layer, layerIndex) =>
@@ -66,6 +70,8 @@ async function fetchPack({ area, manifest, disk, calls, signal, pace }, { layer,
     await pace();
   }
   if (missing.length === 0) return bytes;
+  // The size was an estimate, and a repair's is unknown.
+  await checkRoom(disk, 0);
   const pngs = await calls.tiles({ version, layer, tiles: missing }, signal);
   for (const [index, tile] of missing.entries()) {
     if (!pngs[index] || !isSoundPng(pngs[index])) throw fault('garbled');
@@ -104,13 +110,6 @@ async function fetchTiles(work) {
   }
 }
 
-async function checkRoom({ area, manifest, disk }) {
-  // An update's tiles take the place of the old ones.
-  const leftBytes = totalBytesOf(manifest) * (1 - area.download.share);
-  const neededBytes = area.held ? fileBytesOf(manifest) : leftBytes;
-  if ((await disk.freeBytes()) < neededBytes + SPARE_BYTES) throw fault('full');
-}
-
 /**
  * Fetches what an area's download still lacks, and resolves to its new `held`. It tells
  * `note(changes)` how far it is, and rejects with an error whose `code` says why it stopped.
@@ -120,7 +119,9 @@ export async function downloadArea(area, { disk, calls, opener, signal, note }) 
   await note({ manifest });
   const work = { area, manifest, disk, calls, signal, note, pace: createPacer({ signal }) };
   const { version, files } = manifest;
-  await checkRoom(work);
+  // An update's tiles take the place of the old ones.
+  const leftBytes = totalBytesOf(manifest) * (1 - area.download.share);
+  await checkRoom(disk, area.held ? fileBytesOf(manifest) : leftBytes);
   await fetchFiles(work);
   // A file that this app can't read must fail now, and not on the mountain.
   for (const name of area.download.tileCount === 0 ? AREA_FILES : []) {

@@ -22,14 +22,14 @@ async function shapeOf({ bbox, bookmarkId, kind, id, isGuided }, services) {
  */
 export default function useWantedArea(source) {
   const services = useServices();
-  const regionBbox = useRegion()?.bbox;
+  const region = useRegion();
   return useQuery({
-    queryKey: ['wantedArea', source, regionBbox],
+    queryKey: ['wantedArea', source, region?.version],
     async queryFn({ signal }) {
       const shape = await shapeOf(source, services);
-      return { ...shape, ...(await runInSlices(chooseCells(shape, regionBbox), { signal })) };
+      return { ...shape, ...(await runInSlices(chooseCells(shape, region), { signal })) };
     },
-    enabled: Boolean(regionBbox),
+    enabled: Boolean(region),
     staleTime: Infinity,
     gcTime: 0,
     structuralSharing: false,

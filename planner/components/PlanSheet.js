@@ -22,10 +22,12 @@ function statusText(draft, { route, isRouting }, light) {
   return [countText(draft.waypoints.length, 'waypoint'), ...cautionTexts(route, light)].join(' · ');
 }
 
-function adviceFor({ legs = [] }) {
-  const isTooDifficult = legs.some((leg) => leg.unrouted === 'tooDifficult');
-  return isTooDifficult ? 'Move a waypoint, or change the activity or its options.' : '';
-}
+const ADVICE = {
+  tooDifficult: 'Move a waypoint, or change the activity or its options.',
+  notInArea: 'Move a waypoint or, with a signal, download the whole trip as one area.',
+};
+
+const adviceFor = ({ legs = [] }) => legs.map((leg) => ADVICE[leg.unrouted]).find(Boolean);
 
 export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSaved }) {
   const sheet = useRef(null);

@@ -2,9 +2,10 @@
 import assert from 'node:assert/strict';
 import { setMaxListeners } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
-import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { AREA_FILES } from '@tarnway/core/areas/areaFiles';
+import { MAX_TILES_PER_PACK, tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { cellAt, cellsInBbox } from '@tarnway/core/areas/cells';
-import { startPhone } from '../../tests/support/areaPhone.mjs';
+import { areaDrivers, copyOfDrivers, startPhone } from '../../tests/support/areaPhone.mjs';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 import { MOST_OPEN_CALLS } from './createAreaService.js';
@@ -12,7 +13,7 @@ import { MOST_OPEN_CALLS } from './createAreaService.js';
 const CELLS = [...cellsInBbox([9.48, 47.49, 9.52, 47.51])];
 const LAYERS = ['roads'];
 const TILE_COUNT = tilesOfCells(CELLS).length;
-const FILE_COUNT = 5 + TILE_COUNT;
+const FILE_COUNT = AREA_FILES.length + TILE_COUNT;
 
 function drawWithHut(sketch) {
   VILLAGE.draw(sketch);
@@ -157,6 +158,51 @@ test('garbled data and a full phone stop a download, and a sign-in page only hol
   await phone.until(id, 'waiting');
   await phone.areas.cancel(id);
   assert.deepEqual([phone.drivers.contents.size, phone.drivers.values.size], [0, 0]);
+});
+
+test('one garbled pack costs only itself', async () => {
+  const phone = await startPhone(server.url);
+  network.meddle = (tiles) => {
+    if (!isLastPack(tiles)) return null;
+    network.meddle = () => null;
+    return new Response('?', { headers: { 'Content-Type': 'application/octet-stream' } });
+  };
+  await phone.download(CELLS, LAYERS);
+  assert.ok(network.tiles.length <= TILE_COUNT + MAX_TILES_PER_PACK);
+});
+
+test('a download stops when the phone fills up on the way', async () => {
+  const drivers = areaDrivers();
+  drivers.areaFiles.freeBytes = async () => (drivers.contents.size > 0 ? 1e6 : 1e10);
+  const phone = await startPhone(server.url, { drivers });
+  assert.equal((await phone.until(await phone.add(CELLS, LAYERS), 'stopped')).fault, 'full');
+});
+
+test('after a kill at any step of a download, update or delete, a ready area is whole', async () => {
+  const { drivers, areas, ...phone } = await startPhone(server.url);
+  const killed = [];
+  const { areaFiles, keyValue } = drivers;
+  for (const driver of [areaFiles, keyValue]) {
+    for (const name of ['write', 'append', 'remove', 'removeFolder']) {
+      const step = driver[name];
+      driver[name] = (...args) => step(...args).then(() => killed.push(copyOfDrivers(drivers)));
+    }
+  }
+  const { id } = await phone.download([cellAt({ lat: 47.501, lon: 9.501 })], LAYERS);
+  network.target = newerServer;
+  await areas.renew(id);
+  await phone.until(id, 'ready');
+  const stepsBeforeDelete = killed.length;
+  await areas.remove(id);
+  assert.deepEqual([killed.pop().values.size, drivers.contents.size], [0, 0]);
+
+  for (const [step, left] of killed.entries()) {
+    const restarted = await startPhone(server.url, { drivers: left });
+    const { state } = await restarted.until(id, ({ download, fault }) => !download || fault);
+    if (step >= stepsBeforeDelete && state === 'damaged') continue;
+    assert.deepEqual([state, await restarted.areas.check(id)], ['ready', true]);
+    assert.equal(pathsOf(restarted, `/${id}/`).length, AREA_FILES.length, `Left at step ${step}`);
+  }
 });
 
 test('deleting an area keeps the tiles that another needs, and erasing leaves nothing', async () => {

@@ -1,4 +1,5 @@
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import {
   edgeOf,
   forwardLane,
@@ -45,7 +46,7 @@ function cutPoints(graph, edges) {
 /** The entries of a table that are still in use, and the new indexes. The first always stays. */
 function cutTable(table, indexes) {
   const { kept, numbers } = renumber(table.length, [[0], indexes]);
-  return [pick(table, kept), indexes.map((index) => numbers[index])];
+  return { kept, entries: pick(table, kept), indexes: indexes.map((index) => numbers[index]) };
 }
 
 function coveredBbox({ bbox }, boxes) {
@@ -70,20 +71,22 @@ export function cutGraph(graph, boxes) {
   const oldOrigins = pick(graph.laneOrigins, lanes);
   const junctions = renumber(graph.junctionHurdles.length, [oldOrigins]);
   const laneOrigins = pick(junctions.numbers, oldOrigins);
-  const { starts: exitStarts, items: exits } = groupByKey(laneOrigins, junctions.kept.length);
+  const { starts: exitStarts, items: exits } = finishJob(
+    groupByKey(laneOrigins, junctions.kept.length),
+  );
 
-  const [ways, edgeWays] = cutTable(graph.ways, pick(graph.edgeWays, edges.kept));
-  const [names, edgeNames] = cutTable(graph.names, pick(graph.edgeNames, edges.kept));
+  const ways = cutTable(graph.ways, pick(graph.edgeWays, edges.kept));
+  const names = cutTable(graph.names, pick(graph.edgeNames, edges.kept));
   const oldHurdles = pick(graph.junctionHurdles, junctions.kept);
-  const [hurdles, junctionHurdles] = cutTable(graph.hurdles, oldHurdles);
+  const hurdles = cutTable(graph.hurdles, oldHurdles);
   return {
     bbox: coveredBbox(graph, boxes),
-    ways,
-    names,
-    hurdles,
+    ways: ways.entries,
+    names: names.entries,
+    hurdles: hurdles.entries,
     bans: graph.bans.filter((ban) => ban.every(isKept)).map((ban) => ban.map(newLane)),
-    edgeWays,
-    edgeNames,
+    edgeWays: ways.indexes,
+    edgeNames: names.indexes,
     edgeLengthsCm: pick(graph.edgeLengthsCm, edges.kept),
     ...cutPoints(graph, edges.kept),
     laneOrigins,
@@ -91,6 +94,13 @@ export function cutGraph(graph, boxes) {
     laneAscentsCm: pick(graph.laneAscentsCm, lanes),
     exitStarts,
     exits,
-    junctionHurdles,
+    junctionHurdles: hurdles.indexes,
+    numbersInRegion: {
+      edges: edges.kept,
+      junctions: junctions.kept,
+      ways: ways.kept,
+      names: names.kept,
+      hurdles: hurdles.kept,
+    },
   };
 }

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { placeGapM } from '@tarnway/core/geo/distance';
-import { encodeGraph } from '@tarnway/core/routing/graphFile';
-import { openAreaRouter } from '@tarnway/core/routing/openAreaRouter';
+import { createAreaRouter } from '@tarnway/core/routing/createAreaRouter';
 import { DEFAULT_OPTIONS } from '@tarnway/core/routing/routeRequest';
 import { assertNear } from '../../tests/support/assertNear.mjs';
 import { courseOf, fixesOn, followAll } from '../../tests/support/guidedWalks.mjs';
@@ -57,7 +56,7 @@ describe('in Liechtenstein', { skip: withoutSampleData }, () => {
   before(async () => {
     const sample = await sampleGraph('liechtenstein');
     graph = sample.graph;
-    plan = await openAreaRouter(encodeGraph(graph), sample.terrain);
+    plan = createAreaRouter(graph, sample.terrain);
   });
 
   test('the hike from Malbun to the Pfälzerhütte follows trails', async () => {

@@ -99,7 +99,7 @@ test('guidance offers a corridor, which covers the route until it is damaged or 
   app,
   page,
 }) => {
-  const openArea = () => app.button(/Available offline In the area/).click();
+  const openArea = () => app.button(/Available offline In “/).click();
 
   await app.plan(VILLAGES.main.name, CASTLE.name);
   await app.savePlan('Castle walk');

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { cellAt } from '@tarnway/core/areas/cells';
+import { bboxOfCell, cellAt } from '@tarnway/core/areas/cells';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
@@ -44,19 +44,25 @@ test('an area’s files are appended to and read as bytes, outside the cache', a
   expect(await areaFiles.freeBytes()).toBeGreaterThan(0);
 });
 
-test('offline, the map draws the layers that an area has, and is never zoomed past them', async () => {
-  const view = { camera: { center: REGION.center, zoom: 14 }, regionName: REGION.name };
+async function launchAt(center) {
+  const view = { camera: { center, zoom: 14 }, regionName: REGION.name };
   await keyValue.write([
     [storageKey('areas', AREA.id), pack(AREA)],
     [storageKey('state', 'view'), pack(view)],
     [storageKey('state', 'settings'), pack({ overlays: ['slope'] })],
   ]);
-  const map = await launchApp();
-  expect(map.props.maxZoomLevel).toBe(18);
-  await act(async () =>
+  return launchApp();
+}
+
+const cutNetwork = () =>
+  act(async () =>
     NetInfo.addEventListener.mock.calls.forEach(([tell]) => tell({ isConnected: false })),
   );
 
+test('offline, the map draws the layers that an area has, and is never zoomed past them', async () => {
+  const map = await launchAt(REGION.center);
+  expect(map.props.maxZoomLevel).toBe(18);
+  await cutNetwork();
   const [slope, base] = map
     .findAllByType(UrlTile)
     .map(({ props }) => props)
@@ -73,6 +79,14 @@ test('offline, the map draws the layers that an area has, and is never zoomed pa
     maximumNativeZ: 15,
     maximumZ: 18,
   });
+});
+
+test('an area that is in view but not in its middle is drawn all the same', async () => {
+  const center = { ...REGION.center, lat: bboxOfCell(AREA.cells[0])[3] + 0.002 };
+  const map = await launchAt(center);
+  await cutNetwork();
+  const templates = map.findAllByType(UrlTile).map(({ props }) => props.urlTemplate);
+  expect(templates.filter((template) => template.includes('areas/tiles'))).toHaveLength(2);
 });
 
 test('"Where am I" gives the height above the sea, and says when the position is old', async () => {

@@ -31,6 +31,14 @@ export function areaDrivers() {
   return { ...memoryDrivers(), contents, areaFiles, map: { savesTiles: false } };
 }
 
+/** Drivers that hold what these do now, as after a kill. */
+export function copyOfDrivers({ values, contents }) {
+  const copy = areaDrivers();
+  values.forEach((value, key) => copy.values.set(key, value));
+  contents.forEach((bytes, path) => copy.contents.set(path, new Uint8Array(bytes)));
+  return copy;
+}
+
 /** Starts the app on a server's `url`. To restart it, hand in the `drivers` of the one before. */
 export async function startPhone(url, { drivers = areaDrivers(), hasNetwork = true } = {}) {
   let setNetwork;

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { bboxContains } from '@tarnway/core/geo/bbox';
 import { distancesAlong } from '@tarnway/core/geo/distance';
-import { encodeGraph } from '@tarnway/core/routing/graphFile';
-import { openAreaRouter } from '@tarnway/core/routing/openAreaRouter';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import { createAreaRouter } from '@tarnway/core/routing/createAreaRouter';
+import { decodeGraph, encodeGraph } from '@tarnway/core/routing/graphFile';
+import { joinGraphs } from '@tarnway/core/routing/joinGraphs';
 import { STEP_TYPES, SURFACES, WARNING_KINDS, WAY_TYPES } from '@tarnway/core/routing/routeAnswer';
 import { createTerrain } from '@tarnway/core/terrain/terrain';
 import { cutGraph } from '@tarnway/server/routing/cutGraph';
@@ -11,7 +13,11 @@ import { randomWaypoints } from './randomWaypoints.mjs';
 
 const PAIRS = 25;
 
-export const routerOn = (graph) => openAreaRouter(encodeGraph(graph), createTerrain(null));
+/** As on a phone, which reads each graph from a file and joins them. */
+export function routerOn(...graphs) {
+  const read = graphs.map((graph) => finishJob(decodeGraph(encodeGraph(graph))));
+  return createAreaRouter(finishJob(joinGraphs(read)), createTerrain(null));
+}
 
 const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 const assertAmong = (values, known) =>
@@ -53,7 +59,7 @@ export function assertWellFormed(route) {
 export async function assertRoutesAsTheWhole(graph, boxes, activities) {
   const part = cutGraph(graph, boxes);
   assert.ok(part.edgeWays.length < graph.edgeWays.length * 0.7);
-  const [onServer, onPhone] = await Promise.all([graph, part].map(routerOn));
+  const [onServer, onPhone] = [routerOn(graph), routerOn(part)];
   const isInside = ([lon, lat]) => boxes.some((box) => bboxContains(box, { lat, lon }));
 
   for (const activity of activities) {

@@ -1,7 +1,7 @@
-import { useAreaOfLine } from '../../services/useAreas';
+import { useAreasOfLine } from '../../services/useAreas';
 import Badge from '../components/Badge';
 
 /** Marks a saved route that a downloaded area covers. */
 export default function OfflineBadge({ summary }) {
-  return useAreaOfLine('routes', summary) && <Badge tone="success" label="Available offline" />;
+  return useAreasOfLine('routes', summary) && <Badge tone="success" label="Available offline" />;
 }

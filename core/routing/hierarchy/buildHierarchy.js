@@ -20,6 +20,8 @@ import { groupByKey } from '../groupByKey.js';
 /** Costs are whole numbers below this one, which is small enough to add twice in 31 bits. */
 export const CLOSED = 2 ** 29 - 1;
 
+const PAIRS_PER_BATCH = 20_000;
+
 /** The lowest of a vertex's higher neighbours. All the others are further up this chain. */
 export function parentOf({ linkStarts, linkTops }, vertex) {
   return linkStarts[vertex] < linkStarts[vertex + 1] ? linkTops[linkStarts[vertex]] : NONE;
@@ -41,8 +43,9 @@ function insertSorted(list, start, value) {
 
 /** A vertex links to its own higher neighbours, and to those of each vertex whose parent it is. */
 function* findLinks({ vertexCount, tails, heads }) {
-  const lowerEnds = tails.map((tail, arc) => Math.min(tail, heads[arc]));
-  const { starts, items: arcs } = groupByKey(lowerEnds, vertexCount);
+  const lowerEnds = new Int32Array(tails.length);
+  yield* forEachIndex(tails.length, (arc) => (lowerEnds[arc] = Math.min(tails[arc], heads[arc])));
+  const { starts, items: arcs } = yield* groupByKey(lowerEnds, vertexCount);
   const linkStarts = new Uint32Array(vertexCount + 1);
   const linkTops = [];
   const lastLinkedFrom = new Int32Array(vertexCount).fill(NONE);
@@ -94,9 +97,11 @@ function priceShortcutsOver(hierarchy, vertex) {
   for (let toLower = linkStarts[vertex]; toLower < end - 1; toLower++) {
     const costToLower = upCosts[toLower];
     const costFromLower = downCosts[toLower];
+    if (costToLower === CLOSED && costFromLower === CLOSED) continue;
     let shortcut = linkStarts[linkTops[toLower]];
-    for (let toHigher = toLower + 1; toHigher < end; toHigher++) {
-      while (linkTops[shortcut] !== linkTops[toHigher]) shortcut++;
+    for (let toHigher = toLower + 1; toHigher < end; toHigher++, shortcut++) {
+      const higher = linkTops[toHigher];
+      while (linkTops[shortcut] !== higher) shortcut++;
       const upCost = costFromLower + upCosts[toHigher];
       if (upCost < upCosts[shortcut]) {
         upCosts[shortcut] = upCost;
@@ -108,6 +113,18 @@ function priceShortcutsOver(hierarchy, vertex) {
         downVias[shortcut] = vertex;
       }
     }
+  }
+}
+
+/** It pauses by the work done, since a city's top vertices each have as many pairs as a village. */
+function* priceShortcuts(hierarchy, vertexCount) {
+  const { linkStarts } = hierarchy;
+  for (let vertex = 0, pairs = 0; vertex < vertexCount; vertex++) {
+    priceShortcutsOver(hierarchy, vertex);
+    pairs += 1 + (linkStarts[vertex + 1] - linkStarts[vertex]) ** 2;
+    if (pairs < PAIRS_PER_BATCH) continue;
+    pairs = 0;
+    yield vertex / vertexCount;
   }
 }
 
@@ -126,7 +143,6 @@ export function* buildHierarchy(arcs) {
     downVias: new Int32Array(linkCount),
   };
   yield* asStage(priceArcs(hierarchy, arcs), 0.4, 0.5);
-  const priceShortcuts = (vertex) => priceShortcutsOver(hierarchy, vertex);
-  yield* asStage(forEachIndex(arcs.vertexCount, priceShortcuts), 0.5, 1);
+  yield* asStage(priceShortcuts(hierarchy, arcs.vertexCount), 0.5, 1);
   return hierarchy;
 }

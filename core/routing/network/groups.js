@@ -12,12 +12,15 @@ import { CLOSED } from '../hierarchy/buildHierarchy.js';
  * @property {number} longestM
  */
 
-function measureGroups({ edgeLengthsCm }, ids, groupCount) {
+function* measureGroups({ edgeLengthsCm }, ids, groupCount) {
   const lengthsM = new Float32Array(groupCount);
-  for (let edge = 0; edge < ids.length; edge++) {
-    if (ids[edge] !== NONE) lengthsM[ids[edge]] += edgeLengthsCm[edge] / CM_PER_M;
-  }
-  return { ids, lengthsM, longestM: lengthsM.reduce((a, b) => Math.max(a, b), 0) };
+  let longestM = 0;
+  yield* forEachIndex(ids.length, (edge) => {
+    if (ids[edge] === NONE) return;
+    lengthsM[ids[edge]] += edgeLengthsCm[edge] / CM_PER_M;
+    longestM = Math.max(longestM, lengthsM[ids[edge]]);
+  });
+  return { ids, lengthsM, longestM };
 }
 
 /** A job that groups the edges that hang together, whatever their direction and difficulty. */
@@ -54,8 +57,8 @@ export function* findIslands({ graph, ratingOf, junctionCost }) {
 
   yield* asStage(forEachIndex(exits.length, plant), 0, 0.3);
   yield* asStage(forEachIndex(exitStarts.length - 1, joinAt), 0.3, 0.8);
-  yield* asStage(forEachIndex(ids.length, settle), 0.8, 1);
-  return measureGroups(graph, ids, ids.length);
+  yield* asStage(forEachIndex(ids.length, settle), 0.8, 0.9);
+  return yield* asStage(measureGroups(graph, ids, ids.length), 0.9, 1);
 }
 
 /**
@@ -100,6 +103,6 @@ export function* findCircuits({ graph, laneCosts }, { laneEnds }, hierarchy) {
     const circuit = circuits[laneEnds[lane]];
     if (ids[edge] === NONE || vertexCounts[circuit] > vertexCounts[ids[edge]]) ids[edge] = circuit;
   }
-  yield* asStage(forEachIndex(laneCosts.length, assign), 0.5, 1);
-  return measureGroups(graph, ids, count);
+  yield* asStage(forEachIndex(laneCosts.length, assign), 0.5, 0.9);
+  return yield* asStage(measureGroups(graph, ids, count), 0.9, 1);
 }

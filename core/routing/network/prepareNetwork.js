@@ -35,7 +35,7 @@ export function* priceGraph(graph, { activity, options }) {
 }
 
 function* listEntrances(arcs, laneCosts) {
-  const { starts, items } = groupByKey(arcs.lanes, laneCosts.length);
+  const { starts, items } = yield* groupByKey(arcs.lanes, laneCosts.length);
   const vertices = new Uint32Array(items.length);
   const costs = new Uint32Array(items.length);
   yield* forEachIndex(items.length, (entrance) => {

@@ -60,7 +60,7 @@ export function* turnArcs(pricing) {
     turnCount += exitStarts[junction + 1] - exitStarts[junction];
   }
   yield* asStage(forEachIndex(stateJunctions.length, placeState), 0, 0.2);
-  const states = groupByKey(stateJunctions, graph.junctionHurdles.length).items;
+  const { items: states } = yield* groupByKey(stateJunctions, graph.junctionHurdles.length);
   const vertices = new Int32Array(stateJunctions.length).fill(NONE);
   states.forEach((state, vertex) => (vertices[state] = vertex));
 

@@ -1,4 +1,5 @@
 import { NONE } from '@tarnway/core/routing/graph';
+import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { groupByKey } from '@tarnway/core/routing/groupByKey';
 import { NumberList } from '../../region/extract/NumberList.js';
 import { rankJunctions } from './rankJunctions.js';
@@ -76,7 +77,9 @@ export function splitLines(draft) {
   junctionNodes.forEach((node, rank) => (junctionByNode[node] = rank));
 
   const laneOrigins = originsOfLanes();
-  const { starts: exitStarts, items: exits } = groupByKey(laneOrigins, junctionNodes.length);
+  const { starts: exitStarts, items: exits } = finishJob(
+    groupByKey(laneOrigins, junctionNodes.length),
+  );
   return {
     edgeLines,
     lanePositions,
