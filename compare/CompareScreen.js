@@ -4,6 +4,7 @@ import useSavedLine from '../services/useSavedLine';
 import Banner from '../ui/components/Banner';
 import ProgressBar from '../ui/components/ProgressBar';
 import Sheet from '../ui/components/Sheet';
+import usePeekHeight from '../ui/hooks/usePeekHeight';
 import LineGoneState from '../ui/route/LineGoneState';
 import ComparisonReport from './components/ComparisonReport';
 import useComparison from './hooks/useComparison';
@@ -18,6 +19,7 @@ export default function CompareScreen({ route: { params } }) {
   const track = useSavedLine('tracks', params.trackId);
   const route = useSavedLine('routes', params.routeId);
   const { comparison, share, hasFailed } = useComparison(track.item, route.item);
+  const peekHeight = usePeekHeight(SHEET_HEIGHT);
   if (!track.summary || !route.summary) return <LineGoneState />;
 
   function renderOutcome() {
@@ -35,12 +37,12 @@ export default function CompareScreen({ route: { params } }) {
   return (
     <FittedMapStage
       bbox={bboxOfLine([track, route].flatMap(cornersOf))}
-      sheetHeight={SHEET_HEIGHT}
+      sheetHeight={peekHeight}
       sheet={
         <Sheet
           title={track.summary.name}
           subtitle={`Compared with ${route.summary.name}`}
-          peekHeight={SHEET_HEIGHT}
+          peekHeight={peekHeight}
         >
           {renderOutcome()}
         </Sheet>

@@ -3,6 +3,7 @@ import { createServices } from '../shell/createServices';
 import Shell from '../shell/Shell';
 import { browserDrivers } from './drivers';
 import Workbench from './panel/Workbench';
+import './page.css';
 
 const WORKBENCH_FROM_WIDTH = 900;
 

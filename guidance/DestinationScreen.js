@@ -11,9 +11,12 @@ import SavedRouteLayer from '../map/layers/SavedRouteLayer';
 import { useServices } from '../services/ServicesContext';
 import OfflineBanner from '../ui/components/OfflineBanner';
 import RoundButton from '../ui/components/RoundButton';
+import usePeekHeight from '../ui/hooks/usePeekHeight';
 import { size } from '../ui/theme';
-import DestinationSheet, { PEEK_HEIGHT } from './components/DestinationSheet';
+import DestinationSheet from './components/DestinationSheet';
 import useWayThere from './hooks/useWayThere';
+
+const SUMMARY_HEIGHT = 326;
 
 /** The way from the user to the param `place`, to look over before setting off. */
 export default function DestinationScreen({ navigation, route: { params } }) {
@@ -21,6 +24,7 @@ export default function DestinationScreen({ navigation, route: { params } }) {
   const { planner } = useServices();
   const mapRef = useRef(null);
   const insets = useSafeAreaInsets();
+  const peekHeight = usePeekHeight(SUMMARY_HEIGHT);
   const [activity, setActivity] = useState(planner.draft.getState().activity);
   const [from, setFrom] = useState(null);
   const location = useLocate(setFrom);
@@ -38,7 +42,7 @@ export default function DestinationScreen({ navigation, route: { params } }) {
       <OutdoorMap
         ref={mapRef}
         initialCamera={{ center: place, zoom: PLACE_ZOOM }}
-        covered={{ top: insets.top + size.mapButton, bottom: PEEK_HEIGHT }}
+        covered={{ top: insets.top + size.mapButton, bottom: peekHeight }}
       >
         {route && <SavedRouteLayer route={route} />}
         <PositionLayer />
@@ -52,6 +56,7 @@ export default function DestinationScreen({ navigation, route: { params } }) {
         way={way}
         activity={activity}
         location={from ? null : location}
+        peekHeight={peekHeight}
         onActivityChange={setActivity}
         onStarted={() => navigation.replace('Guidance')}
       />

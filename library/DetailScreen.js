@@ -40,12 +40,12 @@ export default function DetailScreen({ navigation, route }) {
         <ScrubLayer scrubbed={scrubbed} />
       </MapPreviewCard>
       <UnroutedBanner legs={item?.legs} />
-      <FiguresCard {...line} onScrub={scrubbed.set} />
       {item?.distanceM > 0 && <FollowButtons kind={kind} item={item} />}
+      <FiguresCard {...line} onScrub={scrubbed.set} />
       {item && <DetailButtons kind={kind} item={item} />}
       <ComparisonsCard kind={kind} id={id} />
-      {item && <FactsCard route={item} />}
       <ActionsCard {...line} />
+      {item && <FactsCard route={item} />}
     </ScrollPage>
   );
 }

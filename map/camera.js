@@ -14,6 +14,8 @@ export const MAX_ZOOM = MAX_TILE_ZOOM;
 export const PLACE_ZOOM = 15;
 const CLOSEST_FIT_ZOOM = 16;
 const FIT_MARGIN = 28;
+/** Where chrome leaves less than this, a box reaches under it rather than shrink to a dot. */
+const SMALLEST_FIT = 100;
 
 /** Where the user last looked, and in which region. */
 export const lastViewSchema = z.object({
@@ -43,7 +45,7 @@ function clearSize({ width, height, padding }) {
 export function cameraFitting([west, south, east, north], frame, clearance = {}) {
   const { top = 0, right = 0, bottom = 0, left = 0 } = clearance;
   const [width, height] = clearSize(frame);
-  const room = (points) => Math.max(points - 2 * FIT_MARGIN, 1);
+  const room = (points) => Math.max(points - 2 * FIT_MARGIN, SMALLEST_FIT);
   const [x0, x1] = [lonToWorldX(west), lonToWorldX(east)];
   const [y0, y1] = [latToWorldY(north), latToWorldY(south)];
   const scale = Math.min(
@@ -62,7 +64,7 @@ export function cameraFitting([west, south, east, north], frame, clearance = {})
 }
 
 /** The box that reaches these many screen points from the camera's centre. */
-function bboxAround({ center, zoom }, { top, right, bottom, left }) {
+export function bboxAround({ center, zoom }, { top, right, bottom, left }) {
   const [x, y] = [lonToWorldX(center.lon), latToWorldY(center.lat)];
   const moved = (from, points) => clamp(from + points / worldSize(zoom), 0, 1);
   return [

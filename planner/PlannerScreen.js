@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import LocateButton from '../map/components/LocateButton';
+import MapButtons from '../map/components/MapButtons';
 import MapChrome from '../map/components/MapChrome';
 import MapStage from '../map/components/MapStage';
 import OutdoorMap from '../map/components/OutdoorMap';
@@ -23,16 +24,21 @@ import ActivityBar from '../ui/components/ActivityBar';
 import { Row } from '../ui/components/layout';
 import OfflineBanner from '../ui/components/OfflineBanner';
 import RoundButton from '../ui/components/RoundButton';
+import useIsShortScreen from '../ui/hooks/useIsShortScreen';
+import usePeekHeight from '../ui/hooks/usePeekHeight';
 import { floating } from '../ui/theme';
 import HistoryButtons from './components/HistoryButtons';
 import IntentBanner from './components/IntentBanner';
 import NavigateButton from './components/NavigateButton';
-import PlanSheet, { PEEK_HEIGHT } from './components/PlanSheet';
+import PlanSheet from './components/PlanSheet';
 import usePlacing from './hooks/usePlacing';
 import usePlan from './hooks/usePlan';
 import useRevealPlan from './hooks/useRevealPlan';
 
 const TOP_CHROME_HEIGHT = 124;
+const SUMMARY_HEIGHT = 258;
+/** A raised sheet leaves the activities and the map's credit in view, if the screen has room. */
+const LEFT_IN_VIEW = { tall: 152, short: 72 };
 const SEARCH_LABEL = 'Search for a waypoint';
 
 export default function PlannerScreen({ navigation }) {
@@ -46,6 +52,8 @@ export default function PlannerScreen({ navigation }) {
   const revealPlan = useRevealPlan(mapRef, draft, plan);
   const scrubbed = useScrubbedPlace();
   const insets = useSafeAreaInsets();
+  const peekHeight = usePeekHeight(SUMMARY_HEIGHT, TOP_CHROME_HEIGHT);
+  const leftInView = LEFT_IN_VIEW[useIsShortScreen() ? 'short' : 'tall'];
   const [isSearching, setIsSearching] = useState(false);
   const [isPickingLayers, setIsPickingLayers] = useState(false);
   const handleShow = (bbox) => mapRef.current.fit(bbox);
@@ -64,7 +72,7 @@ export default function PlannerScreen({ navigation }) {
     <MapStage>
       <OutdoorMap
         {...view}
-        covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: PEEK_HEIGHT }}
+        covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: peekHeight }}
         onPress={handlePressWith(placing.tap)}
         onLongPress={handlePressWith(placing.hold)}
       >
@@ -78,10 +86,12 @@ export default function PlannerScreen({ navigation }) {
         <PositionLayer onPress={placing.place} />
         <ScrubLayer scrubbed={scrubbed} />
       </OutdoorMap>
-      <MapChrome bottom={PEEK_HEIGHT}>
-        <HistoryButtons />
-        <LocateButton onLocate={(place) => mapRef.current.show(place)} />
-        {plan.route && <NavigateButton draft={draft} plan={plan} />}
+      <MapChrome bottom={peekHeight}>
+        <MapButtons>
+          <HistoryButtons />
+          <LocateButton onLocate={(place) => mapRef.current.show(place)} />
+          {plan.route && <NavigateButton draft={draft} plan={plan} />}
+        </MapButtons>
       </MapChrome>
       <MapChrome>
         <Row>
@@ -103,13 +113,19 @@ export default function PlannerScreen({ navigation }) {
       <PlanSheet
         draft={draft}
         plan={plan}
+        peekHeight={peekHeight}
+        leftInView={leftInView}
         onPick={handlePick}
         onInsert={placing.startInsert}
         onScrub={scrubbed.set}
         onSaved={navigation.goBack}
       />
       {isPickingLayers && (
-        <LayerSheet onShow={handleShow} onClose={() => setIsPickingLayers(false)} />
+        <LayerSheet
+          leftInView={leftInView}
+          onShow={handleShow}
+          onClose={() => setIsPickingLayers(false)}
+        />
       )}
       {isSearching && (
         <SearchPanel

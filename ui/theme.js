@@ -9,6 +9,7 @@ export const darkTheme = {
   card: '#1A1C22',
   row: '#1A1C22',
   border: '#23262F',
+  chipBorder: '#3B404E',
   outline: '#5C6170',
   text: '#FFFFFF',
   muted: '#A8A8B3',
@@ -31,6 +32,7 @@ export const mapTheme = {
   card: '#FFFFFF',
   row: '#FAFAFA',
   border: '#DDDDDD',
+  chipBorder: '#DDDDDD',
   outline: '#949494',
   text: '#111111',
   muted: '#666666',
@@ -157,6 +159,9 @@ export const type = {
   live: [34, 800],
   readout: [36, 800],
 };
+
+/** Keeps lists and forms easy to read across a tablet, and clear of the notch of a turned phone. */
+export const readable = { width: '100%', maxWidth: 680, alignSelf: 'center' };
 
 export const floating = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.22)' };
 

@@ -21,12 +21,16 @@ export default function Workbench() {
             Restart the app
           </button>
         </header>
+        <div className="welcome">
+          Press <b>Plan</b>, tap the map twice and press <b>Navigate</b>. Then choose the guided
+          route under Walk, and set off. These controls stand in for the world around a phone.
+        </div>
         <CarControls />
+        <DiskControls />
         <GpsControls appServices={appServices} />
         <WalkControls appServices={appServices} />
         <VoiceControls />
         <ServerControls />
-        <DiskControls />
       </aside>
     </div>
   );

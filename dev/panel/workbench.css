@@ -1,5 +1,6 @@
 .workbench {
   display: flex;
+  flex: 1;
   gap: 48px;
   align-items: center;
   justify-content: center;
@@ -31,6 +32,10 @@
   border-radius: 16px;
   background: #1a1c22;
 }
+.workbench .welcome {
+  grid-column: 1 / -1;
+  color: #a8a8b3;
+}
 .workbench h1 {
   margin: 0;
   font-size: 22px;
@@ -48,7 +53,8 @@
   margin: 0;
   font-variant-numeric: tabular-nums;
 }
-.workbench :is(button, select) {
+.workbench :is(button, select),
+.workbench ::file-selector-button {
   padding: 7px 12px;
   border: 0;
   border-radius: 8px;
@@ -61,4 +67,10 @@
   width: 18px;
   height: 18px;
   accent-color: #2563eb;
+}
+@media (width >= 1240px) {
+  .workbench aside {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    width: 732px;
+  }
 }

@@ -10,11 +10,9 @@ import PlanSummary from '../../ui/route/PlanSummary';
 import RouteFacts from '../../ui/route/RouteFacts';
 import { cautionTexts } from '../../ui/route/routeWords';
 
-export const PEEK_HEIGHT = 326;
-
 /** `location` is that of `useLocate`, for as long as the user's position is unknown. */
 export default function DestinationSheet(props) {
-  const { place, way, activity, location, onActivityChange, onStarted } = props;
+  const { place, way, activity, location, peekHeight, onActivityChange, onStarted } = props;
   const { route } = way;
   const light = useRouteLight(route, activity, useServices().drivers.now());
   const guidance = useStartGuidance(onStarted);
@@ -24,7 +22,7 @@ export default function DestinationSheet(props) {
 
   return (
     <Sheet
-      peekHeight={PEEK_HEIGHT}
+      peekHeight={peekHeight}
       title={place.name}
       subtitle={['From you', ...cautions].join(' · ')}
       action={route && <Button label="Start" isBusy={guidance.isStarting} onPress={handleStart} />}

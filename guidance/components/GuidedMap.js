@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PLACE_ZOOM } from '../../map/camera';
+import MapButtons from '../../map/components/MapButtons';
 import MapChrome from '../../map/components/MapChrome';
 import OutdoorMap from '../../map/components/OutdoorMap';
 import WhereAmIButton from '../../map/components/WhereAmIButton';
@@ -9,22 +9,24 @@ import PositionLayer from '../../map/layers/PositionLayer';
 import { STACKING } from '../../map/stacking';
 import PillButton from '../../ui/components/PillButton';
 import RoundButton from '../../ui/components/RoundButton';
+import useIsShortScreen from '../../ui/hooks/useIsShortScreen';
 import useLeadingCamera from '../hooks/useLeadingCamera';
 import GuidedLayer from '../layers/GuidedLayer';
 import DirectionsPanel from './DirectionsPanel';
 import ProgressSheet from './ProgressSheet';
+import TrackButton from './TrackButton';
 import VoiceButton from './VoiceButton';
 
 const TURN_CARD_HEIGHT = 140;
 /** On a short screen the map needs the room, and the profile waits for the sheet to be pulled up. */
-const PEEK = { tall: 204, short: 84, tallFrom: 700 };
+const PEEK = { tall: 204, short: 84 };
 
 export default function GuidedMap({ state, onLeave }) {
   const { route, outlook } = state;
   const mapRef = useRef(null);
   const camera = useLeadingCamera(mapRef, outlook);
   const insets = useSafeAreaInsets();
-  const peekHeight = useWindowDimensions().height >= PEEK.tallFrom ? PEEK.tall : PEEK.short;
+  const peekHeight = useIsShortScreen() ? PEEK.short : PEEK.tall;
   const [lon, lat] = route.geometry[0];
 
   return (
@@ -43,9 +45,11 @@ export default function GuidedMap({ state, onLeave }) {
         {!camera.isLeading && (
           <PillButton icon="material:navigation" label="Recentre" onPress={camera.resume} />
         )}
-        <VoiceButton />
-        <WhereAmIButton />
-        <RoundButton icon="arrow-back" label="Back, and keep guiding" onPress={onLeave} />
+        <MapButtons left={<WhereAmIButton />}>
+          <VoiceButton />
+          <TrackButton />
+          <RoundButton icon="arrow-back" label="Back, and keep guiding" onPress={onLeave} />
+        </MapButtons>
       </MapChrome>
       <ProgressSheet state={state} peekHeight={peekHeight} />
     </>

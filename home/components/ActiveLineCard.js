@@ -1,38 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import useActiveLine from '../../map/hooks/useActiveLine';
+import useStartGuidance from '../../map/hooks/useStartGuidance';
+import { routeAlong } from '../../services/routeAlong';
 import { useServices } from '../../services/ServicesContext';
+import useIsGuiding from '../../services/useIsGuiding';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
-import Icon from '../../ui/components/Icon';
 import IconButton from '../../ui/components/IconButton';
 import Label from '../../ui/components/Label';
-import { Grow, Row } from '../../ui/components/layout';
+import { Row } from '../../ui/components/layout';
 import Touchable from '../../ui/components/Touchable';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { color, floating, radius, space } from '../../ui/theme';
 
-/** Names the line on the map. A tap opens it, and a button calls `onShow` with its box. */
+/**
+ * Names the line on the map, until the GuidanceBar needs its room. A tap opens the line, one button
+ * follows it, and one calls `onShow` with its box.
+ */
 export default function ActiveLineCard({ onShow }) {
   const navigation = useNavigation();
   const { activeLine } = useServices();
-  const { kind, summary } = useActiveLine();
+  const { kind, summary, item } = useActiveLine();
   const { distance } = useQuantities();
-  if (!summary) return null;
-  const { icon, label } = ACTIVITY_LOOKS[summary.activity];
+  const guidance = useStartGuidance(() => navigation.navigate('Guidance'));
+  if (useIsGuiding() || !summary) return null;
+  const { label } = ACTIVITY_LOOKS[summary.activity];
   const detail = { screen: 'Detail', params: { kind, id: summary.id }, initial: false, pop: true };
   return (
     <Frame $gap={0} style={floating}>
       <Caption onPress={() => navigation.navigate('LibraryTab', detail)}>
-        <Icon name={icon} tone="accent" />
-        <Grow>
-          <Label variant="label" numberOfLines={1}>
-            {summary.name}
-          </Label>
-          <Label variant="secondary" tone="muted">
-            {label} · {distance(summary.distanceM)}
-          </Label>
-        </Grow>
+        <Label variant="label" numberOfLines={1}>
+          {summary.name}
+        </Label>
+        <Label variant="secondary" tone="muted">
+          {label} · {distance(summary.distanceM)}
+        </Label>
       </Caption>
+      {item?.distanceM > 0 && (
+        <IconButton
+          icon="material:navigation"
+          tone="accent"
+          label="Navigate along it"
+          disabled={guidance.isStarting}
+          onPress={() => guidance.start(() => routeAlong(kind, item))}
+        />
+      )}
       <IconButton
         icon="scan"
         tone="muted"
@@ -45,6 +57,7 @@ export default function ActiveLineCard({ onShow }) {
         label="Hide from the map"
         onPress={() => activeLine.setState({ id: null })}
       />
+      {guidance.dialog}
     </Frame>
   );
 }
@@ -58,8 +71,5 @@ const Frame = styled(Row)`
 
 const Caption = styled(Touchable)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: ${space.edge}px;
   padding: 10px 0 10px ${space.gutter}px;
 `;

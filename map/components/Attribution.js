@@ -1,32 +1,47 @@
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import useRegion from '../../services/useRegion';
 import Label from '../../ui/components/Label';
+import SheetTopsContext from '../../ui/components/SheetTopsContext';
 import { ink, radius, space } from '../../ui/theme';
 
-/** The credit for the map data. It keeps right, because Google's logo is on the left. */
-export default function Attribution({ bottom }) {
+/**
+ * The credit for the map data, `bottom` above the map's lower edge, or riding on a sheet that is
+ * higher than that. It keeps right, because Google's logo is on the left.
+ */
+export default function Attribution({ bottom, mapHeight = 0 }) {
   const region = useRegion();
+  const [sheetTops] = use(SheetTopsContext);
+  const lift = useAnimatedStyle(() => {
+    const edge = sheetTops.reduce((least, top) => Math.min(least, top.get()), mapHeight - bottom);
+    return { transform: [{ translateY: edge - mapHeight }] };
+  });
   if (!region) return null;
   return (
-    <Corner $bottom={bottom}>
+    <Animated.View style={[styles.corner, lift]}>
       <Credit variant="badge" maxFontSizeMultiplier={1.2}>
         {region.attribution}
       </Credit>
-    </Corner>
+    </Animated.View>
   );
 }
-
-const Corner = styled.View`
-  position: absolute;
-  right: ${space.hair}px;
-  bottom: ${({ $bottom }) => $bottom + space.hair}px;
-  max-width: 76%;
-  padding: 1px 6px;
-  border-radius: ${radius.field}px;
-  background-color: ${ink.caption};
-  pointer-events: none;
-`;
 
 const Credit = styled(Label)`
   font-weight: 400;
 `;
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    right: space.hair,
+    bottom: space.hair,
+    maxWidth: '76%',
+    paddingVertical: 1,
+    paddingHorizontal: 6,
+    borderRadius: radius.field,
+    backgroundColor: ink.caption,
+    pointerEvents: 'none',
+  },
+});

@@ -79,7 +79,7 @@ export default function OutdoorMap(props) {
             </ViewportContext>
           </Surface>
         )}
-        <Attribution bottom={bottom} />
+        <Attribution bottom={bottom} mapHeight={layout?.height} />
       </ThemeProvider>
     </View>
   );

@@ -1,14 +1,22 @@
-import { growBbox } from '@tarnway/core/geo/bbox';
+import { bboxRing, growBbox } from '@tarnway/core/geo/bbox';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import useRegion from '../../services/useRegion';
 import Banner from '../../ui/components/Banner';
 import Button from '../../ui/components/Button';
+import { bboxAround } from '../camera';
 
 const SHOWN_AROUND_M = 5000;
+/** In screen points. A route along the border is fitted with the map's centre just beyond it. */
+const MIDDLE = { top: 60, right: 60, bottom: 60, left: 60 };
 
-/** Shows while the remembered view is centred outside the region. `onShow(bbox)` leads back. */
+function middlePlaces(camera) {
+  const corners = bboxRing(bboxAround(camera, MIDDLE));
+  return [camera.center, ...corners.map(([lon, lat]) => ({ lat, lon }))];
+}
+
+/** Shows while the map's middle lies outside the region. `onShow(bbox)` leads back. */
 export default function RegionEdgeBanner({ onShow }) {
   const region = useRegion();
   const isOutside = useStore(
@@ -16,7 +24,7 @@ export default function RegionEdgeBanner({ onShow }) {
     ({ camera, regionName }) =>
       region != null &&
       region.name === regionName &&
-      !polygonsContain(region.outline, camera.center),
+      !middlePlaces(camera).some((place) => polygonsContain(region.outline, place)),
   );
   if (!isOutside) return null;
   const { lat, lon } = region.center;

@@ -8,14 +8,16 @@ import FocusSection from './FocusSection';
 import LegendSection from './LegendSection';
 import OverlaySection from './OverlaySection';
 
-/** Shares of the screen that leave room to watch the map change. A focus needs more controls. */
-const PEEK_SHARES = { plain: 0.56, focusing: 0.72 };
+/** The height of all but the legend. A focus needs more controls. */
+const CONTROLS_HEIGHT = { plain: 526, focusing: 660 };
+/** Leaves room to watch the map change. */
+const LARGEST_SHARE_OF_SCREEN = 0.68;
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
-export default function LayerSheet({ onShow, onClose }) {
+export default function LayerSheet({ leftInView, onShow, onClose }) {
   const navigation = useNavigation();
-  const share = useSetting('focusMode') === 'off' ? PEEK_SHARES.plain : PEEK_SHARES.focusing;
-  const peekHeight = Math.round(share * useWindowDimensions().height);
+  const wanted = CONTROLS_HEIGHT[useSetting('focusMode') === 'off' ? 'plain' : 'focusing'];
+  const largest = Math.round(LARGEST_SHARE_OF_SCREEN * useWindowDimensions().height);
 
   function handleOpenAreas() {
     onClose();
@@ -39,7 +41,8 @@ export default function LayerSheet({ onShow, onClose }) {
           onPress={handleOpenAreas}
         />
       }
-      peekHeight={peekHeight}
+      peekHeight={Math.min(wanted, largest)}
+      leftInView={leftInView}
       onClose={onClose}
     >
       <BaseChoices />

@@ -3,7 +3,7 @@ import { useServices } from '../../services/ServicesContext';
 import Button from '../../ui/components/Button';
 import ConfirmDialog from '../../ui/components/ConfirmDialog';
 import { Wrap } from '../../ui/components/layout';
-import { color, space } from '../../ui/theme';
+import { color, readable, space } from '../../ui/theme';
 import usePhotoPicking from '../hooks/usePhotoPicking';
 
 /** The camera and gallery buttons. `onPicked` gets a PhotoDraft. */
@@ -22,7 +22,7 @@ export default function AddPhotoBar({ onPicked }) {
   }
 
   return (
-    <Frame>
+    <Frame style={readable}>
       <Wide kind="secondary" icon="images-outline" label="Gallery" {...picking('gallery')} />
       <Wide icon="camera" label="Take photo" {...picking('camera')} />
       {isCameraRefused && (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
-import { space } from '../../ui/theme';
+import { readable, space } from '../../ui/theme';
 import PhotoCard from './PhotoCard';
 
-const CONTENT_STYLE = { padding: space.gutter, gap: space.gap };
+const CONTENT_STYLE = { ...readable, padding: space.gutter, gap: space.gap };
 
 /** Cards that open a photo's detail. Its other props are a FlatList's. */
 export default function PhotoList({ photos, ...props }) {

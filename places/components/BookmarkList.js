@@ -6,10 +6,10 @@ import styled from 'styled-components/native';
 import Button from '../../ui/components/Button';
 import EmptyState from '../../ui/components/EmptyState';
 import Label from '../../ui/components/Label';
-import { Row } from '../../ui/components/layout';
+import { Grow, Row } from '../../ui/components/layout';
 import SearchField from '../../ui/components/SearchField';
 import { countText, wholeText } from '../../ui/quantities';
-import { space } from '../../ui/theme';
+import { readable, space } from '../../ui/theme';
 import BookmarkDialog from './BookmarkDialog';
 import BookmarkRow from './BookmarkRow';
 import DeleteBookmarksDialog from './DeleteBookmarksDialog';
@@ -42,7 +42,7 @@ export default function BookmarkList({ entries, onOpen }) {
   );
 
   return (
-    <>
+    <Grow style={readable}>
       <Field
         label="Search bookmarks"
         value={text}
@@ -73,7 +73,7 @@ export default function BookmarkList({ entries, onOpen }) {
           onClose={() => setUnwanted(null)}
         />
       )}
-    </>
+    </Grow>
   );
 }
 

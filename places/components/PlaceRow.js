@@ -23,7 +23,7 @@ export default function PlaceRow({ place, onPress }) {
         <Label variant="label" numberOfLines={2}>
           {place.name}
         </Label>
-        <Label variant="secondary" tone="muted" numberOfLines={1}>
+        <Label variant="secondary" tone="muted" numberOfLines={2}>
           {placeDetails(place, quantities)}
         </Label>
       </Grow>

@@ -9,7 +9,7 @@ export default function SearchButton({ label, style, onPress }) {
   return (
     <Field aria-label={label} style={[floating, style]} onPress={onPress}>
       <Icon name="search" size={20} tone="muted" />
-      <Prompt variant="title" tone="muted" numberOfLines={1}>
+      <Prompt variant="title" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Prompt>
     </Field>

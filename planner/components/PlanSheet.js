@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import useRouteLight from '../../services/useRouteLight';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
@@ -14,8 +14,6 @@ import SaveDialog from './SaveDialog';
 import StartHint from './StartHint';
 import WaypointSection from './WaypointSection';
 
-export const PEEK_HEIGHT = 258;
-
 function statusText(draft, { route, isRouting }, light) {
   if (isRouting) return 'Finding the way…';
   if (!route) return needsStart(draft) ? 'Where do you start?' : 'Now choose the next waypoint';
@@ -29,12 +27,19 @@ const ADVICE = {
 
 const adviceFor = ({ legs = [] }) => legs.map((leg) => ADVICE[leg.unrouted]).find(Boolean);
 
-export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSaved }) {
+export default function PlanSheet(props) {
+  const { draft, plan, peekHeight, leftInView, onPick, onInsert, onScrub, onSaved } = props;
   const sheet = useRef(null);
   const scrollRef = useAnimatedRef();
   const [isSaving, setIsSaving] = useState(false);
   const { route } = plan;
   const light = useRouteLight(route, draft.activity);
+  const isEmpty = draft.waypoints.length === 0;
+
+  // After Clear, the next thing to do is to tap the map.
+  useEffect(() => {
+    if (isEmpty) sheet.current.collapse();
+  }, [isEmpty]);
 
   function handleInsert(index) {
     sheet.current.collapse();
@@ -46,7 +51,8 @@ export default function PlanSheet({ draft, plan, onPick, onInsert, onScrub, onSa
       <Sheet
         ref={sheet}
         scrollRef={scrollRef}
-        peekHeight={PEEK_HEIGHT}
+        peekHeight={peekHeight}
+        leftInView={leftInView}
         title={route ? ACTIVITY_LOOKS[draft.activity].label : 'Plan a route'}
         subtitle={statusText(draft, plan, light)}
         action={

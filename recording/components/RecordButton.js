@@ -1,25 +1,15 @@
-import usePreciseLocation from '../../map/hooks/usePreciseLocation';
-import { useServices } from '../../services/ServicesContext';
+import useStartRecording from '../../map/hooks/useStartRecording';
 import DockButton from '../../ui/components/DockButton';
 import useRecorder from '../hooks/useRecorder';
 
 /** Starts a recording. While there is one, the LiveBar takes its place. */
 export default function RecordButton({ onStarted }) {
-  const { recorder, notices } = useServices();
-  const location = usePreciseLocation('To record a track');
+  const { start, dialog } = useStartRecording(onStarted);
   if (useRecorder('status') !== 'idle') return null;
-
-  async function handlePress() {
-    if (!(await location.require())) return;
-    await recorder
-      .start()
-      .then(onStarted, () => notices.warn('Recording could not start. Free some space first.'));
-  }
-
   return (
     <>
-      <DockButton icon="radio-button-on" iconTone="danger" label="Record" onPress={handlePress} />
-      {location.dialog}
+      <DockButton icon="radio-button-on" iconTone="danger" label="Record" onPress={start} />
+      {dialog}
     </>
   );
 }

@@ -6,7 +6,7 @@ import MonthCalendar from '../../ui/calendar/MonthCalendar';
 import Button from '../../ui/components/Button';
 import Dialog from '../../ui/components/Dialog';
 import Stepper from '../../ui/components/Stepper';
-import { color, space } from '../../ui/theme';
+import { readable, space } from '../../ui/theme';
 
 export default function DateBar({ date, today, onChange }) {
   const [isChoosing, setIsChoosing] = useState(false);
@@ -18,7 +18,7 @@ export default function DateBar({ date, today, onChange }) {
   }
 
   return (
-    <Bar>
+    <Bar style={readable}>
       <Stepper
         label="Date"
         text={fullDateText(date)}
@@ -45,6 +45,5 @@ export default function DateBar({ date, today, onChange }) {
 }
 
 const Bar = styled.View`
-  padding: 0 ${space.gutter}px ${space.gap}px;
-  background-color: ${color('bar')};
+  padding: ${space.hair}px ${space.gutter}px;
 `;

@@ -14,7 +14,6 @@ const climb = (lengthM) =>
     ele: 900 + atM / 10,
   }));
 
-const goBack = (app) => app.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
 const cards = (app) => app.button(/ · /);
 
 async function rename(app, name) {
@@ -126,7 +125,7 @@ test('a track along a saved route covers 90% or more, with its deviation coloure
   await app.openTab('Library');
   await app.button(/^To the hut/).click();
   const walk = walkAlongGpx((await exportGpx(app)).bytes, 250);
-  await goBack(app);
+  await app.goBack();
   await chooseGpx(app, gpx(rte('Elsewhere', climb(50)), trk('Sunday', walk)));
   await app.button(/^Sunday/).click();
   await app.button('Compare').click();

@@ -21,14 +21,8 @@ function geotagged({ lat, lon }) {
 
 async function pick(app, button, image) {
   const buffer = await image.jpeg().toBuffer();
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.button(button).click(),
-  ]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.chooseFile(button, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
-
-const goBack = ({ page }) => page.getByLabel(/back$/).filter({ visible: true }).click();
 
 async function deleteShownPhoto(app) {
   await app.button('Delete').click();
@@ -60,7 +54,7 @@ test('a photo queued offline becomes everyone’s pin, which only its author can
   await expect(app.text('Published')).toBeVisible();
   const [stored] = await list();
   expect(stored).toMatchObject({ width: 2560, lat: expect.closeTo(MEADOW.lat, 5) });
-  await goBack(app);
+  await app.goBack();
   await expect(app.button('Photo: Tree down').locator('img')).toHaveJSProperty('naturalWidth', 256);
 
   const view = await drawScene({ width: 40, height: 30 }).jpeg().toBuffer();
@@ -110,7 +104,7 @@ test('a photo with no position gets a pin, and a restart in mid-upload leaves on
   }
   await app.role('textbox', 'Caption').fill('The hut');
   await app.role('radio', 'Landmark').click();
-  await goBack(app);
+  await app.goBack();
   await app.button('Cancel').click();
   await app.button('Place a pin').click();
   await expect(app.button('Done')).toBeDisabled();
@@ -137,7 +131,7 @@ test('a photo with no position gets a pin, and a restart in mid-upload leaves on
   await app.button('Your photos').click();
   await expect(app.text('Removed')).toBeVisible();
   await page.unrouteAll();
-  await goBack(app);
+  await app.goBack();
 
   await app.openTab('Settings');
   await app.button(/^Delete all data/).click();

@@ -11,6 +11,8 @@ import GradientLegend from './GradientLegend';
 import { profileOf, sampleNearest } from './profile';
 import ProfilePlot, { ceilingOf } from './ProfilePlot';
 
+const LEGEND_FROM_WIDTH = 220;
+
 /**
  * Heights along `lines`, coloured by gradient. Dragging along it calls `onScrub` with the place
  * under the finger, and with null when the finger lifts. `markedM` marks a distance from the start.
@@ -76,7 +78,7 @@ export default function ElevationChart({ lines, height = 80, markedM, onScrub, c
         ) : (
           <DistanceAxis>
             <Tick>0</Tick>
-            <GradientLegend />
+            {width >= LEGEND_FROM_WIDTH && <GradientLegend />}
             <Tick>{quantities.distance(profile.lengthM)}</Tick>
           </DistanceAxis>
         )}

@@ -26,6 +26,6 @@ const Frame = styled(Touchable)`
   min-height: ${size.target}px;
   padding: 0 ${space.edge}px;
   border-radius: ${radius.chip}px;
-  border: 1px solid ${({ $isChosen, theme }) => ($isChosen ? theme.accent : theme.border)};
+  border: 1px solid ${({ $isChosen, theme }) => ($isChosen ? theme.accent : theme.chipBorder)};
   background-color: ${({ $isChosen, theme }) => ($isChosen ? theme.accentFill : theme.card)};
 `;

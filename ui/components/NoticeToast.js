@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
+import useIsGuiding from '../../services/useIsGuiding';
 import { floating, size, space } from '../theme';
 import Banner from './Banner';
 import IconButton from './IconButton';
@@ -13,13 +14,21 @@ const TONES = {
   danger: { icon: 'alert-circle', shownMs: 8000 },
 };
 
-/** The room that Back takes, which no notice may cover. */
-const CORNER = space.edge + size.mapButton + space.gap;
+const BACK_BUTTON_ROOM = space.edge + size.mapButton + space.gap;
+
+/** No notice covers Back, or the turn card. */
+function placeOf(tone, isGuiding, { top, bottom, left }) {
+  if (isGuiding) return { bottom: bottom + size.tabBar + space.gap, left: left + space.edge };
+  return tone === 'success'
+    ? { top: top + space.edge, left: left + BACK_BUTTON_ROOM }
+    : { top: top + BACK_BUTTON_ROOM, left: left + space.edge };
+}
 
 export default function NoticeToast() {
   const { notices } = useServices();
   const notice = useStore(notices.store, (state) => state.notice);
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const isGuiding = useIsGuiding();
 
   useEffect(() => {
     if (!notice) return undefined;
@@ -29,31 +38,22 @@ export default function NoticeToast() {
   }, [notice, notices]);
 
   if (!notice) return null;
-  const banner = { ...notice, icon: TONES[notice.tone].icon, style: floating };
-  return notice.tone === 'success' ? (
-    <BetweenCornerButtons $top={top}>
-      <Banner {...banner} />
-    </BetweenCornerButtons>
-  ) : (
-    <BelowCornerButtons $top={top}>
-      <Banner {...banner}>
-        <IconButton icon="close" tone="muted" label="Dismiss" onPress={notices.dismiss} />
+  const isFault = notice.tone === 'danger';
+  return (
+    <Frame $isTouchable={isFault} style={placeOf(notice.tone, isGuiding, insets)}>
+      <Banner {...notice} icon={TONES[notice.tone].icon} style={[floating, AS_HIGH_AS_BUTTONS]}>
+        {isFault && (
+          <IconButton icon="close" tone="muted" label="Dismiss" onPress={notices.dismiss} />
+        )}
       </Banner>
-    </BelowCornerButtons>
+    </Frame>
   );
 }
 
-const BetweenCornerButtons = styled.View`
-  position: absolute;
-  top: ${({ $top }) => $top + space.edge}px;
-  left: ${CORNER}px;
-  right: ${CORNER}px;
-  pointer-events: none;
-`;
+const AS_HIGH_AS_BUTTONS = { minHeight: size.mapButton };
 
-const BelowCornerButtons = styled.View`
+const Frame = styled.View`
   position: absolute;
-  top: ${({ $top }) => $top + CORNER}px;
-  left: ${space.edge}px;
   right: ${space.edge}px;
+  pointer-events: ${({ $isTouchable }) => ($isTouchable ? 'auto' : 'none')};
 `;

@@ -3,13 +3,14 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import useBackPress from '../hooks/useBackPress';
-import { color, floating, radius, space } from '../theme';
+import useSheetTop from '../hooks/useSheetTop';
+import { color, floating, radius, readable, space } from '../theme';
 import IconButton from './IconButton';
 import Label from './Label';
 import { Column, Grow, Row } from './layout';
 
 /** What stays uncovered at the top of the screen by the highest sheet, unless it sets `leftInView`. */
-const MAP_LEFT_IN_VIEW = 76;
+const MAP_LEFT_IN_VIEW = 92;
 
 /**
  * A white sheet over the map. Its name and main `action` stay in the header while the rest scrolls.
@@ -31,6 +32,7 @@ export default function Sheet(props) {
   return (
     <BottomSheet
       ref={sheet}
+      animatedPosition={useSheetTop()}
       snapPoints={snapPoints}
       enableDynamicSizing={!peekHeight}
       enablePanDownToClose={Boolean(onClose)}
@@ -47,10 +49,11 @@ export default function Sheet(props) {
     >
       <BottomSheetScrollView
         ref={scrollRef}
+        contentContainerStyle={readable}
         stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"
       >
-        <Header>
+        <Header $endsInIcon={Boolean(peekHeight || onClose)}>
           <Row $gap={space.hair}>
             <Grow>
               <Label variant="sheet" role="heading" numberOfLines={2}>
@@ -91,7 +94,8 @@ const Grip = styled.View`
 `;
 
 const Header = styled.View`
-  padding: 0 ${space.gap}px ${space.gap}px ${space.gutter}px;
+  padding: 0 ${space.gutter}px ${space.gap}px;
+  padding-right: ${({ $endsInIcon }) => ($endsInIcon ? space.hair : space.gutter)}px;
   background-color: ${color('page')};
 `;
 

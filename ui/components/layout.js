@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { color, radius, space } from '../theme';
+import { color, radius, readable, space } from '../theme';
 
 export const Row = styled.View`
   flex-direction: row;
@@ -27,7 +27,7 @@ export const Card = styled(Column)`
 `;
 
 export const ScrollPage = styled.ScrollView.attrs({
-  contentContainerStyle: { padding: space.gutter, gap: space.edge },
+  contentContainerStyle: { ...readable, padding: space.gutter, gap: space.edge },
   keyboardShouldPersistTaps: 'handled',
   automaticallyAdjustKeyboardInsets: true,
 })`

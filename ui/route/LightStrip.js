@@ -18,7 +18,7 @@ export default function LightStrip({ light: { runs, stops, clock, startMs } }) {
       </Band>
       <Times $gap={0}>
         {TICK_SHARES.map((share) => (
-          <Time key={share} $share={share}>
+          <Time key={share} $share={share} maxFontSizeMultiplier={1.1}>
             {timeAt(share)}
           </Time>
         ))}

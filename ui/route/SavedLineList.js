@@ -1,8 +1,8 @@
 import { FlatList } from 'react-native';
-import { space } from '../theme';
+import { readable, space } from '../theme';
 import SavedLineCard from './SavedLineCard';
 
-const CONTENT_STYLE = { padding: space.gutter, gap: space.gap };
+const CONTENT_STYLE = { ...readable, padding: space.gutter, gap: space.gap };
 const CARDS_ON_A_SCREEN = 7;
 const SCREENS_KEPT_DRAWN = 7;
 

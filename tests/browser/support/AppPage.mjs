@@ -62,6 +62,17 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  async goBack() {
+    await this.#inFront(this.page.getByLabel(/back$/i)).last().click();
+  }
+
+  /** Presses a button that opens the file chooser, and chooses a file. */
+  async chooseFile(button, file) {
+    const choosing = this.page.waitForEvent('filechooser');
+    await this.button(button).click();
+    await (await choosing).setFiles(file);
+  }
+
   async openTab(name) {
     await this.role('tab', name).click();
   }

@@ -5,11 +5,7 @@ import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { noise, timeAt } from '../../support/simulatedFixes.mjs';
 
 /** Presses Import on the shelf in front, and chooses a file. */
-export async function chooseFile(app, file) {
-  const choosing = app.page.waitForEvent('filechooser');
-  await app.button('Import GPX').click();
-  await (await choosing).setFiles(file);
-}
+export const chooseFile = (app, file) => app.chooseFile('Import GPX', file);
 
 export const chooseGpx = (app, content) =>
   chooseFile(app, {
