@@ -10,6 +10,11 @@ test('a fitted box lies between the chrome, and fills most of one side', () => {
   expect(clear[3] - clear[1]).toBeLessThan(0.12);
 });
 
+test('where chrome leaves no room, a box is still shown close up', () => {
+  const { zoom } = cameraFitting([9.5, 47, 9.51, 47.03], { ...frame, height: 400 }, { bottom: 76 });
+  expect(zoom).toBeGreaterThan(11);
+});
+
 test('a single place is not fitted infinitely close', () => {
   expect(cameraFitting([9, 47, 9, 47], frame).zoom).toBe(16);
 });

@@ -19,7 +19,7 @@ import { color, floating, radius, space } from '../../ui/theme';
  */
 export default function ActiveLineCard({ onShow }) {
   const navigation = useNavigation();
-  const { activeLine } = useServices();
+  const services = useServices();
   const { kind, summary, item } = useActiveLine();
   const { distance } = useQuantities();
   const guidance = useStartGuidance(() => navigation.navigate('Guidance'));
@@ -42,7 +42,7 @@ export default function ActiveLineCard({ onShow }) {
           tone="accent"
           label="Navigate along it"
           disabled={guidance.isStarting}
-          onPress={() => guidance.start(() => routeAlong(kind, item))}
+          onPress={() => guidance.start(() => routeAlong(services, kind, item))}
         />
       )}
       <IconButton
@@ -55,7 +55,7 @@ export default function ActiveLineCard({ onShow }) {
         icon="close"
         tone="muted"
         label="Hide from the map"
-        onPress={() => activeLine.setState({ id: null })}
+        onPress={() => services.activeLine.setState({ id: null })}
       />
       {guidance.dialog}
     </Frame>

@@ -13,7 +13,7 @@ export default function FollowButtons({ kind, item }) {
   const guidance = useStartGuidance(() =>
     navigation.navigate('MapTab', { screen: 'Guidance', pop: true }),
   );
-  const forwards = () => routeAlong(kind, item);
+  const forwards = () => routeAlong(services, kind, item);
   const backwards = async () => routeInReverse(services, await forwards());
   return (
     <Wrap>

@@ -9,9 +9,9 @@ import LegendSection from './LegendSection';
 import OverlaySection from './OverlaySection';
 
 /** The height of all but the legend. A focus needs more controls. */
-const CONTROLS_HEIGHT = { plain: 526, focusing: 660 };
+const CONTROLS_HEIGHT = { plain: 512, focusing: 660 };
 /** Leaves room to watch the map change. */
-const LARGEST_SHARE_OF_SCREEN = 0.68;
+const LARGEST_SHARE_OF_SCREEN = 0.72;
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
 export default function LayerSheet({ leftInView, onShow, onClose }) {
