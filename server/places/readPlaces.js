@@ -128,7 +128,7 @@ export function readPlaces(extract, terrain) {
     for (const element of read(extract)) {
       const { osmId, tags, lat, lon, bbox } = element;
       const kind = kindOf(tags);
-      if (!isPlace(kind, tags) || !bboxContains(extract.bbox, element)) continue;
+      if (!isPlace(kind, tags) || !bboxContains(extract.fileBbox, element)) continue;
       if (isDoubtful(element, kind, places) || isAtBusStop(element, kind)) continue;
       const { ele, rank, poi } = describePlace({ osmId, kind, tags, lat, lon }, terrain);
       const shape = layerShapeOf(element, kind);

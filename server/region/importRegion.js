@@ -58,7 +58,8 @@ async function buildRegion({ onProgress, ...options }, workDir) {
   const extract = await loadExtract(options.extract, workDir, beginStage);
   beginStage('Tracing the outline');
   const outline = traceOutline(extract);
-  extract.bbox = bboxOfLine(outline.flat(2));
+  // The outline is a guess, so a lone hut beyond it can still be found within the file's own box.
+  Object.assign(extract, { fileBbox: extract.bbox, bbox: bboxOfLine(outline.flat(2)) });
   const { bbox, nodes, ways, relations } = extract;
   const { terrain, ...found } = await loadTerrain(options.terrain, extract, workDir, beginStage);
   const info = describeRegion(options, { bbox, outline, terrain });
