@@ -36,6 +36,8 @@ function project(platform, testMatch) {
 // Drivers and the whole app are tested as each phone. For the rest, one is enough.
 module.exports = {
   testTimeout: 120_000,
+  // By default Jest leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     project('ios', ['<rootDir>/**/*.test.js']),
     project('android', ['<rootDir>/{drivers,tests/phone}/**/*.test.js']),
