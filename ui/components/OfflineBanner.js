@@ -1,11 +1,25 @@
+import { cellsMeeting } from '@tarnway/core/areas/cells';
+import { growBbox } from '@tarnway/core/geo/bbox';
+import { metresPerPoint } from '@tarnway/core/geo/mercator';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/settings';
-import { areasAt, useHeldAreas } from '../../services/useAreas';
+import { areasAt, holdAll, useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import Banner from './Banner';
 
-const holdsSlopes = ({ layers }) => layers.includes('slope');
+/** About how far the map reaches from its middle, in points. */
+const VIEW_REACH = 300;
+
+/** A map without the slope colours would pass for gentle ground. */
+function slopeWarning(areas, { center: { lat, lon }, zoom }) {
+  const view = growBbox([lon, lat, lon, lat], VIEW_REACH * metresPerPoint(lat, zoom));
+  const withSlopes = areas.filter(({ layers }) => layers.includes('slope'));
+  const hasSlopes = (cell) => holdAll(withSlopes, [cell]);
+  const cells = areas.flatMap((area) => cellsMeeting(area.cells, view));
+  if (cells.every(hasSlopes)) return '';
+  return cells.some(hasSlopes) ? ' Part of it has no slope angles.' : ' It has no slope angles.';
+}
 
 function consequence({ text, textInArea }, hasAreas, isInArea) {
   if (!textInArea || !hasAreas) return text;
@@ -20,12 +34,11 @@ function consequence({ text, textInArea }, hasAreas, isInArea) {
 export default function OfflineBanner(texts) {
   const areas = useHeldAreas();
   const { lastView } = useServices();
-  const areasHere = ({ camera }) => areasAt(areas, camera.center);
-  const isInArea = useStore(lastView, (view) => areasHere(view).length > 0);
-  const hasSlopes = useStore(lastView, (view) => areasHere(view).some(holdsSlopes));
-  // A map without the slope colours would pass for gentle ground.
-  const lacksSlopes = useSetting('overlays').includes('slope') && isInArea && !hasSlopes;
-  const warning = lacksSlopes && texts.textInArea ? ' It has no slope angles.' : '';
+  const isInArea = useStore(lastView, ({ camera }) => areasAt(areas, camera.center).length > 0);
+  const wantsSlopes = useSetting('overlays').includes('slope') && isInArea && texts.textInArea;
+  const warning = useStore(lastView, ({ camera }) =>
+    wantsSlopes ? slopeWarning(areas, camera) : '',
+  );
   const text = `You’re offline. ${consequence(texts, areas.length > 0, isInArea)}${warning}`;
   return useOffline() && <Banner icon="cloud-offline-outline" text={text} />;
 }
