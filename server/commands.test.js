@@ -2,11 +2,14 @@
 import assert from 'node:assert/strict';
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync, openSync } from 'node:fs';
 import { request } from 'node:http';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import getPort from 'get-port';
 import { VILLAGE } from '../tests/support/smallVillage.mjs';
 import {
   importTestRegion,
@@ -73,4 +76,17 @@ test('the server refuses broken HTTP as JSON, and answers a running request befo
   const [response] = await once(running.end('{"points": [[9.5, 47.5]]}'), 'response');
   assert.deepEqual(await json(response), { heights: [null] });
   assert.deepEqual(await exit, [0, null]);
+});
+
+test('the server outlasts a log on a full disk', { skip: !existsSync('/dev/full') }, async (t) => {
+  const PORT = await getPort();
+  const stdio = ['ignore', openSync('/dev/full', 'w'), 'inherit'];
+  const server = spawn(process.execPath, [SERVER], { env: { DATA_DIR, PORT }, stdio });
+  t.after(() => server.kill('SIGKILL'));
+  const signal = AbortSignal.timeout(120_000);
+  const ask = () => fetch(`http://127.0.0.1:${PORT}/nothing`, { signal });
+  while (!(await ask().catch(() => null))) await sleep(50, null, { signal });
+  assert.equal((await ask()).status, 404);
+  server.kill();
+  assert.deepEqual(await once(server, 'exit', { signal }), [0, null]);
 });

@@ -26,7 +26,11 @@ async function drain(server) {
 async function serve() {
   const settings = readSettings(process.env);
   const region = openRegion(settings.dataDir);
-  const logger = pino({ level: settings.logLevel });
+  // On a full disk, lines are dropped. pino's own stream would retry for ever, and hang the server.
+  const logger = pino(
+    { level: settings.logLevel },
+    process.stdout.on('error', () => {}),
+  );
   const { app, warmUp, close } = createApp({ region, settings, logger });
   await warmUp();
   // The listeners stay, because under npm one Ctrl-C arrives twice.

@@ -56,5 +56,5 @@ export const routeRequestSchema = z.object({
     .array(waypointSchema)
     .min(MIN_WAYPOINTS, `A route needs at least ${MIN_WAYPOINTS} waypoints`)
     .max(MAX_WAYPOINTS, `A route has at most ${MAX_WAYPOINTS} waypoints`),
-  options: z.strictObject(Object.fromEntries(optionSchemas)).optional(),
+  options: z.strictObject(Object.fromEntries(optionSchemas)).nullish(),
 });

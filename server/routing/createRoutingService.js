@@ -37,6 +37,8 @@ export function createRoutingService({ region }) {
     minThreads: 1,
     maxThreads: WORKER_THREADS,
     idleTimeout: WORKER_IDLE_MS,
+    // An idle thread never gives back what its young generation has grown to.
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   const queue = createQueue({
     atOnce: WORKER_THREADS,

@@ -3,6 +3,7 @@ import { Piscina } from 'piscina';
 import { createTileRouter } from './createTileRouter.js';
 import { STYLES } from './styles/styles.js';
 
+const FEWEST_THREADS = 2;
 const MOST_THREADS = 4;
 const CACHE_BYTES = 256 * 2 ** 20;
 /** About as many tiles as one thread draws before the app stops waiting for them. */
@@ -19,7 +20,8 @@ const MOST_WAITING = 256;
  *   threads: number, close: () => Promise<void>}}
  */
 export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
-  const threads = Math.min(availableParallelism(), MOST_THREADS);
+  // One core is left to the thread that answers requests.
+  const threads = Math.min(Math.max(availableParallelism() - 1, FEWEST_THREADS), MOST_THREADS);
   // All threads start now and stay: one that started later could open a newer import's file.
   const pool = new Piscina({
     filename: new URL('./tileWorker.js', import.meta.url).href,
@@ -28,6 +30,8 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     maxThreads: threads,
     // Otherwise a thread's event loop never turns, and the canvas's native memory is never freed.
     atomics: 'disabled',
+    // V8 otherwise lets each thread's garbage grow with the machine's memory.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
   const { router, pngOf } = createTileRouter({
     prefix,
