@@ -8,8 +8,10 @@ export const VALLEY = {
   bbox: [...toLonLat([-MAP_REACH_M, -MAP_REACH_M]), ...toLonLat([MAP_REACH_M, MAP_REACH_M])],
 };
 
-/** On the main street of Tarnau. */
-export const START_POSITION = at(-130, 130);
+/** On the main street of Tarnau, far enough out for the dot to leave the village's name clear. */
+export const START_POSITION = at(40, 261);
+/** Where the main street passes the middle of Tarnau. */
+export const HIGH_STREET = at(-130, 130);
 
 export const VILLAGES = {
   main: { name: 'Tarnau', ...at(-220, 20) },

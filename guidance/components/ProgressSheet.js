@@ -11,7 +11,7 @@ import EndButton from './EndButton';
 import StepList from './StepList';
 import SuppliesRow from './SuppliesRow';
 
-const TURN_CARD_IN_VIEW = 136;
+const TURN_CARD_IN_VIEW = 148;
 const CHART_HEIGHT = 44;
 /** The list of steps is drawn again only after this far. */
 const LIST_STEP_M = 5;

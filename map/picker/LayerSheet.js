@@ -8,16 +8,14 @@ import FocusSection from './FocusSection';
 import LegendSection from './LegendSection';
 import OverlaySection from './OverlaySection';
 
-/** The height of all but the legend. A focus needs more controls. */
-const CONTROLS_HEIGHT = { plain: 512, focusing: 660 };
-/** Leaves room to watch the map change. */
-const LARGEST_SHARE_OF_SCREEN = 0.72;
+/** On a usual phone, these shares of the screen show all but the legend. A focus has more controls. */
+const PEEK_SHARES = { plain: 0.61, focusing: 0.72 };
 
 /** The layer picker. `onShow(bbox)` asks for the map to be moved to the focused shape. */
 export default function LayerSheet({ leftInView, onShow, onClose }) {
   const navigation = useNavigation();
-  const wanted = CONTROLS_HEIGHT[useSetting('focusMode') === 'off' ? 'plain' : 'focusing'];
-  const largest = Math.round(LARGEST_SHARE_OF_SCREEN * useWindowDimensions().height);
+  const share = useSetting('focusMode') === 'off' ? PEEK_SHARES.plain : PEEK_SHARES.focusing;
+  const peekHeight = Math.round(share * useWindowDimensions().height);
 
   function handleOpenAreas() {
     onClose();
@@ -41,7 +39,7 @@ export default function LayerSheet({ leftInView, onShow, onClose }) {
           onPress={handleOpenAreas}
         />
       }
-      peekHeight={Math.min(wanted, largest)}
+      peekHeight={peekHeight}
       leftInView={leftInView}
       onClose={onClose}
     >

@@ -1,9 +1,11 @@
 import { distancesAlong } from '@tarnway/core/geo/distance';
 import { NO_FAULTS } from '../../dev/server/faults.mjs';
+import { HIGH_STREET } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
 import { gapBetween, greysIn } from './support/pixels.mjs';
 import { simulatedGps } from './support/simulatedGps.mjs';
 
+const AMONG_STREETS = [HIGH_STREET.lon, HIGH_STREET.lat];
 const DRIVING = { speedMs: 14, timeFactor: 100 };
 /** Roads and their lettering are nearly white, which nothing in the aerial picture of a village is. */
 const ROAD_GREY = 210;
@@ -52,6 +54,7 @@ test('on the phone, overlays go off and on, and a drive passes roadworks', async
   page,
 }) => {
   const gps = simulatedGps(page);
+  await gps.standAt(AMONG_STREETS);
   await app.button('Car dashboard').click();
   await app.pinPoint('Your position');
   await expectOverlaysToToggle(page, app.map, app.role('switch', 'Overlays'));
@@ -99,6 +102,7 @@ test.describe('in the workbench', () => {
     const car = page.getByRole('region', { name: 'Head unit' });
     const button = (name) => car.getByRole('button', { name }).first();
     await expect(phone.getByLabel('Your position')).toBeVisible();
+    await gps.standAt(AMONG_STREETS);
     await page.getByLabel('Connect a car').click();
     await expectOverlaysToToggle(page, car, button('Overlays'));
 

@@ -1,4 +1,4 @@
-import { HUTS, LAKE, PEAKS } from '../../dev/valley/gazetteer.mjs';
+import { HUTS, LAKE, PEAKS, VALLEY } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
 
 const field = (app) => app.page.getByRole('searchbox');
@@ -74,6 +74,9 @@ test('a place’s sheet tells its hours and its water, and chips narrow the pins
   await expect(hutPin).toBeHidden();
   await app.role('checkbox', 'Water').click();
   await hutPin.click();
+  await expect(app.button('Bookmark')).toBeInViewport({ ratio: 1 });
+  const sheetTitle = await app.pointOn(app.role('heading', HUTS.near.name));
+  expect((await app.pointOn(app.text(VALLEY.attribution))).y).toBeLessThan(sheetTitle.y);
   await expect(app.role('heading', HUTS.near.name)).toBeVisible();
   await expect(app.text(/^Mountain hut · 1,4\d\d m/)).toBeVisible();
   await expect(app.text('Open now · closes 19:00')).toBeVisible();

@@ -1,6 +1,6 @@
 // Which ways there are, in the order in which they are built. The surveyor finds their lines.
 import { at } from '../frame.mjs';
-import { CASTLE, HUTS, LIFT, PEAKS, RIVER, START_POSITION, VILLAGES } from '../gazetteer.mjs';
+import { CASTLE, HIGH_STREET, HUTS, LIFT, PEAKS, RIVER, VILLAGES } from '../gazetteer.mjs';
 import { ALMS, CAMPSITE, CHAIR_LIFT, HAMLETS, SADDLES } from '../spots.mjs';
 import * as kinds from './kinds.mjs';
 
@@ -48,7 +48,7 @@ const GLACIER_ROAD_FORK = at(-1150, -1750);
 export const ROADS = [
   numbered('B 321', way(MAIN_ROAD, 'Tarnachtalstraße', [
     at(-8000, -6250), [-5150, -4700], VILLAGES.upper, [-2500, -2200], [-1000, -900], VILLAGES.main,
-    START_POSITION, [450, 850], [720, 2100], HAMLETS.lakeside, [2300, 4050], [3250, 4350],
+    HIGH_STREET, [450, 850], [720, 2100], HAMLETS.lakeside, [2300, 4050], [3250, 4350],
     VILLAGES.lower, [4800, 5950], at(5750, 8000),
   ])),
   way(SIDE_ROAD, 'Lärchtalstraße', [VILLAGES.main, EAST_BANK_FORK, [1500, -560], [2700, -1380], VILLAGES.side, at(3900, -1500)]),
