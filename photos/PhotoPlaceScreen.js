@@ -55,7 +55,7 @@ export default function PhotoPlaceScreen({ navigation, route }) {
       </MapChrome>
       <Sheet
         title="Where is it?"
-        subtitle={`Tap the map to ${place ? 'move the' : 'place a'} pin.`}
+        subtitle={`Tap to ${place ? 'move the' : 'place a'} pin.`}
         action={<Button label="Done" disabled={!place} onPress={handleDone} />}
       />
       {isSearching && (
