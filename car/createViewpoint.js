@@ -1,5 +1,6 @@
 import { placeToward, RADIANS_PER_DEGREE } from '@tarnway/core/geo/distance';
 import { metresPerPoint } from '@tarnway/core/geo/mercator';
+import { clamp } from '@tarnway/core/numbers';
 import { createStore } from 'zustand';
 import { cameraAhead } from '../guidance/camera';
 import { cameraFitting, drawnBbox, MAX_ZOOM } from '../map/camera';
@@ -10,7 +11,7 @@ const GLIDE_MS = { drive: 900, button: 300, finger: 0 };
 const AHEAD_SHARE = 0.2;
 const WIDEST_ZOOM = 6;
 
-const withinZooms = (zoom) => Math.min(Math.max(zoom, WIDEST_ZOOM), MAX_ZOOM);
+const withinZooms = (zoom) => clamp(zoom, WIDEST_ZOOM, MAX_ZOOM);
 
 /**
  * One display's camera. It follows the dashboard until the driver moves the map, and again from

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_DISPLAY_NAME = 40;
+const MAX_DISPLAY_NAME = 40;
 
 /** Control characters, and the marks that would turn the text after a name around. */
 const UNPRINTABLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;

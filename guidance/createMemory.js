@@ -1,4 +1,5 @@
 import { createPacer, finishJob } from '@tarnway/core/jobs/runInSlices';
+import { HOUR_MS } from '@tarnway/core/units';
 import { z } from 'zod';
 import { readPointFile, writePointFile } from '../services/storage/pointFile';
 import { createTurns } from '../services/turns';
@@ -7,7 +8,7 @@ const FOLDER = 'guidance';
 const NOTHING = { file: null, progress: null, notedAtMs: 0 };
 
 /** Guidance that has been dead this long is over, and must not speak up the next morning. */
-const FORGOTTEN_AFTER_MS = 12 * 3_600_000;
+const FORGOTTEN_AFTER_MS = 12 * HOUR_MS;
 const NOTE_EVERY_MS = 10_000;
 
 const schema = z.object({

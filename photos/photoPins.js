@@ -1,5 +1,7 @@
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { metresPerPoint, worldXToLon, worldYToLat } from '@tarnway/core/geo/mercator';
+import { sumBy } from '@tarnway/core/numbers';
 import { groupPins, pinZoom, worldPoint } from '@tarnway/core/places/pinGroups';
 
 /** Each pin is a native view that the map must take a picture of. This allows about twenty. */
@@ -25,13 +27,13 @@ export function clusterPhotos(photos, viewport) {
   const points = photos.map((photo) => ({ ...worldPoint(photo), photo }));
   return groupPins(points, viewport, SQUARE).map((group) => ({
     photos: group.map(({ photo }) => photo),
-    count: group.reduce((sum, { photo }) => sum + photo.count, 0),
+    count: sumBy(group, ({ photo }) => photo.count),
   }));
 }
 
 /** A box around all that a pin stands for. The photos that were only counted lie near the others. */
 export function boxOfCluster({ photos, count }, zoom) {
-  const bbox = bboxOfLine(photos.map(({ lat, lon }) => [lon, lat]));
+  const bbox = bboxOfLine(photos.map(placeToPoint));
   if (count === photos.length) return bbox;
   return growBbox(bbox, (SQUARE / 2) * metresPerPoint(photos[0].lat, zoom));
 }

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@tarnway/core/units';
 import { countText, dayText } from '../ui/quantities';
 
-const HOUR_MS = 60 * 60_000;
 /** Each unit, and its length in hours. */
 const AGE_UNITS = [
   ['year', 365 * 24],

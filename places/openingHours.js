@@ -1,9 +1,8 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
+import { DAY_MS, MINUTE_MS } from '@tarnway/core/units';
 import OpeningHours from 'opening_hours';
 import { clockAt } from '../services/clockAt';
 
-const DAY_MS = DAY_MINUTES * MINUTE_MS;
 const LOOK_AHEAD_MS = 366 * DAY_MS;
 const WEEKDAY_WITHIN_MS = 6 * DAY_MS;
 const FOLLOWS_SUN = /sunrise|sunset|dawn|dusk/i;

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@tarnway/core/units';
 import { createKeptAnswers } from '../services/storage/keptAnswers';
 
 export const MAX_STORED_CELLS = 200;
 /** Places outside the region change without a new version. */
-const FRESH_FOR_MS = 24 * 60 * 60_000;
+const FRESH_FOR_MS = DAY_MS;
 
 /** Points of interest by PoiCell, kept for offline use. */
 export function createPoiCache({ api, files }) {

@@ -1,6 +1,7 @@
 import { measureTrack } from '@tarnway/core/figures/trackFigures';
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { countPoints } from '@tarnway/core/tracks/trackPoints';
+import { HOUR_MS, MINUTE_MS } from '@tarnway/core/units';
 import { createStore } from 'zustand';
 import { createTurns } from '../services/turns';
 import { durationText } from '../ui/quantities';
@@ -27,7 +28,7 @@ const IDLE = {
 };
 
 /** After the app was dead this long, the gap is left out of the track, or the outing is over. */
-const DEAD_FOR_MS = { leaveOut: 10 * 60_000, stayPaused: 6 * 3_600_000 };
+const DEAD_FOR_MS = { leaveOut: 10 * MINUTE_MS, stayPaused: 6 * HOUR_MS };
 
 const UNREADABLE = 'An unsaved recording can’t be read by this version of Tarnway. It was kept.';
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 
 /** A point has one `[lon, lat, ele?]` in `coords`, and a polygon its corners. */
-export const bookmarkSchema = z
+const bookmarkSchema = z
   .object({
     id: z.string(),
     name: z.string(),

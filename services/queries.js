@@ -1,11 +1,12 @@
 import { QueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@tarnway/core/units';
 import { isOffline } from './connection';
 
 /** The cache of server answers. What failed while offline is asked again on reconnection. */
 export function createQueries(connection) {
   const queries = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: 5 * 60_000 },
+      queries: { networkMode: 'always', retry: false, staleTime: 5 * MINUTE_MS },
       mutations: { networkMode: 'always' },
     },
   });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tarnway/core/units';
 import { offlineError } from './api';
 import { isOffline } from './connection';
 import { createProbe } from './probe';
@@ -5,7 +6,7 @@ import { createProbe } from './probe';
 /** After a timeout, this is all that a call waits for a sign of life from the server. */
 export const PATIENCE_MS = 1500;
 /** A weak signal lets the odd call through, so one answer does not end the doubt. Time does. */
-const DOUBT_MS = 10 * 60_000;
+const DOUBT_MS = 10 * MINUTE_MS;
 
 const areaAnswers = new WeakSet();
 

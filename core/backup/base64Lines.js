@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { inBatches } from '../jobs/runInSlices.js';
+import { sumBy } from '../numbers.js';
 
 const BYTES_PER_LINE = 24_000;
 
@@ -13,7 +14,7 @@ export function* toBase64Lines(bytes) {
 }
 
 export function* fromBase64Lines(lines) {
-  const bytes = new Uint8Array(lines.reduce((sum, line) => sum + line.length, 0));
+  const bytes = new Uint8Array(sumBy(lines, (line) => line.length));
   let length = 0;
   yield* inBatches(lines.length, 1, (index) => {
     const piece = fromBase64(lines[index].slice(1, -1));

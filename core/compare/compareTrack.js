@@ -13,7 +13,7 @@ import { traceTimeline } from './timeline.js';
  * @property {number} coveragePct
  * @property {number | null} timeDeltaS Moving time less estimated time; null without times.
  * @property {Float64Array} deviationsM One for each point, through all the segments.
- * @property {{level: number, line: import('../geo/distance.js').LinePoint[]}[]} runs
+ * @property {{level: number, line: import('../geo/coordinates.js').LinePoint[]}[]} runs
  * @property {{distanceM: number, deltaS: number}[]} timeline
  */
 

@@ -1,5 +1,6 @@
 import { haversineM } from '../geo/distance.js';
 import { finishJob } from '../jobs/runInSlices.js';
+import { sumBy } from '../numbers.js';
 import { createSpots, setSpot, spotOf } from './space.js';
 import { indexSegments } from './stripTree.js';
 
@@ -19,9 +20,7 @@ function meanGapM(fromOutline, toOutline) {
   const spots = createSpots(line.length);
   line.forEach(([lon, lat], index) => setSpot(spots, index, spotOf(lon, lat)));
   const gapM = finishJob(indexSegments(spots));
-  return (
-    fromOutline.reduce((sum, [lon, lat]) => sum + gapM(spotOf(lon, lat)), 0) / fromOutline.length
-  );
+  return sumBy(fromOutline, ([lon, lat]) => gapM(spotOf(lon, lat))) / fromOutline.length;
 }
 
 const outlineGapM = ({ outline: a }, { outline: b }) => (meanGapM(a, b) + meanGapM(b, a)) / 2;

@@ -19,7 +19,7 @@ export function* measureRouteJob(activity, geometry) {
 }
 
 /**
- * @param {import('../geo/distance.js').LinePoint[]} line
+ * @param {import('../geo/coordinates.js').LinePoint[]} line
  * @returns {{distanceM: number, ascentM: number, descentM: number}}
  */
 export function measureLine(line) {

@@ -1,8 +1,9 @@
 import { estimateTimeS } from '../activities.js';
 import { createLineMeter } from '../figures/lineMeter.js';
-import { bearingDeg, haversineM } from '../geo/distance.js';
+import { bearingDeg, pointGapM } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
+import { clamp } from '../numbers.js';
 import { ONE_TURN_M, stepsFromShape, turnAt } from './stepsFromShape.js';
 
 /**
@@ -45,7 +46,7 @@ function* measureThinned(geometry) {
     for (let i = start; i < end; i++) {
       const point = geometry[i];
       meter.add(point[0], point[1], point[2]);
-      const isCrowded = kept && haversineM(kept[0], kept[1], point[0], point[1]) < MIN_SPACING_M;
+      const isCrowded = kept && pointGapM(kept, point) < MIN_SPACING_M;
       if (isCrowded && i < geometry.length - 1) continue;
       const { distanceM, ascentM } = meter.read();
       kept = point;
@@ -130,7 +131,7 @@ export const stepIndexAfter = ({ steps }, atM) =>
 function valueAt({ distances }, atM, valueOf) {
   const from = firstWhere(distances.length - 2, (i) => distances[i + 1] > atM);
   const share = (atM - distances[from]) / (distances[from + 1] - distances[from]) || 0;
-  return valueOf(from) + (valueOf(from + 1) - valueOf(from)) * Math.min(Math.max(share, 0), 1);
+  return valueOf(from) + (valueOf(from + 1) - valueOf(from)) * clamp(share, 0, 1);
 }
 
 export const placeAlong = (course, atM) => ({

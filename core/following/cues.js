@@ -1,3 +1,4 @@
+import { clamp } from '../numbers.js';
 import { stepIndexAfter } from './course.js';
 import { atTurnWithinM } from './doubt.js';
 
@@ -30,7 +31,7 @@ function cueTurn(course, { atM, speedMs, fix }, called, fixEveryS) {
   const { type, atM: stepM } = course.steps[index];
   const inM = stepM - atM;
   if (atM < course.steps[index - 1]?.atM) return null;
-  const leadS = Math.min(Math.max(fixEveryS, TURN_LEAD_S.least), TURN_LEAD_S.most);
+  const leadS = clamp(fixEveryS, TURN_LEAD_S.least, TURN_LEAD_S.most);
   if (inM <= Math.max(leadS * speedMs, atTurnWithinM(fix)) && type !== 'arrive') {
     return { event: turnEvent(course, index, speedMs, 0), turn: index, early: index };
   }

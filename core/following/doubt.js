@@ -1,4 +1,5 @@
 import { placeGapM } from '../geo/distance.js';
+import { clamp } from '../numbers.js';
 
 /** What a fix is taken to be worth if it doesn't say, as in a replayed file. */
 const UNKNOWN_ACCURACY_M = 13;
@@ -12,10 +13,10 @@ export const OFF_ROUTE_M = 40;
 const accuracyOf = (fix) => fix.accuracyM ?? UNKNOWN_ACCURACY_M;
 
 /** This far to either side of a turn, the user may in truth be at it. */
-export const atTurnWithinM = (fix) => Math.min(Math.max(2.8 * accuracyOf(fix), 20), 45);
+export const atTurnWithinM = (fix) => clamp(2.8 * accuracyOf(fix), 20, 45);
 
 /** The same for the two ends. It is tighter, since arriving can't be taken back. */
-export const atEndWithinM = (fix) => Math.min(Math.max(2 * accuracyOf(fix), 20), OFF_ROUTE_M);
+export const atEndWithinM = (fix) => clamp(2 * accuracyOf(fix), 20, OFF_ROUTE_M);
 
 /**
  * Averages the scatter out of vague fixes, at the price of trailing them by a few metres. A sharp

@@ -1,3 +1,5 @@
+import { placeToPoint } from '../geo/coordinates.js';
+import { sumBy } from '../numbers.js';
 import { bearingAlongDeg, leftFrom, placeAlong, stepIndexAfter } from './course.js';
 import { isWrongWay } from './direction.js';
 import { isBeforeStart } from './ends.js';
@@ -31,7 +33,7 @@ const TURN_LINE_OFFSETS_M = [-30, -20, -10, -5, 0, 5, 10, 20, 30];
 
 function lineThrough(course, step) {
   const places = TURN_LINE_OFFSETS_M.map((offsetM) => placeAlong(course, step.atM + offsetM));
-  return places.map(({ lon, lat }) => [lon, lat]);
+  return places.map(placeToPoint);
 }
 
 function hazardToShow(ahead, { activity }, { atM, speedMs }) {
@@ -53,7 +55,7 @@ export function outlookOf(course, progress) {
   const stepIndex = stepIndexAfter(course, atM);
   const [next, after] = [course.steps[stepIndex], course.steps[stepIndex + 1]];
   const hazards = course.hazards.filter((hazard) => hazard.atM + hazard.lengthM >= atM);
-  const delayS = hazards.reduce((sum, hazard) => sum + delayLeftS(hazard, atM), 0);
+  const delayS = sumBy(hazards, (hazard) => delayLeftS(hazard, atM));
   const left = leftFrom(course, atM);
   return {
     place: fix && { lat: fix.lat, lon: fix.lon },

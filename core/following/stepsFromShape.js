@@ -1,4 +1,4 @@
-import { bearingDeg, haversineM } from '../geo/distance.js';
+import { bearingDeg, pointGapM } from '../geo/distance.js';
 import { simplifyLine } from '../geo/simplify.js';
 import { inBatches } from '../jobs/runInSlices.js';
 import { turnType } from '../routing/plan/judgeTurn.js';
@@ -18,7 +18,6 @@ const U_TURN_DEG = 168;
 const SERIES = { hairpinsWithinM: 400, bendsWithinM: 70, leastCount: 3 };
 const POINTS_PER_BATCH = 500;
 
-const gapM = (a, b) => haversineM(a[0], a[1], b[0], b[1]);
 const directionDeg = (a, b) => bearingDeg(a[0], a[1], b[0], b[1]);
 const isHairpin = ({ deg }) => Math.abs(deg) >= HAIRPIN_DEG;
 
@@ -29,7 +28,7 @@ function armEnd(line, index, direction) {
   let end = index;
   while (line[end + direction] && Math.abs(end - index) < MAX_ARM_POINTS) {
     end += direction;
-    if (gapM(line[index], line[end]) >= ARM_M) return line[end];
+    if (pointGapM(line[index], line[end]) >= ARM_M) return line[end];
   }
   return null;
 }
@@ -47,7 +46,8 @@ function* findCorners(line) {
     let index = start;
     for (const point of simplifyLine(line.slice(start, end + 1), WOBBLE_M).slice(1)) {
       index = line.indexOf(point, index + 1);
-      const isSameTurn = corners.length > 0 && gapM(line[corners.at(-1).first], point) < ONE_TURN_M;
+      const isSameTurn =
+        corners.length > 0 && pointGapM(line[corners.at(-1).first], point) < ONE_TURN_M;
       const first = isSameTurn ? corners.pop().first : index;
       corners.push({ first, last: index, deg: turnDeg(line, first, index) });
     }
@@ -57,7 +57,7 @@ function* findCorners(line) {
 
 function typeOfTurn(line, { first, last, deg }) {
   if (Math.abs(deg) < U_TURN_DEG) return turnType(deg);
-  if (gapM(line[first], line[last]) < WOBBLE_M) return 'uTurn';
+  if (pointGapM(line[first], line[last]) < WOBBLE_M) return 'uTurn';
   return turnDeg(line, first, first) < 0 ? 'sharpLeft' : 'sharpRight';
 }
 

@@ -1,4 +1,5 @@
 import { TOWARDS } from '../routing/routeAnswer.js';
+import { METRES_PER_FOOT, METRES_PER_MILE } from '../units.js';
 
 const INSTRUCTIONS = {
   straight: 'Go straight on',
@@ -35,7 +36,7 @@ const COMPASS = 'north north-east east south-east south south-west west north-we
 
 const SPOKEN_UNITS = {
   metric: { short: 'metres', shortM: 1, long: 'kilometre', longM: 1000 },
-  imperial: { short: 'feet', shortM: 0.3048, long: 'mile', longM: 1609.344 },
+  imperial: { short: 'feet', shortM: METRES_PER_FOOT, long: 'mile', longM: METRES_PER_MILE },
 };
 
 /** A hazard nearer than this is here, and one shorter than this is a spot. */

@@ -1,11 +1,3 @@
-/**
- * Two coordinate shapes exist in Tarnway.
- *
- * @typedef {{lat: number, lon: number}} Place A single place, in degrees.
- * @typedef {[number, number, (number | null)?]} LinePoint `[lon, lat, ele]`; `ele` is metres above
- *   sea level, and is missing or null where it is unknown.
- */
-
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
@@ -22,6 +14,11 @@ export function haversineM(lonA, latA, lonB, latB) {
 /** @type {(a: Place, b: Place) => number} */
 export function placeGapM(a, b) {
   return haversineM(a.lon, a.lat, b.lon, b.lat);
+}
+
+/** @type {(a: LinePoint, b: LinePoint) => number} */
+export function pointGapM(a, b) {
+  return haversineM(a[0], a[1], b[0], b[1]);
 }
 
 /** The distance from the start of a line to each of its points. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers.js';
 import { simplifyLine, thinLine } from './simplify.js';
 
 const MAX_SKETCH_POINTS = 10_000;
@@ -9,7 +10,7 @@ const POINTS_PER_BATCH = 1000;
  * each line, and makes up no point.
  */
 export function* sketchLines(lines) {
-  const count = lines.reduce((sum, line) => sum + line.length, 0);
+  const count = sumBy(lines, (line) => line.length);
   const sketches = [];
   let doneCount = 0;
   for (const line of lines) {

@@ -1,8 +1,8 @@
 // Reads the flat EXIF tags that a phone's image picker gives.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units.js';
 
-const DAY_MS = 24 * 60 * 60_000;
-const QUARTER_HOUR_MS = 15 * 60_000;
-const WIDEST_ZONE_MS = 14 * 60 * 60_000;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const WIDEST_ZONE_MS = 14 * HOUR_MS;
 
 /** Android gives signed degrees and iOS unsigned ones. Both name the hemisphere beside them. */
 function signedDegrees(degrees, hemisphere) {

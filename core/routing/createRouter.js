@@ -1,4 +1,5 @@
 import { bboxRing } from '../geo/bbox.js';
+import { placeToPoint } from '../geo/coordinates.js';
 import { polygonsContain } from '../geo/polygon.js';
 import { createSearch } from './hierarchy/createSearch.js';
 import { describeRoute } from './plan/describeRoute.js';
@@ -77,7 +78,7 @@ export function createRouter({ graph, network, terrain, outline = [[bboxRing(gra
 
     /** A straight leg runs through its own waypoints, and joins up with the ways beside them. */
     function drawStraight(i) {
-      const corners = waypoints.slice(i, i + 2).map(({ lon, lat }) => [lon, lat]);
+      const corners = waypoints.slice(i, i + 2).map(placeToPoint);
       if (solved[i + 1]?.start) corners.push(solved[i + 1].start);
       for (const corner of corners) extendStraight(geometry, corner, terrain.heightAt);
       return [];

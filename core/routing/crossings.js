@@ -1,4 +1,4 @@
-import { haversineM } from '../geo/distance.js';
+import { pointGapM } from '../geo/distance.js';
 import { polygonsContain } from '../geo/polygon.js';
 
 /**
@@ -36,7 +36,7 @@ const OUTLINE_SLACK_M = 1;
 
 /** Whether the straight line from `a` to `b` lies within a polygon. It may end on the outline. */
 export function staysInside(polygon, a, b) {
-  const slack = OUTLINE_SLACK_M / haversineM(a[0], a[1], b[0], b[1]);
+  const slack = OUTLINE_SLACK_M / pointGapM(a, b);
   const isBetweenEnds = (share) => share > slack && share < 1 - slack;
   if (polygon.some((ring) => crossingShares(a, b, ring).some(isBetweenEnds))) return false;
   const [lon, lat] = pointBetween(a, b, 0.5);

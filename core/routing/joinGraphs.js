@@ -1,4 +1,5 @@
 import { bboxOfLine } from '../geo/bbox.js';
+import { sumBy } from '../numbers.js';
 import { forEachIndex } from './forEachIndex.js';
 import { edgeOf, forwardLane, NUMBERED } from './graph.js';
 import { groupByKey } from './groupByKey.js';
@@ -8,7 +9,7 @@ function* interleave(lists) {
   const places = lists.map(({ length }) => new Uint32Array(length));
   const taken = lists.map(() => 0);
   const nextOf = (list) => lists[list][taken[list]] ?? Infinity;
-  const total = lists.reduce((sum, { length }) => sum + length, 0);
+  const total = sumBy(lists, ({ length }) => length);
   let [count, last] = [0, -1];
   yield* forEachIndex(total, () => {
     let least = 0;

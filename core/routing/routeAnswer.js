@@ -3,7 +3,7 @@
  * from the start.
  *
  * @typedef {object} RouteAnswer
- * @property {import('../geo/distance.js').LinePoint[]} geometry One continuous line.
+ * @property {import('../geo/coordinates.js').LinePoint[]} geometry One continuous line.
  * @property {number} distanceM
  * @property {number} ascentM
  * @property {number} descentM

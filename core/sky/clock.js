@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '../units.js';
+
 /**
  * The time on the wall in one zone. A date is text such as `2027-03-28`, and an instant is
  * milliseconds since 1970.
@@ -14,9 +16,7 @@
  * @typedef {[number, number]} Span From one instant to a later one.
  */
 
-export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 24 * 60;
-const DAY_MS = DAY_MINUTES * MINUTE_MS;
 const WEEK_MS = 7 * DAY_MS;
 
 /** Hermes accepts only the names that the phone lists, and many phones list these older ones. */

@@ -1,5 +1,6 @@
 import { getMoonPosition, getPosition } from 'suncalc';
-import { MINUTE_MS } from './clock.js';
+import { sumBy } from '../numbers.js';
+import { MINUTE_MS } from '../units.js';
 
 /**
  * @typedef {'sun' | 'moon'} Body
@@ -53,4 +54,4 @@ export function spansAbove(path, altitudeAt) {
   return spans;
 }
 
-export const secondsIn = (spans) => spans.reduce((sum, [from, to]) => sum + (to - from) / 1000, 0);
+export const secondsIn = (spans) => sumBy(spans, ([from, to]) => (to - from) / 1000);

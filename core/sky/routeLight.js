@@ -1,6 +1,7 @@
 import { estimateTimeS } from '../activities.js';
 import { distancesAlong } from '../geo/distance.js';
-import { DAY_MINUTES, MINUTE_MS } from './clock.js';
+import { MINUTE_MS } from '../units.js';
+import { DAY_MINUTES } from './clock.js';
 import { DARK_BELOW_DEG, skyPointOf } from './paths.js';
 
 /**

@@ -1,4 +1,5 @@
 import { measureRouteJob } from '../figures/routeFigures.js';
+import { pointToPlace } from '../geo/coordinates.js';
 import { asStage, finishJob } from '../jobs/runInSlices.js';
 import { asLinePoint, visitPoints } from './trackPoints.js';
 
@@ -24,6 +25,6 @@ export function* trackAsRoute(activity, segments) {
   const joining = visitPoints(segments, (point) => geometry.push(asLinePoint(point)));
   yield* asStage(joining, 0, 0.2);
   const figures = yield* asStage(measureRouteJob(activity, geometry), 0.2, 1);
-  const waypoints = [geometry[0], geometry.at(-1)].map(([lon, lat]) => ({ lat, lon }));
+  const waypoints = [geometry[0], geometry.at(-1)].map(pointToPlace);
   return { activity, waypoints, geometry, ...figures };
 }

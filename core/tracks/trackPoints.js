@@ -1,3 +1,5 @@
+import { sumBy } from '../numbers.js';
+
 /**
  * A track's points are `TrackPoint[][]`: a segment for each stretch between pauses. What is not
  * known about a point is absent.
@@ -14,7 +16,7 @@
 const POINTS_PER_BATCH = 250;
 
 export function countPoints(segments) {
-  return segments.reduce((sum, segment) => sum + segment.length, 0);
+  return sumBy(segments, (segment) => segment.length);
 }
 
 /**
@@ -34,5 +36,5 @@ export function* visitPoints(segments, visit, batchSize = POINTS_PER_BATCH) {
   }
 }
 
-/** @type {(point: TrackPoint) => import('../geo/distance.js').LinePoint} */
+/** @type {(point: TrackPoint) => import('../geo/coordinates.js').LinePoint} */
 export const asLinePoint = (point) => [point.lon, point.lat, point.ele ?? null];

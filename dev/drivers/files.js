@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { openDB } from 'idb';
 import { devices } from '../devices';
 
@@ -46,7 +47,7 @@ export const files = {
 
   async sizeOf(folder) {
     const chunks = await (await opening).getAll(CHUNKS, chunksIn(folder));
-    return chunks.reduce((sum, chunk) => sum + chunk.text.length, 0);
+    return sumBy(chunks, (chunk) => chunk.text.length);
   },
 
   removeFolder: (folder) => change((store) => store.delete(chunksIn(folder))),

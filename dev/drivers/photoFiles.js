@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { openDB } from 'idb';
 import { devices } from '../devices';
 
@@ -23,6 +24,6 @@ export const photoFiles = {
   readBytes: async (name) => new Uint8Array(await (await read(name)).arrayBuffer()),
   writeBytes: write,
   list: async () => (await opening).getAllKeys(BLOBS),
-  size: async () => (await (await opening).getAll(BLOBS)).reduce((sum, { size }) => sum + size, 0),
+  size: async () => sumBy(await (await opening).getAll(BLOBS), ({ size }) => size),
   remove: async (name) => (await opening).delete(BLOBS, name),
 };

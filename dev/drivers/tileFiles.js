@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { openDB } from 'idb';
 
 const SCHEME = 'tile-file:';
@@ -13,7 +14,7 @@ export const readTileFile = async (uri) => (await read(uri.slice(SCHEME.length))
 
 export async function sizeOfFolder(folder) {
   const files = await (await opening).getAll(FILES, under(folder));
-  return files.reduce((sum, { content }) => sum + content.length, 0);
+  return sumBy(files, ({ content }) => content.length);
 }
 
 /** @type {import('../../drivers/binaryFiles').BinaryFilesDriver} */

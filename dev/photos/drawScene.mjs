@@ -1,4 +1,5 @@
 // Mountain scenes that stand in for photographs. They are drawn on a canvas of 800 × 600.
+import { sumBy } from '@tarnway/core/numbers';
 import { randomLcg } from 'd3-random';
 import sharp from 'sharp';
 import { createNoise2D } from 'simplex-noise';
@@ -41,7 +42,7 @@ const SUBJECTS = {
 
 function ridge(noise, color, depth) {
   const heightAt = (x) =>
-    [1, 2.3, 5, 13].reduce((sum, wave) => sum + noise((x * wave) / 420, depth * 9) / wave, 0);
+    sumBy([1, 2.3, 5, 13], (wave) => noise((x * wave) / 420, depth * 9) / wave);
   const points = Array.from(
     { length: 101 },
     (_, step) => `${step * 8} ${235 + depth * 80 + heightAt(step * 8) * (62 - depth * 18)}`,

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { DAY_MS } from '@tarnway/core/units';
 import { openPhotoStore } from '@tarnway/server/photos/openPhotoStore';
 import { redrawImage } from '@tarnway/server/photos/redrawImage';
 import { at } from '../valley/frame.mjs';
 import { drawScene } from './drawScene.mjs';
 
 const FOLDER = fileURLToPath(new URL('../.cache/photos', import.meta.url));
-const DAY_MS = 24 * 60 * 60_000;
 
 const CATEGORY_OF = {
   lake: 'viewpoint',

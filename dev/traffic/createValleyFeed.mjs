@@ -4,6 +4,7 @@ import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { createRouter } from '@tarnway/core/routing/createRouter';
 import { chooseNetwork } from '@tarnway/core/routing/network/choices';
 import { prepareNetwork } from '@tarnway/core/routing/network/prepareNetwork';
+import { HOUR_MS } from '@tarnway/core/units';
 import { readGraph } from '@tarnway/server/routing/storedGraph';
 import { reportsOf } from '@tarnway/server/traffic/report';
 import { VALLEY } from '../valley/gazetteer.mjs';
@@ -12,7 +13,6 @@ import { VALLEY_INCIDENTS } from './valleyIncidents.mjs';
 const ABOUT = { code: 'DE', name: 'the practice valley', roads: 'made-up roads' };
 const SOURCE = 'Made up for practice';
 const COVERED_AROUND_M = 20_000;
-const HOUR_MS = 3_600_000;
 
 function layOnRoads({ db, terrain }) {
   const graph = readGraph(db);

@@ -1,6 +1,7 @@
 import { contours } from 'd3-contour';
 import { nearestFraction } from '@tarnway/core/geo/segment';
-import { clamp, mix, segmentsOf } from './plane.mjs';
+import { clamp } from '@tarnway/core/numbers';
+import { mix, segmentsOf } from './plane.mjs';
 
 /** A square of numbers over the plane, centred on the valley's middle, south row first. */
 export class Grid {

@@ -3,14 +3,13 @@
 import { bboxesOverlap, bboxOfLine } from '@tarnway/core/geo/bbox';
 import { nearestFraction } from '@tarnway/core/geo/segment';
 import { simplifiedIndexes } from '@tarnway/core/geo/simplify';
+import { clamp, sumBy } from '@tarnway/core/numbers';
 
 export const QUARTER_TURN = Math.PI / 2;
 
 const SAME_POINT_M = 0.5;
 
 export const mix = (a, b, share) => a + (b - a) * share;
-
-export const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /** Eases from 0 at `from` to 1 at `to`. */
 export function ramp(value, from, to) {
@@ -33,7 +32,7 @@ export function advance(point, heading, metres) {
 
 export const segmentsOf = (line) => line.slice(1).map((end, i) => [line[i], end]);
 
-export const lengthOf = (line) => segmentsOf(line).reduce((sum, [a, b]) => sum + gap(a, b), 0);
+export const lengthOf = (line) => sumBy(segmentsOf(line), ([a, b]) => gap(a, b));
 
 export function areaOf(ring) {
   const twice = segmentsOf(ring).reduce((sum, [a, b]) => sum + a[0] * b[1] - b[0] * a[1], 0);

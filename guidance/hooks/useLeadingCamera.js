@@ -1,4 +1,5 @@
 import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { useEffect, useState } from 'react';
 import { size } from '../../ui/theme';
 import { cameraAhead } from '../camera';
@@ -16,7 +17,7 @@ export default function useLeadingCamera(mapRef, outlook) {
     const { place, wayBack } = outlook;
     if (!isLeading || !place) return;
     if (wayBack) {
-      const ends = [place, wayBack.place].map(({ lon, lat }) => [lon, lat]);
+      const ends = [place, wayBack.place].map(placeToPoint);
       mapRef.current.fit(bboxOfLine(ends), CLEAR_OF_BUTTONS);
     } else {
       mapRef.current.move(cameraAhead(outlook, AHEAD_POINTS), GLIDE_MS);

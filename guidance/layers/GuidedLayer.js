@@ -1,3 +1,4 @@
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { memo } from 'react';
 import LineLayer from '../../map/layers/LineLayer';
 import SavedRouteLayer from '../../map/layers/SavedRouteLayer';
@@ -10,7 +11,7 @@ const SteadyRouteLayer = memo(SavedRouteLayer);
 export default function GuidedLayer({ route, outlook: { place, wayBack, turnLine } }) {
   const look = wayBack
     ? {
-        line: [place, wayBack.place].map(({ lon, lat }) => [lon, lat]),
+        line: [place, wayBack.place].map(placeToPoint),
         color: ink.unrouted,
         width: 4,
         isDashed: true,

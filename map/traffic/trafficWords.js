@@ -1,4 +1,5 @@
-import { DAY_MINUTES, MINUTE_MS } from '@tarnway/core/sky/clock';
+import { DAY_MINUTES } from '@tarnway/core/sky/clock';
+import { MINUTE_MS } from '@tarnway/core/units';
 import { countText, durationText, listText } from '../../ui/quantities';
 
 const namesOf = (countries) => listText(countries.map(({ name }) => name));

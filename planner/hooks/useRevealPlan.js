@@ -1,4 +1,5 @@
 import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { useEffect, useRef } from 'react';
 import { size, space } from '../../ui/theme';
 
@@ -9,7 +10,7 @@ export default function useRevealPlan(mapRef, { waypoints }, { route, isRouting 
   const isDue = useRef(true);
   useEffect(() => {
     if (!isDue.current || isRouting) return;
-    const points = [...waypoints.map(({ lon, lat }) => [lon, lat]), ...(route?.geometry ?? [])];
+    const points = [...waypoints.map(placeToPoint), ...(route?.geometry ?? [])];
     if (points.length === 1) mapRef.current.move({ center: waypoints[0] });
     if (points.length > 1) mapRef.current.fit(bboxOfLine(points), CLEAR_OF_BUTTONS);
     isDue.current = waypoints.length > 1 && !route;

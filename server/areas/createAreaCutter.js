@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
@@ -17,7 +18,7 @@ const NAMING_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'peak', 'lake
  */
 
 const bytesOf = ({ files }) =>
-  Object.values(files).reduce((sum, { content }) => sum + content.buffer.byteLength, 0);
+  sumBy(Object.values(files), ({ content }) => content.buffer.byteLength);
 
 /**
  * Cuts areas out of the region, one at a time, and keeps the latest for their downloads. The same

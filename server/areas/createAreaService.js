@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { sumBy } from '@tarnway/core/numbers';
 import { Router } from 'express';
 import pLimit from 'p-limit';
 import { AREA_FORMAT, encodePack, PIECE_BYTES } from '@tarnway/core/areas/areaFiles';
@@ -46,7 +47,7 @@ export function createAreaService({ region, graph, tiles }) {
     const sample = sampleTiles(all, region.info.outline);
     const estimates = layers.map(async (layer) => {
       const pngs = await drawAll(layer, sample, response);
-      const sampleBytes = pngs.reduce((sum, png) => sum + png.length, 0);
+      const sampleBytes = sumBy(pngs, (png) => png.length);
       return [layer, Math.round((sampleBytes * all.length) / sample.length)];
     });
     return Object.fromEntries(await Promise.all(estimates));

@@ -1,6 +1,6 @@
 import { PLACE_KINDS } from '@tarnway/core/places/kinds';
+import { METRES_PER_FOOT } from '@tarnway/core/units';
 
-const METRES_PER_FOOT = 0.3048;
 const HEIGHT_TAG = /^(-?\d+(?:\.\d+)?)\s*(?:(ft|feet|')|m.*)?$/;
 const HEIGHT_RANGE_M = { least: -500, most: 9000 };
 

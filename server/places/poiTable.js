@@ -6,7 +6,7 @@ const CATEGORIES = Object.keys(POI_CATEGORIES);
 const toUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
 const bitOf = (category) => 1 << CATEGORIES.indexOf(category);
 
-export const byRank = (a, b) => b.rank - a.rank;
+const byRank = (a, b) => b.rank - a.rank;
 
 /**
  * Points are numbered from the most important one, and the category is the R*Tree's third axis, so

@@ -1,3 +1,4 @@
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { Router } from 'express';
 import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
@@ -62,7 +63,7 @@ export function createRoutingService({ region }) {
 
   async function answerAsJson({ waypoints, ...wishes }) {
     const { network, plan } = await plannerFor(chooseNetwork(wishes));
-    const isQuick = lineLengthM(waypoints.map(({ lon, lat }) => [lon, lat])) <= QUICK_ROUTE_M;
+    const isQuick = lineLengthM(waypoints.map(placeToPoint)) <= QUICK_ROUTE_M;
     return isQuick ? routeJson(plan(waypoints)) : inWorker('planAsJson', { network, waypoints });
   }
 

@@ -1,4 +1,5 @@
 import { bboxCenter, bboxOfLine } from '@tarnway/core/geo/bbox';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { groupPieces } from './groupPieces.js';
 
@@ -17,7 +18,7 @@ const LARGER_THAN_TOWNS = new Set(['region', 'municipality']);
 
 /** Of the most important pieces: the largest shape, or else the one nearest to the middle. */
 function mainPiece(pieces) {
-  const middle = bboxCenter(bboxOfLine(pieces.map(({ lat, lon }) => [lon, lat])));
+  const middle = bboxCenter(bboxOfLine(pieces.map(placeToPoint)));
   const areaM2 = ({ shape }) => shape?.areaM2 ?? 0;
   const lead = (a, b) =>
     a.rank - b.rank || areaM2(a) - areaM2(b) || placeGapM(b, middle) - placeGapM(a, middle);

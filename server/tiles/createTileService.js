@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { clamp } from '@tarnway/core/numbers';
 import { Piscina } from 'piscina';
 import { createTileRouter } from './createTileRouter.js';
 import { STYLES } from './styles/styles.js';
@@ -21,7 +22,7 @@ const MOST_WAITING = 256;
  */
 export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
   // One core is left to the thread that answers requests.
-  const threads = Math.min(Math.max(availableParallelism() - 1, FEWEST_THREADS), MOST_THREADS);
+  const threads = clamp(availableParallelism() - 1, FEWEST_THREADS, MOST_THREADS);
   // All threads start now and stay: one that started later could open a newer import's file.
   const pool = new Piscina({
     filename: new URL('./tileWorker.js', import.meta.url).href,

@@ -1,5 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
+import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { ringContains } from '@tarnway/core/geo/polygon';
 import { COUNTRIES } from './countries.js';
 
@@ -49,7 +50,7 @@ export function coverageOfBox(feeds, bbox) {
 }
 
 export function coverageOfLine(feeds, line) {
-  const places = line.map(([lon, lat]) => ({ lat, lon }));
+  const places = line.map(pointToPlace);
   const isPassed = (feed) => places.some(feed.covers);
   return summarise(feeds.filter(isPassed), places);
 }

@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '@tarnway/core/units';
 import pLimit from 'p-limit';
 import { COUNTRIES } from './countries.js';
 import { isCoveredBy } from './coverage.js';
 import { fetchDocument, LIMITS } from './fetchDocument.js';
 import { listParts } from './listParts.js';
 
-const MINUTE_MS = 60_000;
 const STALE_UNREAD_MS = 15 * MINUTE_MS;
 /** A feed may go on answering with a publication that is no longer renewed. */
 const STALE_UNRENEWED_MS = 120 * MINUTE_MS;

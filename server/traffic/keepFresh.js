@@ -1,4 +1,6 @@
-const LONGEST_WAIT_MS = 15 * 60_000;
+import { MINUTE_MS } from '@tarnway/core/units';
+
+const LONGEST_WAIT_MS = 15 * MINUTE_MS;
 
 /** Reads a feed now and then again and again, ever less often while it fails. Returns how to stop. */
 export function keepFresh(feed, { everyMs, logger }) {

@@ -1,3 +1,4 @@
+import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { z } from 'zod';
 import { bboxOfLine, isOnEarth } from '@tarnway/core/geo/bbox';
 import { haversineM, lineLengthM } from '@tarnway/core/geo/distance';
@@ -49,7 +50,6 @@ const facts = z.object({
 });
 
 const toMetre = (point) => [0, 1].map((axis) => Math.round(point[axis] * 1e5) / 1e5);
-const placeOf = ([lon, lat]) => ({ lat, lon });
 const isoTime = (ms) => (Number.isFinite(ms) ? new Date(ms).toISOString() : undefined);
 
 function joinTouching(lines) {
@@ -66,7 +66,7 @@ function extentOf(line, { headingDeg }) {
   const lengthM = lineLengthM(line);
   if (lengthM < SAME_SPOT_M) return { headingDeg };
   const isSketchy = line.length <= SKETCHY.points && lengthM > SKETCHY.spacingM * (line.length - 1);
-  if (isSketchy) return { end: placeOf(line.at(-1)) };
+  if (isSketchy) return { end: pointToPlace(line.at(-1)) };
   return { line: simplifyLine(line, LINE.toleranceM, LINE.maxPoints) };
 }
 
@@ -91,7 +91,7 @@ export function reportsOf(notice, { code, source }) {
     const extent = extentOf(line, notice);
     const partId = index === 0 ? `${code}/${id}` : `${code}/${id}/${index + 1}`;
     return {
-      incident: { id: partId, country: code, ...told, ...placeOf(line[0]), ...extent, source },
+      incident: { id: partId, country: code, ...told, ...pointToPlace(line[0]), ...extent, source },
       periods,
       bbox: bboxOfLine(line),
       spot: [line[0], line.at(-1), extent.headingDeg].join(),

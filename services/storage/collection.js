@@ -1,4 +1,5 @@
 import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { sumBy } from '@tarnway/core/numbers';
 import { createStore } from 'zustand';
 import { putTogether } from './putTogether';
 import { keysUnder, pack, storageKey, unpack } from './storedValue';
@@ -81,8 +82,7 @@ export function createCollection({ keyValue, name, schema }) {
     storedIds: async () =>
       (await keysUnder(keyValue, name)).map((key) => key.slice(keyOf('').length)),
 
-    sizeInBytes: async () =>
-      (await readTexts()).reduce((sum, text) => sum + (text?.length ?? 0), 0),
+    sizeInBytes: async () => sumBy(await readTexts(), (text) => text?.length ?? 0),
 
     /** For `storage.wipe`, which has removed the keys. */
     async reset() {

@@ -1,4 +1,5 @@
 import { inBatches, runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { sum } from '@tarnway/core/numbers';
 import { z } from 'zod';
 import { pack, unpack } from './storedValue';
 
@@ -42,7 +43,7 @@ export async function checkPointLines([header, ...lines], isPoint, pace) {
   try {
     const { lengths } = unpack(header, headerSchema);
     if (lengths.length === 0) throw new Error('There are no points.');
-    let missing = lengths.reduce((sum, length) => sum + length, 0);
+    let missing = sum(lengths);
     for (const line of lines) {
       const points = JSON.parse(line);
       if (!points.every(isPoint)) throw new Error('A point is not valid.');

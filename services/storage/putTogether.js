@@ -1,4 +1,5 @@
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
+import { sumBy } from '@tarnway/core/numbers';
 
 /**
  * What a collection's `stage` answers: a change that is ready but for its keys.
@@ -17,7 +18,7 @@ import { createPacer } from '@tarnway/core/jobs/runInSlices';
  * @param {{signal?: AbortSignal, onProgress?: (share: number) => void}} [options]
  */
 export async function putTogether(keyValue, changes, { signal, onProgress } = {}) {
-  const itemCount = changes.reduce((sum, [, items]) => sum + items.length, 0);
+  const itemCount = sumBy(changes, ([, items]) => items.length);
   const pace = createPacer({ signal, onProgress });
   const staged = [];
   let doneCount = 0;

@@ -1,8 +1,7 @@
 import { startBackupFile } from '@tarnway/core/backup/backupFile';
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
+import { sum } from '@tarnway/core/numbers';
 import { backedUpKinds } from '../../services/dataOwners';
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /** Null for a file that can't be read: it must not keep the rest from being backed up. */
 async function linesOf(attachment, record, pace) {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
+import { sumBy } from '@tarnway/core/numbers';
 import { useServices } from '../../services/ServicesContext';
 
 const KEY = 'storageUsed';
@@ -22,7 +23,7 @@ export default function useStorageUsed() {
   const isWhole = results.every((result) => result.data);
   return {
     rows,
-    totalBytes: isWhole ? rows.reduce((sum, row) => sum + row.bytes, 0) : null,
+    totalBytes: isWhole ? sumBy(rows, (row) => row.bytes) : null,
     hasFailed: results.some((result) => result.isError),
   };
 }

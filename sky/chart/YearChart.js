@@ -1,3 +1,4 @@
+import { clamp } from '@tarnway/core/numbers';
 import { useState } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
@@ -18,7 +19,7 @@ export default function YearChart({ days, date, onPick }) {
 
   function handleTouch({ x }) {
     const index = Math.floor((x / width) * days.length);
-    onPick(days[Math.min(Math.max(index, 0), days.length - 1)].date);
+    onPick(days[clamp(index, 0, days.length - 1)].date);
   }
   const touch = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-8, 8]).onUpdate(handleTouch),

@@ -1,3 +1,4 @@
+import { clamp } from '@tarnway/core/numbers';
 import { pointsEvery, skyPointOf } from '@tarnway/core/sky/paths';
 import { COMPASS_POINTS } from '../skyWords';
 import { spotIn } from './skyFrame';
@@ -63,7 +64,7 @@ function withoutClashes(frame, captions) {
   const kept = [];
   for (const { x, ...caption } of captions) {
     if (x < 0 || x > frame.width || caption.y < CAPTION_HEIGHT / 2) continue;
-    const insideX = Math.min(Math.max(x, halfOf(caption)), frame.width - halfOf(caption));
+    const insideX = clamp(x, halfOf(caption), frame.width - halfOf(caption));
     const clashes = (other) =>
       Math.abs(other.x - insideX) < halfOf(other) + halfOf(caption) - 2 &&
       Math.abs(other.y - caption.y) < CAPTION_HEIGHT - 4;

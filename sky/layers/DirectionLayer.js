@@ -1,3 +1,4 @@
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { placeToward } from '@tarnway/core/geo/distance';
 import { Fragment } from 'react';
 import styled from 'styled-components/native';
@@ -18,7 +19,7 @@ export default function DirectionLayer({ place, sightings }) {
   function renderDirection({ body, azimuth, isShining }) {
     const { name, icon } = BODY_LOOKS[body];
     const end = placeToward(place, azimuth, DIRECTION_LENGTH_M);
-    const line = [place, end].map(({ lat, lon }) => [lon, lat]);
+    const line = [place, end].map(placeToPoint);
     const color = ink.sky.directions[body];
     return (
       <Fragment key={body}>

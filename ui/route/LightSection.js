@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@tarnway/core/sky/clock';
+import { sumBy } from '@tarnway/core/numbers';
+import { MINUTE_MS } from '@tarnway/core/units';
 import { useState } from 'react';
 import { shortDateText } from '../calendar/dateWords';
 import ColorKey from '../chart/ColorKey';
@@ -24,7 +25,7 @@ const LIGHT_NAMES = {
 function keyEntries({ runs, isFindingShade }) {
   return Object.entries(LIGHT_NAMES).flatMap(([light, name]) => {
     const own = runs.filter((run) => run.light === light);
-    const time = durationText(own.reduce((sum, run) => sum + run.durationS, 0));
+    const time = durationText(sumBy(own, (run) => run.durationS));
     const remark = light === 'daylight' && !isFindingShade ? ', shade unknown' : '';
     return own.length > 0 ? { fill: ink.lights[light], label: `${name} ${time}${remark}` } : [];
   });

@@ -1,3 +1,4 @@
+import { sumBy } from '../../numbers.js';
 import { DEFAULT_OPTIONS, OPTION_VALUES } from '../routeRequest.js';
 
 /**
@@ -18,7 +19,7 @@ export function chooseNetwork({ activity, options }) {
 /** How many switches and grades lie between a choice and its activity's defaults. */
 function stepsFromDefaults({ activity, options }) {
   const defaults = Object.entries(DEFAULT_OPTIONS[activity]);
-  return defaults.reduce((steps, [name, usual]) => steps + Math.abs(options[name] - usual), 0);
+  return sumBy(defaults, ([name, usual]) => Math.abs(options[name] - usual));
 }
 
 const withEachValue = (choices, name) =>

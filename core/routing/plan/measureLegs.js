@@ -1,19 +1,18 @@
 import { estimateTimeS } from '../../activities.js';
 import { measureLine } from '../../figures/routeFigures.js';
+import { sum, sumBy } from '../../numbers.js';
 import { hurdleAt } from '../graph.js';
 import { METRES_PER_SECOND } from '../profiles/rateWays.js';
 import { isSelfPropelled } from './listWarnings.js';
 
 const SKI_ASCENT_PER_HOUR_M = 400;
 
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
-
 /**
  * Ascent is counted on smoothed heights, so legs measured one by one miss the whole by a few
  * metres. This shares the whole out in proportion to what each leg measures alone.
  */
 function shareOut(wholeM, partsM) {
-  const partsTotalM = sum(partsM, Number);
+  const partsTotalM = sum(partsM);
   return partsM.map(
     (partM) => wholeM * (partsTotalM > 0 ? partM / partsTotalM : 1 / partsM.length),
   );
@@ -39,7 +38,7 @@ function drivenParts({ graph, profile, activity }, leg, distances) {
   return parts;
 }
 
-const timeOf = (parts) => sum(parts, ({ timeS }) => timeS);
+const timeOf = (parts) => sumBy(parts, ({ timeS }) => timeS);
 
 function timesOfDrive(parts) {
   const estTimeS = timeOf(parts);

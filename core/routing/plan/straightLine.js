@@ -1,4 +1,4 @@
-import { haversineM } from '../../geo/distance.js';
+import { pointGapM } from '../../geo/distance.js';
 import { pointBetween } from '../crossings.js';
 import { DM_PER_M, GRAPH_UNITS_PER_DEGREE, POINT_SPACING_M } from '../graph.js';
 
@@ -18,7 +18,7 @@ const roundHeight = (heightM) =>
 export function extendStraight(line, [toLon, toLat], heightAt) {
   const to = [roundDegrees(toLon), roundDegrees(toLat)];
   const from = line[line.length - 1] ?? to;
-  const lengthM = haversineM(from[0], from[1], to[0], to[1]);
+  const lengthM = pointGapM(from, to);
   if (lengthM === 0 && line.length > 0) return;
   const steps = Math.min(Math.ceil(lengthM / POINT_SPACING_M), MAX_POINTS);
   for (let step = 1; step < steps; step++) {

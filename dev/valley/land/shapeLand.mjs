@@ -1,8 +1,9 @@
 import { ringContains } from '@tarnway/core/geo/polygon';
+import { clamp } from '@tarnway/core/numbers';
 import { pointOf } from '../frame.mjs';
 import { CASTLE, HUTS, LAKE, LIFT, PEAKS, TARN, VILLAGES } from '../gazetteer.mjs';
 import { Grid } from '../Grid.mjs';
-import { clamp, mix, ramp, roundCorners, simplify } from '../plane.mjs';
+import { mix, ramp, roundCorners, simplify } from '../plane.mjs';
 import { outletsOf, traceDrainage } from './drainage.mjs';
 import { raiseMountains } from './relief.mjs';
 import { windRiver } from './river.mjs';

@@ -1,20 +1,21 @@
 // An extract leaves out what lies beyond its edge, so the outline of an area that crosses the edge
 // arrives in open pieces. These functions make up the lines that close them again.
 import { bboxRing } from '@tarnway/core/geo/bbox';
-import { haversineM, lineLengthM } from '@tarnway/core/geo/distance';
+import { lineLengthM, pointGapM } from '@tarnway/core/geo/distance';
+import { clamp, sumBy } from '@tarnway/core/numbers';
 
 /** A line was cut by the box if this many of its longest segments would have reached the edge. */
 const SEGMENTS_TO_EDGE = 4;
 
-const gapM = (a, b) => haversineM(a[0], a[1], b[0], b[1]);
-const totalLengthM = (lines) => lines.reduce((sum, line) => sum + lineLengthM(line), 0);
-const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+const totalLengthM = (lines) => sumBy(lines, lineLengthM);
 const endsOf = (lines) => lines.flatMap((line) => [line[0], line.at(-1)]);
 
 function longestSegmentM(lines) {
   let longest = 0;
   for (const line of lines) {
-    for (let i = 1; i < line.length; i++) longest = Math.max(longest, gapM(line[i - 1], line[i]));
+    for (let i = 1; i < line.length; i++) {
+      longest = Math.max(longest, pointGapM(line[i - 1], line[i]));
+    }
   }
   return longest;
 }
@@ -31,7 +32,7 @@ function exitOf(end, [west, south, east, north]) {
     { onEdge: [lon, north], around: 3 - eastward },
     { onEdge: [west, lat], around: 4 - northward },
   ]
-    .map((exit) => ({ ...exit, end, depthM: gapM([lon, lat], exit.onEdge) }))
+    .map((exit) => ({ ...exit, end, depthM: pointGapM([lon, lat], exit.onEdge) }))
     .reduce((a, b) => (b.depthM < a.depthM ? b : a));
 }
 
@@ -70,7 +71,7 @@ export function closeStraight(pieces) {
   const chords = [];
   while (ends.length > 0) {
     const from = ends.pop();
-    const to = ends.reduce((a, b) => (gapM(from, b) < gapM(from, a) ? b : a));
+    const to = ends.reduce((a, b) => (pointGapM(from, b) < pointGapM(from, a) ? b : a));
     ends.splice(ends.indexOf(to), 1);
     chords.push([from, to]);
   }

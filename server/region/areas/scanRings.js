@@ -1,3 +1,5 @@
+import { clamp } from '@tarnway/core/numbers';
+
 /** For each row of the grid, the columns at which the rings cross it. */
 function crossingsByRow(rings, rows) {
   const crossings = new Map();
@@ -24,7 +26,7 @@ function crossingsByRow(rings, rows) {
 export function scanRings(rings, { columns, rows }) {
   const runs = [];
   for (const [row, xs] of crossingsByRow(rings, rows)) {
-    const numberOf = (x) => row * columns + Math.min(Math.max(Math.ceil(x), 0), columns);
+    const numberOf = (x) => row * columns + clamp(Math.ceil(x), 0, columns);
     xs.sort((a, b) => a - b);
     for (let i = 0; i < xs.length; i += 2) runs.push([numberOf(xs[i]), numberOf(xs[i + 1])]);
   }

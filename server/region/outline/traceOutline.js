@@ -2,6 +2,7 @@
 // must not pass for a wilderness without roads, so the cut is worked out from the contents.
 import { bboxRing } from '@tarnway/core/geo/bbox';
 import { ringAreaM2 } from '@tarnway/core/geo/polygon';
+import { clamp } from '@tarnway/core/numbers';
 import { clipRing, projectLine } from '../../tiles/features/shapes.js';
 import { createSheet } from './createSheet.js';
 import {
@@ -29,7 +30,7 @@ const DECIMALS = 5;
 
 function emptyGapM(bbox) {
   const sideM = Math.sqrt(ringAreaM2(bboxRing(bbox)));
-  return Math.min(Math.max(EMPTY.share * sideM, EMPTY.leastM), EMPTY.mostM);
+  return clamp(EMPTY.share * sideM, EMPTY.leastM, EMPTY.mostM);
 }
 
 function fillsBox(sheet, marks, bbox) {

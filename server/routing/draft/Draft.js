@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
-import { haversineM, longitudeScale } from '@tarnway/core/geo/distance';
+import { longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
 import { nearestFraction } from '@tarnway/core/geo/segment';
 import { crossingShares, pointBetween } from '@tarnway/core/routing/crossings';
 import { MISSING } from '../../region/extract/indexIds.js';
@@ -17,8 +17,6 @@ export const SAME_NODE_M = 1;
 
 export const endsOf = ({ nodes }) => [nodes[0], nodes.at(-1)];
 
-export const gapM = (a, b) => haversineM(a[0], a[1], b[0], b[1]);
-
 /** The nearest point of a line of `[lon, lat]` points, and the segment that it lies on. */
 export function nearestOnLine(points, target) {
   const scale = longitudeScale(target[1]);
@@ -27,7 +25,8 @@ export function nearestOnLine(points, target) {
   for (let segment = 0; segment < points.length - 1; segment++) {
     const [a, b] = [points[segment], points[segment + 1]];
     const point = pointBetween(a, b, nearestFraction(...flat(target), ...flat(a), ...flat(b)));
-    if (gapM(point, target) < nearest.gapM) nearest = { segment, point, gapM: gapM(point, target) };
+    const gapM = pointGapM(point, target);
+    if (gapM < nearest.gapM) nearest = { segment, point, gapM };
   }
   return nearest;
 }
@@ -119,7 +118,7 @@ export class Draft {
   nodeNear(line, target) {
     const { segment, point } = nearestOnLine(this.pointsOf(line), target);
     const ends = [line.nodes[segment], line.nodes[segment + 1]];
-    const existing = ends.find((node) => gapM(this.pointOf(node), point) < SAME_NODE_M);
+    const existing = ends.find((node) => pointGapM(this.pointOf(node), point) < SAME_NODE_M);
     if (existing !== undefined) return existing;
     const node = this.addNode(point);
     line.nodes = Array.from(line.nodes).toSpliced(segment + 1, 0, node);

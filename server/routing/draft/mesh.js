@@ -1,8 +1,7 @@
 import { bboxOfLine, bboxRing } from '@tarnway/core/geo/bbox';
-import { longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
+import { longitudeScale, METRES_PER_DEGREE, pointGapM } from '@tarnway/core/geo/distance';
 import { polygonsAreaM2, polygonsContain, ringAreaM2 } from '@tarnway/core/geo/polygon';
 import { staysInside } from '@tarnway/core/routing/crossings';
-import { gapM } from './Draft.js';
 
 const MIN_SPACING_M = 25;
 const MAX_KNOTS = 400;
@@ -53,8 +52,8 @@ export function weaveMesh(draft, polygon) {
 
   const knotsNear = (point, marginM) =>
     knots
-      .filter((knot) => gapM(knot.point, point) <= spacingM + marginM)
-      .sort((a, b) => gapM(a.point, point) - gapM(b.point, point));
+      .filter((knot) => pointGapM(knot.point, point) <= spacingM + marginM)
+      .sort((a, b) => pointGapM(a.point, point) - pointGapM(b.point, point));
 
   return { strands, knotsNear };
 }

@@ -1,8 +1,8 @@
-import { distancesAlong, longitudeScale } from '@tarnway/core/geo/distance';
+import { distancesAlong, longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
 import { pointBetween } from '@tarnway/core/routing/crossings';
 import { wayLines } from '../../region/extract/wayLines.js';
 import { PORTAGE } from '../tags/waterWay.js';
-import { gapM, nearestOnLine, pointAlong } from './Draft.js';
+import { nearestOnLine, pointAlong } from './Draft.js';
 
 /** @typedef {{kind: 'weir' | 'dam' | 'waterfall', points: number[][]}} Obstacle */
 
@@ -60,12 +60,12 @@ function landingsOn(draft, line, blocked) {
 
 /** Where the carry passes the obstacle: its nearer end, or else a little to one side. */
 function bankPoint({ points }, [lon, lat], landing) {
-  const ends = [points[0], points.at(-1)].filter((end) => gapM(end, [lon, lat]) > TOUCH_M);
-  const [nearerEnd] = ends.sort((a, b) => gapM(a, [lon, lat]) - gapM(b, [lon, lat]));
+  const ends = [points[0], points.at(-1)].filter((end) => pointGapM(end, [lon, lat]) > TOUCH_M);
+  const [nearerEnd] = ends.sort((a, b) => pointGapM(a, [lon, lat]) - pointGapM(b, [lon, lat]));
   if (nearerEnd) return nearerEnd;
   const scale = longitudeScale(lat);
   const square = [lon - (landing[1] - lat) / scale, lat + (landing[0] - lon) * scale];
-  return pointBetween([lon, lat], square, BANK_M / gapM([lon, lat], landing));
+  return pointBetween([lon, lat], square, BANK_M / pointGapM([lon, lat], landing));
 }
 
 function carryAround(draft, obstacle, blocked, lines) {

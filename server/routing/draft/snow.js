@@ -1,6 +1,7 @@
+import { pointGapM } from '@tarnway/core/geo/distance';
 import { readAreas } from '../../region/areas/readAreas.js';
 import { readSnowWay } from '../tags/snowWay.js';
-import { endsOf, gapM, runsOf } from './Draft.js';
+import { endsOf, runsOf } from './Draft.js';
 import { weaveMesh } from './mesh.js';
 
 /** Lifts and pistes seldom share a node, so a skier is taken to cross this much open snow. */
@@ -96,7 +97,7 @@ function linkEnds(draft, snowLines, ends) {
     const stations = others.filter(isLift).flatMap((lift) => lift.nodes);
     const pistes = others.filter((line) => !isLift(line));
     const linked = new Set([
-      ...stations.filter((station) => gapM(draft.pointOf(station), point) <= LINK_REACH_M),
+      ...stations.filter((station) => pointGapM(draft.pointOf(station), point) <= LINK_REACH_M),
       ...nodesInReach(draft, pistes, point, LINK_REACH_M),
     ]);
     for (const node of linked) draft.addLine([end, node], SKI_LINK);

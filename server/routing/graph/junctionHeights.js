@@ -1,4 +1,5 @@
 import { lineLengthM } from '@tarnway/core/geo/distance';
+import { sum } from '@tarnway/core/numbers';
 import { edgeOf, exitsOf, isBackward, junctionAfter } from '@tarnway/core/routing/graph';
 
 /** The terrain says nothing about these. A portage is too short for it to say anything useful. */
@@ -37,7 +38,7 @@ function levelStructure(heightsM, junctions, structure) {
 
   for (const junction of junctions.filter((at) => !portals.includes(at))) {
     const weights = views.map((distances) => 1 / Math.max(distances.get(junction) ?? Infinity, 1));
-    const total = weights.reduce((sum, weight) => sum + weight, 0);
+    const total = sum(weights);
     const weighted = weights.reduce((sum, weight, i) => sum + weight * portalHeightsM[i], 0);
     if (total > 0) heightsM[junction] = weighted / total;
   }

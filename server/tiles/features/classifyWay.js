@@ -1,3 +1,4 @@
+import { clamp } from '@tarnway/core/numbers';
 import { isSet } from '../../routing/tags/values.js';
 import { classifyHighway } from './classifyHighway.js';
 import { classifyRoutes, isOutdoorRoute } from './classifyRoutes.js';
@@ -56,7 +57,7 @@ const pisteDifficultyOf = tagTable([
 function levelOf(tags) {
   if (isSet(tags.tunnel) && tags.tunnel !== 'building_passage') return -1;
   if (!isSet(tags.bridge)) return 0;
-  return Math.min(Math.max(Number.parseInt(tags.layer, 10) || 1, 1), HIGHEST_LEVEL);
+  return clamp(Number.parseInt(tags.layer, 10) || 1, 1, HIGHEST_LEVEL);
 }
 
 function plainLineOf(tags) {

@@ -1,4 +1,5 @@
 import { MAX_TILE_ZOOM } from '@tarnway/core/cartography/layers';
+import { sumBy } from '@tarnway/core/numbers';
 import { unitsPerPixel } from '../tileView.js';
 import { ZOOM_BANDS } from './feature.js';
 import { boxOfParts, clipRing, signedArea, simplified } from './shapes.js';
@@ -22,7 +23,7 @@ function cutLine([xy]) {
 
 function cutArea(rings, pixel) {
   if (rings.length === 0) return [];
-  if (rings.reduce((sum, ring) => sum + ring.length, 0) <= MOST_AREA_COORDINATES) return [rings];
+  if (sumBy(rings, (ring) => ring.length) <= MOST_AREA_COORDINATES) return [rings];
   const box = boxOfParts(rings);
   const axis = box[2] - box[0] > box[3] - box[1] ? 0 : 1;
   if (box[axis + 2] - box[axis] < SMALLEST_CUT_PX * pixel) return [rings];

@@ -1,6 +1,7 @@
 // A label shows unless it clashes with one that comes before it and shows. That rule never mentions
 // tiles, so every tile reaches the same verdict on a label, in any thread and any order, and a name
 // that crosses an edge is whole. Only the rivals that a verdict hangs on are ever looked at.
+import { clamp } from '@tarnway/core/numbers';
 import { LRUCache } from 'lru-cache';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
@@ -46,7 +47,7 @@ function overlaps(a, b) {
 export function createPlacer({ zoom, regionBox }, candidatesIn) {
   const placerNumber = placerCount++;
   const tilesAcross = 2 ** zoom;
-  const tileOf = (pixel) => Math.min(Math.max(Math.floor(pixel / TILE_PIXELS), 0), tilesAcross - 1);
+  const tileOf = (pixel) => clamp(Math.floor(pixel / TILE_PIXELS), 0, tilesAcross - 1);
   /** The tiles in use, which must stay the same objects even if `kept` lets go of them. */
   const inUse = new Map();
 

@@ -1,4 +1,5 @@
 // How a label is laid out, in world pixels.
+import { sumBy } from '@tarnway/core/numbers';
 
 /**
  * @typedef {object} Layout
@@ -60,7 +61,7 @@ export function setBlock(text, look) {
   return {
     rows,
     width: Math.max(...rows.map((row) => row.width)),
-    height: rows.reduce((sum, row) => sum + row.size * LINE_HEIGHT, 0),
+    height: sumBy(rows, (row) => row.size * LINE_HEIGHT),
   };
 }
 

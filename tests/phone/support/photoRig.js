@@ -28,7 +28,7 @@ function handTurnedClock() {
 }
 
 /** What a phone keeps across restarts. `images` holds its photo files. */
-export function photoPhone() {
+function photoPhone() {
   const images = new Map();
   const photoFiles = {
     copyIn: async (name, uri) => images.set(name, new TextEncoder().encode(uri)),

@@ -1,0 +1,13 @@
+/**
+ * Two coordinate shapes exist in Tarnway.
+ *
+ * @typedef {{lat: number, lon: number}} Place A single place, in degrees.
+ * @typedef {[number, number, (number | null)?]} LinePoint `[lon, lat, ele]`; `ele` is metres above
+ *   sea level, and is missing or null where it is unknown.
+ */
+
+/** @type {(place: Place) => LinePoint} */
+export const placeToPoint = ({ lon, lat }) => [lon, lat];
+
+/** @type {(point: LinePoint) => Place} */
+export const pointToPlace = ([lon, lat]) => ({ lat, lon });

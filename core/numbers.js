@@ -1,0 +1,5 @@
+export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+export const sumBy = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
