@@ -6,6 +6,7 @@ import {
   worldXToLon,
   worldYToLat,
 } from '@tarnway/core/geo/mercator';
+import { clamp } from '@tarnway/core/numbers';
 import { z } from 'zod';
 
 export const MIN_ZOOM = 3;
@@ -32,7 +33,7 @@ export const lastViewSchema = z.object({
  * @property {{top: number, right: number, bottom: number, left: number}} padding
  */
 
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
+export const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function clearSize({ width, height, padding }) {
   return [width - padding.left - padding.right, height - padding.top - padding.bottom];

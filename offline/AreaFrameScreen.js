@@ -4,7 +4,7 @@ import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clearBbox } from '../map/camera';
+import { clearBbox, NO_PADDING } from '../map/camera';
 import MapChrome from '../map/components/MapChrome';
 import MapStage from '../map/components/MapStage';
 import OutdoorMap from '../map/components/OutdoorMap';
@@ -20,7 +20,6 @@ import { refusalWords } from './areaWords';
 const SHEET_HEIGHT = 104;
 /** Around the frame, with room for the credits below it. */
 const MARGIN = 28;
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function wordsFor({ cells, refusal }, quantities) {
   if (refusal) return refusalWords(refusal, quantities);

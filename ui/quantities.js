@@ -1,5 +1,4 @@
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+import { METRES_PER_FOOT, METRES_PER_MILE } from '@tarnway/core/units';
 
 /** Shown in place of a figure that is not known. */
 export const UNKNOWN = '–';

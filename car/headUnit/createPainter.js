@@ -1,6 +1,6 @@
 import { worldPoint } from '@tarnway/core/places/pinGroups';
 import { shallow } from 'zustand/shallow';
-import { drawnBbox } from '../../map/camera';
+import { drawnBbox, NO_PADDING } from '../../map/camera';
 import { incidentsInView } from '../../map/traffic/incidentsInView';
 import { quantitiesIn } from '../../ui/quantities';
 import { originOf } from '../suggestions';
@@ -9,11 +9,7 @@ import { cameraPart, incidentsPart, routePart, vehiclePart } from './mapParts';
 import { controlsPart, noticePart, searchPart, tripPart } from './templateParts';
 
 /** Larger than any car's screen, of which the head unit reports only the part that is clear. */
-const WHOLE_SCREEN = {
-  width: 2400,
-  height: 1600,
-  padding: { top: 0, right: 0, bottom: 0, left: 0 },
-};
+const WHOLE_SCREEN = { width: 2400, height: 1600, padding: NO_PADDING };
 
 /** Tells cameras apart only once they are about a tile or a zoom level from each other. */
 function roughly({ center, zoom }) {

@@ -1,12 +1,11 @@
 import { wakeJobs } from '@tarnway/core/jobs/runInSlices';
+import { NO_PADDING } from '../../map/camera';
 import { placeKey } from '../../places/place';
 import { createViewpoint } from '../createViewpoint';
 import { createCarSearch } from './createCarSearch';
 import { createPainter } from './createPainter';
 import { createTestDrive } from './createTestDrive';
 import { readGeoLink } from './geoLink';
-
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** One connection to a car: a handler for each of its events, and `close`. */
 function openSession(services) {

@@ -1,4 +1,5 @@
 import { bboxRing, growBbox } from '@tarnway/core/geo/bbox';
+import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +14,7 @@ const MIDDLE = { top: 60, right: 60, bottom: 60, left: 60 };
 
 function middlePlaces(camera) {
   const corners = bboxRing(bboxAround(camera, MIDDLE));
-  return [camera.center, ...corners.map(([lon, lat]) => ({ lat, lon }))];
+  return [camera.center, ...corners.map(pointToPlace)];
 }
 
 /** Shows while the map's middle lies outside the region. `onShow(bbox)` leads back. */

@@ -1,9 +1,8 @@
+import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { ink, mapTheme } from '../../ui/theme';
 import { STACKING } from '../stacking';
 import DotLayer from './DotLayer';
 import LineLayer from './LineLayer';
-
-const placeOf = ([lon, lat]) => ({ lat, lon });
 
 /** A track's coral lines, one for each stretch between pauses, with a dot at each end. */
 export default function TrackLinesLayer({ lines }) {
@@ -15,13 +14,13 @@ export default function TrackLinesLayer({ lines }) {
       ))}
       <DotLayer
         label="End of the track"
-        place={placeOf(lines.at(-1).at(-1))}
+        place={pointToPlace(lines.at(-1).at(-1))}
         color={mapTheme.danger}
         zIndex={STACKING.waypointPin}
       />
       <DotLayer
         label="Start of the track"
-        place={placeOf(lines[0][0])}
+        place={pointToPlace(lines[0][0])}
         color={mapTheme.success}
         zIndex={STACKING.waypointPin}
       />

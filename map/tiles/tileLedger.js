@@ -1,7 +1,8 @@
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
+import { sumBy } from '@tarnway/core/numbers';
 import { createTurns } from '../../services/turns';
 
-export const MAX_CACHE_BYTES = 500_000_000;
+const MAX_CACHE_BYTES = 500_000_000;
 
 /** Holds `LAYER/z/x/y`. The number is the format's. */
 export const TILE_FOLDER = 'tiles-1';
@@ -11,7 +12,7 @@ const FOLDER_DEPTH = 3;
 const NEARLY_FULL_BYTES = 0.98 * MAX_CACHE_BYTES;
 const TRIMMED_BYTES = 0.9 * MAX_CACHE_BYTES;
 
-const bytesOf = (files) => files.reduce((sum, file) => sum + file.bytes, 0);
+const bytesOf = (files) => sumBy(files, (file) => file.bytes);
 
 /**
  * Keeps the saved tiles within their limit. The disk is the only record, since Android's map and

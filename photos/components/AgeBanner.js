@@ -1,7 +1,8 @@
+import { DAY_MS } from '@tarnway/core/units';
 import Banner from '../../ui/components/Banner';
 import { agoText } from '../photoWords';
 
-const FRESH_FOR_MS = 7 * 24 * 60 * 60_000;
+const FRESH_FOR_MS = 7 * DAY_MS;
 
 /** How old a trail condition is. An unknown age is never passed off as fresh. */
 export default function AgeBanner({ photo: { takenAt, createdAt } }) {

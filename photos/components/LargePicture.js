@@ -1,3 +1,4 @@
+import { clamp } from '@tarnway/core/numbers';
 import styled from 'styled-components/native';
 import Label from '../../ui/components/Label';
 import { radius, space } from '../../ui/theme';
@@ -12,7 +13,7 @@ export default function LargePicture({ uri, width, height, label }) {
       uri={uri}
       label={label}
       fit="contain"
-      style={{ aspectRatio: Math.min(Math.max(width / height, TALLEST), WIDEST) }}
+      style={{ aspectRatio: clamp(width / height, TALLEST, WIDEST) }}
       fallback={
         <Note variant="secondary" tone="muted" isCentered>
           The picture can’t be loaded. Check your connection.

@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { sunYearJob } from '@tarnway/core/sky/sunYear';
 import { useMemo } from 'react';
 import { shortDateText } from '../../ui/calendar/dateWords';
@@ -20,7 +21,7 @@ const KEY = [
 ];
 
 function figuresOf(days, { date, directSunS }) {
-  const hours = days.reduce((sum, day) => sum + day.directSunS, 0) / 3600;
+  const hours = sumBy(days, (day) => day.directSunS) / 3600;
   const sunless = days.filter((day) => day.directSunS === 0);
   return [
     { label: shortDateText(date), value: minutesText(directSunS) },

@@ -1,4 +1,5 @@
-import { haversineM } from '@tarnway/core/geo/distance';
+import { pointGapM } from '@tarnway/core/geo/distance';
+import { clamp, sumBy } from '@tarnway/core/numbers';
 
 const SAMPLE_COUNT = 120;
 const POINTS_PER_BATCH = 5000;
@@ -16,7 +17,7 @@ export const GRADIENT_LIMITS_PCT = [5, 12, 20, 30];
 
 /** The points that have a height, with their distance from the start. Pauses add no distance. */
 function* knownHeights(lines) {
-  const count = lines.reduce((sum, line) => sum + line.length, 0);
+  const count = sumBy(lines, (line) => line.length);
   const points = [];
   const positions = [];
   let lengthM = 0;
@@ -24,7 +25,7 @@ function* knownHeights(lines) {
   for (const line of lines) {
     let [previous] = line;
     for (const point of line) {
-      lengthM += haversineM(previous[0], previous[1], point[0], point[1]);
+      lengthM += pointGapM(previous, point);
       previous = point;
       if (point[2] != null) {
         points.push(point);
@@ -86,5 +87,5 @@ export function gradientRuns(samples) {
 
 export function sampleNearest({ samples }, atM) {
   const share = (atM - samples[0].atM) / (samples.at(-1).atM - samples[0].atM);
-  return samples[Math.round(Math.min(Math.max(share, 0), 1) * (samples.length - 1))];
+  return samples[Math.round(clamp(share, 0, 1) * (samples.length - 1))];
 }

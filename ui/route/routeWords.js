@@ -21,7 +21,7 @@ const GRADE_MEANINGS = {
   },
 };
 
-export const gradeName = ({ scale, level }) => GRADE_NAMES[scale][level];
+const gradeName = ({ scale, level }) => GRADE_NAMES[scale][level];
 
 /** Such as `T3 · Demanding mountain trail`. */
 export function gradeText({ scale, level }) {
@@ -39,7 +39,7 @@ export const UNROUTED_REASONS = {
   notInArea: 'the downloaded area holds no suitable way',
 };
 
-export const WARNING_TEXTS = {
+const WARNING_TEXTS = {
   difficult: 'Difficult ground',
   viaFerrata: 'Via ferrata: gear needed',
   ladder: 'Ladder',
