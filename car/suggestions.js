@@ -1,4 +1,4 @@
-import { worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint } from '@tarnway/core/geo/mercator';
 import { placeOfBookmark } from '../places/place';
 
 /** A moving car may show only six rows, and bookmarks must be among them. */

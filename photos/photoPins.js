@@ -1,8 +1,8 @@
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { placeToPoint } from '@tarnway/core/geo/coordinates';
-import { metresPerPoint, worldXToLon, worldYToLat } from '@tarnway/core/geo/mercator';
+import { metresPerPoint, worldPoint, worldXToLon, worldYToLat } from '@tarnway/core/geo/mercator';
 import { sumBy } from '@tarnway/core/numbers';
-import { groupPins, pinZoom, worldPoint } from '@tarnway/core/places/pinGroups';
+import { groupPins, pinZoom } from '@tarnway/core/places/pinGroups';
 
 /** Each pin is a native view that the map must take a picture of. This allows about twenty. */
 const SQUARE = 128;

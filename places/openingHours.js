@@ -7,7 +7,7 @@ const LOOK_AHEAD_MS = 366 * DAY_MS;
 const WEEKDAY_WITHIN_MS = 6 * DAY_MS;
 const FOLLOWS_SUN = /sunrise|sunset|dawn|dusk/i;
 
-/** The library reads dates in the phone's zone, so it gets one that reads like the place's clock. */
+/** opening_hours reads dates in the phone's zone, so it gets one that shows the place's time. */
 function localDateAt(place, instant) {
   const stamp = clockAt(place).stampText(instant.getTime());
   return new Date(stamp.replace(' ', 'T'));
@@ -26,7 +26,7 @@ function stateAt(hours, clock) {
   if (steps.getUnknown()) return null;
   const isOpen = steps.getState();
   const horizon = new Date(clock.getTime() + LOOK_AHEAD_MS);
-  // A step may change only the comment.
+  // A step may change nothing but the rule's comment, so go on until the state changes.
   while (steps.advance(horizon) && !steps.getUnknown()) {
     if (steps.getState() !== isOpen) return { isOpen, until: whenText(steps.getDate(), clock) };
   }

@@ -1,4 +1,5 @@
-import { groupPins, PIN_GAP, pinZoom, worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint } from '@tarnway/core/geo/mercator';
+import { groupPins, PIN_GAP, pinZoom } from '@tarnway/core/places/pinGroups';
 import { MAX_ZOOM } from '../map/camera';
 
 /** One pin in a square of this many screen points leaves the map readable. */

@@ -1,4 +1,4 @@
-import { worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint } from '@tarnway/core/geo/mercator';
 import { shallow } from 'zustand/shallow';
 import { drawnBbox, NO_PADDING } from '../../map/camera';
 import { incidentsInView } from '../../map/traffic/incidentsInView';

@@ -15,6 +15,8 @@ export function worldYToLat(y) {
   return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 
+export const worldPoint = ({ lat, lon }) => ({ x: lonToWorldX(lon), y: latToWorldY(lat) });
+
 /** How many screen points wide the world is at a zoom. */
 export const worldSize = (zoom) => 256 * 2 ** zoom;
 

@@ -1,8 +1,8 @@
 import { bboxCenter, bboxOfLine } from '../geo/bbox.js';
+import { worldPoint } from '../geo/mercator.js';
 import { ringContains } from '../geo/polygon.js';
 import { inBatches } from '../jobs/runInSlices.js';
 import { matchQuality, queryReadings, searchableText } from './nameMatch.js';
-import { worldPoint } from './pinGroups.js';
 
 /**
  * @typedef {object} BookmarkEntry A bookmark, with what drawing, sorting and searching it need.

@@ -1,5 +1,5 @@
 import { PIN_CLEARANCE } from '../cartography/symbols.js';
-import { latToWorldY, lonToWorldX, worldSize } from '../geo/mercator.js';
+import { worldPoint, worldSize } from '../geo/mercator.js';
 
 /** The width of a pin's disc, in screen points. */
 export const PIN_SIZE = 2 * PIN_CLEARANCE;
@@ -10,8 +10,6 @@ export const MARGIN_SQUARES = 3;
 
 /** The whole zoom that pins are laid out for. Phones report 15 as 14.99999. */
 export const pinZoom = ({ zoom }) => Math.floor(zoom + 0.001);
-
-export const worldPoint = ({ lat, lon }) => ({ x: lonToWorldX(lon), y: latToWorldY(lat) });
 
 /**
  * Gathers points into groups that one pin each can stand for, at the group's first point.

@@ -1,6 +1,5 @@
 import { bboxCenter, bboxContains } from '../geo/bbox.js';
-import { worldXToLon, worldYToLat } from '../geo/mercator.js';
-import { worldPoint } from './pinGroups.js';
+import { worldPoint, worldXToLon, worldYToLat } from '../geo/mercator.js';
 
 /** The most that `GET /pois` answers: the best of a box. */
 export const MAX_POIS = 500;

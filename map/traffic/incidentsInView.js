@@ -1,5 +1,6 @@
 import { bboxContains, bboxesOverlap, bboxOfLine } from '@tarnway/core/geo/bbox';
-import { groupPins, PIN_GAP, worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint } from '@tarnway/core/geo/mercator';
+import { groupPins, PIN_GAP } from '@tarnway/core/places/pinGroups';
 
 const SQUARE_SIZE = 1.5 * PIN_GAP;
 /** Each stretch is two native views. */

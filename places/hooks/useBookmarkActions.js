@@ -16,7 +16,7 @@ export default function useBookmarkActions(place, { onSaved, onDeleted }) {
   const { records } = useStore(useServices().bookmarks.store);
   const isDeleted = bookmark && !records.has(bookmark.id);
 
-  // It may also be deleted on another screen.
+  // The bookmark may also be deleted on another screen.
   useEffect(() => {
     if (isDeleted) onDeleted();
   }, [isDeleted, onDeleted]);

@@ -9,7 +9,7 @@ import { coordinateText } from '../../ui/quantities';
 import WaypointDisc from '../../ui/route/WaypointDisc';
 import { color, radius, size } from '../../ui/theme';
 
-// Screen readers can't drag.
+/** What a screen reader offers in place of dragging. */
 const SHIFTS = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },

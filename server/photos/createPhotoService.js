@@ -41,7 +41,7 @@ function createImageRouter(store) {
   });
 }
 
-function createRouter(store, { rateLimitPerMinute }) {
+function createPhotoRouter(store, { rateLimitPerMinute }) {
   const limitWrites = (options) => limitRate(Math.ceil(rateLimitPerMinute * WRITE_SHARE), options);
   // Deleting an unknown id stores a withdrawal.
   const limitMisses = limitWrites({ skipSuccessfulRequests: true });
@@ -100,7 +100,7 @@ export function createPhotoService(settings) {
   const store = openAndRecover(settings.photosDir);
   return {
     imageRouter: createImageRouter(store),
-    router: createRouter(store, settings),
+    router: createPhotoRouter(store, settings),
     close: store.close,
   };
 }

@@ -1,6 +1,6 @@
 // A spot numbers a place along the Z-order curve over the map, to about a metre. Each square of
 // each zoom's grid is then one run of spots, so one plain index serves every zoom.
-import { worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint } from '@tarnway/core/geo/mercator';
 
 const BITS = 25;
 const ACROSS = 2 ** BITS;

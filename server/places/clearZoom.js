@@ -1,5 +1,5 @@
-import { worldSize } from '@tarnway/core/geo/mercator';
-import { PIN_SIZE, worldPoint } from '@tarnway/core/places/pinGroups';
+import { worldPoint, worldSize } from '@tarnway/core/geo/mercator';
+import { PIN_SIZE } from '@tarnway/core/places/pinGroups';
 import { indexBoxes } from './boxIndex.js';
 
 /** From here on every place gets its pin, whatever it covers. */

@@ -78,7 +78,7 @@ export function createCollection({ keyValue, name, schema }) {
       return store.getState();
     },
 
-    /** Those of unreadable records too. */
+    /** The ids of all records, unreadable ones included. */
     storedIds: async () =>
       (await keysUnder(keyValue, name)).map((key) => key.slice(keyOf('').length)),
 

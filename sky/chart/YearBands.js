@@ -3,7 +3,7 @@ import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { ink } from '../../ui/theme';
 
-/** Each lies within the one before. */
+/** In drawing order: each band lies within the one before. */
 const BAND_FILLS = { light: ink.lights.twilight, up: ink.lights.shade, direct: ink.lights.sun };
 
 function YearBands({ days, width, height }) {

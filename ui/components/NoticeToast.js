@@ -17,7 +17,7 @@ const TONES = {
 const BACK_BUTTON_ROOM = space.edge + size.mapButton + space.gap;
 
 /** No notice covers Back, or the turn card. */
-function placeOf(tone, isGuiding, { top, bottom, left }) {
+function positionStyleOf(tone, isGuiding, { top, bottom, left }) {
   if (isGuiding) return { bottom: bottom + size.tabBar + space.gap, left: left + space.edge };
   return tone === 'success'
     ? { top: top + space.edge, left: left + BACK_BUTTON_ROOM }
@@ -40,7 +40,7 @@ export default function NoticeToast() {
   if (!notice) return null;
   const isFault = notice.tone === 'danger';
   return (
-    <Frame $isTouchable={isFault} style={placeOf(notice.tone, isGuiding, insets)}>
+    <Frame $isTouchable={isFault} style={positionStyleOf(notice.tone, isGuiding, insets)}>
       <Banner {...notice} icon={TONES[notice.tone].icon} style={[floating, AS_HIGH_AS_BUTTONS]}>
         {isFault && (
           <IconButton icon="close" tone="muted" label="Dismiss" onPress={notices.dismiss} />
