@@ -56,6 +56,12 @@ export function createPlanner({ storage, notices, newId }) {
       else edit({ waypoints: [waypointAt(place)], isBackwards: true });
     },
 
+    shift(index, by) {
+      const others = waypointsNow().filter((_, i) => i !== index);
+      const to = Math.max(index + by, 0);
+      arrange([...others.slice(0, to), waypointsNow()[index], ...others.slice(to)]);
+    },
+
     move: (index, { lat, lon, name }) => amend(index, { lat, lon, label: name }),
     remove: (index) => arrange(waypointsNow().filter((_, i) => i !== index)),
     reverse: () => arrange([...waypointsNow()].reverse()),

@@ -45,6 +45,16 @@ test('a straight leg stays between its two waypoints, and ends when they part', 
   expect(spelled()).toBe('CA');
 });
 
+test('a waypoint shifts by one place, and stays at either end', () => {
+  const { planner, spelled } = plan('ABC');
+  planner.shift(0, 1);
+  planner.shift(2, -1);
+  expect(spelled()).toBe('BCA');
+  planner.shift(0, -1);
+  planner.shift(2, 1);
+  expect(spelled()).toBe('BCA');
+});
+
 test('the 26th waypoint is refused with a reason', () => {
   const { notices, spelled } = plan('ABCDEFGHIJKLMNOPQRSTUVWXYZ');
   expect(spelled()).toHaveLength(25);

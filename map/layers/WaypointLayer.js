@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import WaypointDisc from '../../ui/route/WaypointDisc';
 import { ink } from '../../ui/theme';
@@ -5,7 +6,7 @@ import useMapDriver from '../hooks/useMapDriver';
 import { STACKING } from '../stacking';
 
 /** Numbered waypoints. `onPress(index)` and `onMove(index, place)` are optional. */
-export default function WaypointLayer({ waypoints, onPress, onMove }) {
+function WaypointLayer({ waypoints, onPress, onMove }) {
   const { Pin } = useMapDriver();
   return waypoints.map((waypoint, index) => (
     <Pin
@@ -25,6 +26,8 @@ export default function WaypointLayer({ waypoints, onPress, onMove }) {
     </Pin>
   ));
 }
+
+export default memo(WaypointLayer);
 
 const Target = styled.View`
   padding: 4px;

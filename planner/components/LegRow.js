@@ -1,14 +1,14 @@
 import styled from 'styled-components/native';
 import Badge from '../../ui/components/Badge';
-import IconButton from '../../ui/components/IconButton';
 import Label from '../../ui/components/Label';
 import { Row, Wrap } from '../../ui/components/layout';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { durationText } from '../../ui/quantities';
 import { color, space } from '../../ui/theme';
+import LegButtons from './LegButtons';
 
 /** The way between two waypoints. `leg` is missing while it is being found. */
-export default function LegRow({ number, leg, isStraight, onStraighten, onInsert }) {
+export default function LegRow({ index, leg, isStraight, onStraighten, onInsert }) {
   const { distance, height } = useQuantities();
   const figures = leg && [
     distance(leg.distanceM),
@@ -16,7 +16,7 @@ export default function LegRow({ number, leg, isStraight, onStraighten, onInsert
     durationText(leg.estTimeS),
   ];
   return (
-    <Frame $gap={0} testID={`leg-${number}`}>
+    <Frame $gap={0} testID={`leg-${index + 1}`}>
       <Facts $gap={space.hair}>
         <Label variant="secondary" tone="muted">
           {figures?.filter(Boolean).join(' · ')}
@@ -24,17 +24,11 @@ export default function LegRow({ number, leg, isStraight, onStraighten, onInsert
         {leg?.unrouted && <Badge tone="warning" label="Unrouted" />}
         {isStraight && <Badge label="Straight" />}
       </Facts>
-      <IconButton
-        icon={isStraight ? 'material:route' : 'material:straighten'}
-        tone="accent"
-        label={isStraight ? `Make leg ${number} follow ways` : `Make leg ${number} straight`}
-        onPress={() => onStraighten(!isStraight)}
-      />
-      <IconButton
-        icon="add-circle-outline"
-        tone="accent"
-        label={`Insert a waypoint into leg ${number}`}
-        onPress={onInsert}
+      <LegButtons
+        index={index}
+        isStraight={isStraight}
+        onStraighten={onStraighten}
+        onInsert={onInsert}
       />
     </Frame>
   );

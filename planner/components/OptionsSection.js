@@ -1,6 +1,6 @@
 import { GRADE_NAMES } from '@tarnway/core/routing/routeAnswer';
 import { DEFAULT_OPTIONS } from '@tarnway/core/routing/routeRequest';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import ChoiceChips from '../../ui/components/ChoiceChips';
 import Label from '../../ui/components/Label';
@@ -18,7 +18,7 @@ const gradeChoices = (scale) =>
   Object.entries(GRADE_NAMES[scale]).map(([level, label]) => ({ value: Number(level), label }));
 
 /** The routing choices that an activity has. */
-export default function OptionsSection({ activity, options }) {
+function OptionsSection({ activity, options }) {
   const { planner } = useServices();
   const names = Object.keys(DEFAULT_OPTIONS[activity]);
   if (names.length === 0) return null;
@@ -44,3 +44,5 @@ export default function OptionsSection({ activity, options }) {
 
   return <Section title="Options">{names.map(renderOption)}</Section>;
 }
+
+export default memo(OptionsSection);

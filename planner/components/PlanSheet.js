@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import useRouteLight from '../../services/useRouteLight';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
@@ -41,10 +41,13 @@ export default function PlanSheet(props) {
     if (isEmpty) sheet.current.collapse();
   }, [isEmpty]);
 
-  function handleInsert(index) {
-    sheet.current.collapse();
-    onInsert(index);
-  }
+  const handleInsert = useCallback(
+    (index) => {
+      sheet.current.collapse();
+      onInsert(index);
+    },
+    [onInsert],
+  );
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import Badge from '../../ui/components/Badge';
@@ -5,7 +6,6 @@ import Icon from '../../ui/components/Icon';
 import IconButton from '../../ui/components/IconButton';
 import Label from '../../ui/components/Label';
 import { Grow, Row } from '../../ui/components/layout';
-import { coordinateText } from '../../ui/quantities';
 import WaypointDisc from '../../ui/route/WaypointDisc';
 import { color, radius, size } from '../../ui/theme';
 
@@ -15,7 +15,7 @@ const SHIFTS = [
   { name: 'later', label: 'Move later' },
 ];
 
-export default function WaypointRow({ waypoint, index, isStart, isEnd, onShift, onRemove }) {
+function WaypointRow({ name, index, isStart, isEnd, onShift, onRemove }) {
   const number = index + 1;
   return (
     <Frame testID={`waypoint-${number}`} $gap={6}>
@@ -35,7 +35,7 @@ export default function WaypointRow({ waypoint, index, isStart, isEnd, onShift, 
       <WaypointDisc number={number} />
       <Grow>
         <Label variant="label" numberOfLines={1}>
-          {waypoint.label ?? coordinateText(waypoint)}
+          {name}
         </Label>
       </Grow>
       {isStart && <Badge tone="success" label="Start" />}
@@ -49,6 +49,8 @@ export default function WaypointRow({ waypoint, index, isStart, isEnd, onShift, 
     </Frame>
   );
 }
+
+export default memo(WaypointRow);
 
 const Frame = styled(Row)`
   padding: 2px 0;

@@ -3,6 +3,7 @@ import { useServices } from '../../services/ServicesContext';
 import Chip from '../../ui/components/Chip';
 import { Wrap } from '../../ui/components/layout';
 import Section from '../../ui/components/Section';
+import { coordinateText } from '../../ui/quantities';
 import { isLoop } from '../draft';
 import LegRow from './LegRow';
 import WaypointRow from './WaypointRow';
@@ -12,29 +13,24 @@ export default function WaypointSection({ draft, plan, scrollRef, onInsert }) {
   const { planner } = useServices();
   const legs = plan.isRouting ? undefined : plan.route?.legs;
 
-  function handleShift(index, by) {
-    const others = waypoints.filter((_, i) => i !== index);
-    const to = Math.max(index + by, 0);
-    planner.arrange([...others.slice(0, to), waypoints[index], ...others.slice(to)]);
-  }
-
+  // Plain values and lasting callbacks, so that an edit redraws only the rows that it changes.
   const renderItem = ({ item, index }) => (
     <>
       <WaypointRow
-        waypoint={item}
+        name={item.label ?? coordinateText(item)}
         index={index}
         isStart={index === 0 && !isBackwards}
         isEnd={index === waypoints.length - 1}
-        onShift={handleShift}
+        onShift={planner.shift}
         onRemove={planner.remove}
       />
       {index < waypoints.length - 1 && (
         <LegRow
-          number={index + 1}
+          index={index}
           leg={legs?.[index]}
           isStraight={Boolean(waypoints[index + 1].straight)}
-          onStraighten={(isStraight) => planner.setLegStraight(index, isStraight)}
-          onInsert={() => onInsert(index + 1)}
+          onStraighten={planner.setLegStraight}
+          onInsert={onInsert}
         />
       )}
     </>

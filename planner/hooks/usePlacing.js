@@ -1,7 +1,7 @@
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { indexLine } from '@tarnway/core/geo/lineIndex';
 import { metresPerPoint } from '@tarnway/core/geo/mercator';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
 /** A tap this many screen points from the line counts as a tap on it. */
@@ -24,7 +24,11 @@ export default function usePlacing(draft, plan) {
   const [declared, setDeclared] = useState(null);
   // Any edit ends an intent, since its index would no longer hold.
   const intent = declared?.waypoints === draft.waypoints ? declared : null;
-  const declare = (type) => (index) => setDeclared({ type, index, waypoints: draft.waypoints });
+  const { startMove, startInsert } = useMemo(() => {
+    const declare = (type) => (index) =>
+      setDeclared({ type, index, waypoints: planner.draft.getState().waypoints });
+    return { startMove: declare('move'), startInsert: declare('add') };
+  }, [planner]);
 
   function place(chosen) {
     if (intent?.type === 'move') planner.move(intent.index, chosen);
@@ -49,8 +53,8 @@ export default function usePlacing(draft, plan) {
     place,
     tap,
     hold,
-    startMove: declare('move'),
-    startInsert: declare('add'),
+    startMove,
+    startInsert,
     cancel: () => setDeclared(null),
   };
 }

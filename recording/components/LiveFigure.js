@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import Label from '../../ui/components/Label';
 
@@ -5,7 +6,7 @@ import Label from '../../ui/components/Label';
 const MAX_ENLARGEMENT = 1.3;
 
 /** A figure to read at arm's length. The unit of a `value` such as `4.20 km` is set smaller. */
-export default function LiveFigure({ label, value, isMain }) {
+function LiveFigure({ label, value, isMain }) {
   const [number, unit] = value.split(' ');
   return (
     <Frame role="group" accessible aria-label={`${label}: ${value}`} $isMain={isMain}>
@@ -19,6 +20,8 @@ export default function LiveFigure({ label, value, isMain }) {
     </Frame>
   );
 }
+
+export default memo(LiveFigure);
 
 // Two or three to a row. One that outgrows its share pushes the last to a new row.
 const Frame = styled.View`

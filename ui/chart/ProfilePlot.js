@@ -1,4 +1,4 @@
-import { Fragment, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { ink } from '../theme';
@@ -44,7 +44,7 @@ function paintRuns(profile, width, height) {
   });
 }
 
-export default function ProfilePlot({ profile, marked, width, height }) {
+function ProfilePlot({ profile, marked, width, height }) {
   const theme = useTheme();
   const { x, y } = scalesOf(profile, width, height);
   const runs = useMemo(() => paintRuns(profile, width, height), [profile, width, height]);
@@ -70,3 +70,5 @@ export default function ProfilePlot({ profile, marked, width, height }) {
     </Svg>
   );
 }
+
+export default memo(ProfilePlot);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import FactRow from '../components/FactRow';
 import Icon from '../components/Icon';
 import Label from '../components/Label';
@@ -9,7 +10,7 @@ import { gradeText, warningText } from './routeWords';
 import WaysSection from './WaysSection';
 
 /** What to expect on a route. Each section shows only if the route knows it. */
-export default function RouteFacts({ route }) {
+function RouteFacts({ route }) {
   const { hardestGrade, warnings, supplies, surfaces, wayTypes } = route;
   const { distance } = useQuantities();
 
@@ -60,3 +61,5 @@ export default function RouteFacts({ route }) {
     </>
   );
 }
+
+export default memo(RouteFacts);
