@@ -3,6 +3,7 @@
 import { cellAt, cellsInBbox } from '@tarnway/core/areas/cells';
 import { indexAreaNames } from '@tarnway/core/areas/indexAreaNames';
 import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
+import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
 import { bestPois } from '@tarnway/core/places/poiCells';
 import { searchIn } from '@tarnway/core/places/rankPlaces';
@@ -73,7 +74,7 @@ async function shapeWithId(id, { areas, open }) {
 }
 
 async function elevation({ points }, { areas, open }) {
-  const places = points.map(([lon, lat]) => ({ lat, lon }));
+  const places = points.map(pointToPlace);
   const land = await firstOpen(open, areasAround(areas, places), 'land');
   return land && { heights: heightsAt(land.terrain, points) };
 }

@@ -1,4 +1,5 @@
 import { manifestSchema } from '@tarnway/core/areas/areaFiles';
+import { sum } from '@tarnway/core/numbers';
 import { z } from 'zod';
 
 /** `held` is what can be used, and `download` what is on its way. An update has both. */
@@ -26,8 +27,6 @@ export const areaSchema = z.object({
 
 /** A download leaves this much free, so that a track can still be recorded. */
 export const SPARE_BYTES = 100e6;
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 export const fileBytesOf = ({ files }) => sum(Object.values(files).map(({ bytes }) => bytes));
 export const tileBytesOf = ({ tileBytes }) => sum(Object.values(tileBytes));

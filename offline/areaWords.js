@@ -1,8 +1,7 @@
 import { MAX_AREA_M2, MAX_SPAN_M } from '@tarnway/core/areas/limits';
+import { DAY_MS } from '@tarnway/core/units';
 import { bytesText, countText } from '../ui/quantities';
 import { totalBytesOf } from './areaRecord';
-
-const DAY_MS = 24 * 3600_000;
 
 export const STATE_BADGES = {
   ready: { label: 'Ready', tone: 'success' },

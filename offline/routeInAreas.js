@@ -1,5 +1,6 @@
 import { cellAt, cellsMeeting } from '@tarnway/core/areas/cells';
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { byVersion, holdAll } from '../services/useAreas';
 
 /** An area may be of use to a route if it comes this close to the box around its waypoints. */
@@ -11,7 +12,7 @@ const countUnrouted = ({ legs }) => legs.filter((leg) => leg.unrouted).length;
 
 /** The groups of areas to plan in, in turn. One area alone comes first, as it is quicker to open. */
 function groupsFor(areas, waypoints) {
-  const box = growBbox(bboxOfLine(waypoints.map(({ lon, lat }) => [lon, lat])), DETOUR_ROOM_M);
+  const box = growBbox(bboxOfLine(waypoints.map(placeToPoint)), DETOUR_ROOM_M);
   const roomiestFirst = areas
     .map((area) => ({ ...area, room: cellsMeeting(area.cells, box) }))
     .sort((a, b) => a.isDamaged - b.isDamaged || b.room.length - a.room.length);

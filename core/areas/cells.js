@@ -7,6 +7,7 @@ import {
   worldXToLon,
   worldYToLat,
 } from '../geo/mercator.js';
+import { sumBy } from '../numbers.js';
 
 /**
  * An offline area of any shape is a set of cells: the squares of the map tiles at one zoom, which
@@ -28,7 +29,7 @@ export const toGrid = (point) => [
   latToWorldY(point[1]) * CELLS_ACROSS,
 ];
 
-export const fromGrid = (x, y) => [worldXToLon(x / CELLS_ACROSS), worldYToLat(y / CELLS_ACROSS)];
+const fromGrid = (x, y) => [worldXToLon(x / CELLS_ACROSS), worldYToLat(y / CELLS_ACROSS)];
 
 export const cellAt = ({ lat, lon }) => cellOf(...toGrid([lon, lat]).map(Math.floor));
 
@@ -47,7 +48,7 @@ export function bboxOfCells(cells) {
 }
 
 export const cellsAreaM2 = (cells) =>
-  cells.reduce((sum, cell) => sum + cellWidthM(fromGrid(0, rowOf(cell) + 0.5)[1]) ** 2, 0);
+  sumBy(cells, (cell) => cellWidthM(fromGrid(0, rowOf(cell) + 0.5)[1]) ** 2);
 
 const gridBoxOf = ([west, south, east, north]) =>
   [...toGrid([west, north]), ...toGrid([east, south])].map(Math.floor);
