@@ -15,6 +15,8 @@ export default defineConfig({
     launchOptions,
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
+    // With no GPU, every frame of a sliding sheet is costly.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
   },
 });

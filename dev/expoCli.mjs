@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
@@ -30,3 +31,7 @@ export async function runExpo(args, env) {
   if (code !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${output}\n${errors}`);
   return output;
 }
+
+/** Bundles on every core. Left alone, Metro takes only one of two. */
+export const exportApp = (args) =>
+  runExpo(['export', '--max-workers', String(availableParallelism()), ...args]);

@@ -11,6 +11,8 @@ const SERIOUS = ['serious', 'critical'];
 /** Checks the screen in front, once its `landmark` has come to rest. */
 async function check({ page }, landmark) {
   await landmark.hover();
+  // react-native-web gives a dialog its role only when it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     // The other mode opens a second page for each check, which only frames need.
     .setLegacyMode()

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { runExpo } from '../../dev/expoCli.mjs';
+import { exportApp } from '../../dev/expoCli.mjs';
 import { tempFolder } from '../support/testRegion.mjs';
 
 const NOT_FOR_PHONES = /^\/(dev|tests|bench|server)\/|\/node_modules\/(leaflet|idb|express)\//;
@@ -16,8 +16,7 @@ test('both phone bundles hold the real drivers, nothing from dev/, and nothing t
   // Hermes' compiler is not built for Linux on Arm.
   const bytecode =
     process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await runExpo([
-    'export',
+  await exportApp([
     '-p',
     'android',
     '-p',

@@ -1,6 +1,7 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell builds no browser window around each page, and so is quicker.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const found =

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { runExpo } from '../../../dev/expoCli.mjs';
+import { exportApp } from '../../../dev/expoCli.mjs';
 import { preparePracticeValley } from '../../../dev/valley/preparePracticeValley.mjs';
 
 export const PAGE_DIR = path.resolve(import.meta.dirname, '../../../dev/.cache/page');
@@ -7,7 +7,7 @@ export const PAGE_DIR = path.resolve(import.meta.dirname, '../../../dev/.cache/p
 /** Exports the browser app and builds the practice valley, once for all journeys. */
 export default async function prepare() {
   await Promise.all([
-    runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', PAGE_DIR, 'dev']),
+    exportApp(['--platform', 'web', '--no-minify', '--output-dir', PAGE_DIR, 'dev']),
     preparePracticeValley(),
   ]);
 }
