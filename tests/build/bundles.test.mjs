@@ -13,19 +13,9 @@ const NOT_IN_HERMES =
 
 test('both phone bundles hold the real drivers, nothing from dev/, and nothing that Hermes lacks', async () => {
   const output = tempFolder();
-  // Hermes' compiler is not built for Linux on Arm.
-  const bytecode =
-    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await exportApp([
-    '-p',
-    'android',
-    '-p',
-    'ios',
-    '--source-maps',
-    '--output-dir',
-    output,
-    ...bytecode,
-  ]);
+  // Bytecode would add over a minute, and its compiler is not built for Linux on Arm.
+  const plain = ['--no-bytecode', '--no-minify', '--source-maps'];
+  await exportApp(['-p', 'android', '-p', 'ios', ...plain, '--output-dir', output]);
 
   for (const platform of ['android', 'ios']) {
     const folder = path.join(output, '_expo/static/js', platform);

@@ -1,7 +1,6 @@
 import which from 'which';
 
-// The headless shell builds no browser window around each page, and so is quicker.
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const found =
