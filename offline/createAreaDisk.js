@@ -1,6 +1,7 @@
 import { checksumOf } from '@tarnway/core/areas/areaFiles';
 import { isSoundPng, tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
+import { savedTileName } from '../services/savedTiles';
 
 const FOLDER = 'areas';
 
@@ -12,8 +13,7 @@ const folderOfLayer = (layer) => `${FOLDER}/tiles/${layer}`;
  * where two overlap, nothing is stored or drawn twice.
  */
 export function createAreaDisk({ areaFiles, map }, run) {
-  const tileEnding = map.savesTiles ? '' : '.png';
-  const tilePath = (layer, tile) => `${folderOfLayer(layer)}/${tile}${tileEnding}`;
+  const tilePath = (layer, tile) => `${folderOfLayer(layer)}/${savedTileName(map, tile)}`;
   const filePath = ({ id, files }, name) => `${FOLDER}/${id}/${name}-${files[name].checksum}`;
   const filePaths = (area) => Object.keys(area.files).map((name) => filePath(area, name));
   const sizeAt = async (path) => (await areaFiles.describe(path))?.bytes ?? null;

@@ -2,12 +2,13 @@ import { DEEPEST_AREA_ZOOM } from '@tarnway/core/areas/areaTiles';
 import { isBaseLayer } from '@tarnway/core/cartography/layers';
 import { MAX_ZOOM } from '../../map/camera';
 import { isOffline } from '../../services/connection';
+import { savedTileTemplate } from '../../services/savedTiles';
 import { areasAt } from '../../services/useAreas';
 
-function areaTemplate({ areas }, place) {
+function areaTemplate({ areas, drivers }, place) {
   const held = areasAt(areas.store.getState().held, place);
   const base = held.flatMap(({ layers }) => layers).find(isBaseLayer);
-  return base && `${areas.uriOfLayer(base)}/{z}/{x}/{y}.png`;
+  return base && savedTileTemplate(drivers.map, areas.uriOfLayer(base));
 }
 
 function roadsTemplate({ connection, drivers, knownRegion, tileCache }) {
@@ -15,7 +16,7 @@ function roadsTemplate({ connection, drivers, knownRegion, tileCache }) {
   if (!region) return null;
   const addresses = tileCache.addressesOf('roads', region.version);
   if (!isOffline(connection.getState())) return addresses.servedTemplate;
-  return drivers.map.savesTiles ? `${addresses.folderUri}/{z}/{x}/{y}` : addresses.savedTemplate;
+  return savedTileTemplate(drivers.map, addresses.folderUri);
 }
 
 /**

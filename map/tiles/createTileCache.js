@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { isOffline } from '../../services/connection';
+import { savedTileName } from '../../services/savedTiles';
 import { createTileFetcher } from './createTileFetcher';
 import { createTileLedger, TILE_FOLDER } from './tileLedger';
 
@@ -32,7 +33,7 @@ export function createTileCache({ drivers, storage, api, connection, notices }) 
   });
 
   const folderOf = (layer) => `${TILE_FOLDER}/${layer}`;
-  const pathOf = (layer, tile) => `${folderOf(layer)}/${tile}${map.savesTiles ? '' : '.png'}`;
+  const pathOf = (layer, tile) => `${folderOf(layer)}/${savedTileName(map, tile)}`;
   const urlOf = (layer, tile, version) => `/tiles/${layer}/${tile}?v=${version}`;
 
   function warnOnce() {
