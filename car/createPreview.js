@@ -1,7 +1,7 @@
 import { bboxOfLine } from '@tarnway/core/geo/bbox';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { createStore } from 'zustand';
-import { isOffline } from '../services/connection';
+import { isBackOnline } from '../services/connection';
 import { createRouteTraffic } from './createRouteTraffic';
 
 /**
@@ -69,7 +69,7 @@ export function createPreview(services) {
   position.store.subscribe(keepUp);
   store.subscribe(({ route }) => traffic.follow(route));
   connection.subscribe((now, before) => {
-    if (isOffline(before) && !isOffline(now) && store.getState().status === 'offline') retry();
+    if (isBackOnline(now, before) && store.getState().status === 'offline') retry();
   });
 
   return {

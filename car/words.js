@@ -1,4 +1,5 @@
 import { placeGapM } from '@tarnway/core/geo/distance';
+import { sumBy } from '@tarnway/core/numbers';
 import { countdownText, directionOf, leftText } from '../guidance/directions';
 import { INCIDENT_LOOKS } from '../map/traffic/incidentLooks';
 import { trafficNote } from '../map/traffic/trafficWords';
@@ -78,7 +79,7 @@ function remarksOn(route, { onRoute, replaced }, quantities) {
  */
 export function previewNotice({ status, place, route }, facts, quantities) {
   if (!route) return { title: place.name, remarks: [], ...WITHOUT_ROUTE[status] };
-  const remainingS = facts.onRoute.reduce((sum, { delayS = 0 }) => sum + delayS, route.estTimeS);
+  const remainingS = route.estTimeS + sumBy(facts.onRoute, ({ delayS = 0 }) => delayS);
   return {
     icon: 'material:directions-car',
     title: place.name,

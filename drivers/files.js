@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { binaryFilesIn } from './binaryFiles';
 
 /**
  * The app's own files. A path such as `routes/a.jsonl` is relative to its private folder.
@@ -14,8 +15,8 @@ import { Directory, File, Paths } from 'expo-file-system';
  * @property {(folder: string) => Promise<void>} removeFolder With all that is in it.
  */
 
+const { list, remove, removeFolder } = binaryFilesIn(Paths.document);
 const fileAt = (path) => new File(Paths.document, path);
-const folderAt = (path) => new Directory(Paths.document, path);
 
 function created(file) {
   if (!file.exists) file.create({ intermediates: true });
@@ -27,24 +28,12 @@ export const files = {
   readText: async (path) => fileAt(path).text(),
   write: async (path, text) => created(fileAt(path)).write(text),
   append: async (path, text) => created(fileAt(path)).write(text, { append: true }),
-
-  async list(folder) {
-    const directory = folderAt(folder);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
+  list,
+  remove,
+  removeFolder,
 
   async sizeOf(folder) {
-    const directory = folderAt(folder);
+    const directory = new Directory(Paths.document, folder);
     return directory.exists ? directory.size : 0;
-  },
-
-  async removeFolder(folder) {
-    const directory = folderAt(folder);
-    if (directory.exists) directory.delete();
-  },
-
-  async remove(path) {
-    const file = fileAt(path);
-    if (file.exists) file.delete();
   },
 };

@@ -1,10 +1,11 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { binaryFilesIn } from './binaryFiles';
 
 /**
  * @typedef {{uri: string, exif: object}} PickedImage A file in the cache, and its flat EXIF tags.
@@ -35,7 +36,6 @@ export const photoPicker = {
   takeInterrupted: () => getPendingResultAsync().then(imageIn),
 
   async removeCopies() {
-    const folders = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name));
-    folders.filter((folder) => folder.exists).forEach((folder) => folder.delete());
+    await Promise.all(CACHE_FOLDERS.map(binaryFilesIn(Paths.cache).removeFolder));
   },
 };

@@ -3,6 +3,8 @@ import { createStore } from 'zustand';
 /** Offline means no network, or that the server's last call timed out or was refused. */
 export const isOffline = ({ hasNetwork, serverAnswers }) => !hasNetwork || !serverAnswers;
 
+export const isBackOnline = (now, before) => isOffline(before) && !isOffline(now);
+
 const UNTRIED = { serverAnswers: true, hasTimedOut: false };
 
 /** @param {import('../drivers/network').NetworkDriver} network */

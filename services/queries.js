@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '@tarnway/core/units';
-import { isOffline } from './connection';
+import { isBackOnline } from './connection';
 
 /** The cache of server answers. What failed while offline is asked again on reconnection. */
 export function createQueries(connection) {
@@ -11,7 +11,7 @@ export function createQueries(connection) {
     },
   });
   connection.subscribe((now, before) => {
-    if (isOffline(before) && !isOffline(now)) {
+    if (isBackOnline(now, before)) {
       queries.refetchQueries({
         type: 'active',
         fetchStatus: 'idle',

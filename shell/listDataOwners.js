@@ -1,3 +1,5 @@
+import { sum } from '@tarnway/core/numbers';
+
 const usageOf = (collection, label, icon) => ({
   label,
   icon,
@@ -11,7 +13,7 @@ function mapCacheOwner(caches) {
   const clear = () => Promise.all(caches.map((cache) => cache.clear()));
   async function measure() {
     const sizes = await Promise.all(caches.map((cache) => cache.size()));
-    return { bytes: sizes.reduce((sum, bytes) => sum + bytes) };
+    return { bytes: sum(sizes) };
   }
   return { erase: clear, usage: { label: 'Map cache', icon: 'map-outline', measure, clear } };
 }

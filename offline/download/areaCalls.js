@@ -1,4 +1,5 @@
 import { decodePack, manifestSchema } from '@tarnway/core/areas/areaFiles';
+import { sumBy } from '@tarnway/core/numbers';
 import { ApiError, offlineError } from '../../services/api';
 
 /** Longer than other calls get, since the server draws a whole pack before it sends a byte. */
@@ -14,7 +15,7 @@ async function readBytes(response, onProgress) {
     chunks.push(step.value);
     onProgress();
   }
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let filled = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, filled);

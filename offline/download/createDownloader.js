@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { isOffline } from '../../services/connection';
+import { isBackOnline, isOffline } from '../../services/connection';
 import { downloadArea } from './downloadArea';
 
 const RETRY_MS = 3000;
@@ -15,7 +15,7 @@ function chanceToRetry(connection, signal) {
   return new Promise((resolve) => {
     const timer = setTimeout(() => isOffline(connection.getState()) || finish(), RETRY_MS);
     const unsubscribe = connection.subscribe(
-      (now, before) => isOffline(before) && !isOffline(now) && finish(),
+      (now, before) => isBackOnline(now, before) && finish(),
     );
     function finish() {
       clearTimeout(timer);
