@@ -1,10 +1,10 @@
 import { sumBy } from '@tarnway/core/numbers';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import { checksumOf, encodeRecords } from '@tarnway/core/areas/areaFiles';
 import { cellAt } from '@tarnway/core/areas/cells';
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { createWorkerPool } from '../createWorkerPool.js';
 import { createPlaceSelector } from './selectPlaces.js';
 
 const CACHE_BYTES = 256 * 2 ** 20;
@@ -27,8 +27,7 @@ const bytesOf = ({ files }) =>
 export function createAreaCutter({ region, graph }) {
   const selectPlaces = createPlaceSelector(region.db);
   const inTurn = pLimit(1);
-  const worker = new Piscina({
-    filename: new URL('areaWorker.js', import.meta.url).href,
+  const worker = createWorkerPool(new URL('areaWorker.js', import.meta.url), {
     workerData: { graph, grid: region.terrain.grid, cover: region.cover },
     minThreads: 0,
     maxThreads: 1,
@@ -63,6 +62,6 @@ export function createAreaCutter({ region, graph }) {
   return {
     /** @type {(cells: number[]) => Promise<Cut>} The cells must be in order. */
     cut: (cells) => cuts.fetch(cells.join(), { context: cells }),
-    close: () => worker.destroy(),
+    close: worker.close,
   };
 }

@@ -77,5 +77,5 @@ export function createApp({
     photos.close();
     await Promise.all([tiles.close(), routing.close(), traffic.close(), areas.close()]);
   }
-  return { app, warmUp: routing.warmUp, close };
+  return { app, warmUp: () => Promise.all([tiles.opened, routing.warmUp()]), close };
 }

@@ -1,11 +1,11 @@
 import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { Router } from 'express';
 import { LRUCache } from 'lru-cache';
-import { Piscina } from 'piscina';
 import { lineLengthM } from '@tarnway/core/geo/distance';
 import { createRouter } from '@tarnway/core/routing/createRouter';
 import { chooseNetwork, listChoices } from '@tarnway/core/routing/network/choices';
 import { routeRequestSchema } from '@tarnway/core/routing/routeRequest';
+import { createWorkerPool } from '../createWorkerPool.js';
 import { busy, createQueue } from '../http/queue.js';
 import { validate } from '../http/validate.js';
 import { routeJson } from './routeJson.js';
@@ -32,8 +32,7 @@ export function createRoutingService({ region }) {
   const { terrain } = region;
   const { outline } = region.info;
   const graph = share(readGraph(region.db));
-  const workers = new Piscina({
-    filename: new URL('routingWorker.js', import.meta.url).href,
+  const workers = createWorkerPool(new URL('routingWorker.js', import.meta.url), {
     workerData: { graph, outline, terrainGrid: terrain.grid },
     minThreads: 1,
     maxThreads: WORKER_THREADS,
@@ -46,7 +45,7 @@ export function createRoutingService({ region }) {
     waiting: MOST_WAITING_TASKS,
     refusal: () => busy('Too many routes are waiting to be planned.'),
   });
-  const inWorker = (name, task) => queue.run(() => workers.run(task, { name }));
+  const inWorker = (name, task) => queue.run(() => workers.run(task, name));
 
   const fitting = NETWORK_MEMORY_BYTES / (graph.edgeWays.length * NETWORK_BYTES_PER_EDGE);
   const likelyChoices = listChoices().slice(0, Math.max(fitting, FEWEST_NETWORKS));
@@ -78,6 +77,6 @@ export function createRoutingService({ region }) {
     graph,
     /** Prepares the networks that most requests need. The others take memory once asked for. */
     warmUp: () => Promise.all(likelyChoices.slice(0, FEWEST_NETWORKS).toReversed().map(plannerFor)),
-    close: () => workers.destroy(),
+    close: workers.close,
   };
 }

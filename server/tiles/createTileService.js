@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { clamp } from '@tarnway/core/numbers';
-import { Piscina } from 'piscina';
+import { createWorkerPool } from '../createWorkerPool.js';
 import { createTileRouter } from './createTileRouter.js';
 import { STYLES } from './styles/styles.js';
 
@@ -18,14 +18,12 @@ const MOST_WAITING = 256;
  * @param {Record<string, import('./paint/createPainter.js').Style>} [parts.styles] By layer.
  * @param {string} [parts.prefix] What comes before the layer in a tile's path.
  * @returns {{router: import('express').Router, pngOf: (tile: object) => Promise<Uint8Array>,
- *   threads: number, close: () => Promise<void>}}
+ *   threads: number, opened: Promise<*>, close: () => Promise<void>}}
  */
 export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
   // One core is left to the thread that answers requests.
   const threads = clamp(availableParallelism() - 1, FEWEST_THREADS, MOST_THREADS);
-  // All threads start now and stay: one that started later could open a newer import's file.
-  const pool = new Piscina({
-    filename: new URL('./tileWorker.js', import.meta.url).href,
+  const pool = createWorkerPool(new URL('tileWorker.js', import.meta.url), {
     workerData: { file: region.file, info: region.info, grid: region.terrain.grid, styles },
     minThreads: threads,
     maxThreads: threads,
@@ -34,6 +32,8 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     // V8 otherwise lets each thread's garbage grow with the machine's memory.
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
+  // All threads open the region now and stay: one that did so later could open a newer import.
+  const opened = Promise.all(Array.from({ length: threads }, () => pool.run(null, 'open')));
   const { router, pngOf } = createTileRouter({
     prefix,
     layers: Object.keys(styles),
@@ -41,5 +41,5 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
     limits: { cacheBytes: CACHE_BYTES, drawing: threads, waiting: MOST_WAITING },
     draw: (tile) => pool.run(tile),
   });
-  return { router, pngOf, threads, close: () => pool.close() };
+  return { router, pngOf, threads, opened, close: pool.close };
 }

@@ -1,4 +1,4 @@
-import { Piscina } from 'piscina';
+import { createWorkerPool } from '../createWorkerPool.js';
 import { COUNTRIES } from './countries.js';
 import { createFeed } from './createFeed.js';
 import { keepFresh } from './keepFresh.js';
@@ -12,8 +12,7 @@ const WORKER_HEAP_MB = 1024;
  * Documents are parsed in a worker thread, so that a large one holds up no request.
  */
 export function createTrafficService({ urls, otherFeeds = [], logger, now = Date.now }) {
-  const worker = new Piscina({
-    filename: new URL('readers/readDocument.js', import.meta.url).href,
+  const worker = createWorkerPool(new URL('readers/readDocument.js', import.meta.url), {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: WORKER_IDLE_MS,
@@ -29,7 +28,7 @@ export function createTrafficService({ urls, otherFeeds = [], logger, now = Date
     router: createTrafficRouter({ feeds: [...feeds, ...otherFeeds], now }),
     close() {
       stops.forEach((stop) => stop());
-      return worker.destroy();
+      return worker.close();
     },
   };
 }
