@@ -1,9 +1,8 @@
 // `npm run server`: serves the region in DATA_DIR until it is told to stop.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import pino from 'pino';
 import { createApp } from './http/createApp.js';
-import { answerProtocolError } from './http/errors.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { openRegion } from './region/openRegion.js';
 import { RegionError } from './region/RegionError.js';
 import { readSettings, SettingsError } from './settings.js';
@@ -11,8 +10,6 @@ import { readSettings, SettingsError } from './settings.js';
 /** How long running requests get to finish. The app gives up on a call after the same time. */
 const GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
-/** Longer than a proxy's usual 60 s, so that it never sends on a connection that is closing. */
-const KEEP_ALIVE_MS = 65_000;
 
 /** Takes no new requests, and resolves when the running ones are answered. */
 async function drain(server) {
@@ -36,9 +33,7 @@ async function serve() {
   // The listeners stay, because under npm one Ctrl-C arrives twice.
   const stopSignal = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app)
-    .on('clientError', answerProtocolError)
-    .listen(settings.port, settings.host);
+  const server = createHttpServer(app).listen(settings.port, settings.host);
   await once(server, 'listening');
   const url = `http://${settings.host}:${server.address().port}`;
   logger.info({ url, region: region.info.name }, 'listening');

@@ -69,7 +69,7 @@ export function createRoutingService({ region }) {
   const router = Router().post('/route', async (request, response) => {
     const json = await answerAsJson(validate(routeRequestSchema, request.body));
     // `send` would hash the whole answer for an ETag, which is of no use on a POST.
-    response.type('json').end(json);
+    response.type('json').set('Content-Length', json.length).end(json);
   });
 
   return {
