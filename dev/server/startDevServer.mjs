@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createApp } from '@tarnway/server/http/createApp';
+import { createHttpServer } from '@tarnway/server/http/createHttpServer';
 import { openRegion } from '@tarnway/server/region/openRegion';
 import cors from 'cors';
 import express from 'express';
@@ -29,7 +30,7 @@ export async function startDevServer({ settings, pageDir }) {
     );
   app.use(injectFaults(switches), aerial.router, api.app);
 
-  const server = app.listen(settings.port, settings.host);
+  const server = createHttpServer(app).listen(settings.port, settings.host);
   await once(server, 'listening');
   return {
     url: `http://${settings.host}:${server.address().port}`,

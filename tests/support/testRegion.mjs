@@ -62,7 +62,8 @@ export async function importTestRegion(plan) {
 
 /** Serves an Express app or a plain request handler on a free loopback port. */
 export async function listenOnLoopback(handler) {
-  const server = createServer(handler).listen(0, '127.0.0.1');
+  // After a long pause of this process, the server would close a connection just as it is reused.
+  const server = createServer({ keepAliveTimeout: 0 }, handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   async function close() {
     server.close().closeAllConnections();
