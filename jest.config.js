@@ -21,7 +21,7 @@ function project(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    modulePathIgnorePatterns: ['<rootDir>/bench/', '/\\.cache/'],
+    modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/.*\\.cache/'],
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(core|server)/'],
     transform: {
       '\\.m?js$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],

@@ -29,7 +29,9 @@ const { id } = await sound.download([cellAt(PLACE)], ['roads']);
 await server.close();
 
 const { contents } = sound.drivers;
-const paths = [...contents.keys()].filter((path) => path.includes(id) || path.includes('/14/'));
+// Tiles are stored as they arrive, and the seed must pick the same ones each time.
+const pathsWith = (part) => [...contents.keys()].filter((path) => path.includes(part)).sort();
+const paths = [id, '/14/'].flatMap(pathsWith);
 const answersOf = ({ areas }) => Promise.all(CALLS.map((call) => areas.answer(...call)));
 
 /** A file with a stretch, or all of its end, replaced by other bytes or by none. */

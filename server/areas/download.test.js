@@ -6,6 +6,7 @@ import { AREA_FILES } from '@tarnway/core/areas/areaFiles';
 import { MAX_TILES_PER_PACK, tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { cellAt, cellsInBbox } from '@tarnway/core/areas/cells';
 import { areaDrivers, copyOfDrivers, startPhone } from '../../tests/support/areaPhone.mjs';
+import { holdWorkers } from '../../tests/support/holdWorkers.mjs';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
 import { MOST_OPEN_CALLS } from './createAreaService.js';
@@ -241,9 +242,12 @@ test('the server refuses what is too large, outside, stale or malformed', async 
   }
 });
 
-test('the server turns away downloads beyond its bound', async () => {
-  const cells = [...cellsInBbox(VILLAGE.bbox)].slice(0, 4 * MOST_OPEN_CALLS);
+test('the server turns away downloads beyond its bound', async (t) => {
+  const cells = [...cellsInBbox(VILLAGE.bbox)].slice(0, MOST_OPEN_CALLS + 1);
   const ask = (cell) => server.post('/areas/manifest', { cells: [cell], layers: LAYERS });
-  const statuses = (await Promise.all(cells.map(ask))).map(({ status }) => status);
-  assert.deepEqual([...new Set(statuses)].sort(), [200, 503]);
+  const release = holdWorkers(t);
+  const calls = cells.map(ask);
+  await Promise.race(calls).finally(release);
+  const statuses = (await Promise.all(calls)).map(({ status }) => status);
+  assert.deepEqual(statuses.sort(), [...Array(MOST_OPEN_CALLS).fill(200), 503]);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { measureRoute } from '@tarnway/core/figures/routeFigures';
 import { assertNear } from '../../tests/support/assertNear.mjs';
+import { holdWorkers } from '../../tests/support/holdWorkers.mjs';
 import { assertWellFormed } from '../../tests/support/routeChecks.mjs';
 import { inMetres, MAP_BBOX, waypointsAt } from '../../tests/support/routingMap.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
@@ -61,16 +62,20 @@ test('many choices of options at once all get their answer', async () => {
   for (const route of await Promise.all(requests)) assertNear(route.distanceM, 3000, 1);
 });
 
-test('a flood of long routes is refused in part, and a short one is answered meanwhile', async () => {
+test('a flood of long routes is refused in part, and a short one is answered meanwhile', async (t) => {
   const [west, east] = waypointsAt('-25000,0 25000,900');
   const zigzag = Array.from({ length: 8 }, (_, i) => (i % 2 ? west : east));
   const ask = (waypoints) => server.post('/route', { activity: 'kayak', waypoints });
-  const flood = Array.from({ length: MOST_WAITING_TASKS * 3 }, () => ask(zigzag));
-  assert.equal((await ask(waypointsAt('0,0 900,0'))).status, 200);
+  const askShort = () => ask(waypointsAt('0,0 900,0'));
+  await askShort();
+  const release = holdWorkers(t);
+  const flood = Array.from({ length: MOST_WAITING_TASKS + 10 }, () => ask(zigzag));
+  const refusal = await Promise.race(flood);
+  assert.equal((await askShort()).status, 200);
+  release();
 
   const answers = await Promise.all(flood);
   assert.deepEqual(new Set(answers.map(({ status }) => status)), new Set([200, 503]));
-  const refusal = answers.find(({ status }) => status === 503);
   assert.equal(refusal.headers.get('Retry-After'), '2');
   assert.equal((await refusal.json()).error.code, 'busy');
 });
