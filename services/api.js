@@ -1,6 +1,8 @@
 import axios from 'axios';
 
 export const TIMEOUT_MS = 10_000;
+/** Android reports a timeout as any other network error, so only the time taken tells them apart. */
+const AS_GOOD_AS_TIMED_OUT_MS = 0.9 * TIMEOUT_MS;
 
 /** A failed call. Its `code` is the server's own, or `offline` when no usable answer came. */
 export class ApiError extends Error {
@@ -16,13 +18,10 @@ export const offlineError = () =>
 
 /** The client of the Tarnway server. Every call tells `connection` how it went. */
 export function createApi({ baseUrl, connection }) {
-  const http = axios.create({
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  });
+  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
 
   async function call(request) {
+    const startedAtMs = performance.now();
     try {
       const { data } = await http.request({
         ...request,
@@ -37,7 +36,7 @@ export function createApi({ baseUrl, connection }) {
       const refusal = error.response?.status < 500 && error.response.data?.error;
       connection.setState({
         serverAnswers: Boolean(refusal),
-        hasTimedOut: error.code === 'ETIMEDOUT',
+        hasTimedOut: !refusal && performance.now() - startedAtMs > AS_GOOD_AS_TIMED_OUT_MS,
       });
       throw refusal ? new ApiError(refusal) : offlineError();
     }

@@ -9,14 +9,14 @@ import { createKeptAnswers } from './storage/keptAnswers';
 
 jest.useFakeTimers();
 
-/** The area can answer `/inside`. With a weak signal, every call to the server times out. */
+/** The area can answer `/inside`. With a weak signal, calls time out, and fail as on Android. */
 function startApp() {
   const signal = { isWeak: true };
   axios.defaults.adapter = async (config) => {
     const getsThrough = !signal.isWeak || config.url === signal.letsThrough;
     if (getsThrough) return { status: 200, data: '["server"]', headers: {}, config };
     await new Promise((resolve) => setTimeout(resolve, config.timeout));
-    throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   };
   const connection = createConnection({ watch() {} });
   const queries = createQueries(connection);
