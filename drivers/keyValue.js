@@ -7,7 +7,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * @property {() => Promise<string[]>} keys
  * @property {(key: string) => Promise<string | null>} read
  * @property {(keys: string[]) => Promise<(string | null)[]>} readMany
- * @property {(entries: [string, string][]) => Promise<void>} write Stores all of them, or none.
+ * @property {(entries: [string, string][]) => Promise<void>} write A kill leaves all of them or
+ *   none. After a failure, an iPhone may still store them along with a later change.
  * @property {(keys: string[]) => Promise<void>} remove
  */
 

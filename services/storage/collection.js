@@ -16,6 +16,7 @@ const RECORDS_PER_BATCH = 100;
  */
 export function createCollection({ keyValue, name, schema }) {
   const keyOf = (id) => storageKey(name, id);
+  const entryOf = (record) => [keyOf(record.id), pack(record)];
   const store = createStore(() => ({ status: 'loading', records: new Map(), unreadableCount: 0 }));
   let loading = null;
 
@@ -45,6 +46,14 @@ export function createCollection({ keyValue, name, schema }) {
     store.setState({ records });
   }
 
+  function restoreKeys(ids) {
+    const { records } = store.getState();
+    return Promise.allSettled([
+      keyValue.write(ids.flatMap((id) => records.get(id) ?? []).map(entryOf)),
+      keyValue.remove(ids.filter((id) => !records.has(id)).map(keyOf)),
+    ]);
+  }
+
   /** @returns {Promise<import('./putTogether').StagedChange>} */
   async function stage(list, pace) {
     await loading;
@@ -54,11 +63,15 @@ export function createCollection({ keyValue, name, schema }) {
       // What wouldn't pass the schema on the next start must not count as saved.
       const record = schema.parse(item);
       checked.push(record);
-      entries.push([keyOf(record.id), pack(record)]);
+      entries.push(entryOf(record));
       await pace(index);
     }
     const add = (records) => checked.forEach((record) => records.set(record.id, record));
-    return { entries, finish: () => change(add) };
+    return {
+      entries,
+      finish: () => change(add),
+      restoreKeys: () => restoreKeys(checked.map((record) => record.id)),
+    };
   }
 
   return {

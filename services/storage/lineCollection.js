@@ -77,14 +77,12 @@ export function createLineCollection({ keyValue, files, newId, name, split, join
         newFiles.push(newFileName());
         list.push(await writeItem(item, newFiles[index], (share) => pace(index + share)));
       }
-      const { entries, finish: showSummaries } = await summaries.stage(list, () =>
-        pace(list.length),
-      );
+      const staged = await summaries.stage(list, () => pace(list.length));
       const finish = () => {
-        showSummaries();
+        staged.finish();
         return discard(oldFiles);
       };
-      return { entries, finish, abandon };
+      return { ...staged, finish, abandon };
     } catch (error) {
       await abandon();
       throw error;

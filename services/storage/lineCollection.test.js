@@ -57,6 +57,20 @@ test.each(['files', 'keyValue'])('when %s fail, nothing is added or replaced', a
   expect(drivers.texts.size).toBe(1);
 });
 
+test('a failed write that an iPhone stores later does not cost the route that it replaced', async () => {
+  const drivers = memoryDrivers();
+  const routes = await start(drivers);
+  await routes.put([route('a')]);
+  for (const [name, change] of Object.entries(drivers.keyValue)) {
+    jest.spyOn(drivers.keyValue, name).mockImplementation((list) => change(list).then(diskFull));
+  }
+  await expect(routes.put([route('a', { name: 'new' }), route('b')])).rejects.toThrow('No space');
+  jest.restoreAllMocks();
+  const restarted = await start(drivers);
+  expect(idsIn(restarted)).toEqual(['a']);
+  expect(await restarted.open('a')).toMatchObject(route('a'));
+});
+
 test('a file that was cut short is refused, not read as a shorter route', async () => {
   const drivers = memoryDrivers();
   const routes = await start(drivers);

@@ -7,8 +7,19 @@ import { sumBy } from '@tarnway/core/numbers';
  * @typedef {object} StagedChange
  * @property {[string, string][]} entries The keys to write.
  * @property {() => unknown} finish Call it once they are written.
+ * @property {() => Promise<unknown>} restoreKeys Call it if writing them has failed.
  * @property {() => unknown} [abandon] Call it if they never will be.
  */
+
+/** An iPhone keeps a write that failed in memory, and stores it with the next one that succeeds. */
+async function writeKeys(keyValue, staged) {
+  try {
+    await keyValue.write(staged.flatMap((change) => change.entries));
+  } catch (error) {
+    await Promise.all(staged.map((change) => change.restoreKeys()));
+    throw error;
+  }
+}
 
 /**
  * Adds or replaces items in several collections. Every file comes first and then one write of all
@@ -28,7 +39,7 @@ export async function putTogether(keyValue, changes, { signal, onProgress } = {}
       doneCount += items.length;
     }
     await pace(1);
-    await keyValue.write(staged.flatMap((change) => change.entries));
+    await writeKeys(keyValue, staged);
   } catch (error) {
     await Promise.all(staged.map((change) => change.abandon?.()));
     throw error;
