@@ -13,7 +13,8 @@ import { heightAboveSea } from './heights';
  * @property {(onFixes: (fixes: Fix[]) => Promise<void>) => void} listen Sets the one listener.
  *   Batches may come twice or out of order. The app is kept running until the listener settles.
  * @property {(notification: {title: string, body: string}) => Promise<void>} start Also changes the
- *   notification of a started stream. Android refuses it while the app is in the background.
+ *   notification of a started stream. Android refuses it while the app is in the background. With
+ *   the phone's location off it accepts it, but delivers nothing until it is called again.
  * @property {() => Promise<boolean>} isStarted
  * @property {() => Promise<void>} stop Rejects if the stream is not started.
  */

@@ -37,6 +37,8 @@ function toPosition({ coords, timestamp }) {
 
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 2 };
 
+let hasWatched = false;
+
 /** @type {LocationDriver} */
 export const location = {
   readPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
@@ -45,7 +47,11 @@ export const location = {
 
   watch(onFix, onFail) {
     const report = (reading) => onFix(toPosition(reading));
-    const started = Location.watchPositionAsync(WATCH_OPTIONS, report).catch(onFail);
+    // Android offers to turn on Google's location service, and fails the watch on "No thanks".
+    // That answer brings the app back to the front, which watches again: now on the GPS alone.
+    const options = { ...WATCH_OPTIONS, mayShowUserSettingsDialog: !hasWatched };
+    hasWatched = true;
+    const started = Location.watchPositionAsync(options, report, onFail).catch(onFail);
     return () => started.then((subscription) => subscription?.remove());
   },
 };

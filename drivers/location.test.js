@@ -14,3 +14,14 @@ test.each([
   native.getForegroundPermissionsAsync.mockResolvedValueOnce(answer);
   expect(await location.readPermission()).toBe(permission);
 });
+
+test('whoever declines Google’s location service is not asked again, and is still located', async () => {
+  native.watchPositionImplAsync.mockImplementation(async (_, { mayShowUserSettingsDialog }) => {
+    if (mayShowUserSettingsDialog ?? true) throw new Error('Unsatisfied device settings');
+  });
+  const onFail = jest.fn();
+  await location.watch(() => {}, onFail)();
+  await location.watch(() => {}, onFail)();
+  expect(onFail).toHaveBeenCalledTimes(1);
+  expect(native.removeWatchAsync).toHaveBeenCalled();
+});

@@ -2,7 +2,6 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
@@ -26,13 +25,6 @@ export default function Shell({ services }) {
 
   useEffect(() => {
     services.storage.statesLoaded().then(() => setIsLoaded(true));
-    // The user may be back from changing the permission in the system's settings.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      services.position.checkPermission();
-      services.fixStream.refresh();
-    });
-    return () => subscription.remove();
   }, [services]);
 
   return (

@@ -30,6 +30,7 @@ import { knownRegionSchema } from '../services/useRegion';
 import { createEraser } from '../settings/createEraser';
 import { createKeptHorizons } from '../sky/keptHorizons';
 import { listDataOwners } from './listDataOwners';
+import { onReturn } from './onReturn';
 
 /**
  * Builds the stores and long-lived objects from an entry point's drivers. They exist before any
@@ -82,6 +83,8 @@ export function createServices(drivers) {
   services.dashboard = createDashboard(services);
   serveHeadUnit(services);
   keepRouterReady(services);
+  onReturn(services.position.checkPermission);
+  onReturn(fixStream.refresh);
   const dataOwners = listDataOwners(services);
   return { ...services, dataOwners, eraser: createEraser(services, dataOwners) };
 }

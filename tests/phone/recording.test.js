@@ -41,6 +41,10 @@ test('a recording has no gap after a launch with no screen and 5 min in the back
   const [{ entries }] = (await findJournals(files)).found;
   expect(entries.filter((entry) => entry.t)).toHaveLength(10);
 
+  // The user opens the app, which Android reports before any screen is drawn.
+  native.startLocationUpdatesAsync.mockReset();
+  await moveAppTo('active');
+  expect(native.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
   await launchApp();
   await press(/Recording/);
   const map = await readyMap();
