@@ -50,8 +50,10 @@ const layerRules = ROWS.flatMap((row, depth) =>
 );
 
 const NOT_ON_PHONES = 'Hermes, which runs the app on a phone, lacks this.';
-const PHONE_GLOBALS = `AbortController AbortSignal FormData URL URLSearchParams clearInterval
-  clearTimeout console fetch performance queueMicrotask setInterval setTimeout`.split(/\s+/);
+const PHONE_GLOBALS = `AbortController AbortSignal FormData TextEncoder URL URLSearchParams
+  clearInterval clearTimeout console fetch performance queueMicrotask setInterval setTimeout`.split(
+  /\s+/,
+);
 
 const hermesRules = {
   files: ['index.js', `{${APP_FOLDERS},drivers,core}/**`],

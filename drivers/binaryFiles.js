@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeTo } from './fileBytes';
 
 /**
  * Files that the map can read. Paths are relative.
@@ -30,8 +31,7 @@ export const binaryFilesIn = (root) => ({
   // The map reads from other threads, so a file gets its name only once it is whole.
   async write(path, bytes) {
     const draft = new File(root, `${path}.part`);
-    draft.create({ intermediates: true, overwrite: true });
-    draft.write(bytes);
+    writeTo(draft, bytes);
     draft.moveSync(new File(root, path), { overwrite: true });
   },
 
@@ -43,3 +43,6 @@ export const binaryFilesIn = (root) => ({
   remove: (path) => discard(new File(root, path)),
   removeFolder: (path) => discard(new Directory(root, path)),
 });
+
+/** Files that can be fetched or made again, and so stay out of the phone's backups. */
+export const cacheFiles = binaryFilesIn(Paths.cache);

@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { cacheFiles } from './binaryFiles';
+import { appendTo, readRange } from './fileBytes';
 
 /**
  * Files that come from other apps, or go to them.
@@ -33,29 +35,6 @@ async function afterTransition() {
   if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_TRANSITION_MS));
 }
 
-function removeCacheFolder(name) {
-  const folder = new Directory(Paths.cache, name);
-  if (folder.exists) folder.delete();
-}
-
-async function readRange(file, start, length) {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = start;
-    return handle.readBytes(Math.min(length, handle.size - start));
-  } finally {
-    handle.close();
-  }
-}
-
-/** The receiving app may read a file long after the sheet has closed, so it stays until the next. */
-function replaceOutgoingFile(name) {
-  removeCacheFolder(OUTGOING);
-  const file = new File(Paths.cache, OUTGOING, name);
-  file.create({ intermediates: true });
-  return file;
-}
-
 /** @type {DocumentsDriver} */
 export const documents = {
   async pick() {
@@ -68,16 +47,20 @@ export const documents = {
       name: assets[0].name,
       size: file.size,
       readBytes: () => file.bytes(),
-      readRange: (start, length) => readRange(file, start, length),
+      readRange: async (start, length) => readRange(file, start, length),
       discard: async () => file.delete(),
     };
   },
 
   async share({ name, mimeType }, write) {
-    const file = replaceOutgoingFile(name);
-    await Promise.all([write((chunk) => file.write(chunk, { append: true })), afterTransition()]);
+    // The receiving app may read a file long after the sheet has closed, so it stays until the next.
+    await cacheFiles.removeFolder(OUTGOING);
+    const file = new File(Paths.cache, OUTGOING, name);
+    await Promise.all([write((chunk) => appendTo(file, chunk)), afterTransition()]);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 
-  removeCopies: async () => [INCOMING, OUTGOING].forEach(removeCacheFolder),
+  async removeCopies() {
+    await Promise.all([INCOMING, OUTGOING].map(cacheFiles.removeFolder));
+  },
 };

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { binaryFilesIn } from './binaryFiles';
+import { appendTo, writeTo } from './fileBytes';
 
 /**
  * The app's own files. A path such as `routes/a.jsonl` is relative to its private folder.
@@ -18,16 +19,11 @@ import { binaryFilesIn } from './binaryFiles';
 const { list, remove, removeFolder } = binaryFilesIn(Paths.document);
 const fileAt = (path) => new File(Paths.document, path);
 
-function created(file) {
-  if (!file.exists) file.create({ intermediates: true });
-  return file;
-}
-
 /** @type {FilesDriver} */
 export const files = {
   readText: async (path) => fileAt(path).text(),
-  write: async (path, text) => created(fileAt(path)).write(text),
-  append: async (path, text) => created(fileAt(path)).write(text, { append: true }),
+  write: async (path, text) => writeTo(fileAt(path), text),
+  append: async (path, text) => appendTo(fileAt(path), text),
   list,
   remove,
   removeFolder,

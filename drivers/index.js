@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { documents } from './documents';
 import { areaFiles } from './areaFiles';
 import { backgroundLocation } from './backgroundLocation';
+import { cacheFiles } from './binaryFiles';
 import { carLink } from './carLink';
+import { documents } from './documents';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -16,7 +17,6 @@ import { photoPicker } from './photoPicker';
 import { shareText } from './shareText';
 import { sound } from './sound';
 import { speech } from './speech';
-import { tileFiles } from './tileFiles';
 import { toJpeg } from './toJpeg';
 import { uploadJpeg } from './uploadJpeg';
 
@@ -42,7 +42,7 @@ export const phoneDrivers = {
   shareText,
   sound,
   speech,
-  tileFiles,
+  tileFiles: cacheFiles,
   toJpeg,
   uploadJpeg,
 };

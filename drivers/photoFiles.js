@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeTo } from './fileBytes';
 import { files } from './files';
 
 /**
@@ -19,14 +20,12 @@ const FOLDER = 'photos';
 
 const fileNamed = (name) => new File(Paths.document, FOLDER, name);
 
-function newFile(name) {
-  new Directory(Paths.document, FOLDER).create({ idempotent: true });
-  return fileNamed(name);
-}
-
 /** @type {PhotoFilesDriver} */
 export const photoFiles = {
-  copyIn: async (name, uri) => new File(uri).copy(newFile(name)),
+  async copyIn(name, uri) {
+    new Directory(Paths.document, FOLDER).create({ idempotent: true });
+    await new File(uri).copy(fileNamed(name));
+  },
 
   async uriOf(name) {
     const file = fileNamed(name);
@@ -34,7 +33,7 @@ export const photoFiles = {
   },
 
   readBytes: async (name) => fileNamed(name).bytes(),
-  writeBytes: async (name, bytes) => newFile(name).write(bytes),
+  writeBytes: async (name, bytes) => writeTo(fileNamed(name), bytes),
   list: () => files.list(FOLDER),
   size: () => files.sizeOf(FOLDER),
   remove: (name) => files.remove(`${FOLDER}/${name}`),

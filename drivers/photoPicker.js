@@ -1,11 +1,10 @@
-import { Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { binaryFilesIn } from './binaryFiles';
+import { cacheFiles } from './binaryFiles';
 
 /**
  * @typedef {{uri: string, exif: object}} PickedImage A file in the cache, and its flat EXIF tags.
@@ -36,6 +35,6 @@ export const photoPicker = {
   takeInterrupted: () => getPendingResultAsync().then(imageIn),
 
   async removeCopies() {
-    await Promise.all(CACHE_FOLDERS.map(binaryFilesIn(Paths.cache).removeFolder));
+    await Promise.all(CACHE_FOLDERS.map(cacheFiles.removeFolder));
   },
 };
