@@ -27,6 +27,7 @@ const taggedColumns = () => ({
 export function createColumns() {
   return {
     textNumbers: new Map(),
+    elementsInLastBlock: 0,
     nodes: {
       ...taggedColumns(),
       lons: new NumberList(Int32Array),
@@ -170,11 +171,16 @@ function readBlock(bytes, textNumbers) {
   return block;
 }
 
+const countOf = ({ nodes, ways, relations }) =>
+  nodes.ids.length + ways.ids.length + relations.ids.length;
+
 /** Appends the nodes, ways and relations of one data block to the columns. */
 export function readElements(bytes, columns) {
   const block = readBlock(bytes, columns.textNumbers);
+  const countBefore = countOf(columns);
   for (const group of block.groups) {
     const pbf = new PbfReader(group);
     for (let field; (field = pbf.nextField());) ELEMENT_READERS[field]?.(pbf, block, columns);
   }
+  columns.elementsInLastBlock = countOf(columns) - countBefore;
 }

@@ -1,5 +1,6 @@
 import { isOnEarth } from '@tarnway/core/geo/bbox';
 import { CUT_A_PART, RegionError } from '../RegionError.js';
+import { checkEnding } from './checkEnding.js';
 import { Nodes, Relations, UNITS_PER_DEGREE, Ways } from './elements.js';
 import { indexIds } from './indexIds.js';
 import { readBlocks } from './readBlocks.js';
@@ -19,7 +20,6 @@ import { readHeader } from './readHeader.js';
  *   relation that holds a way. They are shared between ways: don't change them.
  */
 
-const MOST_UNUSED_NODES = { count: 1000, share: 0.1 };
 const NO_ROUTES = Object.freeze([]);
 const OUT_OF_ROOM = /maximum size exceeded|allocation failed/;
 const FILE_FAULTS = {
@@ -62,17 +62,6 @@ function checkNodes({ count, lons, lats, tagStarts }) {
   }
 }
 
-/** PBF has no end marker, so a file that is cut between two blocks shows it only in this way. */
-function checkNoWaysAreLost(nodes, { visits }) {
-  let unused = 0;
-  for (let node = 0; node < nodes.count; node++) {
-    if (visits[node] === 0 && !nodes.hasTags(node)) unused++;
-  }
-  if (unused > MOST_UNUSED_NODES.count + MOST_UNUSED_NODES.share * nodes.count) {
-    throw new RegionError('it is cut off, since many nodes lack their ways. Download it again.');
-  }
-}
-
 function checkBbox([west, south, east, north]) {
   if (!isOnEarth([west, south]) || !isOnEarth([east, north])) {
     throw new Error('its box lies off the earth');
@@ -97,7 +86,7 @@ function assemble(columns, [header, ...moreHeaders]) {
   const ways = new Ways(columns.ways, dictionary, indexOf, nodes.count);
   const relations = new Relations(columns.relations, dictionary, indexOf);
   checkNodes(nodes);
-  checkNoWaysAreLost(nodes, ways);
+  checkEnding({ nodes, ways, relations }, columns.elementsInLastBlock);
   const bbox = header.bbox ?? bboxOfNodes(nodes);
   checkBbox(bbox);
   return { bbox, nodes, ways, relations, routesOf: indexRoutes(relations) };

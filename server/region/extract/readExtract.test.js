@@ -102,7 +102,6 @@ test('uncompressed blocks, plain nodes and their own granularity are read', asyn
   assert.deepEqual([nodes.latOf(3), nodes.lonOf(3), nodes.tag(3, 'name')], [47.5, 9.25, 'Alp']);
 });
 
-const bareNodes = Array.from({ length: 2000 }, (_, id) => ({ id, lon: 9, lat: 47 }));
 const history = message((pbf) => pbf.writeStringField(4, 'HistoricalInformation'));
 
 for (const [input, bytes, reason] of [
@@ -113,7 +112,6 @@ for (const [input, bytes, reason] of [
   ['gzip', gzipSync(whole, { level: 0 }), /gzip/],
   ['any other file', 'lat,lon\n47,9\n', /not an OpenStreetMap PBF/],
   ['a truncated file', whole.subarray(0, -9), /cut off/],
-  ['a file cut between two blocks', bytesOf({ nodes: bareNodes }), /cut off/],
   ['Fiji', bytesOf({ nodes: [179, -179].map((lon) => ({ id: lon, lon, lat: -17 })) }), /180th/],
   ['a header alone', header, /no map data/],
   ['a history file', rawBlock('OSMHeader', history), /edit history/],
@@ -124,6 +122,32 @@ for (const [input, bytes, reason] of [
   test(`${input} is refused with its cause`, () =>
     assert.rejects(readBytes(bytes), { name: 'RegionError', message: reason }));
 }
+
+const numbered = (length, make) => Array.from({ length }, (_, id) => ({ id, ...make(id) }));
+
+/** Each type fills one block and starts another. */
+const chain = {
+  nodes: numbered(8100, () => ({ lon: 9, lat: 47 })),
+  ways: numbered(8100, (id) => ({ refs: [id] })),
+  relations: numbered(8100, (ref) => ({ members: [{ type: 'way', ref }] })),
+};
+
+test('a file that is cut between any two blocks is refused', async () => {
+  const kept = {};
+  for (const [type, all] of Object.entries(chain)) {
+    if (kept.nodes) await assert.rejects(readBytes(bytesOf(kept)), /cut off/);
+    await assert.rejects(readBytes(bytesOf({ ...kept, [type]: all.slice(0, 8000) })), /cut off/);
+    kept[type] = all;
+  }
+  assert.equal((await readBytes(bytesOf(kept))).relations.count, 8100);
+});
+
+test('unused elements alone, or a full last block alone, are no sign of a cut', async () => {
+  const careless = { ...chain, relations: chain.relations.slice(0, 5) };
+  assert.equal((await readBytes(bytesOf(careless))).relations.count, 5);
+  const full = Object.entries(chain).map(([type, all]) => [type, all.slice(0, 8000)]);
+  assert.equal((await readBytes(bytesOf(Object.fromEntries(full)))).relations.count, 8000);
+});
 
 test('a file past the limit is refused before it is read', async () => {
   writeFileSync(file, whole);
