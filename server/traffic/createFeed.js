@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tarnway/core/units';
+import { DAY_MS, MINUTE_MS } from '@tarnway/core/units';
 import pLimit from 'p-limit';
 import { COUNTRIES } from './countries.js';
 import { isCoveredBy } from './coverage.js';
@@ -47,10 +47,12 @@ export function createFeed({ code, url, read, now, limits = LIMITS }) {
 
   async function readPart(part) {
     const known = documents.get(part);
-    const fetched = await fetchPart(part, known?.conditions);
+    // Recurring hours are worked out only some days ahead, so even an unchanged text is read daily.
+    const conditions = now() - known?.parsedMs < DAY_MS ? known.conditions : undefined;
+    const fetched = await fetchPart(part, conditions);
     if (!fetched) return { ...known, readMs: now() };
     const content = await read({ code, part, bytes: fetched.bytes, nowMs: now() });
-    return { ...content, conditions: fetched.conditions, readMs: now() };
+    return { ...content, conditions: fetched.conditions, parsedMs: now(), readMs: now() };
   }
 
   async function readParts() {

@@ -40,7 +40,7 @@ const BAD_ANSWERS = {
   'a refusal': [refusing(503), /503/],
   'a cut connection': [(request) => request.socket.destroy(), /fetch failed/],
   'an empty answer': [sending(''), /./],
-  'half a document': [sending(GOOD.slice(0, GOOD.indexOf('<x:situation>'))), /Unclosed/],
+  'half a document': [sending(GOOD.slice(0, GOOD.indexOf('<x:situation>'))), /unclosed/],
   'a web page': [sending('<html><body>Back soon</body></html>'), /not a DATEX/],
   'a broken gzip file': [sending(gzipSync(GOOD).subarray(0, 60)), /unexpected end/],
   'an answer without end': [withoutEnd, /larger than/],
@@ -93,6 +93,18 @@ test('an unchanged feed is not downloaded again, and goes stale if it is never r
   rig.nowMs += 61 * MINUTE_MS;
   await feed.refresh();
   assert.deepEqual(feed.health(), { updatedAt: START, isStale: true, hasGaps: false });
+});
+
+test('an unchanged feed is read afresh each day, so that its weekly hours never run out', async (t) => {
+  const { rig, feed } = await openFeed(t, sending(GOOD, { ETag: '"1"' }));
+  await feed.refresh();
+  rig.answer = refusing(304);
+  for (const hours of [23, 2]) {
+    rig.nowMs += hours * 60 * MINUTE_MS;
+    await feed.refresh();
+  }
+  const conditions = rig.requests.map(({ headers }) => headers['if-none-match']);
+  assert.deepEqual(conditions, [undefined, '"1"', undefined]);
 });
 
 function motorways(roads, isDown) {

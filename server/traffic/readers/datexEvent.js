@@ -17,6 +17,7 @@ const isForWorks = ({ cause }) =>
   /roadMaintenance|constructionWork|roadworks/.test(cause?.causeType);
 const narrowing = (title) => (record) => (isForWorks(record) ? roadworks(title) : hazard(title));
 const laneClosed = narrowing('Lane closed');
+const worksIfAny = (record) => isForWorks(record) && roadworks();
 const roadClosed = (_record, { isSlipRoad }) =>
   isSlipRoad ? closure('Slip road closed') : closure();
 
@@ -29,7 +30,9 @@ const MEASURES = {
     findAll(record, 'laneUsage').includes('allLanesCompleteCarriageway')
       ? roadClosed(record, location)
       : laneClosed(record),
-  laneClosures: laneClosed,
+  // The Dutch feed also files works that close no lane under this heading.
+  laneClosures: (record) =>
+    record.impact?.numberOfLanesRestricted === '0' ? worksIfAny(record) : laneClosed(record),
   overnightClosures: narrowing('Closed at night'),
   intermittentShortTermClosures: narrowing('Closed at times'),
   singleAlternateLineTraffic: narrowing('One lane for both directions'),
@@ -37,7 +40,7 @@ const MEASURES = {
   narrowLanes: () => roadworks('Narrow lanes'),
   lanesDeviated: () => roadworks('Lanes shifted'),
   newRoadworksLayout: () => roadworks(),
-  other: (record) => isForWorks(record) && roadworks(),
+  other: worksIfAny,
 };
 
 /** By the type of record. Diversions, speed limits and faulty signs are not incidents. */

@@ -123,6 +123,20 @@ test('DATEX: the gravest record at a spot stands for the others, and keeps their
   assert.deepEqual([only.title, only.text, others], ['Road closed', 'Asfalt', []]);
 });
 
+test('DATEX: works that restrict no lane are not called a closed lane', () => {
+  const titleWith = (numberOfLanesRestricted) => {
+    const cause = tag('causeType', 'roadMaintenance');
+    const more = tags({ cause, impact: tags({ numberOfLanesRestricted }) });
+    return fromDatex(situation('l', measure('laneClosures', more)))[0].title;
+  };
+  assert.deepEqual([0, 1].map(titleWith), ['Roadworks', 'Lane closed']);
+});
+
+test('DATEX: odd characters in a remark spoil no document', () => {
+  const more = comment('A&nbsp;2\v<![CDATA[<dicht>]]>', 'other');
+  assert.deepEqual(pluck(fromDatex(situation('r', { more })), 'text'), ['A&nbsp;2\v<dicht>']);
+});
+
 test('the odd senseless record is skipped, but a document full of them is refused', () => {
   const senseless = [
     situation('a', { where: '' }),
