@@ -3,6 +3,7 @@ import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { HttpError } from '../http/HttpError.js';
+import { lockFile } from '../lockFile.js';
 import { openDatabase } from './openDatabase.js';
 import { createPhotoFinder } from './photoFinder.js';
 import { createPhotoTable } from './photoTable.js';
@@ -31,6 +32,7 @@ export function openPhotoStore(folder) {
   mkdirSync(pendingDir, { recursive: true });
   const db = openDatabase(photoDatabaseIn(folder));
   const table = createPhotoTable(db);
+  let serverLock;
 
   const fileOf = (remoteId, size) =>
     path.resolve(folder, 'images', remoteId.slice(0, 2), `${remoteId}-${size}.jpg`);
@@ -81,9 +83,15 @@ export function openPhotoStore(folder) {
 
     remove: (remoteId) => whilePending(remoteId, () => table.remove(remoteId)),
 
-    /** Clears what a kill left. Only the one server may call it, before it takes uploads. */
-    recover: () => readdirSync(pendingDir).forEach(settle),
+    /** Clears what a kill left, unless a server is running here, whose uploads those would be. */
+    recover() {
+      serverLock = lockFile(path.resolve(folder, 'server.lock'));
+      if (serverLock) readdirSync(pendingDir).forEach(settle);
+    },
 
-    close: () => db.close(),
+    close() {
+      db.close();
+      serverLock?.close();
+    },
   };
 }

@@ -8,10 +8,12 @@ import { after, afterEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pino from 'pino';
 import sharp from 'sharp';
+import { assertNear } from '../../tests/support/assertNear.mjs';
 import { PHOTO_FIELDS, photoClient, photoForm } from '../../tests/support/photoClient.mjs';
 import { samplePath, withoutSampleData } from '../../tests/support/sampleData.mjs';
 import { VILLAGE } from '../../tests/support/smallVillage.mjs';
 import { serveTestRegion } from '../../tests/support/testRegion.mjs';
+import { openPhotoStore } from './openPhotoStore.js';
 
 const logLines = [];
 const logger = pino({ level: 'debug' }, { write: (line) => logLines.push(line) });
@@ -93,6 +95,15 @@ test('an image is stored upright, within 2,560 px, with no metadata and with a t
   }
   const clear = await publish(await plain(8, 8, '#0000').png().toBuffer());
   assert.equal((await (await imageAt(clear.url)).raw().toBuffer())[0], 255);
+});
+
+test('a colour looks the same whichever profile it came with', async () => {
+  const rust = { r: 200, g: 60, b: 30 };
+  for (const profile of ['srgb', 'p3']) {
+    const image = await plain(16, 16, rust).withIccProfile(profile).jpeg().toBuffer();
+    const stored = await (await imageAt((await publish(image)).url)).raw().toBuffer();
+    Object.values(rust).forEach((level, channel) => assertNear(stored[channel], level, 3));
+  }
 });
 
 test('real photos come out upright and anonymous', { skip: withoutSampleData }, async () => {
@@ -186,6 +197,18 @@ test('an upload that is cut off leaves no file', { timeout: 60_000 }, async () =
   assert.deepEqual(await list(), []);
 });
 
+test('a second server, started by mistake, harms no upload that is being stored', async (t) => {
+  const { writeFile } = fs;
+  t.mock.method(fs, 'writeFile', async (...args) => {
+    await writeFile(...args);
+    const second = openPhotoStore(folder);
+    second.recover();
+    second.close();
+  });
+  const { url } = await publish(JPEG);
+  assert.equal((await (await imageAt(url)).metadata()).width, 40);
+});
+
 test('a full disk is named, and photos can still be deleted', async (t) => {
   const { remoteId } = await publish(JPEG);
   const noSpace = Object.assign(new Error('no space'), { code: 'ENOSPC' });
@@ -197,15 +220,15 @@ test('a full disk is named, and photos can still be deleted', async (t) => {
   assert.deepEqual(await list(), []);
 });
 
-test('of a burst, two are decoded, 64 wait, and the rest are told to come back', async (t) => {
+test('of a burst, three are decoded, 64 wait, and the rest are told to come back', async (t) => {
   const decoder = new EventEmitter();
   const broken = once(decoder, 'go').then(() => Promise.reject(new Error('Unreadable')));
   t.mock.method(sharp.prototype, 'toBuffer', () => broken);
-  const calls = Array.from({ length: 67 }, () => upload(JPEG));
+  const calls = Array.from({ length: 68 }, () => upload(JPEG));
   await assertRefused(Promise.race(calls), 503, /busy/);
   decoder.emit('go');
   const statuses = (await Promise.all(calls)).map(({ status }) => status);
-  assert.deepEqual(statuses.sort(), [...Array(66).fill(422), 503]);
+  assert.deepEqual(statuses.sort(), [...Array(67).fill(422), 503]);
 });
 
 test('behind a trusted proxy, a photo’s address is the public one', async (t) => {

@@ -21,8 +21,8 @@ const FORM_LIMITS = {
   fieldNestingDepth: 0,
 };
 const MAX_FORM_BYTES = FORM_LIMITS.fileSize + FORM_LIMITS.fields * FORM_LIMITS.fieldSize;
-/** This bounds memory, and leaves two of Node's four threads to files and compression. */
-const DECODED_AT_ONCE = 2;
+/** This bounds memory, and leaves one of Node's four threads to files and compression. */
+const DECODED_AT_ONCE = 3;
 const MAX_WAITING = 64;
 const RETRY_AFTER_S = 10;
 

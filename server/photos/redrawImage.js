@@ -1,17 +1,24 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { JPEG_QUALITY, MAX_SIDE_PX } from '@tarnway/core/photos/photoRules';
 import { HttpError } from '../http/HttpError.js';
+import { isSrgb } from './isSrgb.js';
 
 const MAX_MEGAPIXELS = 25;
 const THUMBNAIL_PX = 256;
+const HELD_WHOLE_AT_ONCE = 2;
+/** Many cameras write JPEGs that decode well, but with a warning. */
+const DECODING = { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 };
 /** Optimised coding holds the whole image in memory, to save a hundredth of its bytes. */
 const ENCODING = { quality: JPEG_QUALITY * 100, optimiseCoding: false };
 
 // Told by their first bytes, so that no other of sharp's decoders ever sees an upload.
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(hei.|hev.|m[is]f1)/s;
+
+const fewAtOnce = pLimit(HELD_WHOLE_AT_ONCE);
 
 // No upload is read twice, and the cache would hold on to its pixels.
 sharp.cache(false);
@@ -31,17 +38,13 @@ function refuseUndecodable({ message }) {
     : new HttpError(422, 'damagedImage', 'The image is damaged or cut short.');
 }
 
-/**
- * Decodes an image file and encodes it anew: upright, in sRGB and with none of its metadata.
- * @returns {Promise<{image: Buffer, thumbnail: Buffer, width: number, height: number}>}
- */
-export async function redrawImage(file) {
-  await checkFormat(file);
-  // Many cameras write JPEGs that decode well, but with a warning.
-  const { data, info } = await sharp(file, {
-    failOn: 'error',
-    limitInputPixels: MAX_MEGAPIXELS * 1e6,
-  })
+/** Any other image passes through memory a few rows at a time. */
+const isHeldWhole = ({ format, orientation, isProgressive }) =>
+  format === 'webp' || orientation > 1 || isProgressive;
+
+async function redraw(file, { icc }) {
+  // Converting sRGB to sRGB would take longer than all the rest.
+  const { data, info } = await sharp(file, { ...DECODING, ignoreIcc: isSrgb(icc) })
     .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
     .autoOrient()
     .flatten({ background: 'white' })
@@ -50,4 +53,14 @@ export async function redrawImage(file) {
     .catch(refuseUndecodable);
   const thumbnail = await sharp(data).resize(THUMBNAIL_PX, THUMBNAIL_PX).jpeg(ENCODING).toBuffer();
   return { image: data, thumbnail, width: info.width, height: info.height };
+}
+
+/**
+ * Decodes an image file and encodes it anew: upright, in sRGB and with none of its metadata.
+ * @returns {Promise<{image: Buffer, thumbnail: Buffer, width: number, height: number}>}
+ */
+export async function redrawImage(file) {
+  await checkFormat(file);
+  const header = await sharp(file, DECODING).metadata().catch(refuseUndecodable);
+  return isHeldWhole(header) ? fewAtOnce(redraw, file, header) : redraw(file, header);
 }
