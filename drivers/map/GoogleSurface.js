@@ -1,32 +1,21 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
-import { fromPlace, placeAt } from './coordinates';
+import { fromCamera, placeAt } from './coordinates';
 import FeatureList from './FeatureList';
+import useCamera from './useCamera';
 import ZoomContext from './ZoomContext';
-
-function fromCamera({ center, zoom, headingDeg = 0 }) {
-  return {
-    center: fromPlace(center),
-    heading: headingDeg,
-    pitch: 0,
-    ...(zoom != null && { zoom }),
-  };
-}
 
 export default function GoogleSurface(props) {
   const { ref, initialCamera, isInteractive, onPress, onLongPress, onSettle, children } = props;
+  const { padding, logoBottom = 0 } = props;
   const view = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [roundedZoom, setRoundedZoom] = useState(Math.round(initialCamera.zoom));
+  const { lift, read, move } = useCamera(view, Math.max(logoBottom - padding.bottom, 0));
+  const liftedPadding = { ...padding, bottom: padding.bottom + lift };
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera, duration) {
-      // animateCamera takes a duration of 0 for its default of 500.
-      if (duration > 0) view.current.animateCamera(fromCamera(camera), { duration });
-      else view.current.setCamera(fromCamera(camera));
-    },
-  }));
+  useImperativeHandle(ref, () => ({ moveCamera: move }));
 
   function handleReady() {
     setIsReady(true);
@@ -34,11 +23,10 @@ export default function GoogleSurface(props) {
   }
 
   async function handleSettle() {
-    // It rejects when the map has just left the screen.
-    const camera = await view.current?.getCamera().catch(() => null);
+    const camera = await read();
     if (!camera) return;
     setRoundedZoom(Math.round(camera.zoom));
-    onSettle({ center: placeAt(camera.center), zoom: camera.zoom, headingDeg: camera.heading });
+    onSettle(camera);
   }
 
   function handlePress({ nativeEvent }) {
@@ -54,7 +42,7 @@ export default function GoogleSurface(props) {
       userInterfaceStyle="light"
       initialCamera={fromCamera(initialCamera)}
       // Android crashes on a padding that comes after the layout and before the map.
-      mapPadding={isReady || Platform.OS === 'ios' ? props.padding : undefined}
+      mapPadding={isReady || Platform.OS === 'ios' ? liftedPadding : undefined}
       minZoomLevel={props.minZoom}
       maxZoomLevel={props.maxZoom}
       scrollEnabled={isInteractive}

@@ -18,6 +18,7 @@ import IosTiles from './IosTiles';
  *   `padding` (`{top, right, bottom, left}`), `minZoom`, `maxZoom`, `isSatellite`, `isInteractive`,
  *   `onReady()`, `onPress(place)`, `onLongPress(place)`, `onPan()` while the user drags, and
  *   `onSettle(camera)`. Its ref has `moveCamera(camera, durationMs)`, where `zoom` may be left out.
+ *   `logoBottom` keeps the map's logo that far above its lower edge, and moves nothing else.
  * @property {boolean} survivesHiding Whether a Surface may stay while its screen lies under another.
  *   Android's comes back with every line as it first was.
  * @property {Function} Tiles Props: `urlTemplate`, `zIndex`. Where `savesTiles` holds, also

@@ -1,11 +1,11 @@
 import { act, fireEvent, render as renderIn, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, Text } from 'react-native';
-import { Marker, Polygon, Polyline } from 'react-native-maps';
+import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
 import { map } from '.';
 import FeatureList from './FeatureList';
 import ZoomContext from './ZoomContext';
 
-const { Area, Line, Pin } = map;
+const { Area, Line, Pin, Surface } = map;
 const render = (element) => renderIn(element, { wrapper: FeatureList });
 const propsOf = (type) => screen.UNSAFE_getByType(type).props;
 const triangle = (lon) => [
@@ -69,4 +69,37 @@ test('the map gets each new feature last, wherever it stands among the layers', 
   expect(order()).toEqual(['b', 'd', 'a', 'c']);
   screen.rerender(pins('e', 'c', 'd'));
   expect(order()).toEqual(['d', 'c', 'e']);
+});
+
+test('the logo rises above a sheet after a glide, and the picture stays where it is', async () => {
+  let shown;
+  const show = (camera) => (shown = camera);
+  jest.spyOn(MapView.prototype, 'setCamera').mockImplementation(show);
+  jest.spyOn(MapView.prototype, 'animateCamera').mockImplementation(show);
+  jest.spyOn(MapView.prototype, 'getCamera').mockImplementation(async () => shown);
+  const camera = { center: { lat: 0, lon: 9 }, zoom: 12 };
+  const padding = { top: 0, right: 0, bottom: 100, left: 0 };
+  const props = { ref: { current: null }, padding, onReady() {}, onSettle: jest.fn() };
+  const surface = (logoBottom) => (
+    <Surface {...props} initialCamera={camera} logoBottom={logoBottom} />
+  );
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+  renderIn(surface(0));
+  act(() => propsOf(MapView).onMapReady());
+  props.ref.current.moveCamera(camera, 400);
+  screen.rerender(surface(300));
+  await wait(399);
+  expect(propsOf(MapView).mapPadding.bottom).toBe(100);
+  await wait(1);
+  expect(propsOf(MapView).mapPadding.bottom).toBe(300);
+  // The middle of what the padding leaves is now 100 points further up the screen.
+  expect(shown.center.latitude).toBeCloseTo((100 * 360) / (256 * 2 ** 12), 6);
+  await act(() => propsOf(MapView).onRegionChangeComplete());
+  expect(props.onSettle.mock.lastCall[0].center.lat).toBeCloseTo(0, 6);
+
+  screen.rerender(surface(0));
+  await wait(0);
+  expect(propsOf(MapView).mapPadding.bottom).toBe(100);
+  expect(shown.center.latitude).toBeCloseTo(0, 6);
 });

@@ -1,21 +1,18 @@
-import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import useRegion from '../../services/useRegion';
 import Label from '../../ui/components/Label';
-import SheetTopsContext from '../../ui/components/SheetTopsContext';
 import { ink, radius, space } from '../../ui/theme';
 
 /**
  * The credit for the map data, `bottom` above the map's lower edge, or riding on a sheet that is
  * higher than that. It keeps right, because Google's logo is on the left.
  */
-export default function Attribution({ bottom, mapHeight = 0 }) {
+export default function Attribution({ bottom, mapHeight = 0, sheetEdge }) {
   const region = useRegion();
-  const [sheetTops] = use(SheetTopsContext);
   const lift = useAnimatedStyle(() => {
-    const edge = sheetTops.reduce((least, top) => Math.min(least, top.get()), mapHeight - bottom);
+    const edge = Math.min(sheetEdge.get(), mapHeight - bottom);
     return { transform: [{ translateY: edge - mapHeight }] };
   });
   if (!region) return null;

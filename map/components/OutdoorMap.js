@@ -7,6 +7,7 @@ import { mapTheme } from '../../ui/theme';
 import { cameraFitting, drawnBbox, MIN_ZOOM } from '../camera';
 import useMapDriver from '../hooks/useMapDriver';
 import useMapHandle from '../hooks/useMapHandle';
+import useSheetEdge from '../hooks/useSheetEdge';
 import { ViewportContext } from '../hooks/useViewport';
 import useZoomLimit from '../hooks/useZoomLimit';
 import FocusMaskLayer from '../layers/FocusMaskLayer';
@@ -14,6 +15,7 @@ import TileLayers from '../layers/TileLayers';
 import Attribution from './Attribution';
 
 const UNCOVERED = { top: 0, bottom: 0, left: 0 };
+const LOGO_HEIGHT = 28;
 const PICKED_GROUND = (
   <>
     <TileLayers />
@@ -44,6 +46,7 @@ export default function OutdoorMap(props) {
   );
   const handleProps = useMapHandle(ref, frame, camera, hasSurface);
   const maxZoom = useZoomLimit(handleProps.ref, camera);
+  const sheetEdge = useSheetEdge();
 
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -67,6 +70,7 @@ export default function OutdoorMap(props) {
             isSatellite={isSatellite}
             initialCamera={camera}
             padding={padding}
+            logoBottom={Math.max(layout.height - Math.max(sheetEdge.resting, top + LOGO_HEIGHT), 0)}
             minZoom={MIN_ZOOM}
             maxZoom={maxZoom}
             onSettle={handleSettle}
@@ -79,7 +83,7 @@ export default function OutdoorMap(props) {
             </ViewportContext>
           </Surface>
         )}
-        <Attribution bottom={bottom} mapHeight={layout?.height} />
+        <Attribution bottom={bottom} mapHeight={layout?.height} sheetEdge={sheetEdge.moving} />
       </ThemeProvider>
     </View>
   );

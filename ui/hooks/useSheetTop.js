@@ -2,7 +2,7 @@ import { use, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import SheetTopsContext from '../components/SheetTopsContext';
 
-/** A shared value for a sheet's upper edge, which the map's credit keeps above. */
+/** A shared value for a sheet's upper edge, which the map's credit and logo keep above. */
 export default function useSheetTop() {
   const top = useSharedValue(Infinity);
   const [, setTops] = use(SheetTopsContext);

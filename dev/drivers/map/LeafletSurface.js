@@ -23,7 +23,7 @@ function cameraOf(leaflet, padding) {
 
 /** Leaflet can't turn, so a camera's heading is ignored. */
 export default function LeafletSurface(props) {
-  const { ref, padding, isSatellite, children } = props;
+  const { ref, padding, logoBottom = 0, isSatellite, children } = props;
   const container = useRef(null);
   const [leaflet, setLeaflet] = useState(null);
   const latest = useEffectEvent(() => props);
@@ -73,7 +73,9 @@ export default function LeafletSurface(props) {
     <div ref={container} style={STYLE}>
       {leaflet && (
         <LeafletContext value={leaflet}>
-          {isSatellite && <PaintedAerial padding={padding} />}
+          {isSatellite && (
+            <PaintedAerial left={padding.left} bottom={Math.max(padding.bottom, logoBottom)} />
+          )}
           {children}
         </LeafletContext>
       )}

@@ -17,11 +17,11 @@ const CAPTION = {
 };
 
 /** Stands in for Google's satellite pictures, and says so where Google's logo would be. */
-export default function PaintedAerial({ padding }) {
+export default function PaintedAerial({ left, bottom }) {
   return (
     <>
       <LeafletTiles urlTemplate={`${apiUrl}/aerial/{z}/{x}/{y}`} zIndex={BELOW_ALL_TILES} />
-      <div style={{ ...CAPTION, bottom: padding.bottom, left: padding.left }}>Painted stand-in</div>
+      <div style={{ ...CAPTION, bottom, left }}>Painted stand-in</div>
     </>
   );
 }
