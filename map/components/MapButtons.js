@@ -1,16 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import useIsShortScreen from '../../ui/hooks/useIsShortScreen';
+import useIsSideways from '../../ui/hooks/useIsSideways';
 import { space } from '../../ui/theme';
 
 /**
  * The buttons of a lower MapChrome, along the right edge, and `left` across from the last of them.
- * On a short screen they lie in a row, since a column would run into the top chrome.
+ * On a short screen they lie in a row, since a column would run into the top chrome. Held sideways,
+ * `left` joins that row, or it would lie in the map's middle.
  */
 export default function MapButtons({ left, children }) {
+  const isSideways = useIsSideways();
   return (
     <View style={styles.sides}>
-      {left}
-      <View style={[styles.right, useIsShortScreen() && styles.row]}>{children}</View>
+      {!isSideways && left}
+      <View style={[styles.right, useIsShortScreen() && styles.row]}>
+        {isSideways && left}
+        {children}
+      </View>
     </View>
   );
 }
