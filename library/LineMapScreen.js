@@ -7,6 +7,7 @@ import useSavedLine from '../services/useSavedLine';
 import Sheet from '../ui/components/Sheet';
 import LineGoneState from '../ui/route/LineGoneState';
 import HeightsChart from './components/HeightsChart';
+import useHeights from './hooks/useHeights';
 
 const SHEET_HEIGHT = 190;
 
@@ -14,12 +15,13 @@ const SHEET_HEIGHT = 190;
 export default function LineMapScreen({ route }) {
   const { kind, id } = route.params;
   const { summary, item } = useSavedLine(kind, id);
+  const heights = useHeights(item);
   const scrubbed = useScrubbedPlace();
   if (!summary) return <LineGoneState />;
 
   const sheet = (
     <Sheet title={summary.name}>
-      {item && <HeightsChart item={item} onScrub={scrubbed.set} />}
+      {item && <HeightsChart heights={heights} onScrub={scrubbed.set} />}
     </Sheet>
   );
   return (

@@ -1,14 +1,15 @@
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { measureRouteJob } from '@tarnway/core/figures/routeFigures';
+import { hasHeights } from '@tarnway/core/geo/coordinates';
 import { trackAsRoute } from '@tarnway/core/tracks/trackLines';
+import { onTheGround } from './groundHeights';
 
 /** Without heights, the arrival time would leave out the whole climb. */
 async function withHeights(api, route) {
-  if (route.legs || route.geometry.some(([, , ele]) => ele != null)) return route;
-  const points = route.geometry.map(([lon, lat]) => [lon, lat]);
-  const answer = await api.post('/elevation', { points }).catch(() => null);
-  if (!answer) return route;
-  const geometry = points.map((point, index) => [...point, answer.heights[index]]);
+  if (route.legs || hasHeights(route.geometry)) return route;
+  const ground = await onTheGround(api, [route.geometry]).catch(() => null);
+  if (!ground) return route;
+  const [geometry] = ground.lines;
   return { ...route, geometry, ...(await runInSlices(measureRouteJob(route.activity, geometry))) };
 }
 

@@ -22,3 +22,14 @@ test('a track keeps the heights that it has', async () => {
   expect(route.geometry.at(-1)[2]).toBe(520);
   expect(post).not.toHaveBeenCalled();
 });
+
+test('a track with more points than the server takes still gets its climb', async () => {
+  const post = jest.fn(async (_, { points }) => ({ heights: points.map(([, lat]) => lat * 1000) }));
+  const points = Array.from({ length: 12_001 }, (_, i) => ({ lat: i / 1e5, lon: 9 }));
+  const route = await routeAlong({ api: { post } }, 'tracks', {
+    activity: 'hike',
+    segments: [points],
+  });
+  expect(post.mock.calls[0][1].points).toHaveLength(6001);
+  expect(route.ascentM).toBeCloseTo(120, -1);
+});

@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { lightRuns, likelyStartMs, scheduleStops } from '@tarnway/core/sky/routeLight';
+import {
+  lightRuns,
+  likelyStartMs,
+  scheduleStops,
+  untilNightfall,
+} from '@tarnway/core/sky/routeLight';
 import { traceSunlight } from '@tarnway/core/sky/sunlight';
 import { UNKNOWN_LAND } from '@tarnway/core/terrain/land';
 import { useMemo, useState } from 'react';
@@ -13,7 +18,6 @@ import { useServices } from './ServicesContext';
  * @property {(startMs: number) => void} setStartMs
  * @property {import('@tarnway/core/sky/routeLight').Stop[]} stops
  * @property {import('@tarnway/core/sky/routeLight').LightRun[]} runs
- * @property {boolean} endsInDark
  * @property {boolean} isFindingShade
  */
 
@@ -33,12 +37,12 @@ function useRuns(stops, startMs, wantsShade) {
     enabled: wantsShade,
     staleTime: Infinity,
   });
-  const runs = useMemo(
-    () =>
-      request && lightRuns(request.stops, (data ?? traceSunlight(UNKNOWN_LAND, request)).lights),
-    [request, data],
-  );
-  return { runs, endsInDark: runs?.at(-1).light === 'dark', isFindingShade: isLoading };
+  const runs = useMemo(() => {
+    if (!request) return null;
+    const { lights } = data ?? traceSunlight(UNKNOWN_LAND, request);
+    return untilNightfall(lightRuns(request.stops, lights));
+  }, [request, data]);
+  return { runs, isFindingShade: isLoading };
 }
 
 /** @returns {RouteLight | null} The light that one meets along a route, or null without a route. */

@@ -111,6 +111,7 @@ export const ink = {
     shade: '#7C9CC9',
     twilight: '#4A4F94',
     dark: '#11152E',
+    later: 'transparent',
   },
   /** The horizon chart. */
   sky: {

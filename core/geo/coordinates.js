@@ -11,3 +11,6 @@ export const placeToPoint = ({ lon, lat }) => [lon, lat];
 
 /** @type {(point: LinePoint) => Place} */
 export const pointToPlace = ([lon, lat]) => ({ lat, lon });
+
+/** @type {(line: LinePoint[]) => boolean} */
+export const hasHeights = (line) => line.some((point) => point[2] != null);

@@ -1,5 +1,6 @@
 import { estimateTimeS } from '../activities.js';
 import { distancesAlong } from '../geo/distance.js';
+import { sumBy } from '../numbers.js';
 import { MINUTE_MS } from '../units.js';
 import { DAY_MINUTES } from './clock.js';
 import { DARK_BELOW_DEG, skyPointOf } from './paths.js';
@@ -8,7 +9,7 @@ import { DARK_BELOW_DEG, skyPointOf } from './paths.js';
  * @typedef {{lat: number, lon: number, afterS: number}} Stop
  *
  * @typedef {object} LightRun A stretch of a route in one light.
- * @property {import('./sunlight.js').Light} light
+ * @property {import('./sunlight.js').Light | 'later'} light
  * @property {number} share Of the route's length.
  * @property {number} afterS When it begins, from the start.
  * @property {number} durationS
@@ -17,6 +18,8 @@ import { DARK_BELOW_DEG, skyPointOf } from './paths.js';
 const STOP_COUNT = 241;
 const MORNING_START_MINUTES = 8 * 60;
 const START_STEP_MINUTES = 5;
+/** With rests, more than this is seldom done in one day. */
+const LONGEST_DAY_S = 10 * 3600;
 
 const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
@@ -68,6 +71,17 @@ export function lightRuns(stops, lights) {
     runs.at(-1).durationS += stops[i].afterS - afterS;
   }
   return runs;
+}
+
+/** A long tour stops for the night, so all that follows its first nightfall is one `later` run. */
+export function untilNightfall(runs) {
+  const nightfall = runs.findIndex(({ light }, index) => light === 'dark' && index > 0);
+  const durationOf = (some) => sumBy(some, (run) => run.durationS);
+  if (nightfall < 0 || durationOf(runs) <= LONGEST_DAY_S) return runs;
+  const rest = runs.slice(nightfall);
+  const share = sumBy(rest, (run) => run.share);
+  const later = { light: 'later', share, afterS: rest[0].afterS, durationS: durationOf(rest) };
+  return [...runs.slice(0, nightfall), later];
 }
 
 /** Whoever plans by day likely means now, and whoever plans in the dark means the morning. */

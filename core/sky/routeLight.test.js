@@ -7,7 +7,7 @@ import { METRES_PER_DEGREE } from '../geo/distance.js';
 import { COVER, UNKNOWN_LAND } from '../terrain/land.js';
 import { createClock } from './clock.js';
 import { traceHorizon } from './horizon.js';
-import { lightRuns, likelyStartMs, scheduleStops } from './routeLight.js';
+import { lightRuns, likelyStartMs, scheduleStops, untilNightfall } from './routeLight.js';
 import { skyDayAt } from './skyDay.js';
 import { skylineOf } from './skyline.js';
 import { traceSunlight } from './sunlight.js';
@@ -47,6 +47,22 @@ test('with no terrain, an evening walk still meets the dark at last light', () =
   const { light } = skyDayAt({ place: stops[120], clock, skyline: null }, '2027-12-21');
   assertNear(runs[2].afterS, (light.set.atMs - Date.parse(startAt)) / 1000, 35);
   assertNear(runs[2].share, runs[2].durationS / 7200, 0.001);
+});
+
+test('a tour of several days is judged until its first nightfall, and a day’s walk to its end', () => {
+  function runsOf(hours, startAt) {
+    const stops = scheduleStops(routeOver('hike', ...Array(hours + 1).fill(500)), 'hike');
+    return untilNightfall(lightRuns(stops, traceSunlight(UNKNOWN_LAND, { startAt, stops }).lights));
+  }
+  // Walked without a night, this one would end in daylight.
+  const tour = runsOf(30, '2027-03-20T05:00+01:00');
+  assert.deepEqual(
+    tour.map((run) => run.light),
+    ['dark', 'twilight', 'daylight', 'twilight', 'later'],
+  );
+  assertNear(tour[4].afterS, 14 * 3600, 600);
+  assertNear(tour[4].share, 16 / 30, 0.01);
+  assert.equal(runsOf(9, '2027-03-20T12:00+01:00').at(-1).light, 'dark');
 });
 
 test('standing still, one is in the sun between the terrain sunrise and sunset', () => {

@@ -1,5 +1,8 @@
 import { METRES_PER_DEGREE } from '../geo/distance.js';
 
+/** The most that one call to `POST /elevation` may ask for. */
+export const MAX_ELEVATION_POINTS = 10_000;
+
 /**
  * Heights on a regular grid of degrees. It is plain data, so it can be posted to a worker.
  *

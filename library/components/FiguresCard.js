@@ -2,11 +2,13 @@ import Banner from '../../ui/components/Banner';
 import { Card } from '../../ui/components/layout';
 import Spinner from '../../ui/components/Spinner';
 import { space } from '../../ui/theme';
+import useHeights from '../hooks/useHeights';
 import HeightsChart from './HeightsChart';
 import RouteProfile from './RouteProfile';
 import TrackFigures from './TrackFigures';
 
 export default function FiguresCard({ kind, item, isUnreadable, onScrub }) {
+  const heights = useHeights(item);
   if (isUnreadable) {
     return (
       <Banner
@@ -21,11 +23,11 @@ export default function FiguresCard({ kind, item, isUnreadable, onScrub }) {
   return (
     <Card $gap={space.edge}>
       {kind === 'routes' ? (
-        <RouteProfile route={item} onScrub={onScrub} />
+        <RouteProfile route={item} heights={heights} onScrub={onScrub} />
       ) : (
         <>
-          <HeightsChart item={item} onScrub={onScrub} />
-          <TrackFigures track={item} />
+          <HeightsChart heights={heights} onScrub={onScrub} />
+          <TrackFigures track={item} climb={heights?.climb} />
         </>
       )}
     </Card>

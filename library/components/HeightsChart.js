@@ -1,14 +1,18 @@
-import { trackLinesJob } from '@tarnway/core/tracks/trackLines';
 import ElevationChart from '../../ui/chart/ElevationChart';
+import Label from '../../ui/components/Label';
 import Spinner from '../../ui/components/Spinner';
-import useJob from '../../ui/hooks/useJob';
 
-function* linesOf({ geometry, segments }) {
-  return geometry ? [geometry] : yield* trackLinesJob(segments);
-}
-
-/** The elevation chart of a saved route or track. */
-export default function HeightsChart({ item, ...props }) {
-  const lines = useJob(linesOf, item);
-  return lines ? <ElevationChart lines={lines} {...props} /> : <Spinner />;
+/** The elevation chart of a saved route or track, from its Heights. */
+export default function HeightsChart({ heights, ...props }) {
+  if (!heights) return <Spinner />;
+  return (
+    <>
+      {heights.climb?.isEstimate && (
+        <Label variant="secondary" tone="muted">
+          The file has no heights. These are the terrain’s.
+        </Label>
+      )}
+      <ElevationChart lines={heights.lines} {...props} />
+    </>
+  );
 }

@@ -1,17 +1,15 @@
 import FigureRow from '../../ui/components/FigureRow';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { durationText, wholeText } from '../../ui/quantities';
+import { climbFigures } from '../../ui/route/routeWords';
 
-export default function TrackFigures({ track }) {
+export default function TrackFigures({ track, climb }) {
   const { distance, height, speed } = useQuantities();
-  // Without heights the climb is unknown, which is not the same as flat.
-  const hasHeights = track.segments.some((points) => points.some((point) => point.ele != null));
   const figures = [
     { label: 'Distance', value: distance(track.distanceM) },
     { label: 'Moving time', value: durationText(track.movingS) },
     { label: 'Elapsed time', value: durationText(track.durationS) },
-    { label: 'Ascent', value: height(hasHeights ? track.ascentM : null) },
-    { label: 'Descent', value: height(hasHeights ? track.descentM : null) },
+    ...climbFigures(climb, height),
     { label: 'Points', value: wholeText(track.pointCount) },
     {
       label: 'Average speed',

@@ -1,10 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { heightsAt } from '@tarnway/core/terrain/terrain';
+import { heightsAt, MAX_ELEVATION_POINTS } from '@tarnway/core/terrain/terrain';
 import { latitude, longitude } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
-
-const MAX_ELEVATION_POINTS = 10_000;
 
 // A line's points may be sent as they are, with their heights.
 const linePoint = z.tuple([longitude, latitude, z.number().nullish()]);

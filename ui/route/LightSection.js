@@ -10,6 +10,7 @@ import Stepper from '../components/Stepper';
 import useQuantities from '../hooks/useQuantities';
 import { durationText } from '../quantities';
 import { ink } from '../theme';
+import { darknessText } from './routeWords';
 import StartDialog from './StartDialog';
 
 const STEP_MS = 30 * MINUTE_MS;
@@ -20,6 +21,7 @@ const LIGHT_NAMES = {
   daylight: 'Daylight',
   twilight: 'Twilight',
   dark: 'Dark',
+  later: 'After the first day',
 };
 
 function keyEntries({ runs, isFindingShade }) {
@@ -32,12 +34,11 @@ function keyEntries({ runs, isFindingShade }) {
 }
 
 /** What a RouteLight adds up to, its warning, and the choice of a start time. */
-export default function LightSection({ light, distanceM }) {
-  const { clock, startMs, setStartMs, runs } = light;
+export default function LightSection({ light, route }) {
+  const { clock, startMs, setStartMs } = light;
   const { distance } = useQuantities();
   const [isChoosing, setIsChoosing] = useState(false);
-  const last = runs.at(-1);
-  const darkFrom = clock.timeText(startMs + last.afterS * 1000);
+  const warning = darknessText(route, light, distance);
 
   return (
     <Column>
@@ -49,13 +50,11 @@ export default function LightSection({ light, distanceM }) {
         onStep={(direction) => setStartMs(startMs + direction * STEP_MS)}
         onOpen={() => setIsChoosing(true)}
       />
-      {light.endsInDark && (
+      {warning && (
         <Row accessible aria-live="polite">
           <Icon name="moon" size={18} tone="warning" />
           <Label variant="secondary" tone="warning">
-            {runs.length === 1
-              ? 'This route starts and ends in the dark. Take a lamp.'
-              : `This route ends after dark. The light goes at ${darkFrom}, with ${distance(last.share * distanceM)} left. Start earlier, or take a lamp.`}
+            {warning}
           </Label>
         </Row>
       )}

@@ -7,8 +7,14 @@ const TICK_SHARES = [0, 0.25, 0.5, 0.75, 1];
 
 /** A RouteLight as a band to lie under the elevation chart, with the time of day along it. */
 export default function LightStrip({ light: { runs, stops, clock, startMs } }) {
-  const timeAt = (share) =>
-    clock.timeText(startMs + stops[Math.round(share * (stops.length - 1))].afterS * 1000);
+  const last = runs.at(-1);
+
+  function timeAt(share) {
+    const { afterS } = stops[Math.round(share * (stops.length - 1))];
+    const isKnown = last.light !== 'later' || afterS <= last.afterS;
+    return isKnown ? clock.timeText(startMs + afterS * 1000) : null;
+  }
+
   return (
     <>
       <Band $gap={0}>

@@ -1,3 +1,4 @@
+import { hasHeights } from '@tarnway/core/geo/coordinates';
 import { useMemo } from 'react';
 import ElevationChart from '../chart/ElevationChart';
 import Button from '../components/Button';
@@ -10,14 +11,14 @@ export default function PlanSummary({ plan: { route, hasFailed, retry }, light, 
   const lines = useMemo(() => [route.geometry], [route.geometry]);
   return (
     <>
-      <RouteFigures route={route} />
+      <RouteFigures route={route} climb={hasHeights(route.geometry) ? route : null} />
       <UnroutedBanner legs={route.legs} advice={advice}>
         {hasFailed && <Button kind="plain" label="Retry" onPress={retry} />}
       </UnroutedBanner>
       <ElevationChart lines={lines} onScrub={onScrub}>
         <LightStrip light={light} />
       </ElevationChart>
-      <LightSection light={light} distanceM={route.distanceM} />
+      <LightSection light={light} route={route} />
     </>
   );
 }
