@@ -1,4 +1,8 @@
 import { File, UploadType } from 'expo-file-system';
+import { AppState } from 'react-native';
+
+/** A phone counts what it has put in its send buffer, which can hold most of a photo. */
+const PROGRESS_AHEAD_MS = 50_000;
 
 /**
  * Posts a multipart form of text `fields` and the JPEG at `uri`, which is streamed from the disk as
@@ -9,7 +13,8 @@ import { File, UploadType } from 'expo-file-system';
  * @param {string} upload.uri
  * @param {Record<string, string>} upload.fields
  * @param {AbortSignal} upload.signal
- * @param {(share: number) => void} upload.onProgress
+ * @param {(share: number, aheadMs?: number) => void} upload.onProgress On a weak signal, that share
+ *   may take `aheadMs` more to arrive.
  * @returns {Promise<{status: number, body: string}>}
  */
 export function uploadJpeg({ url, uri, fields, signal, onProgress }) {
@@ -18,7 +23,10 @@ export function uploadJpeg({ url, uri, fields, signal, onProgress }) {
     fieldName: 'image',
     mimeType: 'image/jpeg',
     parameters: fields,
+    // iOS finishes a background upload after the app is left, but puts off one that begins there.
+    sessionType: AppState.currentState === 'active' ? 'background' : 'foreground',
     signal,
-    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    onProgress: ({ bytesSent, totalBytes }) =>
+      onProgress(bytesSent / totalBytes, PROGRESS_AHEAD_MS),
   });
 }

@@ -50,9 +50,9 @@ export function createAlbum({ storage, drivers: { photoFiles, newId } }) {
 
   async function removeUnownedFiles() {
     const names = await photoFiles.list();
-    const { status, unreadableCount } = await collection.loadedState();
+    const { unreadableCount } = await collection.loadedState();
     // A record that can't be read may own any of them.
-    if (status !== 'ready' || unreadableCount > 0) return;
+    if (unreadableCount > 0) return;
     const owned = new Set(list().map((photo) => photo.localUri));
     await Promise.all(names.filter((name) => !owned.has(name)).map(photoFiles.remove));
   }

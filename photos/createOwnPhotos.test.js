@@ -2,11 +2,13 @@ import { ApiError } from '../services/api';
 import { startPhotos } from '../tests/phone/support/photoRig';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const ACCEPTED = {
   status: 200,
   body: '{"remoteId":"r1","url":"https://maps.example/photos/r1/image.jpg"}',
 };
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const refusal = (status) => ({ status, body: '{"error":{"message":"Not now."}}' });
 
 async function withUploadRunning() {
@@ -19,7 +21,7 @@ test('a photo waits offline, shows its progress, and once published gives up its
   const rig = await startPhotos();
   await rig.setNetwork(false);
   await rig.add();
-  await rig.clock.pass(1e9);
+  await pass(1e9);
   expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 0 }]);
   expect([...rig.phone.values.values()].join()).not.toMatch('file:');
 
@@ -35,13 +37,13 @@ test('five retries come after 30 s, doubling; then it fails until the user retri
   const rig = await withUploadRunning();
   for (const [index, waitS] of [30, 60, 120, 240, 480].entries()) {
     await rig.answer(refusal(503));
-    await rig.clock.pass(waitS * 1000 - 1);
+    await pass(waitS * 1000 - 1);
     expect(rig.uploads).toHaveLength(index + 1);
-    await rig.clock.pass(1);
+    await pass(1);
     expect(rig.uploads).toHaveLength(index + 2);
   }
   await rig.answer(refusal(503));
-  await rig.clock.pass(1e9);
+  await pass(1e9);
   expect(rig.list()).toMatchObject([{ status: 'failed', attempts: 6 }]);
 
   await rig.retry();
@@ -70,13 +72,22 @@ test('a slow upload goes on, and one that stands still for 10 s lets the next ph
   const rig = await withUploadRunning();
   await rig.add();
   for (const share of [0.1, 0.2, 0.3]) {
-    await rig.clock.pass(9999);
+    await pass(9999);
     rig.uploads[0].onProgress(share);
   }
   expect(rig.uploads).toHaveLength(1);
-  await rig.clock.pass(10_000);
+  await pass(10_000);
   await rig.answer(ACCEPTED);
   expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 1 }, { status: 'published' }]);
+});
+
+test('an upload whose progress runs ahead of the network gets the time to catch up', async () => {
+  const rig = await withUploadRunning();
+  rig.uploads[0].onProgress(1, 50_000);
+  await pass(59_999);
+  expect(rig.uploads[0].signal.aborted).toBe(false);
+  await pass(1);
+  expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 1 }]);
 });
 
 test('a new network ends the wait, and losing one uses up no attempt', async () => {
@@ -105,7 +116,7 @@ test('a full phone refuses a new photo whole, and loses none that is under way',
   await rig.answer(ACCEPTED);
   expect([rig.uploads.length, rig.phone.images.size]).toEqual([1, 1]);
   write.mockRestore();
-  await rig.clock.pass(480_000);
+  await pass(480_000);
   await rig.answer(ACCEPTED);
   expect(rig.list()).toMatchObject([{ status: 'published' }]);
 });
@@ -117,7 +128,7 @@ test('a deletion waits for the network and is never given up, also across a rest
   await rig.remove();
   rig.api.delete.mockRejectedValue(new ApiError({ code: 'notFound' }));
   await rig.setNetwork(true);
-  for (let tries = 1; tries < 10; tries++) await rig.clock.pass(480_000);
+  await pass((30 + 60 + 120 + 240 + 5 * 480) * 1000);
   expect(rig.api.delete).toHaveBeenCalledTimes(10);
 
   const restarted = await startPhotos(rig.phone);

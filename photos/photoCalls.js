@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { TIMEOUT_MS } from '../services/api';
+import { isFinalRefusal, TIMEOUT_MS } from '../services/api';
+import { untilSilent } from '../services/untilSilent';
 
-const TOO_MANY_REQUESTS = 429;
 const UNREACHABLE = { trouble: 'The server can’t be reached.' };
 
 /** Anything else, such as a Wi-Fi sign-in page, did not come from our server. */
@@ -24,37 +24,24 @@ const fieldsOf = (photo) => ({
 function outcomeOf({ status, body }) {
   const { error, ...published } = answerSchema.parse(JSON.parse(body));
   if (!error) return { published };
-  return { trouble: error.message, isFinal: status < 500 && status !== TOO_MANY_REQUESTS };
+  return { trouble: error.message, isFinal: isFinalRefusal(status) };
 }
 
 /** What the queue asks of the server. */
-export function createPhotoCalls({ drivers, api, connection, clock }) {
-  /** A large photo may take minutes on a weak signal, so only a standstill times out. */
-  async function post({ uri, fields, signal, onProgress }) {
-    const call = new AbortController();
-    const abort = () => call.abort();
-    let stopTimer = clock.after(TIMEOUT_MS, abort);
-    signal.addEventListener('abort', abort);
-    if (signal.aborted) abort();
-
-    function handleProgress(share) {
-      stopTimer();
-      stopTimer = clock.after(TIMEOUT_MS, abort);
-      onProgress(share);
-    }
-
-    try {
-      const url = api.urlOf('/photos');
-      return await drivers.uploadJpeg({
-        url,
+export function createPhotoCalls({ drivers, api, connection }) {
+  function post(uri, fields, { signal, onProgress }) {
+    return untilSilent(signal, TIMEOUT_MS, (callSignal, expectMore) =>
+      drivers.uploadJpeg({
+        url: api.urlOf('/photos'),
         uri,
         fields,
-        signal: call.signal,
-        onProgress: handleProgress,
-      });
-    } finally {
-      stopTimer();
-    }
+        signal: callSignal,
+        onProgress(share, aheadMs = 0) {
+          expectMore(TIMEOUT_MS + aheadMs);
+          onProgress(share);
+        },
+      }),
+    );
   }
 
   return {
@@ -65,7 +52,7 @@ export function createPhotoCalls({ drivers, api, connection, clock }) {
     async upload(photo, options) {
       const uri = photo.localUri && (await drivers.photoFiles.uriOf(photo.localUri));
       if (!uri) return { trouble: 'Its image is no longer on this phone.', isFinal: true };
-      const outcome = await post({ uri, fields: fieldsOf(photo), ...options })
+      const outcome = await post(uri, fieldsOf(photo), options)
         .then(outcomeOf)
         .catch(() => UNREACHABLE);
       if (!options.signal.aborted) connection.setState({ serverAnswers: outcome !== UNREACHABLE });

@@ -16,6 +16,11 @@ export class ApiError extends Error {
 export const offlineError = () =>
   new ApiError({ code: 'offline', message: 'The server can’t be reached.' });
 
+const TOO_MANY_REQUESTS = 429;
+
+/** Whether an error's HTTP status says that no retry can cure it. */
+export const isFinalRefusal = (status) => status < 500 && status !== TOO_MANY_REQUESTS;
+
 /** The client of the Tarnway server. Every call tells `connection` how it went. */
 export function createApi({ baseUrl, connection }) {
   const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });

@@ -1,10 +1,10 @@
 import { decodePack, manifestSchema } from '@tarnway/core/areas/areaFiles';
 import { sumBy } from '@tarnway/core/numbers';
-import { ApiError, offlineError } from '../../services/api';
+import { ApiError, isFinalRefusal, offlineError } from '../../services/api';
+import { untilSilent } from '../../services/untilSilent';
 
 /** Longer than other calls get, since the server draws a whole pack before it sends a byte. */
 const LONGEST_SILENCE_MS = 30_000;
-const RATE_LIMITED = 429;
 
 async function readBytes(response, onProgress) {
   // A Wi-Fi sign-in page answers 200 too.
@@ -29,34 +29,21 @@ async function readBytes(response, onProgress) {
  * the phone's thread as base64. Each rejects with an ApiError.
  */
 export function createAreaCalls(server) {
-  async function post(url, body, signal, read) {
-    const call = new AbortController();
-    const abort = () => call.abort();
-    let timer;
-    function expectMore() {
-      clearTimeout(timer);
-      timer = setTimeout(abort, LONGEST_SILENCE_MS);
-    }
-    signal.addEventListener('abort', abort);
-    if (signal.aborted) abort();
-    expectMore();
-    try {
+  function post(url, body, signal, read) {
+    async function transfer(callSignal, expectMore) {
       const response = await fetch(server.urlOf(url), {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify(body),
-        signal: call.signal,
+        signal: callSignal,
       });
-      if (response.ok) return await read(response, expectMore);
+      if (response.ok) return read(response, expectMore);
       const { error } = await response.json();
-      const isRefusal = response.status < 500 && response.status !== RATE_LIMITED;
-      throw isRefusal ? new ApiError(error) : offlineError();
-    } catch (error) {
-      throw error instanceof ApiError ? error : offlineError();
-    } finally {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', abort);
+      throw isFinalRefusal(response.status) ? new ApiError(error) : offlineError();
     }
+    return untilSilent(signal, LONGEST_SILENCE_MS, transfer).catch((error) => {
+      throw error instanceof ApiError ? error : offlineError();
+    });
   }
 
   return {

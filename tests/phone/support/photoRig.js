@@ -6,26 +6,8 @@ import { createSettings } from '../../../services/settings';
 import { createStorage } from '../../../services/storage/createStorage';
 import { memoryDrivers } from '../../support/memoryDrivers.mjs';
 
-/** Lets all that waits for no hand-turned clock run to its end. It needs Jest's fake timers. */
-const settle = () => jest.runAllTimersAsync();
-
-function handTurnedClock() {
-  const timers = new Set();
-  let nowMs = 0;
-  return {
-    now: () => nowMs,
-    after(delayMs, task) {
-      const timer = { dueMs: nowMs + delayMs, task };
-      timers.add(timer);
-      return () => timers.delete(timer);
-    },
-    pass(ms) {
-      nowMs += ms;
-      for (const timer of timers) if (timer.dueMs <= nowMs && timers.delete(timer)) timer.task();
-      return settle();
-    },
-  };
-}
+/** Lets all that waits for no time run to its end. It needs Jest's fake timers. */
+const settle = () => jest.advanceTimersByTimeAsync(0);
 
 /** What a phone keeps across restarts. `images` holds its photo files. */
 function photoPhone() {
@@ -67,7 +49,6 @@ export async function startPhotos(phone = photoPhone()) {
       uploads.push({ ...upload, resolve });
       upload.signal.addEventListener('abort', reject);
     });
-  const clock = handTurnedClock();
   const notices = createNotices();
   const connection = createConnection({ watch() {} });
   const api = {
@@ -85,7 +66,6 @@ export async function startPhotos(phone = photoPhone()) {
     api,
     connection,
     notices,
-    clock,
   });
   await settle();
 
@@ -100,7 +80,6 @@ export async function startPhotos(phone = photoPhone()) {
     phone,
     photos,
     uploads,
-    clock,
     api,
     notices,
     list,
