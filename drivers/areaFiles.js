@@ -10,7 +10,6 @@ import { files } from './files';
  * @typedef {object} MoreForAreas
  * @property {(path: string) => Promise<Uint8Array>} read Rejects if there is no such file.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} append Makes a missing file.
- * @property {(folder: string) => Promise<number>} sizeOf The bytes in it; 0 for a missing folder.
  * @property {() => Promise<number>} freeBytes
  */
 
@@ -19,6 +18,5 @@ export const areaFiles = {
   ...binaryFilesIn(Paths.document),
   read: async (path) => new File(Paths.document, path).bytes(),
   append: files.append,
-  sizeOf: files.sizeOf,
   freeBytes: async () => Paths.availableDiskSpace,
 };

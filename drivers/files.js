@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { binaryFilesIn } from './binaryFiles';
 import { appendTo, writeTo } from './fileBytes';
 
@@ -16,8 +16,9 @@ import { appendTo, writeTo } from './fileBytes';
  * @property {(folder: string) => Promise<void>} removeFolder With all that is in it.
  */
 
-const { list, remove, removeFolder } = binaryFilesIn(Paths.document);
-const fileAt = (path) => new File(Paths.document, path);
+const root = Paths.document;
+const { list, remove, removeFolder, sizeOf } = binaryFilesIn(root);
+const fileAt = (path) => new File(root, path);
 
 /** @type {FilesDriver} */
 export const files = {
@@ -27,9 +28,5 @@ export const files = {
   list,
   remove,
   removeFolder,
-
-  async sizeOf(folder) {
-    const directory = new Directory(Paths.document, folder);
-    return directory.exists ? directory.size : 0;
-  },
+  sizeOf,
 };

@@ -1,5 +1,5 @@
 import { devices } from '../devices';
-import { readTileFile, sizeOfFolder, tileFiles } from './tileFiles';
+import { readTileFile, tileFiles } from './tileFiles';
 
 const contentOf = (path) => readTileFile(tileFiles.uriOf(path));
 
@@ -12,7 +12,6 @@ async function write(path, bytes) {
 export const areaFiles = {
   ...tileFiles,
   write,
-  sizeOf: sizeOfFolder,
 
   async read(path) {
     const content = await contentOf(path);

@@ -12,9 +12,9 @@ const read = async (path) => (await opening).get(FILES, path);
 export const isTileFile = (uri) => uri.startsWith(SCHEME);
 export const readTileFile = async (uri) => (await read(uri.slice(SCHEME.length)))?.content;
 
-export async function sizeOfFolder(folder) {
-  const files = await (await opening).getAll(FILES, under(folder));
-  return sumBy(files, ({ content }) => content.length);
+async function list(folder) {
+  const paths = await (await opening).getAllKeys(FILES, under(folder));
+  return [...new Set(paths.map((path) => path.slice(folder.length + 1).split('/')[0]))];
 }
 
 /** @type {import('../../drivers/binaryFiles').BinaryFilesDriver} */
@@ -30,11 +30,13 @@ export const tileFiles = {
     await (await opening).put(FILES, { content, savedAtMs: Date.now() }, path);
   },
 
-  async list(folder) {
-    const paths = await (await opening).getAllKeys(FILES, under(folder));
-    return [...new Set(paths.map((path) => path.slice(folder.length + 1).split('/')[0]))];
+  async sizeOf(folder) {
+    const files = await (await opening).getAll(FILES, under(folder));
+    return sumBy(files, ({ content }) => content.length);
   },
 
+  list,
+  listFolders: list,
   remove: async (path) => (await opening).delete(FILES, path),
   removeFolder: async (folder) => (await opening).delete(FILES, under(folder)),
 };

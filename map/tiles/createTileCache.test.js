@@ -1,3 +1,4 @@
+import { sumBy } from '@tarnway/core/numbers';
 import { createStore } from 'zustand';
 import { createStorage } from '../../services/storage/createStorage';
 import { memoryDrivers } from '../../tests/support/memoryDrivers.mjs';
@@ -10,12 +11,15 @@ const pathOf = (tile) => `tiles-1/outdoor/${tile}.png`;
 
 function memoryTileFiles(disk) {
   const under = (folder) => [...disk.keys()].filter((path) => path.startsWith(`${folder}/`));
+  const list = async (folder) => [
+    ...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
+  ];
   return {
     describe: async (path) => disk.get(path) ?? null,
     write: async (path, { length }) => disk.set(path, { bytes: length, savedAtMs: Date.now() }),
-    list: async (folder) => [
-      ...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
-    ],
+    list,
+    listFolders: list,
+    sizeOf: async (folder) => sumBy(under(folder), (path) => disk.get(path).bytes),
     remove: async (path) => disk.delete(path),
     removeFolder: async (folder) => under(folder).forEach((path) => disk.delete(path)),
   };

@@ -1,18 +1,15 @@
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
-import { sumBy } from '@tarnway/core/numbers';
 import { createTurns } from '../../services/turns';
 
 const MAX_CACHE_BYTES = 500_000_000;
 
 /** Holds `LAYER/z/x/y`. The number is the format's. */
 export const TILE_FOLDER = 'tiles-1';
-const FOLDER_DEPTH = 3;
+const COLUMN_DEPTH = 3;
 
-// Counting every file is slow, so a trim leaves room for a good while.
+// Dating every file is slow, so a trim leaves room for a good while.
 const NEARLY_FULL_BYTES = 0.98 * MAX_CACHE_BYTES;
 const TRIMMED_BYTES = 0.9 * MAX_CACHE_BYTES;
-
-const bytesOf = (files) => sumBy(files, (file) => file.bytes);
 
 /**
  * Keeps the saved tiles within their limit. The disk is the only record, since Android's map and
@@ -25,46 +22,62 @@ export function createTileLedger(tileFiles) {
   const paced = (task) => inTurn(() => task(createPacer({})));
   let roomBytes = 0;
 
-  async function listFiles(pace, folder = TILE_FOLDER, depth = 0, found = []) {
-    for (const name of await tileFiles.list(folder)) {
-      const path = `${folder}/${name}`;
-      if (depth < FOLDER_DEPTH) await listFiles(pace, path, depth + 1, found);
-      else found.push({ path, bytes: 0, savedAtMs: 0, ...(await tileFiles.describe(path)) });
+  /** The folders `LAYER/z/x`, which hold the files. */
+  async function listColumns(pace, folder = TILE_FOLDER, depth = 0) {
+    if (depth === COLUMN_DEPTH) return [folder];
+    const columns = [];
+    for (const name of await tileFiles.listFolders(folder)) {
+      columns.push(...(await listColumns(pace, `${folder}/${name}`, depth + 1)));
       await pace();
     }
-    return found;
+    return columns;
   }
 
-  /** Resolves to the bytes that are left. */
-  async function dropOldest(files, keptBytes, pace) {
-    let bytes = bytesOf(files);
-    for (const file of files.sort((a, b) => a.savedAtMs - b.savedAtMs)) {
-      if (bytes <= keptBytes) break;
-      await tileFiles.remove(file.path);
-      bytes -= file.bytes;
+  async function measure(pace) {
+    let bytes = 0;
+    for (const column of await listColumns(pace)) {
+      bytes += await tileFiles.sizeOf(column);
       await pace();
     }
     return bytes;
+  }
+
+  async function listOldestFirst(pace) {
+    const files = [];
+    for (const column of await listColumns(pace)) {
+      for (const name of await tileFiles.list(column)) {
+        const path = `${column}/${name}`;
+        files.push({ path, bytes: 0, savedAtMs: 0, ...(await tileFiles.describe(path)) });
+        await pace();
+      }
+    }
+    return files.sort((a, b) => a.savedAtMs - b.savedAtMs);
   }
 
   async function trim(pace) {
     if (roomBytes >= 0) return;
     // What is saved during the count is taken off meanwhile.
     roomBytes = 0;
-    const files = await listFiles(pace);
-    let bytes = bytesOf(files);
-    if (bytes > NEARLY_FULL_BYTES) bytes = await dropOldest(files, TRIMMED_BYTES, pace);
+    let bytes = await measure(pace);
+    for (const file of bytes > NEARLY_FULL_BYTES ? await listOldestFirst(pace) : []) {
+      if (bytes <= TRIMMED_BYTES) break;
+      await tileFiles.remove(file.path);
+      bytes -= file.bytes;
+      await pace();
+    }
     roomBytes += MAX_CACHE_BYTES - bytes;
   }
 
-  return {
-    size: () => paced(async (pace) => bytesOf(await listFiles(pace))),
+  async function clear(pace) {
+    for (const folder of [...(await listColumns(pace)), TILE_FOLDER]) {
+      await tileFiles.removeFolder(folder);
+      await pace();
+    }
+  }
 
-    clear: () =>
-      paced(async (pace) => {
-        await dropOldest(await listFiles(pace), 0, pace);
-        await tileFiles.removeFolder(TILE_FOLDER);
-      }),
+  return {
+    size: () => paced(measure),
+    clear: () => paced(clear),
 
     /** Notes that the cache has grown by at most this much, and trims it if it may be full. */
     async add(bytes) {
