@@ -1,6 +1,5 @@
 import { MAX_AREA_M2, MAX_SPAN_M } from '@tarnway/core/areas/limits';
-import { DAY_MS } from '@tarnway/core/units';
-import { bytesText, countText } from '../ui/quantities';
+import { agoText, bytesText } from '../ui/quantities';
 import { totalBytesOf } from './areaRecord';
 
 export const STATE_BADGES = {
@@ -37,14 +36,8 @@ export function refusalWords(refusal, { area, distance }) {
   return { title: 'Too large', text: `An area can be up to ${limits}. Download it in parts.` };
 }
 
-function ageText(isoTime) {
-  const midnightOf = (time) => new Date(time).setHours(0, 0, 0, 0);
-  const days = Math.round((midnightOf(Date.now()) - midnightOf(isoTime)) / DAY_MS);
-  if (days < 2) return days < 1 ? 'today' : 'yesterday';
-  return `${days < 60 ? countText(days, 'day') : countText(Math.floor(days / 30), 'month')} ago`;
-}
-
-export const heldText = ({ bytes, savedAt }) => `${bytesText(bytes)} · saved ${ageText(savedAt)}`;
+export const heldText = ({ bytes, savedAt }) =>
+  `${bytesText(bytes)} · saved ${agoText(Date.now() - Date.parse(savedAt))}`;
 
 export function progressText({ manifest, share }) {
   if (!manifest) return 'Getting ready';

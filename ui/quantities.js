@@ -1,4 +1,4 @@
-import { METRES_PER_FOOT, METRES_PER_MILE } from '@tarnway/core/units';
+import { HOUR_MS, METRES_PER_FOOT, METRES_PER_MILE } from '@tarnway/core/units';
 
 /** Shown in place of a figure that is not known. */
 export const UNKNOWN = '–';
@@ -72,6 +72,21 @@ export const coordinateText = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixe
 
 /** Such as `1 route` or `2,000 routes`. */
 export const countText = (count, noun) => `${wholeText(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Each unit, and its length in hours. */
+const AGE_UNITS = [
+  ['year', 365 * 24],
+  ['month', 30.5 * 24],
+  ['day', 24],
+  ['hour', 1],
+];
+
+/** Such as `3 days ago`. */
+export function agoText(ageMs) {
+  const hours = ageMs / HOUR_MS;
+  const [unit, length] = AGE_UNITS.find(([, least]) => hours >= least) ?? [];
+  return unit ? `${countText(Math.floor(hours / length), unit)} ago` : 'in the last hour';
+}
 
 /** Such as `a, b and c`. */
 export const listText = (texts) =>

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tarnway/core/units';
 import Banner from '../../ui/components/Banner';
-import { agoText } from '../photoWords';
+import { agoText } from '../../ui/quantities';
 
 const FRESH_FOR_MS = 7 * DAY_MS;
 
