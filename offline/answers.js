@@ -11,7 +11,7 @@ import { traceHorizon } from '@tarnway/core/sky/horizon';
 import { traceSunlight } from '@tarnway/core/sky/sunlight';
 import { heightsAt } from '@tarnway/core/terrain/terrain';
 import { inBatches } from '@tarnway/core/jobs/runInSlices';
-import { areasAt, holdAll } from '../services/useAreas';
+import { areasAt, holdAll } from '../services/heldAreas';
 import { routeInAreas } from './routeInAreas';
 
 const STOPS_PER_BATCH = 20;
@@ -100,7 +100,7 @@ const ANSWERS = { route: routeInAreas, search, pois, shapes, elevation, horizon,
 
 /**
  * @param {object} input The call's query or body.
- * @param {{areas: import('../services/useAreas').HeldArea[], open: Function, run: Function}} source
+ * @param {{areas: import('../services/heldAreas').HeldArea[], open: Function, run: Function}} source
  */
 export async function answerFromAreas(url, input, source) {
   const [, endpoint, id] = url.split('/');

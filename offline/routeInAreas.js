@@ -1,7 +1,7 @@
 import { cellAt, cellsMeeting } from '@tarnway/core/areas/cells';
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { placeToPoint } from '@tarnway/core/geo/coordinates';
-import { byVersion, holdAll } from '../services/useAreas';
+import { byVersion, holdAll } from '../services/heldAreas';
 
 /** An area may be of use to a route if it comes this close to the box around its waypoints. */
 const DETOUR_ROOM_M = 3000;

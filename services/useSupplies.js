@@ -5,7 +5,8 @@ import { distancesAlong } from '@tarnway/core/geo/distance';
 import { indexLine } from '@tarnway/core/geo/lineIndex';
 import { useCallback, useMemo } from 'react';
 import { useServices } from './ServicesContext';
-import { areasCovering, useHeldAreas } from './useAreas';
+import { areasCovering } from './heldAreas';
+import { useHeldAreas } from './useAreas';
 
 /**
  * @typedef {{name: string, kind: string, category: 'spring' | 'shelter', lat: number, lon: number,

@@ -3,7 +3,7 @@ import { isBaseLayer } from '@tarnway/core/cartography/layers';
 import { MAX_ZOOM } from '../../map/camera';
 import { isOffline } from '../../services/connection';
 import { savedTileTemplate } from '../../services/savedTiles';
-import { areasAt } from '../../services/useAreas';
+import { areasAt } from '../../services/heldAreas';
 
 function areaTemplate({ areas, drivers }, place) {
   const held = areasAt(areas.store.getState().held, place);

@@ -1,6 +1,7 @@
 import { DEEPEST_AREA_ZOOM } from '@tarnway/core/areas/areaTiles';
 import { useEffect } from 'react';
-import { areasAt, useHeldAreas } from '../../services/useAreas';
+import { areasAt } from '../../services/heldAreas';
+import { useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import { MAX_ZOOM } from '../camera';
 import useMapDriver from './useMapDriver';

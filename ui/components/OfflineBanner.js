@@ -4,7 +4,8 @@ import { metresPerPoint } from '@tarnway/core/geo/mercator';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/settings';
-import { areasAt, holdAll, useHeldAreas } from '../../services/useAreas';
+import { areasAt, holdAll } from '../../services/heldAreas';
+import { useHeldAreas } from '../../services/useAreas';
 import useOffline from '../../services/useOffline';
 import Banner from './Banner';
 
