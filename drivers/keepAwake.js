@@ -1,12 +1,13 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'tarnway';
+let holdCount = 0;
 
 // Android refuses both calls once the app's window is gone, when neither matters.
 const note = (error) => console.warn(`The screen lock was not changed: ${error.message}`);
 
-/** Keeps the screen on, until the returned function is called. */
+/** Keeps the screen on, until the returned function is called and nothing else keeps it on. */
 export function keepAwake() {
-  activateKeepAwakeAsync(TAG).catch(note);
-  return () => void deactivateKeepAwake(TAG).catch(note);
+  const tag = `tarnway-${++holdCount}`;
+  activateKeepAwakeAsync(tag).catch(note);
+  return () => void deactivateKeepAwake(tag).catch(note);
 }

@@ -42,9 +42,11 @@ test('a turn and a warning feel different', async () => {
   expect(nativeModule('ExpoHaptics').notificationAsync).toHaveBeenCalledWith('warning');
 });
 
-test('the screen stays awake until it is let go', () => {
+test('the screen stays awake until all who keep it so have let go', () => {
   const native = nativeModule('ExpoKeepAwake');
   const letGo = keepAwake();
+  keepAwake();
+  expect(new Set(native.activate.mock.calls.flat()).size).toBe(2);
   expect(native.deactivate).not.toHaveBeenCalled();
   letGo();
   expect(native.deactivate.mock.calls).toEqual([native.activate.mock.calls[0]]);

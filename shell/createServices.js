@@ -6,6 +6,7 @@ import { lastViewSchema } from '../map/camera';
 import { createShapeFocus } from '../map/focus/createShapeFocus';
 import { createTileCache } from '../map/tiles/createTileCache';
 import { createAreas } from '../offline/createAreas';
+import { stayAwakeToDownload } from '../offline/download/stayAwakeToDownload';
 import { keepRouterReady } from '../offline/keepRouterReady';
 import { runJob } from '../offline/runJob';
 import { createOwnPhotos } from '../photos/createOwnPhotos';
@@ -83,6 +84,7 @@ export function createServices(drivers) {
   services.dashboard = createDashboard(services);
   serveHeadUnit(services);
   keepRouterReady(services);
+  stayAwakeToDownload(services);
   onReturn(services.position.checkPermission);
   onReturn(fixStream.refresh);
   const dataOwners = listDataOwners(services);

@@ -28,7 +28,9 @@ export const sound = {
 /** @type {import('../../drivers/haptics').HapticsDriver} */
 export const haptics = { pulse: async (kind) => outputs.note('pulse', kind) };
 
+let holdCount = 0;
+
 export function keepAwake() {
-  outputs.setState({ isAwake: true });
-  return () => outputs.setState({ isAwake: false });
+  outputs.setState({ isAwake: ++holdCount > 0 });
+  return () => outputs.setState({ isAwake: --holdCount > 0 });
 }
