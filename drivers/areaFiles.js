@@ -1,3 +1,4 @@
+import { digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { binaryFilesIn } from './binaryFiles';
 import { files } from './files';
@@ -11,6 +12,7 @@ import { files } from './files';
  * @property {(path: string) => Promise<Uint8Array>} read Rejects if there is no such file.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} append Makes a missing file.
  * @property {() => Promise<number>} freeBytes
+ * @property {(algorithm: 'SHA-256', bytes: Uint8Array) => Promise<ArrayBuffer>} digest
  */
 
 /** @type {AreaFilesDriver} */
@@ -19,4 +21,5 @@ export const areaFiles = {
   read: async (path) => new File(Paths.document, path).bytes(),
   append: files.append,
   freeBytes: async () => Paths.availableDiskSpace,
+  digest,
 };

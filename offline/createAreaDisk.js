@@ -12,7 +12,7 @@ const folderOfLayer = (layer) => `${FOLDER}/tiles/${layer}`;
  * the files in use. Tiles are shared: the map then needs one layer for any number of areas, and
  * where two overlap, nothing is stored or drawn twice.
  */
-export function createAreaDisk({ areaFiles, map }, run) {
+export function createAreaDisk({ areaFiles, map }) {
   const tilePath = (layer, tile) => `${folderOfLayer(layer)}/${savedTileName(map, tile)}`;
   const filePath = ({ id, files }, name) => `${FOLDER}/${id}/${name}-${files[name].checksum}`;
   const filePaths = (area) => Object.keys(area.files).map((name) => filePath(area, name));
@@ -26,7 +26,8 @@ export function createAreaDisk({ areaFiles, map }, run) {
   /** Null if it is missing, or is not what the server sent. */
   async function readFile(area, name) {
     const bytes = await areaFiles.read(filePath(area, name)).catch(() => null);
-    return bytes && (await run(checksumOf(bytes))) === area.files[name].checksum ? bytes : null;
+    const checksum = bytes && (await checksumOf(bytes, areaFiles));
+    return checksum === area.files[name].checksum ? bytes : null;
   }
 
   async function soundTileAt(path) {

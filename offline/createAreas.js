@@ -6,6 +6,7 @@ import { createAreaRecords } from './createAreaRecords';
 import { createAreaStore } from './createAreaStore';
 import { createAreaCalls } from './download/areaCalls';
 import { createDownloader } from './download/createDownloader';
+import { prepareRouterAt } from './routeInAreas';
 
 /** @returns {import('../services/dataOwners').DataOwner} */
 function dataOwnerOf(records, disk, discard) {
@@ -23,7 +24,7 @@ function dataOwnerOf(records, disk, discard) {
 /** The offline areas. `run` runs a job, as `runInSlices` does. */
 export function createAreas({ drivers, storage, server, connection, notices, run }) {
   const records = createAreaRecords(storage);
-  const disk = createAreaDisk(drivers, run);
+  const disk = createAreaDisk(drivers);
   const calls = createAreaCalls(server);
   const opener = createAreaOpener({ disk, run, onDamage: (area) => judge(area, false) });
   const downloader = createDownloader({
@@ -72,6 +73,11 @@ export function createAreas({ drivers, storage, server, connection, notices, run
       ids.forEach(opener.close);
       await inTurn(removeFiles);
     });
+  }
+
+  async function heldSource() {
+    await Promise.allSettled([records.loaded()]);
+    return { areas: store.getState().held, ...opener, run };
   }
 
   const remove = (id) => discard([id], () => disk.remove(records.byId(id), records.list()));
@@ -123,11 +129,8 @@ export function createAreas({ drivers, storage, server, connection, notices, run
       return isSound;
     },
 
-    async answer(url, input) {
-      await Promise.allSettled([records.loaded()]);
-      return answerFromAreas(url, input, { areas: store.getState().held, ...opener, run });
-    },
-
+    answer: async (url, input) => answerFromAreas(url, input, await heldSource()),
+    prepareRouter: async (place, choice) => prepareRouterAt(place, choice, await heldSource()),
     dataOwner: dataOwnerOf(records, disk, discard),
   };
 }

@@ -3,8 +3,8 @@ import { isOffline } from '../services/connection';
 import { runsInSlices } from './runJob';
 
 /**
- * An area's first route takes far longer than the next. So, while the app is offline, this plans an
- * empty one ahead of need: for the route that is being followed, or else for the planner's draft.
+ * A long route in a large area is far quicker once its router is prepared. While the app is offline,
+ * this does so ahead of need: for the route that is being followed, or else for the planner's draft.
  */
 export function keepRouterReady({ areas, connection, guide, planner, lastView, headUnit }) {
   let ready = {};
@@ -22,7 +22,7 @@ export function keepRouterReady({ areas, connection, guide, planner, lastView, h
     const wish = JSON.stringify([cellAt(place), choice]);
     if (wish === ready.wish && held === ready.held) return;
     ready = { wish, held };
-    Promise.allSettled([areas.answer('/route', { ...choice, waypoints: [place, place] })]);
+    Promise.allSettled([areas.prepareRouter(place, choice)]);
   }
 
   for (const store of [connection, areas.store, guide.store, planner.draft, lastView]) {

@@ -7,9 +7,9 @@ const storeOf = (state) => createStore(() => state);
 
 test('offline, a router is prepared once for the draft, and then for the guided route', () => {
   AppState.currentState = 'active';
-  const answer = jest.fn();
+  const prepareRouter = jest.fn();
   const services = {
-    areas: { answer, store: storeOf({ held: [] }) },
+    areas: { prepareRouter, store: storeOf({ held: [] }) },
     connection: storeOf({ hasNetwork: true, serverAnswers: true }),
     guide: { store: storeOf({ route: null, outlook: null }) },
     planner: { draft: storeOf({ activity: 'hike' }) },
@@ -24,5 +24,5 @@ test('offline, a router is prepared once for the draft, and then for the guided 
   // With a car connected, the work would hold up its screen.
   services.headUnit.setState({ isCarConnected: true });
   services.guide.store.setState({ route: { activity: 'car' } });
-  expect(answer.mock.calls.map(([, { activity }]) => activity)).toEqual(['mtb', 'ski']);
+  expect(prepareRouter.mock.calls.map(([, { activity }]) => activity)).toEqual(['mtb', 'ski']);
 });

@@ -30,7 +30,7 @@ async function planIn(areas, request, openRouter) {
   const waypoints = request.waypoints.map((waypoint, i) =>
     leaves[i - 1] ? { ...waypoint, straight: true } : waypoint,
   );
-  const answer = await (await openRouter(areas))?.({ ...request, waypoints });
+  const answer = await (await openRouter(areas))?.plan({ ...request, waypoints });
   // There may well be a connection, beyond the areas' edge.
   const blameAreas = (leg, i) =>
     leaves[i] || leg.unrouted === 'noConnection'
@@ -49,4 +49,11 @@ export async function routeInAreas(request, { areas, openRouter }) {
     if (best && countUnrouted(best) === 0) break;
   }
   return best;
+}
+
+/** Prepares the router that would be asked first for a route from a place. */
+export async function prepareRouterAt(place, choice, { areas, openRouter }) {
+  if (!holds(areas, [place])) return;
+  const [group] = groupsFor(areas, [place]);
+  await (await openRouter(group))?.prepare(choice);
 }

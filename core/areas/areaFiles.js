@@ -1,5 +1,5 @@
 import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
-import crc32 from 'crc-32';
+import { toHex } from '@exodus/bytes/hex.js';
 import { PbfReader, PbfWriter } from 'pbf';
 import { z } from 'zod';
 import { inBatches } from '../jobs/runInSlices.js';
@@ -20,20 +20,18 @@ export const manifestSchema = z.object({
   format: z.literal(AREA_FORMAT),
   version: z.string(),
   name: z.string(),
-  files: z.record(z.enum(AREA_FILES), z.object({ bytes: byteCount, checksum: z.uint32() })),
+  files: z.record(z.enum(AREA_FILES), z.object({ bytes: byteCount, checksum: z.hash('sha256') })),
   tileBytes: z.record(z.string(), byteCount),
 });
 
 const BYTES_PER_BATCH = 64 * 1024;
 
-/** A job that answers the CRC-32 of some bytes. */
-export function* checksumOf(bytes) {
-  let checksum = 0;
-  yield* inBatches(bytes.length, BYTES_PER_BATCH, (start, end) => {
-    checksum = crc32.buf(bytes.subarray(start, end), checksum);
-  });
-  return checksum >>> 0;
-}
+/**
+ * The SHA-256 of some bytes. In JavaScript, even a CRC would take a phone seconds for a city.
+ * @param {{digest: SubtleCrypto['digest']}} platform
+ */
+export const checksumOf = async (bytes, platform) =>
+  toHex(new Uint8Array(await platform.digest('SHA-256', bytes)));
 
 /** @type {(parts: Uint8Array[]) => Uint8Array} Each part follows its length, as a varint. */
 export function encodePack(parts) {

@@ -1,5 +1,5 @@
 import { ringAreaM2 } from '../geo/polygon.js';
-import { crossingShares } from '../routing/crossings.js';
+import { crossingShares } from '../geo/crossings.js';
 
 export const MIN_CORNERS = 3;
 const MIN_AREA_M2 = 1;

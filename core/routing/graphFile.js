@@ -1,15 +1,14 @@
 import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
 import { PbfReader, PbfWriter } from 'pbf';
-import { asStage, inBatches } from '../jobs/runInSlices.js';
+import { asStage } from '../jobs/runInSlices.js';
 import { NUMBERED } from './graph.js';
+import { readNumbers, writeNumbers } from './packNumbers.js';
 
 /**
  * A graph as one run of bytes: its format version, a JSON header, the index of its edges, and then
- * each array. An array holds the step from each value to the next, which mostly fits in a byte.
- * A part of a region ends with its `numbersInRegion`.
+ * each array. A part of a region ends with its `numbersInRegion`.
  */
-const FORMAT_VERSION = 2;
-const VALUES_PER_BATCH = 20_000;
+const FORMAT_VERSION = 3;
 
 const ARRAY_TYPES = {
   edgeWays: Uint32Array,
@@ -35,26 +34,6 @@ function withSameFields(records) {
   return records.map((record) => ({ ...blank, ...record }));
 }
 
-function writeArray(writer, values) {
-  writer.writeVarint(values.length);
-  for (let i = 0, last = 0; i < values.length; last = values[i++]) {
-    writer.writeSVarint(values[i] - last);
-  }
-}
-
-const damaged = () => new Error('The routing graph is damaged.');
-
-function* readArray(reader, ArrayType) {
-  const count = reader.readVarint();
-  if (count > reader.length - reader.pos) throw damaged();
-  const values = new ArrayType(count);
-  yield* inBatches(values.length, VALUES_PER_BATCH, (start, end) => {
-    let value = start > 0 ? values[start - 1] : 0;
-    for (let i = start; i < end; i++) values[i] = value += reader.readSVarint();
-  });
-  return values;
-}
-
 /** @type {(graph: import('./graph.js').Graph) => Uint8Array} */
 export function encodeGraph(graph) {
   const { bbox, ways, hurdles, names, bans, numbersInRegion } = graph;
@@ -62,8 +41,8 @@ export function encodeGraph(graph) {
   writer.writeVarint(FORMAT_VERSION);
   writer.writeBytes(new TextEncoder().encode(JSON.stringify({ bbox, ways, hurdles, names, bans })));
   writer.writeBytes(graph.edgeBoxes);
-  for (const name of ARRAY_NAMES) writeArray(writer, graph[name]);
-  if (numbersInRegion) for (const kind of NUMBERED) writeArray(writer, numbersInRegion[kind]);
+  for (const name of ARRAY_NAMES) writeNumbers(writer, graph[name]);
+  if (numbersInRegion) for (const kind of NUMBERED) writeNumbers(writer, numbersInRegion[kind]);
   return writer.finish();
 }
 
@@ -84,13 +63,17 @@ export function* decodeGraph(bytes) {
   graph.edgeBoxes = new Uint8Array(reader.readBytes());
   const share = 1 / ARRAY_NAMES.length;
   for (const [i, name] of ARRAY_NAMES.entries()) {
-    graph[name] = yield* asStage(readArray(reader, ARRAY_TYPES[name]), i * share, (i + 1) * share);
+    graph[name] = yield* asStage(
+      readNumbers(reader, ARRAY_TYPES[name]),
+      i * share,
+      (i + 1) * share,
+    );
   }
   if (reader.pos < bytes.length) {
     graph.numbersInRegion = {};
     for (const kind of NUMBERED)
-      graph.numbersInRegion[kind] = yield* readArray(reader, Uint32Array);
+      graph.numbersInRegion[kind] = yield* readNumbers(reader, Uint32Array);
   }
-  if (reader.pos !== bytes.length) throw damaged();
+  if (reader.pos !== bytes.length) throw new Error('The routing graph is damaged.');
   return graph;
 }

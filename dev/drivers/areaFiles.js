@@ -1,3 +1,4 @@
+import { digest } from 'expo-crypto';
 import { devices } from '../devices';
 import { readTileFile, tileFiles } from './tileFiles';
 
@@ -12,6 +13,11 @@ async function write(path, bytes) {
 export const areaFiles = {
   ...tileFiles,
   write,
+<<<<<<< Updated upstream
+=======
+  digest,
+  sizeOf: sizeOfFolder,
+>>>>>>> Stashed changes
 
   async read(path) {
     const content = await contentOf(path);

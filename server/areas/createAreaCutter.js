@@ -14,7 +14,7 @@ const NAMING_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'peak', 'lake
 /**
  * @typedef {object} Cut
  * @property {string} name That of the most important place in it.
- * @property {Record<string, {content: Uint8Array, checksum: number}>} files
+ * @property {Record<string, {content: Uint8Array, checksum: string}>} files
  */
 
 const bytesOf = ({ files }) =>
@@ -40,13 +40,15 @@ export function createAreaCutter({ region, graph }) {
     return place?.hit.name ?? region.info.name;
   }
 
-  function* addPlaces(cells, graphAndLand) {
-    const places = yield* selectPlaces(cells);
-    const contents = { ...graphAndLand };
-    for (const [name, list] of Object.entries(places)) contents[name] = yield* encodeRecords(list);
+  async function cutAnew(cells) {
+    const contents = await worker.run(cells);
+    const places = await runInSlices(selectPlaces(cells));
+    for (const [name, list] of Object.entries(places)) {
+      contents[name] = await runInSlices(encodeRecords(list));
+    }
     const files = {};
     for (const [name, content] of Object.entries(contents)) {
-      files[name] = { content, checksum: yield* checksumOf(content) };
+      files[name] = { content, checksum: await checksumOf(content, crypto.subtle) };
     }
     return { name: nameOf(cells, places.names), files };
   }
@@ -55,8 +57,7 @@ export function createAreaCutter({ region, graph }) {
     maxSize: CACHE_BYTES,
     sizeCalculation: (cut) => Math.min(bytesOf(cut), CACHE_BYTES),
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: cells }) =>
-      inTurn(async () => runInSlices(addPlaces(cells, await worker.run(cells)))),
+    fetchMethod: (_key, _stale, { context: cells }) => inTurn(() => cutAnew(cells)),
   });
 
   return {

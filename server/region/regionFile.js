@@ -5,7 +5,7 @@ import { createTerrain } from '@tarnway/core/terrain/terrain';
 import { createBlobTable, readBlob, writeBlob } from './blobs.js';
 
 /** Raise it whenever an import step changes what it stores. Older files are then refused. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export const regionFileIn = (folder) => path.resolve(folder, 'region.sqlite');
 

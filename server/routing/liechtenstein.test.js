@@ -56,7 +56,7 @@ describe('in Liechtenstein', { skip: withoutSampleData }, () => {
   before(async () => {
     const sample = await sampleGraph('liechtenstein');
     graph = sample.graph;
-    plan = createAreaRouter(graph, sample.terrain);
+    plan = createAreaRouter(graph, sample.terrain).plan;
   });
 
   test('the hike from Malbun to the Pfälzerhütte follows trails', async () => {

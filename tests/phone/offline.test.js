@@ -20,7 +20,7 @@ jest.mock('expo-location', () => ({
 jest.useFakeTimers();
 answers['/tiles/*'] = ({ url }) => pngBytes(url);
 
-const FILE = { bytes: 1, checksum: 1 };
+const FILE = { bytes: 1, checksum: '0'.repeat(64) };
 const AREA = {
   id: 'alps',
   name: 'Alps',

@@ -27,6 +27,7 @@ export function areaDrivers() {
     sizeOf: async (folder) =>
       pathsIn(folder).reduce((sum, path) => sum + contents.get(path).length, 0),
     freeBytes: async () => 1e10,
+    digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
   };
   return { ...memoryDrivers(), contents, areaFiles, map: { savesTiles: false } };
 }

@@ -3,8 +3,11 @@ import { bboxContains } from '@tarnway/core/geo/bbox';
 import { distancesAlong } from '@tarnway/core/geo/distance';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { createAreaRouter } from '@tarnway/core/routing/createAreaRouter';
+import { createRouter } from '@tarnway/core/routing/createRouter';
 import { decodeGraph, encodeGraph } from '@tarnway/core/routing/graphFile';
 import { joinGraphs } from '@tarnway/core/routing/joinGraphs';
+import { chooseNetwork } from '@tarnway/core/routing/network/choices';
+import { prepareNetwork } from '@tarnway/core/routing/network/prepareNetwork';
 import { STEP_TYPES, SURFACES, WARNING_KINDS, WAY_TYPES } from '@tarnway/core/routing/routeAnswer';
 import { createTerrain } from '@tarnway/core/terrain/terrain';
 import { cutGraph } from '@tarnway/server/routing/cutGraph';
@@ -12,11 +15,18 @@ import { assertNear } from './assertNear.mjs';
 import { randomWaypoints } from './randomWaypoints.mjs';
 
 const PAIRS = 25;
+const NO_TERRAIN = createTerrain(null);
 
 /** As on a phone, which reads each graph from a file and joins them. */
 export function routerOn(...graphs) {
   const read = graphs.map((graph) => finishJob(decodeGraph(encodeGraph(graph))));
-  return createAreaRouter(finishJob(joinGraphs(read)), createTerrain(null));
+  return createAreaRouter(finishJob(joinGraphs(read)), NO_TERRAIN).plan;
+}
+
+/** As on the server, which plans on a prepared network. */
+export function preparedRouter(graph, choice) {
+  const network = finishJob(prepareNetwork(graph, choice));
+  return createRouter({ graph, network, terrain: NO_TERRAIN });
 }
 
 const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
@@ -59,15 +69,16 @@ export function assertWellFormed(route) {
 export async function assertRoutesAsTheWhole(graph, boxes, activities) {
   const part = cutGraph(graph, boxes);
   assert.ok(part.edgeWays.length < graph.edgeWays.length * 0.7);
-  const [onServer, onPhone] = [routerOn(graph), routerOn(part)];
+  const onPhone = routerOn(part);
   const isInside = ([lon, lat]) => boxes.some((box) => bboxContains(box, { lat, lon }));
 
   for (const activity of activities) {
+    const onServer = preparedRouter(graph, chooseNetwork({ activity }));
     const anyWaypoint = randomWaypoints(part, 7);
     for (let compared = 0, tried = 0; compared < PAIRS; tried++) {
       assert.ok(tried < PAIRS * 100, `Too few routes lie inside for ${activity}`);
       const request = { activity, waypoints: [anyWaypoint(), anyWaypoint()] };
-      const route = await onServer(request);
+      const route = onServer.plan(request.waypoints);
       if (route.legs[0].unrouted || !route.geometry.every(isInside)) continue;
       assert.deepEqual(await onPhone(request), route);
       compared++;

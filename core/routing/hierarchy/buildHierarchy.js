@@ -2,6 +2,7 @@ import { asStage } from '../../jobs/runInSlices.js';
 import { forEachIndex } from '../forEachIndex.js';
 import { NONE } from '../graph.js';
 import { groupByKey } from '../groupByKey.js';
+import { CLOSED } from '../network/costs.js';
 
 /**
  * A customizable contraction hierarchy (Dibbelt, Strasser and Wagner, 2016). Vertices are taken out
@@ -9,7 +10,8 @@ import { groupByKey } from '../groupByKey.js';
  * that, every cheapest path has a twin of the same cost that only climbs and then only descends.
  *
  * @typedef {object} Hierarchy
- * @property {Uint32Array} linkStarts Where each vertex's links to higher vertices start.
+ * @property {Int32Array} vertices The vertex of each state.
+ * @property {Int32Array} linkStarts Where each vertex's links to higher vertices start.
  * @property {Int32Array} linkTops The higher vertex of each link, ascending within a vertex.
  * @property {Int32Array} upCosts From the lower vertex to the higher one, or CLOSED.
  * @property {Int32Array} downCosts The other way.
@@ -17,15 +19,7 @@ import { groupByKey } from '../groupByKey.js';
  * @property {Int32Array} downVias
  */
 
-/** Costs are whole numbers below this one, which is small enough to add twice in 31 bits. */
-export const CLOSED = 2 ** 29 - 1;
-
 const PAIRS_PER_BATCH = 20_000;
-
-/** The lowest of a vertex's higher neighbours. All the others are further up this chain. */
-export function parentOf({ linkStarts, linkTops }, vertex) {
-  return linkStarts[vertex] < linkStarts[vertex + 1] ? linkTops[linkStarts[vertex]] : NONE;
-}
 
 /** The link between two vertices that are known to have one. */
 export function linkBetween({ linkStarts, linkTops }, lower, higher) {
@@ -41,12 +35,15 @@ function insertSorted(list, start, value) {
   list[at] = value;
 }
 
-/** A vertex links to its own higher neighbours, and to those of each vertex whose parent it is. */
+/**
+ * A vertex links to its own higher neighbours, and to those of its children: the vertices whose
+ * lowest link leads to it.
+ */
 function* findLinks({ vertexCount, tails, heads }) {
   const lowerEnds = new Int32Array(tails.length);
   yield* forEachIndex(tails.length, (arc) => (lowerEnds[arc] = Math.min(tails[arc], heads[arc])));
   const { starts, items: arcs } = yield* groupByKey(lowerEnds, vertexCount);
-  const linkStarts = new Uint32Array(vertexCount + 1);
+  const linkStarts = new Int32Array(vertexCount + 1);
   const linkTops = [];
   const lastLinkedFrom = new Int32Array(vertexCount).fill(NONE);
   const firstChildren = lastLinkedFrom.slice();
@@ -136,6 +133,7 @@ export function* buildHierarchy(arcs) {
   const links = yield* asStage(findLinks(arcs), 0, 0.4);
   const linkCount = links.linkTops.length;
   const hierarchy = {
+    vertices: arcs.vertices,
     ...links,
     upCosts: new Int32Array(linkCount).fill(CLOSED),
     downCosts: new Int32Array(linkCount).fill(CLOSED),

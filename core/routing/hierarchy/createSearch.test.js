@@ -6,8 +6,10 @@ import { jumbleOfWays } from '../../../tests/support/jumbleOfWays.mjs';
 import { withoutSampleData } from '../../../tests/support/sampleData.mjs';
 import { sampleGraph } from '../../../tests/support/sampleGraph.mjs';
 import { finishJob } from '../../jobs/runInSlices.js';
+import { createSetting } from '../createSetting.js';
+import { listArcs } from '../network/arcs.js';
 import { chooseNetwork, listChoices } from '../network/choices.js';
-import { priceGraph } from '../network/prepareNetwork.js';
+import { CLOSED } from '../network/costs.js';
 import { PROFILES } from '../profiles/profiles.js';
 import { buildHierarchy } from './buildHierarchy.js';
 import { createSearch } from './createSearch.js';
@@ -50,14 +52,15 @@ function walk(arcsFrom, { source, lanes, target }) {
 }
 
 function assertEqualsDijkstra(graph, choice, { starts, endsEach }) {
-  const { arcs } = finishJob(priceGraph(graph, choice));
+  const setting = createSetting(graph, choice);
+  const arcs = finishJob(listArcs(setting));
   const arcsFrom = listArcsFrom(arcs);
   const search = createSearch(finishJob(buildHierarchy(arcs)));
-  const anySeeds = () =>
-    Array.from({ length: pick([1, 2, 3]) }, () => ({
-      vertex: pick(arcs.tails),
-      cost: pick([0, 900]),
-    }));
+  function anySeed() {
+    const state = setting.turns.stateAfter(pick(arcs.lanes));
+    return { state, vertex: arcs.vertices[state], cost: pick([0, 900]) };
+  }
+  const anySeeds = () => Array.from({ length: pick([1, 2, 3]) }, anySeed);
 
   let found = 0;
   for (let start = 0; start < starts; start++) {
@@ -66,7 +69,7 @@ function assertEqualsDijkstra(graph, choice, { starts, endsEach }) {
     for (let end = 0; end < endsEach; end++) {
       const targets = anySeeds();
       const cheapest = Math.min(...targets.map(({ vertex, cost }) => costs[vertex] + cost));
-      const path = search(sources, targets);
+      const path = search({ sources, targets, limit: CLOSED });
       assert.equal(path?.cost ?? Infinity, cheapest, JSON.stringify(choice));
       if (!path) continue;
       assert.equal(walk(arcsFrom, path), cheapest);

@@ -1,7 +1,7 @@
 import { asStage } from '../../jobs/runInSlices.js';
 import { forEachIndex } from '../forEachIndex.js';
-import { CM_PER_M, edgeOf, NONE } from '../graph.js';
-import { CLOSED } from '../hierarchy/buildHierarchy.js';
+import { CM_PER_M, edgeOf, forwardLane, NONE, oppositeLane } from '../graph.js';
+import { CLOSED } from './costs.js';
 
 /**
  * Edges, grouped by what they connect to.
@@ -23,15 +23,17 @@ function* measureGroups({ edgeLengthsCm }, ids, groupCount) {
   return { ids, lengthsM, longestM };
 }
 
+const isUsable = ({ isOpen, isTooHard }) => isOpen || isTooHard;
+
 /** A job that groups the edges that hang together, whatever their direction and difficulty. */
 export function* findIslands({ graph, ratingOf, junctionCost }) {
   const { exitStarts, exits } = graph;
   // A disjoint-set forest: each usable edge points to another of its island, and the root to itself.
   const ids = new Int32Array(graph.edgeWays.length).fill(NONE);
 
-  function plant(lane) {
-    const { isOpen, isTooHard } = ratingOf(lane);
-    if (isOpen || isTooHard) ids[edgeOf(lane)] = edgeOf(lane);
+  function plant(edge) {
+    const lane = forwardLane(edge);
+    if (isUsable(ratingOf(lane)) || isUsable(ratingOf(oppositeLane(lane)))) ids[edge] = edge;
   }
 
   function rootOf(edge) {
@@ -55,7 +57,7 @@ export function* findIslands({ graph, ratingOf, junctionCost }) {
     if (ids[edge] !== NONE) ids[edge] = rootOf(edge);
   }
 
-  yield* asStage(forEachIndex(exits.length, plant), 0, 0.3);
+  yield* asStage(forEachIndex(ids.length, plant), 0, 0.3);
   yield* asStage(forEachIndex(exitStarts.length - 1, joinAt), 0.3, 0.8);
   yield* asStage(forEachIndex(ids.length, settle), 0.8, 0.9);
   return yield* asStage(measureGroups(graph, ids, ids.length), 0.9, 1);
@@ -90,7 +92,7 @@ function* findVertexCircuits({ linkStarts, linkTops, upCosts, downCosts }) {
 }
 
 /** A job that groups the edges from which one can travel to each other and back. */
-export function* findCircuits({ graph, laneCosts }, { laneEnds }, hierarchy) {
+export function* findCircuits({ graph, ratingOf, turns }, hierarchy) {
   const { circuits, count } = yield* asStage(findVertexCircuits(hierarchy), 0, 0.5);
   const vertexCounts = new Uint32Array(count);
   for (let vertex = 0; vertex < circuits.length; vertex++) vertexCounts[circuits[vertex]]++;
@@ -98,11 +100,11 @@ export function* findCircuits({ graph, laneCosts }, { laneEnds }, hierarchy) {
   // An edge that ends at a barrier leads to two circuits, and belongs to the larger one.
   const ids = new Int32Array(graph.edgeWays.length).fill(NONE);
   function assign(lane) {
-    if (laneCosts[lane] === CLOSED) return;
+    if (!ratingOf(lane).isOpen) return;
     const edge = edgeOf(lane);
-    const circuit = circuits[laneEnds[lane]];
+    const circuit = circuits[hierarchy.vertices[turns.stateAfter(lane)]];
     if (ids[edge] === NONE || vertexCounts[circuit] > vertexCounts[ids[edge]]) ids[edge] = circuit;
   }
-  yield* asStage(forEachIndex(laneCosts.length, assign), 0.5, 0.9);
+  yield* asStage(forEachIndex(graph.exits.length, assign), 0.5, 0.9);
   return yield* asStage(measureGroups(graph, ids, count), 0.9, 1);
 }

@@ -5,24 +5,28 @@ import { NONE } from '../graph.js';
  * of the way through a ban of three lanes or more, a number past the last lane.
  *
  * @param {number[][]} bans Sequences of lanes that may not be driven one after the other.
- * @returns {{extraStateLanes: number[], stateAfter: (state: number, lane: number) => number}}
- *   The lane just driven in each further state; and the next state, or NONE for a banned turn.
  */
 export function trackBans(bans, laneCount) {
   const firstLanes = new Set(bans.map((ban) => ban[0]));
   const banned = new Set(bans.map(String));
   const histories = [];
   const stateByHistory = new Map();
-  for (const ban of bans) {
-    for (let length = 2; length < ban.length; length++) {
-      const history = ban.slice(0, length);
-      if (stateByHistory.has(String(history))) continue;
-      stateByHistory.set(String(history), laneCount + histories.length);
-      histories.push(history);
-    }
+  const statesByLane = new Map();
+  const statesAfter = (lane) => statesByLane.get(lane) ?? [lane];
+
+  function addState(history) {
+    if (stateByHistory.has(String(history))) return;
+    const state = laneCount + histories.push(history) - 1;
+    stateByHistory.set(String(history), state);
+    statesByLane.set(history.at(-1), [...statesAfter(history.at(-1)), state]);
   }
 
-  function stateAfter(state, lane) {
+  for (const ban of bans) {
+    for (let length = 2; length < ban.length; length++) addState(ban.slice(0, length));
+  }
+
+  /** @returns {number} NONE for a banned turn. */
+  function stateAfter(lane, state = NONE) {
     if (state < laneCount && !firstLanes.has(state)) return lane;
     const driven = [...(state < laneCount ? [state] : histories[state - laneCount]), lane];
     // Bans overlap, so each ending of what was driven may be, or begin, another one.
@@ -31,5 +35,10 @@ export function trackBans(bans, laneCount) {
     return stateByHistory.get(endings.find((ending) => stateByHistory.has(ending))) ?? lane;
   }
 
-  return { extraStateLanes: histories.map((history) => history[history.length - 1]), stateAfter };
+  return {
+    stateCount: laneCount + histories.length,
+    laneOf: (state) => (state < laneCount ? state : histories[state - laneCount].at(-1)),
+    statesAfter,
+    stateAfter,
+  };
 }

@@ -35,7 +35,7 @@ function hardestOn(scale, stretches) {
 }
 
 /**
- * @param {import('../createRouter.js').Setting} setting
+ * @param {import('../createSetting.js').Setting} setting
  * @param {{startIndex: number, endIndex: number, stretches: object[]}[]} legs
  * @returns {import('../routeAnswer.js').RouteAnswer}
  */

@@ -46,15 +46,16 @@ function isRival({ graph, ratingOf }, before, after, lane) {
   return after.way.isSlipRoad || !branchesOffNamedWay(graph, before, after, lane);
 }
 
-/** The turn onto the straightest rival, or null for none. */
-function rivalTurnDeg(setting, before, after) {
+/** The turn onto the straightest rival, or null if none bends by `mostDeg` or less. */
+function rivalTurnDeg(setting, before, after, mostDeg) {
   const { graph } = setting;
   const junction = graph.laneOrigins[after.lane];
   let rivalDeg = null;
   for (let at = graph.exitStarts[junction]; at < graph.exitStarts[junction + 1]; at++) {
-    if (!isRival(setting, before, after, graph.exits[at])) continue;
     const deg = turnDeg(graph, before.lane, graph.exits[at]);
-    if (rivalDeg === null || Math.abs(deg) < Math.abs(rivalDeg)) rivalDeg = deg;
+    const isStraightest =
+      rivalDeg === null ? Math.abs(deg) <= mostDeg : Math.abs(deg) < Math.abs(rivalDeg);
+    if (isStraightest && isRival(setting, before, after, graph.exits[at])) rivalDeg = deg;
   }
   return rivalDeg;
 }
@@ -65,13 +66,12 @@ function isExitPassed(rival, taken) {
 
 /** Among ways that all lead roughly ahead, the route is told by its side of the fork. */
 function forkType(deg, rivalDeg) {
-  if (Math.abs(rivalDeg) > Math.abs(deg) + CLEAR_MARGIN_DEG) return null;
   if (Math.abs(rivalDeg) > SLIGHT_DEG) return turnType(deg);
   return deg < rivalDeg ? 'keepLeft' : 'keepRight';
 }
 
 /**
- * @param {import('../createRouter.js').Setting} setting
+ * @param {import('../createSetting.js').Setting} setting
  * @param {import('./traceCourse.js').Stretch} before
  * @param {import('./traceCourse.js').Stretch} after
  * @returns {string | null} The step at the junction between them, or null with nothing to decide.
@@ -80,8 +80,9 @@ export function judgeTurn(setting, before, after) {
   const { graph } = setting;
   if (after.lane === oppositeLane(before.lane)) return 'uTurn';
   const deg = turnDeg(graph, before.lane, after.lane);
-  const rivalDeg = rivalTurnDeg(setting, before, after);
   const isCorner = Math.abs(deg) > SLIGHT_DEG;
+  const mostRivalDeg = isCorner ? 180 : Math.abs(deg) + CLEAR_MARGIN_DEG;
+  const rivalDeg = rivalTurnDeg(setting, before, after, mostRivalDeg);
   if (!isCorner) return rivalDeg === null ? null : forkType(deg, rivalDeg);
 
   const isSameWay = shareName(graph, before.lane, after.lane);

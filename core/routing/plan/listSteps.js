@@ -23,7 +23,7 @@ function hasRoundaboutExit({ graph, ratingOf }, junction) {
 }
 
 /**
- * @param {import('../createRouter.js').Setting} setting
+ * @param {import('../createSetting.js').Setting} setting
  * @param {import('./traceCourse.js').Stretch[]} stretches Each starts where the last one ends.
  * @returns {{index: number, type: string, onto: number, exit?: number}[]} `onto` is a lane.
  */

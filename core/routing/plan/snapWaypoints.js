@@ -20,8 +20,8 @@ const STRAY_RATIO = 3;
 
 const shareGroup = ({ ids }, a, b) => ids[a.edge] !== NONE && ids[a.edge] === ids[b.edge];
 
-/** @param {import('../createRouter.js').Setting} setting */
-export function createSnapper({ graph, network, profile, ratingOf }) {
+/** @param {import('../createSetting.js').Setting} setting */
+export function createSnapper({ graph, profile, ratingOf }) {
   const nearestSpot = createSpotFinder(graph);
   const { reachM, straySlackM, trapSlackM } = { ...USUAL_SNAPPING, ...profile.snapping };
 
@@ -61,16 +61,16 @@ export function createSnapper({ graph, network, profile, ratingOf }) {
 
   return {
     /** @returns {(import('./nearestSpot.js').Spot | null)[]} */
-    snap(waypoints) {
+    snap(waypoints, islands) {
       const nearest = waypoints.map((waypoint) => {
         const isInside = bboxContains(graph.bbox, waypoint);
         return nearestSpot(waypoint, isInside ? reachM : REACH_OUTSIDE_M, snapTimes);
       });
-      return leaveStrays(waypoints, nearest, network.islands, straySlackM).map(keepToStations);
+      return leaveStrays(waypoints, nearest, islands, straySlackM).map(keepToStations);
     },
 
     /** Other spots to try, when no course joins the first ones. */
-    leaveTraps: (waypoints, spots) =>
-      leaveStrays(waypoints, spots, network.circuits, trapSlackM).map(keepToStations),
+    leaveTraps: (waypoints, spots, circuits) =>
+      leaveStrays(waypoints, spots, circuits, trapSlackM).map(keepToStations),
   };
 }

@@ -1,5 +1,5 @@
 import { pointGapM } from '../../geo/distance.js';
-import { pointBetween } from '../crossings.js';
+import { pointBetween } from '../../geo/crossings.js';
 import { DM_PER_M, GRAPH_UNITS_PER_DEGREE, POINT_SPACING_M } from '../graph.js';
 
 /** Enough for a height every 30 m along 59 km. A longer line spreads them out. */

@@ -1,5 +1,5 @@
 import { polygonsContain } from '../../geo/polygon.js';
-import { staysInside } from '../crossings.js';
+import { staysInside } from '../../geo/crossings.js';
 import {
   DM_PER_M,
   edgeOf,
@@ -76,12 +76,17 @@ function crossLake(geometry, line, shore) {
 }
 
 /** Where a course starts or ends: on its lane, or at the waypoint itself on open water. */
-export function courseEnd(graph, lane, at, waypoint) {
+function courseEnd(graph, lane, at, waypoint) {
   const { shore } = wayOfLane(graph, lane);
   const onLane = pointAt(graph, at);
   if (!shore || !polygonsContain([shore], waypoint)) return onLane;
   return [roundDegrees(waypoint.lon), roundDegrees(waypoint.lat), onLane[2]];
 }
+
+export const courseEnds = (graph, { lanes, fromAt, toAt }, [from, to]) => ({
+  start: courseEnd(graph, lanes[0], fromAt, from),
+  end: courseEnd(graph, lanes[lanes.length - 1], toAt, to),
+});
 
 /**
  * Extends the geometry, which ends where the course starts, along the course to the point `end`.

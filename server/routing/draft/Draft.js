@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
 import { nearestFraction } from '@tarnway/core/geo/segment';
-import { crossingShares, pointBetween } from '@tarnway/core/routing/crossings';
+import { crossingShares, pointBetween } from '@tarnway/core/geo/crossings';
 import { MISSING } from '../../region/extract/indexIds.js';
 
 /**

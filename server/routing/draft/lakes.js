@@ -1,5 +1,5 @@
 import { polygonsAreaM2, polygonsContain } from '@tarnway/core/geo/polygon';
-import { pointBetween, staysInside } from '@tarnway/core/routing/crossings';
+import { pointBetween, staysInside } from '@tarnway/core/geo/crossings';
 import { readAreas } from '../../region/areas/readAreas.js';
 import { isLake, readLake } from '../tags/waterWay.js';
 import { endsOf, nearestOnLine, SAME_NODE_M } from './Draft.js';

@@ -1,7 +1,7 @@
 import { bboxOfLine, bboxRing } from '@tarnway/core/geo/bbox';
 import { longitudeScale, METRES_PER_DEGREE, pointGapM } from '@tarnway/core/geo/distance';
 import { polygonsAreaM2, polygonsContain, ringAreaM2 } from '@tarnway/core/geo/polygon';
-import { staysInside } from '@tarnway/core/routing/crossings';
+import { staysInside } from '@tarnway/core/geo/crossings';
 
 const MIN_SPACING_M = 25;
 const MAX_KNOTS = 400;

@@ -1,5 +1,5 @@
 import { distancesAlong, longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
-import { pointBetween } from '@tarnway/core/routing/crossings';
+import { pointBetween } from '@tarnway/core/geo/crossings';
 import { wayLines } from '../../region/extract/wayLines.js';
 import { PORTAGE } from '../tags/waterWay.js';
 import { nearestOnLine, pointAlong } from './Draft.js';

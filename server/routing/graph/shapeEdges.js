@@ -1,5 +1,5 @@
 import { bearingDeg, distancesAlong } from '@tarnway/core/geo/distance';
-import { pointBetween } from '@tarnway/core/routing/crossings';
+import { pointBetween } from '@tarnway/core/geo/crossings';
 import {
   BEARING_STEP_DEG,
   CM_PER_M,

@@ -16,7 +16,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.config') }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  const digest = async (algorithm, bytes) =>
+    new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
+  return { digest, randomUUID };
+});
 
 NativeModules.RNMapsAirModule = { getCamera: jest.fn() };
 // On iOS, react-native-maps draws tiles, lines and pins only once it has found Google's map built in.
