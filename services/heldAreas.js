@@ -7,7 +7,7 @@ import { cellAt } from '@tarnway/core/areas/cells';
  * @property {Set<number>} cells
  * @property {number[]} bbox
  * @property {string[]} layers
- * @property {Record<string, {bytes: number, checksum: number}>} files
+ * @property {Record<string, {bytes: number, checksum: string}>} files
  * @property {string} version That of the server's map.
  * @property {string} savedAt
  * @property {boolean} isDamaged What is left of it still answers, but nothing counts as covered.

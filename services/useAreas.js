@@ -8,24 +8,7 @@ import { lineOf } from './savedLines';
 import { useServices } from './ServicesContext';
 import { outlineOf } from './storage/lineCollection';
 
-<<<<<<< Updated upstream
 /** @returns {import('./heldAreas').HeldArea[]} The latest first. */
-=======
-/**
- * @typedef {object} HeldArea One that was downloaded to its end.
- * @property {string} id
- * @property {string} name
- * @property {Set<number>} cells
- * @property {number[]} bbox
- * @property {string[]} layers
- * @property {Record<string, {bytes: number, checksum: string}>} files
- * @property {string} version That of the server's map.
- * @property {string} savedAt
- * @property {boolean} isDamaged What is left of it still answers, but nothing counts as covered.
- */
-
-/** @returns {HeldArea[]} The latest first. */
->>>>>>> Stashed changes
 export const useHeldAreas = () => useStore(useServices().areas.store, (state) => state.held);
 
 /** The areas that hold every point of a saved route or track, if there are such. */

@@ -13,11 +13,7 @@ async function write(path, bytes) {
 export const areaFiles = {
   ...tileFiles,
   write,
-<<<<<<< Updated upstream
-=======
   digest,
-  sizeOf: sizeOfFolder,
->>>>>>> Stashed changes
 
   async read(path) {
     const content = await contentOf(path);
