@@ -3,8 +3,20 @@ import FlatQueue from 'flatqueue';
 const MOST_COLORS = 256;
 const CLEAR = [0, 0, 0, 0];
 
-/** The mean of one channel over some shades' pixels, and their squared distances from it. */
-function spreadOf(values, counts, order, start, end) {
+/** One channel over some pixels. `error` is the sum of their squared distances from the mean. */
+function spreadOf(values, count, sum, squares) {
+  return { values, count, sum, squares, mean: sum / count, error: squares - (sum * sum) / count };
+}
+
+const restOf = (whole, part) =>
+  spreadOf(
+    whole.values,
+    whole.count - part.count,
+    whole.sum - part.sum,
+    whole.squares - part.squares,
+  );
+
+function measure(values, counts, order, start, end) {
   let count = 0;
   let sum = 0;
   let squares = 0;
@@ -15,7 +27,7 @@ function spreadOf(values, counts, order, start, end) {
     sum += weight * value;
     squares += weight * value * value;
   }
-  return { values, mean: sum / count, error: squares - (sum * sum) / count };
+  return spreadOf(values, count, sum, squares);
 }
 
 /** Moves the shades below the mean of the widest channel to the front, and says where they end. */
@@ -43,20 +55,23 @@ export function choosePalette({ counts, channels }) {
   for (let shade = 0; shade < order.length; shade++) order[shade] = shade;
   const groups = new FlatQueue();
   const canSplit = ({ start, end }) => end - start > 1;
+  const measureRun = (start, end) =>
+    channels.map((values) => measure(values, counts, order, start, end));
 
-  function addGroup(start, end) {
-    const spreads = channels.map((values) => spreadOf(values, counts, order, start, end));
+  function addGroup(start, end, spreads) {
     const group = { start, end, spreads };
     const error = spreads.reduce((sum, spread) => sum + spread.error, 0);
     groups.push(group, canSplit(group) ? -error : Infinity);
   }
 
-  if (order.length > 0) addGroup(0, order.length);
+  if (order.length > 0) addGroup(0, order.length, measureRun(0, order.length));
   while (groups.length > 0 && groups.length < MOST_COLORS - 1 && canSplit(groups.peek())) {
     const worst = groups.pop();
     const middle = partition(order, worst);
-    addGroup(worst.start, middle);
-    addGroup(middle, worst.end);
+    const lower = measureRun(worst.start, middle);
+    const upper = worst.spreads.map((whole, channel) => restOf(whole, lower[channel]));
+    addGroup(worst.start, middle, lower);
+    addGroup(middle, worst.end, upper);
   }
 
   const colors = [CLEAR];

@@ -6,6 +6,7 @@ import { choosePalette } from './choosePalette.js';
 import { countShades } from './countShades.js';
 
 const SIZE = TILE_PIXELS;
+const COLUMN_BITS = Math.log2(SIZE);
 const PNG_SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
 const BITS_PER_PIXEL = 8;
 const WITH_PALETTE = 3;
@@ -39,8 +40,9 @@ const rows = new Uint8Array((SIZE + 1) * SIZE);
 function fillRows({ places, shadeOfPlace }, colorOfShade) {
   rows.fill(0);
   for (let i = 0; i < places.length; i++) {
-    const rowsBegun = ((places[i] / SIZE) | 0) + 1;
-    rows[places[i] + rowsBegun] = colorOfShade[shadeOfPlace[i]];
+    const place = places[i];
+    const rowsBegun = (place >> COLUMN_BITS) + 1;
+    rows[place + rowsBegun] = colorOfShade[shadeOfPlace[i]];
   }
 }
 

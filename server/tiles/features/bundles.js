@@ -2,7 +2,6 @@
 // unit and origin; each feature has its traits' number and its box, and then a body that a reader
 // can skip: rank, text, and the parts as steps from one point to the next.
 import { PbfReader, PbfWriter } from 'pbf';
-import { NumberList } from '../../region/extract/NumberList.js';
 import { unitsPerPixel } from '../tileView.js';
 
 function writeBody({ feature, parts, unit, left, top }, pbf) {
@@ -89,21 +88,21 @@ export class Bundle {
   constructor(bytes) {
     const pbf = new PbfReader(bytes);
     const [unit, originX, originY] = [pbf.readSVarint(), pbf.readSVarint(), pbf.readSVarint()];
-    const heads = new NumberList(Int32Array);
+    const heads = [];
     while (pbf.pos < pbf.length) {
       const traitsNumber = pbf.readVarint();
       const left = (originX + readStep(pbf)) * unit;
       const top = (originY + readStep(pbf)) * unit;
       const right = left + pbf.readVarint() * unit;
       const bottom = top + pbf.readVarint() * unit;
-      for (const field of [traitsNumber, left, top, right, bottom, pbf.pos]) heads.push(field);
+      heads.push(traitsNumber, left, top, right, bottom, pbf.pos);
       pbf.pos = pbf.readVarint() + pbf.pos;
     }
-    this.heads = heads.finish();
+    this.heads = new Int32Array(heads);
     this.pbf = pbf;
     this.unit = unit;
     /** About how much memory it takes. */
-    this.size = BYTES_PER_BUNDLE + bytes.length + this.heads.buffer.byteLength;
+    this.size = BYTES_PER_BUNDLE + bytes.length + this.heads.byteLength;
   }
 
   /**

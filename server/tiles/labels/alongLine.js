@@ -22,18 +22,17 @@ export class MeasuredLine {
       this.distances[at / 2] = length;
     }
     this.length = length;
+    this.lastFound = 0;
   }
 
-  /** Beyond its ends the line runs straight on. */
+  /** Beyond its ends the line runs straight on. The search starts where the last one ended. */
   pointAt(distance) {
     const { xy, distances } = this;
-    let from = 0;
-    let to = distances.length - 1;
-    while (to - from > 1) {
-      const middle = (from + to) >> 1;
-      if (distances[middle] <= distance) from = middle;
-      else to = middle;
-    }
+    let from = this.lastFound;
+    while (from > 0 && distances[from] > distance) from--;
+    while (from + 2 < distances.length && distances[from + 1] <= distance) from++;
+    this.lastFound = from;
+    const to = from + 1;
     const share = (distance - distances[from]) / (distances[to] - distances[from] || 1);
     return {
       x: xy[2 * from] + (xy[2 * to] - xy[2 * from]) * share,
@@ -65,11 +64,7 @@ export class MeasuredLine {
 
 const agreement = (a, b) => a.cos * b.cos + a.sin * b.sin;
 
-/**
- * Sets text along a line, centred at `distance` and reading from left to right.
- * @returns {import('./layouts.js').Layout | null} Null where the line bends too much to be read.
- */
-export function layOutAlong({ letters, width, size }, look, line, distance) {
+function printsAlong({ letters, width, size }, look, line, distance) {
   const direction = line.courseAt(distance, width / 2).cos < 0 ? -1 : 1;
   const whole = line.courseAt(distance, (direction * width) / 2);
   const prints = [];
@@ -85,15 +80,22 @@ export function layOutAlong({ letters, width, size }, look, line, distance) {
     const y = course.y - whole.cos * look.lift;
     prints.push({ sign, inks: look.inks, x, y, cos: course.cos, sin: course.sin });
   }
-  return layoutOf(
-    prints,
-    prints.map(({ x, y }) => squareAround(x, y, size / 2 + look.padding)),
-  );
+  return prints;
+}
+
+/**
+ * Sets text along a line, centred at `distance` and reading from left to right.
+ * @returns {import('./layouts.js').Layout | null} Null where the line bends too much to be read.
+ */
+export function layOutAlong(row, look, line, distance) {
+  const prints = () => printsAlong(row, look, line, distance);
+  const boxes = prints()?.map(({ x, y }) => squareAround(x, y, row.size / 2 + look.padding));
+  return boxes ? layoutOf(prints, boxes) : null;
 }
 
 /** A symbol that points the way the line runs. */
 export function layOutPointer({ symbol, padding }, line, distance) {
   const { x, y, cos, sin } = line.courseAt(distance, symbol.size / 2);
   const print = { sign: symbol.sign, inks: symbol.inks, x, y, cos, sin };
-  return layoutOf([print], [squareAround(x, y, symbol.size / 2 + padding)]);
+  return layoutOf(() => [print], [squareAround(x, y, symbol.size / 2 + padding)]);
 }

@@ -40,8 +40,8 @@ function overlaps(a, b) {
 
 /**
  * @param {{zoom: number, regionBox: import('../tileView.js').Box}} scene
- * @param {(view: import('../tileView.js').TileView) => import('./candidates.js').Candidate[]}
- *   candidatesIn Those whose anchor lies in a tile.
+ * @param {(views: import('../tileView.js').TileView[]) => import('./candidates.js').Candidate[][]}
+ *   candidatesIn For each of some neighbouring tiles, those whose anchor lies in it.
  * @returns {(view: import('../tileView.js').TileView) => import('./layouts.js').Layout[]}
  */
 export function createPlacer({ zoom, regionBox }, candidatesIn) {
@@ -51,28 +51,29 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
   /** The tiles in use, which must stay the same objects even if `kept` lets go of them. */
   const inUse = new Map();
 
-  function candidatesOfTile(x, y) {
-    const tileNumber = y * tilesAcross + x;
-    if (!inUse.has(tileNumber)) {
-      const key = `${placerNumber}/${tileNumber}`;
-      let candidates = kept.get(key);
-      if (!candidates) {
-        candidates = candidatesIn(viewOfTile({ z: zoom, x, y })).sort(byPrecedence);
-        kept.set(key, candidates);
-      }
-      inUse.set(tileNumber, candidates);
-    }
-    return inUse.get(tileNumber);
+  const keyOf = (tile) => `${placerNumber}/${tile}`;
+  const viewOf = (tile) =>
+    viewOfTile({ z: zoom, x: tile % tilesAcross, y: Math.floor(tile / tilesAcross) });
+
+  function takeIntoUse(tiles) {
+    for (const tile of tiles) inUse.set(tile, kept.get(keyOf(tile)));
+    const unknown = tiles.filter((tile) => !inUse.get(tile));
+    if (unknown.length === 0) return;
+    candidatesIn(unknown.map(viewOf)).forEach((candidates, index) => {
+      inUse.set(unknown[index], candidates.sort(byPrecedence));
+      kept.set(keyOf(unknown[index]), candidates);
+    });
   }
 
   function candidatesAround([left, top, right, bottom], margin) {
-    const lists = [];
+    const tiles = [];
     for (let y = tileOf(top - margin); y <= tileOf(bottom + margin); y++) {
       for (let x = tileOf(left - margin); x <= tileOf(right + margin); x++) {
-        lists.push(candidatesOfTile(x, y));
+        tiles.push(y * tilesAcross + x);
       }
     }
-    return lists;
+    takeIntoUse(tiles.filter((tile) => !inUse.has(tile)));
+    return tiles.map((tile) => inUse.get(tile));
   }
 
   function losesToOneOf(rivals, candidate) {
@@ -105,12 +106,15 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
   return (view) => {
     // Accents and halos may stand a little outside a label's boxes.
     const box = boxOfView(view, TILE_PIXELS / 32);
-    const touchesTile = (candidate) =>
-      bboxesOverlap(squareAround(candidate.x, candidate.y, candidate.reach), box) &&
-      candidate.layout &&
-      bboxesOverlap(candidate.layout.bounds, box);
-    const near = candidatesAround(box, MOST_REACH_PX).flatMap((list) => list.filter(touchesTile));
-    const shown = near.sort(byPrecedence).filter(isShown);
+    const isNear = ({ x, y, reach }) => bboxesOverlap(squareAround(x, y, reach), box);
+    const touchesTile = ({ layout }) => layout && bboxesOverlap(layout.bounds, box);
+    const near = candidatesAround(box, MOST_REACH_PX).flatMap((list) => list.filter(isNear));
+    const shown = [];
+    for (const candidate of near.sort(byPrecedence)) {
+      // Most are other places for a name that shows already, and so need no layout.
+      if (shown.some((earlier) => repeats(candidate, earlier))) continue;
+      if (touchesTile(candidate) && isShown(candidate)) shown.push(candidate);
+    }
     inUse.clear();
     return shown.map((candidate) => candidate.layout);
   };

@@ -1,3 +1,4 @@
+import { boxOfParts } from '../features/shapes.js';
 import { ruleApplies, stepAtZoom } from '../paint/rules.js';
 import { pressStamp } from '../raster/stamps.js';
 import { boxOfView, wholeWorld } from '../tileView.js';
@@ -7,7 +8,7 @@ import { createPlacer } from './createPlacer.js';
 import { lookOf } from './lookOf.js';
 
 /** Halos go down first, or one letter's would eat into the letter before it. */
-function printLayout(pixels, view, { prints }) {
+function printLabel(pixels, view, prints) {
   for (const part of ['halo', 'body']) {
     for (const { sign, inks, x, y, cos, sin } of prints) {
       if (!inks[part]) continue;
@@ -32,12 +33,8 @@ export function labelCoat({ rules, halo, contours }, scene) {
   const contourStep = surface && contours && stepAtZoom(contours.steps, zoom);
   const contourLook = contourStep && lookOf(contours, rules.length, halo, zoom);
 
-  function candidatesIn(view) {
-    const box = boxOfView(view);
-    const isInTile = ({ x, y }) => x >= box[0] && y >= box[1] && x < box[2] && y < box[3];
-    const candidates = contourStep
-      ? contourCandidates(contourLook, contourStep, surface, view)
-      : [];
+  function candidatesOfLabels(box) {
+    const candidates = [];
     for (const { traits, text, rank, parts } of labelsIn(box, wholeWorld(zoom))) {
       const [xy] = parts;
       const candidatesOf = xy.length === 2 ? pointCandidates : lineCandidates;
@@ -45,12 +42,23 @@ export function labelCoat({ rules, halo, contours }, scene) {
         candidates.push(...candidatesOf({ look, text, rank }, xy, box));
       }
     }
-    const inTile = candidates.filter(isInTile);
-    return edge.encloses(view) ? inTile : inTile.filter(edge.contains);
+    return candidates;
+  }
+
+  /** Neighbouring tiles are read together, since the same long lines run through them all. */
+  function candidatesIn(views) {
+    const ofLabels = candidatesOfLabels(boxOfParts(views.map((view) => boxOfView(view))));
+    return views.map((view) => {
+      const [left, top, right, bottom] = boxOfView(view);
+      const inTile = ofLabels
+        .concat(contourStep ? contourCandidates(contourLook, contourStep, surface, view) : [])
+        .filter(({ x, y }) => x >= left && y >= top && x < right && y < bottom);
+      return edge.encloses(view) ? inTile : inTile.filter(edge.contains);
+    });
   }
 
   const layoutsIn = createPlacer(scene, candidatesIn);
   return ({ pixels, view }) => {
-    for (const layout of layoutsIn(view)) printLayout(pixels, view, layout);
+    for (const layout of layoutsIn(view)) printLabel(pixels, view, layout.prints());
   };
 }

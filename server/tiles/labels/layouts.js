@@ -2,9 +2,11 @@
 import { sumBy } from '@tarnway/core/numbers';
 
 /**
+ * @typedef {{sign: import('./signs.js').Sign, inks: object, x: number, y: number, cos: number,
+ *   sin: number}} Print `inks` has the ink of the sign's `body`, and of its `halo` if any.
+ *
  * @typedef {object} Layout
- * @property {{sign: import('./signs.js').Sign, inks: object, x: number, y: number, cos: number,
- *   sin: number}[]} prints `inks` has the ink of the sign's `body`, and of its `halo` if any.
+ * @property {() => Print[]} prints Made when asked for, since most layouts are never shown.
  * @property {import('../tileView.js').Box[]} boxes The room that it keeps to itself.
  * @property {import('../tileView.js').Box} bounds The box around those.
  */
@@ -66,22 +68,22 @@ export function setBlock(text, look) {
 }
 
 export function layOutBlock({ rows, height }, look, x, y) {
-  const prints = [];
+  const middles = [];
   const boxes = [];
   let top = y - height / 2;
   for (const row of rows) {
     const half = (row.size * LINE_HEIGHT) / 2;
-    prints.push(...printsOfRow(row, look.inks, x, top + half));
+    middles.push(top + half);
     boxes.push(boxAround(x, top + half, row.width / 2 + look.padding, half + look.padding));
     top += 2 * half;
   }
+  const prints = () => rows.flatMap((row, i) => printsOfRow(row, look.inks, x, middles[i]));
   return layoutOf(prints, boxes);
 }
 
 export function layOutSymbol({ symbol, padding }, x, y) {
-  const print = upright(symbol.sign, symbol.inks, Math.round(x), y);
   return layoutOf(
-    [print],
+    () => [upright(symbol.sign, symbol.inks, Math.round(x), y)],
     [squareAround(x, y, Math.max(symbol.clearance, symbol.size / 2 + padding))],
   );
 }
@@ -92,14 +94,15 @@ export function layOutBesideSymbol(block, look, x, y, [right, down]) {
   const textX = x + right * (clearance + SIDE_GAP_PX + block.width / 2);
   const text = layOutBlock(block, look, textX, y + down * (clearance + block.height / 2));
   const symbol = layOutSymbol(look, x, y);
-  return layoutOf([...symbol.prints, ...text.prints], [...symbol.boxes, ...text.boxes]);
+  return layoutOf(() => [...symbol.prints(), ...text.prints()], [...symbol.boxes, ...text.boxes]);
 }
 
 export function layOutShield(row, { shield, inks, padding }, x, y) {
   const width = 2 * Math.round(Math.max(row.width / 2 + SHIELD_PADDING_PX, shield.height / 2));
   const middleX = Math.round(x);
+  const plate = upright(shield.signOf(width), shield.inks, middleX, y);
   return layoutOf(
-    [upright(shield.signOf(width), shield.inks, middleX, y), ...printsOfRow(row, inks, middleX, y)],
+    () => [plate, ...printsOfRow(row, inks, middleX, y)],
     [boxAround(x, y, width / 2 + padding, shield.height / 2 + padding)],
   );
 }

@@ -1,6 +1,6 @@
 import { fillAreas, texturedBrush } from '../raster/fills.js';
 import { inkOf } from '../raster/pixels.js';
-import { inkTrace, traceLines } from '../raster/strokes.js';
+import { drawLines } from '../raster/strokes.js';
 import { remember } from '../remember.js';
 import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
 import { drawTexture } from './textures.js';
@@ -39,7 +39,7 @@ export function areaCoat({ fills, shore, outline }, { zoom, features }) {
   function paintEdges(pixels, areas, edge) {
     if (!edge || zoom < edge.minZoom) return;
     const rings = areas.flatMap((area) => area.parts);
-    inkTrace(pixels, traceLines(rings, edge.width * PIXELS_PER_POINT), inkOf(edge.color));
+    drawLines(pixels, rings, { ink: inkOf(edge.color), width: edge.width * PIXELS_PER_POINT });
   }
 
   return ({ pixels, view }) => {

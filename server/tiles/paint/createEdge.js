@@ -5,10 +5,11 @@ import { polygonsContain, polygonsEnclose } from '@tarnway/core/geo/polygon';
 import { scanRings } from '../../region/areas/scanRings.js';
 import { projectLine } from '../features/shapes.js';
 import { inkOf } from '../raster/pixels.js';
-import { inkTrace, traceLines } from '../raster/strokes.js';
+import { drawLines } from '../raster/strokes.js';
 import { boxOfView, PIXELS_PER_POINT, unitsPerPixel, worldPixels } from '../tileView.js';
 
 const TILE_GRID = { columns: TILE_PIXELS, rows: TILE_PIXELS };
+const EDGE_STROKE = { ink: inkOf(REGION_EDGE.color), width: REGION_EDGE.width * PIXELS_PER_POINT };
 
 function clearOutside(pixels, rings) {
   let from = 0;
@@ -31,7 +32,7 @@ export function createEdge(outline, zoom) {
   return {
     /** Whether a tile lies wholly inside. */
     encloses(view) {
-      const [left, top, right, bottom] = boxOfView(view, REGION_EDGE.width * PIXELS_PER_POINT);
+      const [left, top, right, bottom] = boxOfView(view, EDGE_STROKE.width);
       return polygonsEnclose(outline, [lonOf(left), latOf(bottom), lonOf(right), latOf(top)]);
     },
 
@@ -43,9 +44,7 @@ export function createEdge(outline, zoom) {
       const inTile = (value, at) => value - (at % 2 ? view.top : view.left);
       const rings = worldRings.map((xy) => xy.map(inTile));
       clearOutside(pixels, rings);
-      if (!hasGround) return;
-      const line = traceLines(rings, REGION_EDGE.width * PIXELS_PER_POINT);
-      inkTrace(pixels, line, inkOf(REGION_EDGE.color));
+      if (hasGround) drawLines(pixels, rings, EDGE_STROKE);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { offsetLine } from '../raster/offsetLine.js';
 import { inkOf } from '../raster/pixels.js';
-import { compileDashes, inkTrace, traceLines } from '../raster/strokes.js';
+import { beginLevel, compileDashes, drawLines, NO_INK } from '../raster/strokes.js';
 import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
 import { atZoom, ruleApplies } from './rules.js';
 
@@ -26,9 +26,9 @@ const TUNNEL_OPACITY = 0.4;
 const TUNNEL_WALL_DASHES = compileDashes([7, 5]);
 
 /** A line thinner than a pixel is drawn one pixel wide, and fainter. */
-function plainStroke({ color, width, opacity = 1, offset = 0, dashes = null }) {
+function plainStroke({ color, width, opacity = 1, offset = 0, dashes }) {
   const ink = inkOf(color, opacity * Math.min(width, 1));
-  return { ink, width: Math.max(width, 1), offset, dashes, casingInk: null, casingWidth: 0 };
+  return { ink, width: Math.max(width, 1), offset, dashes };
 }
 
 function bothSides(line, side) {
@@ -39,14 +39,10 @@ function bothSides(line, side) {
 function casedStrokes(line, { casing, casingOpacity }, casingWidth) {
   if (!casing) return [plainStroke(line)];
   const width = Math.max(line.width, 1) + 2 * casingWidth;
-  const cased = {
-    ...plainStroke(line),
-    width,
-    casingInk: inkOf(casing, casingOpacity),
-    casingWidth,
-  };
+  const rim = { ink: inkOf(casing, casingOpacity), width: casingWidth };
+  const cased = { ...plainStroke(line), width, casing: rim };
   // The casing runs on through the gaps between dashes.
-  return line.dashes ? [{ ...cased, ink: null, dashes: null }, plainStroke(line)] : [cased];
+  return line.dashes ? [{ ...cased, ink: NO_INK, dashes: undefined }, plainStroke(line)] : [cased];
 }
 
 function tunnelStrokes(line, { casing }, casingWidth) {
@@ -90,20 +86,10 @@ function preparePens(rules, zoom, allTraits) {
   return { pens, pensByTraits };
 }
 
-/** All casings go down before any middle, so that roads of one level flow into each other. */
-function paintLevel(pixels, pens, linesByPen) {
-  const traced = pens.flatMap((pen) =>
-    pen.strokes.map((stroke) => {
-      const middles = linesByPen.get(pen);
-      const lines = stroke.offset ? middles.map((xy) => offsetLine(xy, stroke.offset)) : middles;
-      return { stroke, trace: traceLines(lines, stroke.width, stroke.dashes) };
-    }),
-  );
-  for (const { stroke, trace } of traced) {
-    if (stroke.casingInk) inkTrace(pixels, trace, stroke.casingInk);
-  }
-  for (const { stroke, trace } of traced) {
-    if (stroke.ink) inkTrace(pixels, trace, stroke.ink, stroke.casingWidth);
+function drawWithPen(pixels, { strokes }, middles) {
+  for (const stroke of strokes) {
+    const lines = stroke.offset ? middles.map((xy) => offsetLine(xy, stroke.offset)) : middles;
+    drawLines(pixels, lines, stroke);
   }
 }
 
@@ -124,7 +110,8 @@ export function lineCoat({ rules }, { zoom, features }) {
     }
     for (const level of levels) {
       const used = pens.filter((pen) => pen.level === level && linesByPen.get(pen).length > 0);
-      paintLevel(pixels, used, linesByPen);
+      if (used.length > 0) beginLevel();
+      for (const pen of used) drawWithPen(pixels, pen, linesByPen.get(pen));
     }
   };
 }

@@ -22,6 +22,8 @@ export const atLeastZero = (whole) => whole & ~(whole >> 31);
 /** 1 for a whole number above zero, else 0, and likewise without a branch. */
 export const isPositive = (whole) => -whole >>> 31;
 
+export const alphaOf = (pixel) => pixel >>> 24;
+
 const RED_AND_BLUE = 0x00ff00ff;
 
 /** @returns {Pixels} */

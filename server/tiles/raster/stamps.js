@@ -46,14 +46,19 @@ export function cutStamp(box, draw) {
   const context = createCanvas(width, height).getContext('2d');
   context.setTransform(GRAINS, 0, 0, GRAINS, -left, -top);
   draw(context);
-  const alphas = context.canvas.data().subarray(BYTES_PER_PIXEL - 1);
+  const alphas = new Uint8Array(context.canvas.data()).subarray(BYTES_PER_PIXEL - 1);
   const mask = averagedWithNeighbours(averagedWithNeighbours(alphas, BYTES_PER_PIXEL, 1), 1, width);
   return { mask, width, height, left, top };
 }
 
 /** Presses a stamp with its anchor at `x`, `y`, turned by the angle with this `cos` and `sin`. */
-export function pressStamp(pixels, stamp, { color, strength }, { x, y, cos, sin }) {
-  const { mask, width, height, left, top } = stamp;
+export function pressStamp(pixels, stamp, ink, { x, y, cos, sin }) {
+  const { mask, left, top } = stamp;
+  // Marked as whole numbers here, or V8 checks that for each pixel.
+  const width = stamp.width | 0;
+  const height = stamp.height | 0;
+  const color = ink.color | 0;
+  const strength = ink.strength | 0;
   const middleX = x + ((left + width / 2) * cos - (top + height / 2) * sin) / GRAINS;
   const middleY = y + ((left + width / 2) * sin + (top + height / 2) * cos) / GRAINS;
   const reachX = (width * Math.abs(cos) + height * Math.abs(sin)) / GRAINS / 2;

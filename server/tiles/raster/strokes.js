@@ -2,23 +2,35 @@
 // lets a road and its casing share one pass, and makes a pixel the same whichever tile it is in.
 // The canvas takes several times as long over the same roads.
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
+import { clamp } from '@tarnway/core/numbers';
 import * as pixelMaths from './pixels.js';
 
-const { atLeastZero, blend, FULL, isPositive, shareOf } = pixelMaths;
+const { alphaOf, atLeastZero, blend, FULL, isPositive, shareOf } = pixelMaths;
 
 /**
- * @typedef {Int32Array} Trace The pixels that some lines cover. The low `DEPTH_BITS` of each say
- *   how far inside the lines' edge it lies, `FULL` to a pixel; the rest is its place in the tile.
+ * @typedef {object} Stroke Its lengths are in pixels.
+ * @property {import('./pixels.js').Ink} ink
+ * @property {number} width With the casing.
+ * @property {Int32Array} [dashes] From `compileDashes`.
+ * @property {{ink: import('./pixels.js').Ink, width: number}} [casing] A rim on both sides.
  */
 
-const DEPTH_BITS = 14;
-const DEPTH_MASK = (1 << DEPTH_BITS) - 1;
+export const NO_INK = { color: 0, strength: 0 };
+const NO_CASING = { ink: NO_INK, width: 0 };
 const SIZE = TILE_PIXELS;
+const DEPTHS_PER_PIXEL = 64;
 const DASH_STEPS_PER_PIXEL = 4;
 
+/** How far inside the edge of the traced lines each pixel lies. */
 const depthAt = new Uint16Array(SIZE * SIZE);
+/** The pixels that have a depth. */
 const touched = new Int32Array(SIZE * SIZE + 1);
 let touchedCount = 0;
+/** How much of each pixel the lines of this level have covered, up to 255. */
+const inkedAt = new Uint8Array(SIZE * SIZE);
+/** What a stroke puts on a clear pixel at each depth, with its casing and without. */
+const casedTones = new Int32Array(2 ** 16);
+const plainTones = new Int32Array(2 ** 16);
 
 /** Turns `[dash, gap, …]` in pixels into how far inside a dash each step of the pattern lies. */
 export function compileDashes(lengths) {
@@ -27,7 +39,7 @@ export function compileDashes(lengths) {
     const side = index % 2 === 0 ? 1 : -1;
     return Array.from({ length: steps }, (_, step) => {
       const toEnd = Math.min(step + 0.5, steps - step - 0.5) / DASH_STEPS_PER_PIXEL;
-      return (0.5 + side * toEnd) * FULL;
+      return (0.5 + side * toEnd) * DEPTHS_PER_PIXEL;
     });
   });
   return Int32Array.from(depths);
@@ -62,7 +74,7 @@ function traceSegment(xy, at, reach, dashes, travelled) {
       const across = (x - startX) * sin - down * cos;
       const pastEnd = along < 0 ? -along : along - length;
       const gap = pastEnd > 0 ? Math.sqrt(across * across + pastEnd * pastEnd) : Math.abs(across);
-      let depth = ((reach - gap) * FULL) | 0;
+      let depth = ((reach - gap) * DEPTHS_PER_PIXEL) | 0;
       if (dashes !== null) {
         const step = (Math.abs(travelled + along) * DASH_STEPS_PER_PIXEL) | 0;
         depth = Math.min(depth, dashes[step % dashes.length]);
@@ -94,30 +106,51 @@ function traceLine(xy, reach, dashes) {
   }
 }
 
-/**
- * @param {number[][]} lines Each is `[x0, y0, x1, y1, …]` in the tile's pixels.
- * @param {number} width
- * @param {Int32Array | null} [dashes] From `compileDashes`.
- * @returns {Trace}
- */
-export function traceLines(lines, width, dashes = null) {
-  touchedCount = 0;
-  for (const xy of lines) traceLine(xy, width / 2 + 0.5, dashes);
-  for (let i = 0; i < touchedCount; i++) {
-    const place = touched[i];
-    touched[i] = (place << DEPTH_BITS) | depthAt[place];
-    depthAt[place] = 0;
+const coverAt = (depth) => clamp(depth, 0, DEPTHS_PER_PIXEL) * (FULL / DEPTHS_PER_PIXEL);
+
+const inkOver = (under, { color, strength }, depth) =>
+  blend(under, color, shareOf(coverAt(depth), strength));
+
+function mixTones(ink, casing, reach) {
+  const casingDepth = Math.round(casing.width * DEPTHS_PER_PIXEL);
+  const solid = casingDepth + DEPTHS_PER_PIXEL;
+  for (let depth = 0; depth <= solid; depth++) {
+    plainTones[depth] = inkOver(0, ink, depth - casingDepth);
+    casedTones[depth] = inkOver(inkOver(0, casing.ink, depth), ink, depth - casingDepth);
   }
-  return touched.slice(0, touchedCount);
+  for (const tones of [plainTones, casedTones]) {
+    tones.fill(tones[solid], solid, reach * DEPTHS_PER_PIXEL + 1);
+  }
 }
 
-/** Colours a trace, but for `inset` pixels along each of its edges. */
-export function inkTrace(pixels, trace, { color, strength }, inset = 0) {
-  const insetDepth = Math.round(inset * FULL) | 0;
-  for (let i = 0; i < trace.length; i++) {
-    const place = trace[i] >>> DEPTH_BITS;
-    const depth = (trace[i] & DEPTH_MASK) - insetDepth;
-    const cover = atLeastZero(depth) - atLeastZero(depth - FULL);
-    pixels[place] = blend(pixels[place], color, shareOf(cover, strength));
+function inkTouched(pixels, count) {
+  for (let i = 0; i < count; i++) {
+    const place = touched[i];
+    const depth = depthAt[place];
+    const inked = inkedAt[place];
+    const plain = plainTones[depth];
+    const tone = inked === 0 ? casedTones[depth] : blend(casedTones[depth], plain, inked);
+    pixels[place] = tone + blend(pixels[place], 0, alphaOf(tone));
+    inkedAt[place] = alphaOf(plain) + shareOf(inked, FULL - alphaOf(plain));
+    depthAt[place] = 0;
   }
+}
+
+/** A casing stays off the lines drawn since this call, so that the roads of a level join up. */
+export function beginLevel() {
+  inkedAt.fill(0);
+}
+
+/**
+ * @param {import('./pixels.js').Pixels} pixels
+ * @param {number[][]} lines Each is `[x0, y0, x1, y1, …]` in the tile's pixels.
+ * @param {Stroke} stroke
+ */
+export function drawLines(pixels, lines, { ink, width, dashes = null, casing = NO_CASING }) {
+  const reach = width / 2 + 0.5;
+  touchedCount = 0;
+  for (const xy of lines) traceLine(xy, reach, dashes);
+  if (touchedCount === 0) return;
+  mixTones(ink, casing, reach);
+  inkTouched(pixels, touchedCount);
 }
