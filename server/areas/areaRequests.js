@@ -7,6 +7,7 @@ import { BASE_TILE_LAYERS, OVERLAY_TILE_LAYERS } from '@tarnway/core/cartography
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
 import { HttpError } from '../http/HttpError.js';
 import { validate } from '../http/validate.js';
+import { addressOf } from './addressOf.js';
 
 const TOO_LARGE = `An area has at most ${MAX_AREA_M2 / 1e6} km², and is at most ${MAX_SPAN_M / 1e3} km across.`;
 
@@ -17,7 +18,7 @@ const LAYERS = [...BASE_TILE_LAYERS, ...OVERLAY_TILE_LAYERS];
 const distinct = (list) => [...new Set(list)];
 
 function isAreaTile(path) {
-  const [zoom, x, y] = path.split('/').map(Number);
+  const { z: zoom, x, y } = addressOf(path);
   return /^\d+\/\d+\/\d+$/.test(path) && zoom <= DEEPEST_AREA_ZOOM && Math.max(x, y) < 2 ** zoom;
 }
 

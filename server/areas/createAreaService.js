@@ -2,10 +2,10 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { sumBy } from '@tarnway/core/numbers';
 import { Router } from 'express';
-import pLimit from 'p-limit';
 import { AREA_FORMAT, encodePack, PIECE_BYTES } from '@tarnway/core/areas/areaFiles';
 import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
 import { busy, createQueue } from '../http/queue.js';
+import { addressOf } from './addressOf.js';
 import { createRequestReader } from './areaRequests.js';
 import { createAreaCutter } from './createAreaCutter.js';
 import { sampleTiles } from './sampleTiles.js';
@@ -26,20 +26,17 @@ const RETRY_AFTER_S = 5;
 export function createAreaService({ region, graph, tiles }) {
   const read = createRequestReader(region.info);
   const cutter = createAreaCutter({ region, graph });
-  // Downloads never queue up for a thread, so a tile for someone's screen gets the next free one.
-  const whenFree = pLimit(tiles.threads);
   const calls = createQueue({
     atOnce: MOST_OPEN_CALLS,
     waiting: 0,
     refusal: () => busy('Too many areas are being downloaded.', RETRY_AFTER_S),
   });
 
-  function drawAll(layer, paths, response) {
-    function draw(path) {
-      const [z, x, y] = path.split('/').map(Number);
-      return response.closed ? new Uint8Array() : tiles.pngOf({ layer, z, x, y });
-    }
-    return Promise.all(paths.map((path) => whenFree(draw, path)));
+  /** Once the caller has gone, the tiles that were not begun are left out. */
+  async function drawAll(layer, paths, response) {
+    const wanted = paths.map((path) => ({ layer, ...addressOf(path) }));
+    const pictures = await tiles.store.forDownload(wanted, response);
+    return pictures.filter(Boolean).map(({ png }) => png);
   }
 
   async function estimateTiles({ cells, layers }, response) {

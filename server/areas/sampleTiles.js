@@ -1,11 +1,12 @@
 import { worldXToLon, worldYToLat } from '@tarnway/core/geo/mercator';
 import { polygonsContain } from '@tarnway/core/geo/polygon';
+import { addressOf } from './addressOf.js';
 
 const SAMPLE_SIZE = 32;
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
 function middleOf(tile) {
-  const [z, x, y] = tile.split('/').map(Number);
+  const { z, x, y } = addressOf(tile);
   return { lat: worldYToLat((y + 0.5) / 2 ** z), lon: worldXToLon((x + 0.5) / 2 ** z) };
 }
 

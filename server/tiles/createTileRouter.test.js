@@ -17,6 +17,7 @@ import { importRegion } from '../region/importRegion.js';
 import { openRegion } from '../region/openRegion.js';
 import { createTileRouter } from './createTileRouter.js';
 import { createTileService } from './createTileService.js';
+import { createTileStore } from './createTileStore.js';
 
 const TILE_BYTES = 10_000;
 const FIRST_COLUMN = 34490;
@@ -32,9 +33,7 @@ const ifChangedFrom = (response) => ({
 /** A router with room for three tiles, whose painter notes each one and waits for `rig.gate`. */
 async function serveRouter(t) {
   const rig = { drawn: [] };
-  const { router } = createTileRouter({
-    prefix: '/tiles',
-    layers: ['vector'],
+  const store = createTileStore({
     bbox: VILLAGE.bbox,
     limits: { cacheBytes: 3.5 * TILE_BYTES, drawing: 1, waiting: 2 },
     async draw({ x }) {
@@ -43,6 +42,7 @@ async function serveRouter(t) {
       return new Uint8Array(TILE_BYTES);
     },
   });
+  const router = createTileRouter({ prefix: '/tiles', layers: ['vector'], store });
   const arrivals = new EventEmitter();
   function announce(_request, response, next) {
     next();

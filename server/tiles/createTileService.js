@@ -2,6 +2,8 @@ import { availableParallelism } from 'node:os';
 import { clamp } from '@tarnway/core/numbers';
 import { createWorkerPool } from '../createWorkerPool.js';
 import { createTileRouter } from './createTileRouter.js';
+import { createTileStore } from './createTileStore.js';
+import { registerFonts } from './labels/fonts.js';
 import { STYLES } from './styles/styles.js';
 
 const FEWEST_THREADS = 2;
@@ -17,10 +19,12 @@ const MOST_WAITING = 256;
  * @param {import('../region/openRegion.js').Region} parts.region
  * @param {Record<string, import('./paint/createPainter.js').Style>} [parts.styles] By layer.
  * @param {string} [parts.prefix] What comes before the layer in a tile's path.
- * @returns {{router: import('express').Router, pngOf: (tile: object) => Promise<Uint8Array>,
- *   threads: number, opened: Promise<*>, close: () => Promise<void>}}
+ * @returns {{router: import('express').Router, store: ReturnType<typeof createTileStore>,
+ *   opened: Promise<*>, close: () => Promise<void>}}
  */
 export function createTileService({ region, styles = STYLES, prefix = '/tiles' }) {
+  // Fonts belong to the whole process, so threads would race to register them.
+  registerFonts();
   // One core is left to the thread that answers requests.
   const threads = clamp(availableParallelism() - 1, FEWEST_THREADS, MOST_THREADS);
   const pool = createWorkerPool(new URL('tileWorker.js', import.meta.url), {
@@ -34,12 +38,11 @@ export function createTileService({ region, styles = STYLES, prefix = '/tiles' }
   });
   // All threads open the region now and stay: one that did so later could open a newer import.
   const opened = Promise.all(Array.from({ length: threads }, () => pool.run(null, 'open')));
-  const { router, pngOf } = createTileRouter({
-    prefix,
-    layers: Object.keys(styles),
+  const store = createTileStore({
     bbox: region.info.bbox,
     limits: { cacheBytes: CACHE_BYTES, drawing: threads, waiting: MOST_WAITING },
     draw: (tile) => pool.run(tile),
   });
-  return { router, pngOf, threads, opened, close: pool.close };
+  const router = createTileRouter({ prefix, layers: Object.keys(styles), store });
+  return { router, store, opened, close: pool.close };
 }

@@ -1,14 +1,8 @@
-import { createRequire } from 'node:module';
-import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
-import { cutSign } from './signs.js';
+import { createCanvas } from '@napi-rs/canvas';
 import { remember } from '../remember.js';
+import { familyOf, registerFonts } from './fonts.js';
+import { cutSign } from './signs.js';
 
-const FACES = {
-  regular: '400Regular',
-  medium: '500Medium',
-  bold: '700Bold',
-  italic: '500Medium_Italic',
-};
 /** Letters are measured once at this size, and the widths scaled. */
 const MEASURED_PX = 200;
 /** One more than the highest character code, so that two letters make one number. */
@@ -17,12 +11,10 @@ const SPACE = 32;
 /** The baseline lies this share of the size below the middle of a line of text. */
 const BASELINE_DROP = 0.34;
 
-const require = createRequire(import.meta.url);
+registerFonts();
 
-const faceNamed = remember((name) => {
-  const family = `Tarnway ${name}`;
-  const file = `@expo-google-fonts/noto-sans/${FACES[name]}/NotoSans_${FACES[name]}.ttf`;
-  if (!GlobalFonts.has(family)) GlobalFonts.registerFromPath(require.resolve(file), family);
+const faceNamed = remember((face) => {
+  const family = familyOf(face);
   const ruler = createCanvas(1, 1).getContext('2d');
   ruler.font = `${MEASURED_PX}px "${family}"`;
   ruler.fontVariantLigatures = 'none';
@@ -68,7 +60,8 @@ const alphabetOf = remember((key) => {
 });
 
 /**
- * @param {{face: keyof typeof FACES, size: number, haloWidth: number, spacing: number}} type In pixels.
+ * @param {{face: import('./fonts.js').Face, size: number, haloWidth: number, spacing: number}} type
+ *   In pixels.
  * @returns {(text: string) => SetText}
  */
 export function createTypesetter({ face, size, haloWidth, spacing }) {

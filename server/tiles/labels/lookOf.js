@@ -11,7 +11,7 @@ import { shieldSign, symbolSign } from './signs.js';
  * @typedef {import('../paint/rules.js').Rule} LabelRule
  * @property {string} color
  * @property {number} [size] Without one, only the symbol is drawn.
- * @property {'regular' | 'medium' | 'bold' | 'italic'} [face]
+ * @property {import('./fonts.js').Face} [face]
  * @property {number} [spacing] Added between letters.
  * @property {number} [padding] Kept clear of other labels.
  * @property {{name: string, size: number, clearance?: number}} [symbol] `clearance` is how far from
