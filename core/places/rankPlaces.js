@@ -28,6 +28,8 @@ const CLOSE_BY_M = 500;
 const OTHER_NAME_SHARE = 0.9;
 /** Among a city's many translations, any fewer letters than this begin some word. */
 const MIN_OTHER_NAME_PREFIX = 4;
+/** A kind or the first words of a name, with its town, fit at least this well. Less may be chance. */
+const SURE_QUALITY = 0.7;
 
 export const foldHouseNumber = (text) => foldText(text).replaceAll(' ', '');
 
@@ -83,14 +85,23 @@ export function searchIn(index) {
     return matches.length > 0 ? matches : streets;
   }
 
+  /** "Heidelberg, Germany" also fits a trail there with "Germany" in its name, but means the city. */
+  function withPlacesNamed(name, matches, near) {
+    if (matches.some(({ quality }) => quality >= SURE_QUALITY)) return matches;
+    const named = matchNames(name, near).filter(({ quality }) => quality >= OTHER_NAME_SHARE);
+    const keys = new Set(named.map(({ place }) => index.keyOf(place)));
+    return named.concat(matches.filter(({ place }) => !keys.has(index.keyOf(place))));
+  }
+
   /** Pasted places end in a county or country, which is not indexed: "Malbun, Liechtenstein". */
   function matchLeadingParts(query, near) {
     const parts = query.split(',');
-    for (const text of new Set([query, parts.slice(0, 2).join(), parts[0]])) {
+    const longerTexts = parts.length > 1 ? [query, parts.slice(0, 2).join()] : [];
+    for (const text of new Set(longerTexts)) {
       const matches = matchPlaces(text, near);
-      if (matches.length > 0) return matches;
+      if (matches.length > 0) return withPlacesNamed(parts[0], matches, near);
     }
-    return [];
+    return matchPlaces(parts[0], near);
   }
 
   function hitOf({ place, house }) {

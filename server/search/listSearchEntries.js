@@ -9,7 +9,7 @@ import { groupPieces } from './groupPieces.js';
  * @typedef {object} SearchEntry
  * @property {import('../places/readPlaces.js').MappedPlace} place The piece that stands for all.
  * @property {import('../places/readPlaces.js').MappedPlace[]} pieces
- * @property {string[]} towns Every town that it reaches into.
+ * @property {string[]} towns Every town that it reaches into, and a settlement's regions.
  * @property {string} [locality]
  * @property {string} [shapeId]
  */
@@ -26,20 +26,19 @@ function mainPiece(pieces) {
 }
 
 /** @returns {SearchEntry[]} The most important first. */
-export function listSearchEntries(places, { townsOf, borderOf }) {
+export function listSearchEntries(places, { townsOf, borderOf, regionsOf }) {
   const townBorders = new Set();
 
   const entries = groupPieces(places).map((pieces) => {
     const place = mainPiece(pieces);
     const border = borderOf(place);
     if (border) townBorders.add(border);
-    const townsByPiece = pieces.map(townsOf);
-    const ownTowns = LARGER_THAN_TOWNS.has(place.kind) ? [] : townsByPiece[pieces.indexOf(place)];
+    const townsByPiece = pieces.map(LARGER_THAN_TOWNS.has(place.kind) ? () => [] : townsOf);
     return {
       place,
       pieces,
-      towns: [...new Set(townsByPiece.flat())],
-      locality: ownTowns.find((town) => town !== place.name),
+      towns: [...new Set([...townsByPiece.flat(), ...regionsOf(place)])],
+      locality: townsByPiece[pieces.indexOf(place)].find((town) => town !== place.name),
       shapeId: (place.shape ?? border)?.id,
     };
   });

@@ -15,6 +15,8 @@ function draw(sketch) {
   sketch.node([9.6, 47.45], { highway: 'bus_stop', name: 'Oberau' });
   const border = { boundary: 'administrative', admin_level: 8, name: 'Oberau' };
   sketch.area([bboxRing([9.37, 47.37, 9.43, 47.43])], border);
+  sketch.area([bboxRing([9.35, 47.35, 9.5, 47.5])], { ...border, admin_level: 4, name: 'Almgau' });
+  sketch.node([9.461, 47.4], { shop: 'gift', name: 'Andenken aus Österreich' });
 
   const hut = { tourism: 'alpine_hut', name: 'Gämsjochhütte', alt_name: 'Joch-Haus;Alte Alp' };
   sketch.area([bboxRing([9.4099, 47.4099, 9.4101, 47.4101])], { ...hut, ele: '2108' });
@@ -94,6 +96,11 @@ test('any village along a street narrows the search to it', async () => {
 test('a country after a comma is passed over', async () => {
   assert.deepEqual(await namesFor('Talstraße, Unterau, Austria'), ['Talstraße']);
   assert.deepEqual(await namesFor('Unterau, Tyrol, Austria'), ['Unterau']);
+});
+
+test('a village comes first when its county or country is typed after it', async () => {
+  assert.deepEqual(await namesFor('Oberau Almgau'), ['Oberau']);
+  assert.deepEqual(await namesFor('Unterau, Österreich'), ['Unterau', 'Andenken aus Österreich']);
 });
 
 test('a house number finds the house, in each village that has one', async () => {

@@ -45,5 +45,9 @@ export function createTownFinder(places) {
     return borders.find(({ name }) => name === place.name);
   }
 
-  return { townsOf, borderOf };
+  /** The names of the counties and countries around a settlement, which people type after it. */
+  const regionsOf = (place) =>
+    place.kind in REACH_M ? bordersAround('region', place).map(({ name }) => name) : [];
+
+  return { townsOf, borderOf, regionsOf };
 }
