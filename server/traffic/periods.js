@@ -1,9 +1,10 @@
-import { DAY_MINUTES, shiftDate } from '@tarnway/core/sky/clock';
+import { shiftDate } from '@tarnway/core/sky/clock';
 
 /** @typedef {[number, number]} Period From one instant to another. An open end is infinite. */
 
 /** Hours that recur are worked out for these days around the reading. */
 const DAYS = { before: 1, after: 14 };
+const ENDS_IN_ZONE = /(Z|[+-]\d\d:\d\d)$/;
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -32,16 +33,17 @@ export function minutesOf(time) {
  * @returns {Period[]}
  */
 export function recurringPeriods({ from, to, weekdays }, { clock, nowMs }) {
-  const [start, end] = [minutesOf(from), minutesOf(to)];
+  const instantOf = (date, time) =>
+    ENDS_IN_ZONE.test(time)
+      ? Date.parse(`${date}T${time}`)
+      : clock.instantOf(date, minutesOf(time));
+  const daysLater = minutesOf(to) > minutesOf(from) ? 0 : 1;
   const today = clock.dateAt(nowMs);
   return Array.from({ length: DAYS.before + DAYS.after }, (_, n) =>
     shiftDate(today, n - DAYS.before),
   )
     .filter((date) => weekdays.includes(new Date(date).getUTCDay()))
-    .map((date) => [
-      clock.instantOf(date, start),
-      clock.instantOf(date, end > start ? end : end + DAY_MINUTES),
-    ]);
+    .map((date) => [instantOf(date, from), instantOf(shiftDate(date, daysLater), to)]);
 }
 
 /** In order, with those that touch made one. Throws if a time could not be read. */

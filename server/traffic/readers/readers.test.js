@@ -78,6 +78,12 @@ test('DATEX 2 in SOAP: two far ends are not drawn as a road, and nightly hours c
   );
 });
 
+test('DATEX: recurring hours that state their zone are not taken for local ones', () => {
+  const hours = tags({ startTimeOfPeriod: '09:00:00Z', endTimeOfPeriod: '11:00:00Z' });
+  const times = tag('validPeriod', tag('recurringTimePeriodOfDay', hours));
+  assert.equal(fromDatex(situation('z', { times }))[0].endsAt, '2027-06-16T11:00:00.000Z');
+});
+
 test('DATEX: Belgian metres become degrees', () => {
   const [incident] = fromDatex(situation('b', { where: course('148850 170700', 'EPSG:31370') }));
   const grandPlaceOfBrussels = { lat: 50.8467, lon: 4.3525 };
