@@ -20,7 +20,7 @@ export class SettingsError extends Error {
   name = 'SettingsError';
 }
 
-const wholeNumber = z.coerce.number('Expected a number').int().min(0);
+const wholeNumber = z.coerce.number('Expected a whole number, 0 or more').int().min(0);
 const webAddress = z.url({ protocol: /^https?$/ });
 
 const CODES = Object.keys(COUNTRIES);
@@ -34,7 +34,7 @@ const feedAddresses = CODES.map((code) => [
 ]);
 
 const environment = z.object({
-  PORT: wholeNumber.max(65535).default(8080),
+  PORT: wholeNumber.max(65535, 'Expected at most 65535').default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   PHOTOS_DIR: z.string().optional(),
@@ -47,9 +47,9 @@ const environment = z.object({
   ...Object.fromEntries(feedAddresses),
 });
 
-/** @type {(env: Record<string, string | undefined>) => Settings} An empty value counts as unset. */
+/** @type {(env: Record<string, string | undefined>) => Settings} A blank value counts as unset. */
 export function readSettings(env) {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => /\S/.test(value)));
   const { success, data, error } = environment.safeParse(given);
   if (!success) {
     const faults = error.issues.map(({ path, message }) => `Setting ${path[0]}: ${message}`);

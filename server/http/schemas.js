@@ -4,7 +4,20 @@ import { z } from 'zod';
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-const numberParam = z.string().trim().min(1, 'Expected a number').transform(Number);
+/** With or without its seconds. */
+export const instant = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+  'Expected an ISO time with its zone',
+);
+
+const NOT_A_NUMBER = 'Expected a number such as 47.1';
+
+export const numberParam = z
+  .string(NOT_A_NUMBER)
+  .trim()
+  .min(1)
+  .transform(Number)
+  .pipe(z.number(NOT_A_NUMBER));
 
 export const latitudeParam = numberParam.pipe(latitude);
 export const longitudeParam = numberParam.pipe(longitude);

@@ -45,7 +45,7 @@ after(server.close);
 
 test('a photo is listed in its box, with its text as it was typed', async () => {
   const caption = `<b>Hütte</b> "'; --\n${'🏔'.repeat(260)}`;
-  const takenAt = '2026-07-25T16:34:23+02:00';
+  const takenAt = '2026-07-25T16:34+02:00';
   const answer = await publish(JPEG, { caption: ` ${caption}\n`, takenAt });
   const [{ createdAt, ...photo }] = await list('9.4,47.4,9.6,47.6');
   assert.deepEqual(photo, {
@@ -57,7 +57,7 @@ test('a photo is listed in its box, with its text as it was typed', async () => 
     caption,
     category: 'viewpoint',
     authorName: 'Mara',
-    takenAt: '2026-07-25T14:34:23.000Z',
+    takenAt: '2026-07-25T14:34:00.000Z',
     count: 1,
   });
   assert.equal(new Date(createdAt).toISOString(), createdAt);

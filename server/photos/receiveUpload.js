@@ -6,7 +6,7 @@ import { believableTime } from '@tarnway/core/photos/exif';
 import { photoFormSchema } from '@tarnway/core/photos/photoRules';
 import { HttpError } from '../http/HttpError.js';
 import { busy, createQueue } from '../http/queue.js';
-import { latitudeParam, longitudeParam } from '../http/schemas.js';
+import { instant, latitudeParam, longitudeParam } from '../http/schemas.js';
 import { validate } from '../http/validate.js';
 import { checkRoom } from './diskRoom.js';
 import { redrawImage } from './redrawImage.js';
@@ -40,11 +40,7 @@ const fieldsSchema = photoFormSchema.extend({
   clientId: orNull(idSchema),
   lat: latitudeParam,
   lon: longitudeParam,
-  takenAt: orNull(
-    z.iso
-      .datetime({ offset: true, error: 'Expected an ISO time with its zone' })
-      .transform((time) => believableTime(Date.parse(time), Date.now())),
-  ),
+  takenAt: orNull(instant.transform((time) => believableTime(Date.parse(time), Date.now()))),
 });
 
 const invalid = (message) => new HttpError(400, 'invalidRequest', message);

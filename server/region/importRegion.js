@@ -14,6 +14,7 @@ import { RegionError } from './RegionError.js';
 import { createRegionFile, regionFileIn } from './regionFile.js';
 import { importTerrain } from './terrain/importTerrain.js';
 import { levelSea } from './terrain/levelSea.js';
+import { openTileSource } from './terrain/tileSource.js';
 import { inWorkDir } from './workDir.js';
 
 /** Each step takes `{db, extract, outline, terrain}`, adds its own tables, and returns counts by name. */
@@ -55,6 +56,8 @@ async function buildRegion({ onProgress, ...options }, workDir) {
     return (share) => onProgress?.({ stage, share });
   }
 
+  // A mistyped source is refused now, and not after a long download.
+  if (options.terrain) await openTileSource(options.terrain, workDir);
   const extract = await loadExtract(options.extract, workDir, beginStage);
   beginStage('Tracing the outline');
   const outline = traceOutline(extract);

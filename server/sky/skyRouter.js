@@ -2,7 +2,14 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { traceHorizon } from '@tarnway/core/sky/horizon';
 import { traceSunlight } from '@tarnway/core/sky/sunlight';
-import { latitude, latitudeParam, longitude, longitudeParam } from '../http/schemas.js';
+import {
+  instant,
+  latitude,
+  latitudeParam,
+  longitude,
+  longitudeParam,
+  numberParam,
+} from '../http/schemas.js';
 import { validate } from '../http/validate.js';
 
 const MAX_STOPS = 1000;
@@ -11,11 +18,11 @@ const YEAR_S = 366 * 24 * 3600;
 const horizonQuery = z.object({
   lat: latitudeParam,
   lon: longitudeParam,
-  ele: z.coerce.number().optional(),
+  ele: numberParam.optional(),
 });
 const stop = z.object({ lat: latitude, lon: longitude, afterS: z.number().min(0).max(YEAR_S) });
 const sunlightRequest = z.object({
-  startAt: z.iso.datetime({ offset: true }),
+  startAt: instant,
   stops: z.array(stop).max(MAX_STOPS, `Send at most ${MAX_STOPS}`),
 });
 

@@ -1,4 +1,5 @@
 // What an extract's contents say about the land that it was cut for, as marks on a sheet.
+import { sumBy } from '@tarnway/core/numbers';
 import { projectedCoastlines, seaRings } from '../../tiles/features/seaRings.js';
 import { isRing, projectLine } from '../../tiles/features/shapes.js';
 import { projectBbox, WORLD_UNITS } from '../../tiles/tileView.js';
@@ -71,7 +72,7 @@ export function markContents(sheet, extract) {
  */
 export function findBorder(sheet, extract, marks, slackM) {
   const count = countMarks(marks);
-  const sizeOf = (runs) => runs.reduce((sum, [start, end]) => sum + end - start, 0);
+  const sizeOf = (runs) => sumBy(runs, ([start, end]) => end - start);
 
   function leavesOnlyStrays(runs) {
     const gaps = sheet.gapsTo(markRuns(sheet.noMarks(), runs));
