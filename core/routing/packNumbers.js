@@ -8,31 +8,35 @@ const VALUES_PER_BATCH = 50_000;
 /** The least value of a type stands for the next of the large steps. */
 const markOf = ({ BYTES_PER_ELEMENT }) => -1 << (8 * BYTES_PER_ELEMENT - 1);
 
-function packSteps(values, StepType) {
-  const mark = markOf(StepType);
-  const steps = new StepType(values.length);
-  const largeSteps = [];
-  for (let i = 0, last = 0; i < values.length; last = values[i++]) {
-    const step = values[i] - last;
-    const fits = Math.abs(step) < -mark;
-    steps[i] = fits ? step : mark;
-    if (!fits) largeSteps.push(step);
-  }
-  return [steps, new Int32Array(largeSteps)].map(({ buffer }) => new Uint8Array(buffer));
+function stepsBetween(values) {
+  const steps = new Int32Array(values);
+  for (let i = steps.length - 1; i > 0; i--) steps[i] -= steps[i - 1];
+  return steps;
 }
 
-/** The narrowest packing in which the large steps take less room than the others. */
-function packNarrowly(values, width = 0) {
-  const [steps, largeSteps] = packSteps(values, STEP_TYPES[width]);
-  const isTooNarrow = largeSteps.length > steps.length;
-  return isTooNarrow ? packNarrowly(values, width + 1) : { width, steps, largeSteps };
+/** Whether the steps that are too large for a type would take less room than the others. */
+function isWideEnough(steps, StepType) {
+  const limit = -markOf(StepType);
+  let largeCount = 0;
+  for (let i = 0; i < steps.length; i++) if (Math.abs(steps[i]) >= limit) largeCount++;
+  return largeCount * steps.BYTES_PER_ELEMENT <= steps.length * StepType.BYTES_PER_ELEMENT;
 }
+
+const writeAs = (writer, Type, list) => writer.writeBytes(new Uint8Array(new Type(list).buffer));
 
 export function writeNumbers(writer, values) {
-  const { width, steps, largeSteps } = packNarrowly(values);
-  writer.writeVarint(width);
-  writer.writeBytes(steps);
-  writer.writeBytes(largeSteps);
+  const steps = stepsBetween(values);
+  const StepType = STEP_TYPES.find((Type) => isWideEnough(steps, Type));
+  const mark = markOf(StepType);
+  const largeSteps = [];
+  for (let i = 0; i < steps.length; i++) {
+    if (Math.abs(steps[i]) < -mark) continue;
+    largeSteps.push(steps[i]);
+    steps[i] = mark;
+  }
+  writer.writeVarint(STEP_TYPES.indexOf(StepType));
+  writeAs(writer, StepType, steps);
+  writeAs(writer, Int32Array, largeSteps);
 }
 
 const readAs = (reader, Type) => new Type(new Uint8Array(reader.readBytes()).buffer);

@@ -3,6 +3,8 @@ export const MISSING = -1;
 
 // 2³² divided by the golden ratio, which scatters runs of ids evenly (Fibonacci hashing).
 const SCATTER = 0x9e3779b1;
+/** Ids in a row stay together in runs of this many, since they are mostly looked up together. */
+const RUN = 64;
 
 /**
  * A hash table in one typed array, since a Map holds at most 2²⁴ entries and takes five times the
@@ -17,8 +19,8 @@ export function indexIds(ids) {
   const lastSlot = slots.length - 1;
 
   function slotOf(id) {
-    let slot = Math.imul(id, SCATTER) >>> (32 - bits);
-    while (slots[slot] !== MISSING && ids[slots[slot]] !== id) slot = (slot + 1) & lastSlot;
+    let slot = (Math.imul(id / RUN, SCATTER) >>> (32 - bits)) ^ (id & (RUN - 1) & lastSlot);
+    while (slots[slot] !== MISSING && ids[slots[slot]] !== id) slot = (slot + RUN + 1) & lastSlot;
     return slot;
   }
 

@@ -1,5 +1,6 @@
 // The outer layer of https://wiki.openstreetmap.org/wiki/PBF_Format: a run of compressed blocks.
 import { open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { PbfReader } from 'pbf';
@@ -11,6 +12,8 @@ const inflate = promisify(zlib.inflate);
 const LENGTH_BYTES = 4;
 const MAX_LABEL_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
+/** Other threads unpack the next blocks while this one is decoded. */
+const BLOCKS_AT_ONCE = 4;
 const INFLATE_OPTIONS = { maxOutputLength: MAX_BLOCK_BYTES, chunkSize: 1024 * 1024 };
 
 const LABEL = { type: 1, size: 3 };
@@ -73,8 +76,7 @@ function unpack(blob) {
   throw new RegionError(`it is compressed with ${OTHER_COMPRESSIONS[field]}, not zlib. ${CONVERT}`);
 }
 
-/** @returns {AsyncGenerator<{type: string, bytes: Uint8Array, shareRead: number}>} */
-export async function* readBlocks(file) {
+async function* readPackedBlocks(file) {
   const cursor = await openCursor(file);
   try {
     checkOpening(await cursor.peek(64));
@@ -83,10 +85,16 @@ export async function* readBlocks(file) {
       const labelSize = (await cursor.take(LENGTH_BYTES)).readUInt32BE();
       const labelBytes = await cursor.take(labelSize, MAX_LABEL_BYTES);
       const { type, size } = new PbfReader(labelBytes).readFields(readLabel, {});
-      const bytes = await unpack(await cursor.take(size, MAX_BLOCK_BYTES));
-      yield { type, bytes, shareRead: cursor.shareRead() };
+      const blob = await cursor.take(size, MAX_BLOCK_BYTES);
+      yield { type, blob, shareRead: cursor.shareRead() };
     }
   } finally {
     await cursor.close();
   }
+}
+
+/** @returns {AsyncIterable<{type: string, bytes: Uint8Array, shareRead: number}>} */
+export function readBlocks(file) {
+  const unpacked = async ({ blob, ...block }) => ({ ...block, bytes: await unpack(blob) });
+  return Readable.from(readPackedBlocks(file)).map(unpacked, { concurrency: BLOCKS_AT_ONCE });
 }

@@ -4,33 +4,42 @@ import { readLandWay } from '../tags/landWay.js';
 import { runsOf } from './Draft.js';
 
 /** A slip road has no name, but the places on its sign serve as one. */
-const nameOf = ({ name, ref, destination }) =>
-  name ?? ref ?? (destination && TOWARDS + destination.split(/\s*;\s*/).join(', '));
+function nameOf(ways, index) {
+  const name = ways.tag(index, 'name') ?? ways.tag(index, 'ref');
+  const sign = ways.tag(index, 'destination');
+  return name ?? (sign && TOWARDS + sign.split(/\s*;\s*/).join(', '));
+}
 
 /** Tags that tell ways apart without changing how they are travelled. */
-const LABEL_KEY = /name|ref|destination|source|wiki|note|date|description/;
+const DETAIL_KEY =
+  /name|ref|destination|source|wiki|note|date|description|lanes|width|parking|crossing|incline/;
 
-/** Most ways differ from another only in their labels, so those share one record. */
-function createWayReader() {
+/** Most ways differ from another only in such details, so those share one record. */
+function createWayReader({ ways, routesOf }) {
+  const { tagStarts, tagPairs, texts } = ways;
+  const isDetail = texts.map((text) => DETAIL_KEY.test(text));
   const known = new Map();
-  return (tags, routes) => {
-    let gist = routes.map(({ route, state }) => `${route} ${state}`).join();
-    for (const key in tags) if (!LABEL_KEY.test(key)) gist += `\n${key}=${tags[key]}`;
-    if (!known.has(gist)) known.set(gist, readLandWay(tags, routes));
+  return (index) => {
+    const routes = routesOf(index);
+    let gist = [...new Set(routes.map(({ route, state }) => `${route} ${state}`))].join();
+    for (let at = tagStarts[index]; at < tagStarts[index + 1]; at += 2) {
+      if (!isDetail[tagPairs[at]]) gist += ` ${tagPairs[at]}=${tagPairs[at + 1]}`;
+    }
+    if (!known.has(gist)) known.set(gist, readLandWay(ways.tagsOf(index), routes));
     return known.get(gist);
   };
 }
 
 /** Adds the roads, paths and ferries. */
-export function draftLand(draft, { ways, routesOf }) {
-  const readWay = createWayReader();
+export function draftLand(draft, extract) {
+  const { ways } = extract;
+  const readWay = createWayReader(extract);
   for (let index = 0; index < ways.count; index++) {
     if (!ways.tag(index, 'highway') && ways.tag(index, 'route') !== 'ferry') continue;
-    const tags = ways.tagsOf(index);
-    const way = readWay(tags, routesOf(index));
+    const way = readWay(index);
     if (!way) continue;
     for (const run of runsOf(ways.refsOf(index))) {
-      draft.addLine(run, way, nameOf(tags), index);
+      draft.addLine(run, way, nameOf(ways, index), index);
     }
   }
 }

@@ -8,7 +8,7 @@ const REMOVED = 2 ** 31 - 1;
  * share no vertex. Each vertex has an entrance and an exit, and each entrance is fed by one exit:
  * by its own while no path runs through it. Adding a path shifts those feeders along by one.
  *
- * @param {{starts: Uint32Array, neighbours: Uint32Array}} graph
+ * @param {{starts: Int32Array, neighbours: Int32Array}} graph
  */
 export function createCutter({ starts, neighbours }) {
   const perVertex = () => new Int32Array(starts.length - 1);

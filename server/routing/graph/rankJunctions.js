@@ -56,12 +56,13 @@ function peelMinorJunctions(neighbours) {
 /** The junctions that are left, renumbered from 0 in the order given. */
 function packGraph(neighbours, junctions) {
   const vertices = new Uint32Array(neighbours.length);
-  const starts = new Uint32Array(junctions.length + 1);
+  const starts = new Int32Array(junctions.length + 1);
   junctions.forEach((junction, vertex) => {
     vertices[junction] = vertex;
     starts[vertex + 1] = starts[vertex] + neighbours[junction].length;
   });
-  const packed = new Uint32Array(junctions.flatMap((junction) => neighbours[junction]));
+  const packed = new Int32Array(starts.at(-1));
+  junctions.forEach((junction, vertex) => packed.set(neighbours[junction], starts[vertex]));
   return { starts, neighbours: packed.map((junction) => vertices[junction]) };
 }
 
@@ -97,7 +98,7 @@ function dissect(graph, points) {
 
   orderCell(
     DIRECTIONS.map(([east, north]) => {
-      const positions = Float64Array.from(points, ([lon, lat]) => lon * east + lat * north);
+      const positions = points.map((point) => point[0] * east + point[1] * north);
       return [...points.keys()].sort((a, b) => positions[a] - positions[b]);
     }),
   );

@@ -26,20 +26,27 @@ function readValue(text, mode) {
   return VALUES.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
-/** The value of a key such as `vehicle:backward`, unless a more specific key overrules it. */
-function qualifiedTag(tags, mode, qualifier) {
-  const key = ACCESS_KEYS[mode].find((one) => tags[`${one}:${qualifier}`] ?? tags[one]);
-  return tags[`${key}:${qualifier}`];
+/** Reads a key such as `vehicle:backward`, unless a more specific key overrules it. */
+function qualifiedTag(qualifier) {
+  const keys = Object.values(ACCESS_KEYS).flat();
+  const qualified = new Map(keys.map((key) => [key, `${key}:${qualifier}`]));
+  return (tags, mode) => {
+    const key = ACCESS_KEYS[mode].find((one) => tags[qualified.get(one)] ?? tags[one]);
+    return key && tags[qualified.get(key)];
+  };
 }
+
+const DIRECTED_TAGS = { forward: qualifiedTag('forward'), backward: qualifiedTag('backward') };
+const conditionalTag = qualifiedTag('conditional');
 
 /** @param {'forward' | 'backward'} direction */
 export const readDirectedAccess = (tags, mode, direction) =>
-  readValue(qualifiedTag(tags, mode, direction), mode);
+  readValue(DIRECTED_TAGS[direction](tags, mode), mode);
 
 /** The modes that are shut out in some season or at some hours, or undefined for none. */
 export function readClosures(tags) {
   const modes = Object.keys(ACCESS_KEYS).filter((mode) => {
-    const condition = qualifiedTag(tags, mode, 'conditional');
+    const condition = conditionalTag(tags, mode);
     return CLOSURE.test(condition) && !ABOUT_LORRIES.test(condition);
   });
   return modes.length > 0 ? modes : undefined;
