@@ -1,4 +1,4 @@
-import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { bboxOfBoxes } from '@tarnway/core/geo/bbox';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -136,8 +136,8 @@ export function createDashboard(services) {
     lookAt(display, bbox) {
       if (bbox) viewedBoxes.set(display, bbox);
       else viewedBoxes.delete(display);
-      const corners = [...viewedBoxes.values()].flatMap((box) => [box.slice(0, 2), box.slice(2)]);
-      if (corners.length > 0) viewedTraffic.look({ bbox: bboxOfLine(corners) });
+      if (viewedBoxes.size > 0)
+        viewedTraffic.look({ bbox: bboxOfBoxes([...viewedBoxes.values()]) });
       else viewedTraffic.stop();
     },
   };

@@ -1,4 +1,4 @@
-import { bboxOfLine } from '@tarnway/core/geo/bbox';
+import { bboxOfBoxes } from '@tarnway/core/geo/bbox';
 import FittedMapStage from '../map/components/FittedMapStage';
 import useSavedLine from '../services/useSavedLine';
 import Banner from '../ui/components/Banner';
@@ -11,8 +11,6 @@ import useComparison from './hooks/useComparison';
 import DeviationLayer from './layers/DeviationLayer';
 
 const SHEET_HEIGHT = 310;
-
-const cornersOf = ({ summary: { bbox } }) => [bbox.slice(0, 2), bbox.slice(2)];
 
 /** A track against a route. Its params are `{trackId, routeId}`. */
 export default function CompareScreen({ route: { params } }) {
@@ -36,7 +34,7 @@ export default function CompareScreen({ route: { params } }) {
 
   return (
     <FittedMapStage
-      bbox={bboxOfLine([track, route].flatMap(cornersOf))}
+      bbox={bboxOfBoxes([track.summary.bbox, route.summary.bbox])}
       sheetHeight={peekHeight}
       sheet={
         <Sheet

@@ -1,5 +1,6 @@
 import { checksumOf } from '@tarnway/core/areas/areaFiles';
-import { isSoundPng, tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { isSoundPng } from '@tarnway/core/areas/isSoundPng';
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
 import { savedTileName } from '../services/savedTiles';
 

@@ -1,4 +1,4 @@
-import { bboxCenter, bboxesOverlap, bboxOfLine, growBbox } from '../geo/bbox.js';
+import { bboxCenter, bboxesOverlap, bboxOfLine, growBbox, sharedBbox } from '../geo/bbox.js';
 import { polygonsTouch, ringContains } from '../geo/polygon.js';
 import { inBatches } from '../jobs/runInSlices.js';
 import { bboxOfCell, cellOf, cellsInBbox, cellWidthM, toGrid } from './cells.js';
@@ -62,7 +62,7 @@ const bboxOfShape = ({ bbox, ring, line }) =>
 export function* chooseCells(shape, { bbox: regionBbox, outline }) {
   const whole = bboxOfShape(shape);
   if (!bboxesOverlap(whole, regionBbox)) return { refusal: 'outsideRegion' };
-  const mapped = whole.map((side, i) => (i < 2 ? Math.max : Math.min)(side, regionBbox[i]));
+  const mapped = sharedBbox(whole, regionBbox);
   if (isTooWide(mapped)) return { refusal: 'tooLarge' };
   const cells = yield* cellsOfShape(shape, [...cellsInBbox(mapped)]);
   const isMapped = (cell) => polygonsTouch(outline, bboxOfCell(cell));

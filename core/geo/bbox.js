@@ -17,6 +17,10 @@ export function bboxOfLine(line) {
   return [west, south, east, north];
 }
 
+/** The box around one or more others. */
+export const bboxOfBoxes = (boxes) =>
+  bboxOfLine(boxes.flatMap((box) => [box.slice(0, 2), box.slice(2)]));
+
 export function bboxCenter([west, south, east, north]) {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
@@ -37,6 +41,9 @@ export function bboxContains([west, south, east, north], { lat, lon }) {
 export function bboxesOverlap(a, b) {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
+
+/** What two boxes that overlap have in common. */
+export const sharedBbox = (a, b) => a.map((side, i) => (i < 2 ? Math.max : Math.min)(side, b[i]));
 
 /** The box with a margin on every side. */
 export function growBbox([west, south, east, north], marginM) {

@@ -1,4 +1,4 @@
-import { bboxOfLine } from '../geo/bbox.js';
+import { bboxOfBoxes } from '../geo/bbox.js';
 import { sumBy } from '../numbers.js';
 import { forEachIndex } from './forEachIndex.js';
 import { edgeOf, forwardLane, NUMBERED } from './graph.js';
@@ -98,7 +98,7 @@ export function* joinGraphs(graphs) {
     ...joined,
     exitStarts: starts,
     exits: items,
-    bbox: bboxOfLine(parts.flatMap(({ bbox }) => [bbox.slice(0, 2), bbox.slice(2)])),
+    bbox: bboxOfBoxes(parts.map(({ bbox }) => bbox)),
     parts: parts.map(({ edgeBoxes, places }) => ({ edgeBoxes, edges: places.edges })),
   };
 }

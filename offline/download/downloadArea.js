@@ -1,5 +1,6 @@
 import { AREA_FILES } from '@tarnway/core/areas/areaFiles';
-import { isSoundPng, MAX_TILES_PER_PACK, tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { MAX_TILES_PER_PACK, tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { isSoundPng } from '@tarnway/core/areas/isSoundPng';
 import { createPacer } from '@tarnway/core/jobs/runInSlices';
 import { fileBytesOf, SPARE_BYTES, tileBytesOf, totalBytesOf } from '../areaRecord';
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { decodeRecords } from '@tarnway/core/areas/areaFiles';
-import { isSoundPng } from '@tarnway/core/areas/areaTiles';
+import { isSoundPng } from '@tarnway/core/areas/isSoundPng';
 import { cellAt } from '@tarnway/core/areas/cells';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { decodeGraph } from '@tarnway/core/routing/graphFile';

@@ -1,4 +1,4 @@
-import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
+import { bboxOfBoxes, growBbox, sharedBbox } from '@tarnway/core/geo/bbox';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import {
   edgeOf,
@@ -49,11 +49,6 @@ function cutTable(table, indexes) {
   return { kept, entries: pick(table, kept), indexes: indexes.map((index) => numbers[index]) };
 }
 
-function coveredBbox({ bbox }, boxes) {
-  const around = bboxOfLine(boxes.flatMap((box) => [box.slice(0, 2), box.slice(2)]));
-  return around.map((side, i) => (i < 2 ? Math.max(side, bbox[i]) : Math.min(side, bbox[i])));
-}
-
 /**
  * The part of a graph that serves an area. Edges stay whole and everything keeps its order, so a
  * route that lies within the area comes out as it does on the whole graph.
@@ -80,7 +75,7 @@ export function cutGraph(graph, boxes) {
   const oldHurdles = pick(graph.junctionHurdles, junctions.kept);
   const hurdles = cutTable(graph.hurdles, oldHurdles);
   return {
-    bbox: coveredBbox(graph, boxes),
+    bbox: sharedBbox(bboxOfBoxes(boxes), graph.bbox),
     ways: ways.entries,
     names: names.entries,
     hurdles: hurdles.entries,

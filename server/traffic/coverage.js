@@ -1,5 +1,5 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { bboxContains, bboxesOverlap } from '@tarnway/core/geo/bbox';
+import { bboxContains, bboxesOverlap, sharedBbox } from '@tarnway/core/geo/bbox';
 import { pointToPlace } from '@tarnway/core/geo/coordinates';
 import { ringContains } from '@tarnway/core/geo/polygon';
 import { COUNTRIES } from './countries.js';
@@ -35,8 +35,6 @@ const placesAcross = ([west, south, east, north]) =>
     })),
   );
 
-const sharedBox = (a, b) => a.map((edge, side) => (side < 2 ? Math.max : Math.min)(edge, b[side]));
-
 function summarise(feeds, places) {
   const isLeftOut = (place) => !feeds.some((feed) => feed.covers(place)) && territoryAt(place);
   return { feeds, isPartial: feeds.length > 0 && places.some(isLeftOut) };
@@ -45,7 +43,7 @@ function summarise(feeds, places) {
 /** The feeds that reach into a box, and whether they leave some of its land out. */
 export function coverageOfBox(feeds, bbox) {
   const reachesIn = (feed) =>
-    bboxesOverlap(feed.bbox, bbox) && placesAcross(sharedBox(feed.bbox, bbox)).some(feed.covers);
+    bboxesOverlap(feed.bbox, bbox) && placesAcross(sharedBbox(feed.bbox, bbox)).some(feed.covers);
   return summarise(feeds.filter(reachesIn), placesAcross(bbox));
 }
 

@@ -1,5 +1,6 @@
 import { haversineM } from '../../geo/distance.js';
 import { hurdleAt } from '../graph.js';
+import { isSelfPropelled } from '../profiles/ski.js';
 import { WARNING_KINDS } from '../routeAnswer.js';
 
 /** Warnings of one kind with no more than this between them are one warning. */
@@ -19,9 +20,6 @@ function gradeOf(way, { scale }) {
   if (way[scale] !== undefined) return { scale, level: way[scale] };
   return way.sac === undefined ? null : { scale: 'sac', level: way.sac };
 }
-
-/** The little rises that coarse terrain shows on a downhill piste are not climbs. */
-export const isSelfPropelled = ({ way }) => way.type !== 'lift' && way.type !== 'piste';
 
 function warnOfWays(setting, { stretches, geometry, distances }) {
   const { graph, activity, profile, ratingOf } = setting;
@@ -44,7 +42,7 @@ function warnOfWays(setting, { stretches, geometry, distances }) {
   }
 
   function isSkiClimb(stretch) {
-    if (activity !== 'ski' || !isSelfPropelled(stretch)) return false;
+    if (activity !== 'ski' || !isSelfPropelled(stretch.way)) return false;
     const { startIndex, endIndex } = stretch;
     const riseM = geometry[endIndex][2] - (geometry[startIndex][2] ?? Infinity);
     return riseM > (distances[endIndex] - distances[startIndex]) * CLIMB_GRADIENT;

@@ -3,7 +3,7 @@ import { measureLine } from '../../figures/routeFigures.js';
 import { sum, sumBy } from '../../numbers.js';
 import { hurdleAt } from '../graph.js';
 import { METRES_PER_SECOND } from '../profiles/rateWays.js';
-import { isSelfPropelled } from './listWarnings.js';
+import { isSelfPropelled } from '../profiles/ski.js';
 
 const SKI_ASCENT_PER_HOUR_M = 400;
 
@@ -55,7 +55,7 @@ function timesOfDrive(parts) {
 function skiClimbTimeS(geometry, stretches) {
   let ascentM = 0;
   let from = 0;
-  const carried = stretches.filter((stretch) => !isSelfPropelled(stretch));
+  const carried = stretches.filter(({ way }) => !isSelfPropelled(way));
   for (const { startIndex, endIndex } of [...carried, { startIndex: geometry.length - 1 }]) {
     ascentM += measureLine(geometry.slice(from, startIndex + 1)).ascentM;
     from = endIndex;

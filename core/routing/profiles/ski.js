@@ -4,6 +4,9 @@ const isLift = isType('lift');
 const isBackcountry = isType('skiTour', 'path', 'track');
 const isOnFoot = (way) => way.surface !== 'snow' && !isLift(way);
 
+/** The little rises that coarse terrain shows on a downhill piste are not climbs. */
+export const isSelfPropelled = (way) => !isLift(way) && way.type !== 'piste';
+
 /** @type {import('./profiles.js').Profile} */
 export const ski = {
   mode: 'foot',

@@ -1,8 +1,9 @@
 import { polygonsAreaM2, polygonsContain } from '@tarnway/core/geo/polygon';
 import { pointBetween, staysInside } from '@tarnway/core/geo/crossings';
 import { readAreas } from '../../region/areas/readAreas.js';
+import { nearestOnLine } from '../onLine.js';
 import { isLake, readLake } from '../tags/waterWay.js';
-import { endsOf, nearestOnLine, SAME_NODE_M } from './Draft.js';
+import { endsOf, SAME_NODE_M } from './Draft.js';
 import { weaveMesh } from './mesh.js';
 
 const MIN_LAKE_M2 = 5000;

@@ -1,8 +1,8 @@
 import { distancesAlong, longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
 import { pointBetween } from '@tarnway/core/geo/crossings';
 import { wayLines } from '../../region/extract/wayLines.js';
+import { nearestOnLine, pointAlong } from '../onLine.js';
 import { PORTAGE } from '../tags/waterWay.js';
-import { nearestOnLine, pointAlong } from './Draft.js';
 
 /** @typedef {{kind: 'weir' | 'dam' | 'waterfall', points: number[][]}} Obstacle */
 

@@ -1,5 +1,6 @@
+import { nearestOnLine } from '../onLine.js';
 import { PORTAGE, readWaterWay } from '../tags/waterWay.js';
-import { endsOf, nearestOnLine, runsOf } from './Draft.js';
+import { endsOf, runsOf } from './Draft.js';
 import { draftLakes } from './lakes.js';
 import { draftObstacles, readObstacles } from './obstacles.js';
 

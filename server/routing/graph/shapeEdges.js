@@ -11,7 +11,7 @@ import {
   POINT_SPACING_M,
 } from '@tarnway/core/routing/graph';
 import { NumberList } from '../../region/extract/NumberList.js';
-import { pointAlong } from '../draft/Draft.js';
+import { pointAlong } from '../onLine.js';
 import { indexEdges } from './indexEdges.js';
 import { junctionHeights, runsStraight } from './junctionHeights.js';
 
