@@ -1,5 +1,4 @@
 import { distancesAlong } from '@tarnway/core/geo/distance';
-import { NO_FAULTS } from '../../dev/server/faults.mjs';
 import { HIGH_STREET } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
 import { gapBetween, greysIn } from './support/pixels.mjs';
@@ -95,7 +94,6 @@ test.describe('in the workbench', () => {
     page,
     server,
   }) => {
-    Object.assign(server.switches, NO_FAULTS);
     await page.goto(server.url);
     const gps = simulatedGps(page);
     const phone = page.getByTitle('Tarnway').contentFrame();

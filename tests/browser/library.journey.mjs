@@ -86,8 +86,8 @@ test('an imported track has the file’s point count, and the same distance afte
 
 test('tracks are searched, sorted, trimmed and turned into routes', async ({ app }) => {
   await app.openTab('Library');
-  await chooseGpx(app, gpx(wpts(climb(1)), trk('Short', climb(300)), trk('Höhenweg', climb(900))));
-  await expect(app.text('Imported 2 tracks and 2 bookmarks.')).toBeVisible();
+  const file = gpx(wpts(climb(1)), trk('Short', climb(300)), trk('Höhenweg', climb(900)));
+  await app.expectNotice('Imported 2 tracks and 2 bookmarks.', () => chooseGpx(app, file));
   await app.role('radio', 'Distance, longest first').click();
   await expect(cards(app)).toHaveText([/Höhenweg/, /Short/]);
   await app.role('radio', 'Distance, longest first').click();

@@ -6,15 +6,20 @@ const hit = (app, name) =>
   app.page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) });
 const questionOf = (url) => new URL(url).searchParams.get('q');
 
-/** Runs in the page: notes each question to the server, and how long after the last key it left. */
+/** Runs in the page: notes each question to the server, and how long its text had stood unchanged. */
 function watchQuestions() {
   const { open } = XMLHttpRequest.prototype;
-  let typedAtMs;
+  const typed = [];
+  const noteTyping = ({ target }) => typed.push({ text: target.value, atMs: Date.now() });
+  function pauseAfter(text) {
+    const index = typed.findLastIndex((entry) => entry.text === text);
+    return (typed[index + 1]?.atMs ?? Date.now()) - typed[index].atMs;
+  }
   window.questions = [];
-  document.addEventListener('input', () => (typedAtMs = Date.now()), true);
+  document.addEventListener('input', noteTyping, true);
   XMLHttpRequest.prototype.open = function (method, url, ...rest) {
     const text = new URL(url, location).searchParams.get('q');
-    if (text) window.questions.push({ text, pauseMs: Date.now() - typedAtMs });
+    if (text) window.questions.push({ text, pauseMs: pauseAfter(text) });
     open.call(this, method, url, ...rest);
   };
 }
@@ -47,8 +52,10 @@ test('search waits for two letters and a pause, drops late answers, and remember
 
   await field(app).press('Enter');
   await expect(app.role('heading', HUTS.tarn.name)).toBeVisible();
-  const [pin, middle] = [await app.pinPoint(HUTS.tarn.name), await app.pointOn(app.map)];
-  expect(Math.hypot(pin.x - middle.x, pin.y - middle.y)).toBeLessThan(3);
+  await expect(async () => {
+    const [pin, middle] = [await app.pinPoint(HUTS.tarn.name), await app.pointOn(app.map)];
+    expect(Math.hypot(pin.x - middle.x, pin.y - middle.y)).toBeLessThan(3);
+  }).toPass();
 
   await app.restart();
   await context.setOffline(true);
@@ -65,18 +72,18 @@ test('search waits for two letters and a pause, drops late answers, and remember
 
 test('a place’s sheet tells its hours and its water, and chips narrow the pins', async ({
   app,
-  page,
 }) => {
   const hutPin = app.map.getByRole('button', { name: HUTS.near.name });
-  await page.clock.setSystemTime('2030-07-03T12:00:00+02:00');
-  await app.restart();
+  await expect(hutPin).toBeVisible();
   await app.role('checkbox', 'Water').click();
   await expect(hutPin).toBeHidden();
   await app.role('checkbox', 'Water').click();
   await hutPin.click();
   await expect(app.button('Bookmark')).toBeInViewport({ ratio: 1 });
-  const sheetTitle = await app.pointOn(app.role('heading', HUTS.near.name));
-  expect((await app.pointOn(app.text(VALLEY.attribution))).y).toBeLessThan(sheetTitle.y);
+  await expect(async () => {
+    const sheetTitle = await app.pointOn(app.role('heading', HUTS.near.name));
+    expect((await app.pointOn(app.text(VALLEY.attribution))).y).toBeLessThan(sheetTitle.y);
+  }).toPass();
   await expect(app.role('heading', HUTS.near.name)).toBeVisible();
   await expect(app.text(/^Mountain hut · 1,4\d\d m/)).toBeVisible();
   await expect(app.text('Open now · closes 19:00')).toBeVisible();

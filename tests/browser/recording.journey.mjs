@@ -161,10 +161,11 @@ test.describe('in the workbench', () => {
       .getByLabel('GPX file')
       .setInputFiles({ name: 'a.gpx', mimeType: 'text/xml', buffer });
     await page.getByLabel('Speed').selectOption('5');
-    await page.getByLabel(/^Time/).selectOption('60');
+    await page.getByLabel(/^Time/).selectOption('1');
     await phone.getByRole('button', { name: 'Record' }).click();
     await page.getByRole('button', { name: 'Walk' }).click();
     await expect(phone.getByLabel('Speed: 18.0 km/h')).toBeVisible();
+    await page.getByLabel(/^Time/).selectOption('60');
     await page.getByRole('button', { name: 'Restart the app' }).click();
     await expect(phone.getByText(/ · ([7-9]\d\d m|1\.0\d km)/)).toBeVisible();
   });

@@ -3,8 +3,7 @@ import { PEAKS, VILLAGES } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
 
 // The valley is in Bavaria. Its times must not depend on the phone's zone, where it is tomorrow.
-test.use({ timezoneId: 'Pacific/Auckland' });
-test.beforeEach(({ page }) => page.clock.setSystemTime(new Date('2027-02-14T13:50:01+01:00')));
+test.use({ timezoneId: 'Pacific/Auckland', startsAt: '2027-02-14T13:50:01+01:00' });
 
 async function openSky(app, name) {
   await app.pickPlace(name);

@@ -1,4 +1,3 @@
-import { NO_FAULTS } from '../../dev/server/faults.mjs';
 import { expect, test } from './support/journey.mjs';
 
 test.use({ viewport: { width: 1280, height: 900 } });
@@ -7,7 +6,6 @@ test('a wide window frames the app beside a panel that changes its surroundings'
   page,
   server,
 }) => {
-  Object.assign(server.switches, NO_FAULTS);
   await page.goto(server.url);
   const phone = page.getByTitle('Tarnway').contentFrame();
   await expect(phone.getByLabel('Your position')).toBeVisible();

@@ -1,5 +1,16 @@
 import { expect } from '@playwright/test';
 
+/** Runs in the page, and collects the text of each alert that shows from now on. */
+function watchAlerts() {
+  const shown = new Set();
+  new MutationObserver(() => {
+    for (const alert of document.querySelectorAll('[role=alert]')) {
+      if (alert.checkVisibility()) shown.add(alert.textContent);
+    }
+  }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  return shown;
+}
+
 /** The app as a user handles it. Screens that lie under the one in front are never matched. */
 export class AppPage {
   constructor(page) {
@@ -54,6 +65,13 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  /** A notice shows for three seconds, which a busy machine may spend between two looks. */
+  async expectNotice(text, cause, options) {
+    const shown = await this.page.evaluateHandle(watchAlerts);
+    await cause();
+    await expect.poll(() => shown.evaluate((texts) => [...texts]), options).toContain(text);
+  }
+
   /** A long press on the map, held until the point's sheet opens. */
   async holdMap(x, y) {
     await this.page.mouse.move(x, y);
@@ -98,8 +116,7 @@ export class AppPage {
   async savePlan(name) {
     await this.button('Save').click();
     await this.role('textbox', 'Name').fill(name);
-    await this.button('Save route').click();
-    await expect(this.text('Saved to your library.')).toBeVisible();
+    await this.expectNotice('Saved to your library.', () => this.button('Save route').click());
   }
 
   async restart() {

@@ -14,13 +14,24 @@ async function dataDirOf(sample) {
   return dataDir;
 }
 
+/** Runs in the page. Playwright's own clock would also replace the timers, and hide what they throw. */
+function shiftDate(byMs) {
+  const realNow = Date.now;
+  Date.now = () => realNow() + byMs;
+  window.Date = new Proxy(Date, {
+    construct: (RealDate, given, Kind) =>
+      Reflect.construct(RealDate, given.length > 0 ? given : [Date.now()], Kind),
+  });
+}
+
 /**
  * A journey gets `app`, freshly installed and open, and `server`, whose `switches` it may set.
  * It runs on the practice valley, or on a real region after `test.use({ sample: 'liechtenstein' })`.
- * It fails if the page throws.
+ * The phone's clock runs on from `startsAt`, whatever the real date. It fails if the page throws.
  */
 export const test = base.extend({
   sample: [null, { scope: 'worker', option: true }],
+  startsAt: ['2026-07-01T12:00:00+02:00', { option: true }],
 
   server: [
     async ({ sample }, use) => {
@@ -35,18 +46,23 @@ export const test = base.extend({
       await use(server);
       await server.close();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
 
-  async app({ page, server }, use) {
+  async page({ page, server, startsAt }, use) {
     const thrown = [];
     page.on('pageerror', (error) => thrown.push(error.stack));
     Object.assign(server.switches, NO_FAULTS);
+    await page.addInitScript(shiftDate, Date.parse(startsAt) - Date.now());
+    await use(page);
+    expect(thrown).toEqual([]);
+  },
+
+  async app({ page, server }, use) {
     const app = new AppPage(page);
     await page.goto(server.url);
     await expect(app.text(server.region.attribution)).toBeVisible();
     await use(app);
-    expect(thrown).toEqual([]);
   },
 });
 
