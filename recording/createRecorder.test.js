@@ -1,9 +1,9 @@
 import { readGpx } from '@tarnway/core/gpx/readGpx';
 import { writeTrackGpx } from '@tarnway/core/gpx/writeGpx';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
-import { waitFor } from '@testing-library/react-native';
 import { launchRecorder, newPhone } from '../tests/support/recorderRig';
 import { fixesAlong, START_MS, timeAt, withNoise } from '../tests/support/simulatedFixes.mjs';
+import { until } from '../tests/support/until.mjs';
 import { elapsedMs } from './outing';
 
 const northwards = (second) => [0, 1.4 * second];
@@ -15,6 +15,9 @@ beforeEach(() => {
   app = launchRecorder(phone);
   return app.recorder.start();
 });
+
+const untilCounted = (pointCount) =>
+  until(app.recorder.store, ({ figures }) => figures?.pointCount === pointCount);
 
 function gpxOf(track) {
   const parts = [];
@@ -127,7 +130,7 @@ test('after a kill all 500 fixes are there, and a batch that comes at once joins
 
   app = launchRecorder(phone);
   await app.deliver(fixes.slice(495));
-  await waitFor(() => expect(app.state().figures.pointCount).toBe(510));
+  await untilCounted(510);
   expect(app.state().status).toBe('recording');
   expect((await app.saved()).segments).toHaveLength(1);
 });
@@ -203,7 +206,7 @@ test('damaged lines in a journal hide no other', async () => {
 test('a new fix changes only the last piece of a long line, and the pieces join up', async () => {
   const fixes = fixesAlong(5000, (second) => [50 * Math.sin(second / 5), 5 * second]);
   await app.deliver(fixes.slice(0, -1));
-  await waitFor(() => expect(app.state().figures.pointCount).toBe(5000));
+  await untilCounted(5000);
   const settled = app.state().lines.slice(0, -1);
   await app.deliver(fixes.slice(-1));
 

@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import { phoneDrivers } from '../../drivers';
 import { restoreBackup } from '../../settings/backup/restoreBackup';
 import { createServices } from '../../shell/createServices';
+import { until } from '../support/until.mjs';
 import './support/fakeNetwork';
 
 // What release 0.1.0 stored. Users have such data, so never change a sample to make this pass.
@@ -14,10 +15,6 @@ let services;
 
 const recordsOf = ({ store }) => [...store.getState().records.values()];
 const openOnly = (lines) => lines.open(recordsOf(lines)[0].id);
-
-async function until(store, isReached) {
-  while (!isReached(store.getState())) await new Promise(store.subscribe);
-}
 
 beforeAll(async () => {
   await phoneDrivers.keyValue.write(Object.entries(phone.keys));
