@@ -8,6 +8,8 @@ const goingDirect = (choose) => ACTIVITIES.filter((one) => choose(one) === 'dire
 const WAY_CASES = {
   'access=yes': 'hike cycle car',
   'access=private': '',
+  'access=restricted': '',
+  'smoothness=impassable': 'hike cycle',
   'vehicle=private': 'hike',
   'access=no bicycle=yes': 'cycle',
   'access=no foot=designated motorcar=yes': 'hike car',
@@ -52,6 +54,7 @@ const ONEWAY_CASES = {
   'vehicle:backward=no': ['hike cycle car', 'hike'],
   'vehicle:forward=no bicycle=yes': ['hike cycle', 'hike cycle car'],
   'oneway=yes bicycle:backward=yes': ['hike cycle car', 'hike cycle'],
+  'oneway:motor_vehicle=yes': ['hike cycle car', 'hike cycle'],
   'oneway:foot=yes': ['hike cycle car', 'cycle car'],
 };
 for (const [tags, outAndBack] of Object.entries(ONEWAY_CASES)) {

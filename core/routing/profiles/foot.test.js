@@ -32,7 +32,11 @@ for (const grade of ['T5', 'hiking;alpine_hiking']) {
   });
 }
 
-for (const direct of ['highway=via_ferrata', 'highway=path via_ferrata_scale=2+']) {
+for (const direct of [
+  'highway=via_ferrata',
+  'highway=path via_ferrata_scale=2+',
+  'highway=path via_ferrata_scale=C/D',
+]) {
   test(`${direct} needs its own option`, async () => {
     const { takes, route } = await directOrDetour({ direct, ...EASY_DETOUR });
     assert.equal(takes('hike', { maxSacScale: 6 }), 'detour');

@@ -10,9 +10,9 @@ const ACCESS_KEYS = {
 const VALUES = Object.entries({
   designated: /\b(designated|official)\b/,
   yes: /\b(yes|permissive|public)\b/,
-  destination: /\b(destination|customers|residents)\b/,
+  destination: /\b(destination|customers?|residents)\b/,
   discouraged: /\b(discouraged|use_sidepath)\b/,
-  no: /\b(no|private|permit|dismount|agricultural|forestry|delivery|emergency|military|bus|psv)\b/,
+  no: /\b(no|private|permit|restricted|dismount|agricultural|forestry|delivery|emergency|military|bus|psv)\b/,
 });
 
 /** These say which vehicles may pass. Waymarked trails run over such ways. */

@@ -36,6 +36,8 @@ const SAC_LEVELS = wordTable(
   },
   Number,
 );
+/** OpenStreetMap's numbers, or the letters on the signs. At 0 there is only a handrail. */
+const FERRATA_GRADE = /[1-6]|\b[A-F]\b/i;
 const FAINT_VISIBILITY = new Set(['bad', 'horrible', 'no']);
 const UNKEPT_KEYS = ['informal', 'disused', 'abandoned'];
 const YES = new Set(['yes']);
@@ -62,7 +64,7 @@ function isSharedCycleway({ highway, bicycle, 'mtb:scale': mtbScale, sac_scale: 
 
 function readKind(tags) {
   if (tags.route === 'ferry') return 'ferry';
-  if (readLevel(tags.via_ferrata_scale) > 0) return 'via_ferrata';
+  if (FERRATA_GRADE.test(tags.via_ferrata_scale ?? '')) return 'via_ferrata';
   if (isSharedCycleway(tags)) return 'cycleway';
   return SAME_KINDS.get(tags.highway) ?? tags.highway.replace('_link', '');
 }
@@ -83,6 +85,7 @@ function readSpeedKmh(value) {
 
 /** A firm track may be driven to reach a farm or a car park on it, but is no through road. */
 function readCarAccess(tags, type, surface) {
+  if (tags.smoothness === 'impassable') return undefined;
   if (type !== 'track') {
     return readAccess(tags, 'car', TYPES_FOR_CARS.has(type) && tags.service !== 'emergency_access');
   }
@@ -119,9 +122,10 @@ function onewayFor(mode, tags, signedOneway) {
 function readDirections(tags) {
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   const oneway = readOneway(tags.oneway) ?? Number(isRoundabout || tags.highway === 'motorway');
+  const carOneway = readOneway(tags['oneway:motorcar'] ?? tags['oneway:motor_vehicle']);
   return {
     isRoundabout: flag(isRoundabout),
-    oneway: onewayFor('car', tags, oneway),
+    oneway: onewayFor('car', tags, carOneway ?? oneway),
     bikeOneway: onewayFor('bike', tags, readBikeOneway(tags, oneway)),
     footOneway: onewayFor('foot', tags, readOneway(tags['oneway:foot'])),
   };
