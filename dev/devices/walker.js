@@ -5,10 +5,9 @@ import {
   METRES_PER_DEGREE,
 } from '@tarnway/core/geo/distance';
 import { createStore } from 'zustand';
-import { noise } from '../../tests/support/simulatedFixes.mjs';
+import { drift } from '../../tests/support/simulatedFixes.mjs';
 
 const TICK_MS = 100;
-const NOISE_MEMORY_S = 60;
 /** When the computer wakes or its clock is set, the fixes of longer ago than this are left out. */
 const CATCH_UP_MS = 600_000;
 
@@ -21,7 +20,7 @@ function placeBetween(from, to, share) {
 function* stepsAlong(line, pace) {
   const distances = distancesAlong(line);
   const lengthM = distances.at(-1);
-  const [east, north] = [1, 2].map((seed) => noise(seed, 1, NOISE_MEMORY_S));
+  const [east, north] = [1, 2].map((seed) => drift(seed, 1));
   let [alongM, next] = [0, 1];
   while (alongM < lengthM) {
     const { speedMs, noiseM } = pace.getState();

@@ -21,6 +21,16 @@ export function noise(seed, spreadM, memoryS) {
   return () => (offsetM = kept * offsetM + Math.sqrt(1 - kept * kept) * normal());
 }
 
+/**
+ * Noise that drifts slowly: it has a minute's memory, and is smoothed over some seconds as a
+ * receiver smooths its own. From one fix to the next it is as rough as real recordings of walks.
+ */
+export function drift(seed, spreadM) {
+  const rough = noise(seed, spreadM, 60);
+  let offsetM = rough();
+  return () => (offsetM += (rough() - offsetM) / 5);
+}
+
 /** A fix each second, from second 0 to `seconds`, at the `[eastM, northM]` that `path` gives. */
 export function fixesAlong(seconds, path, fields = {}) {
   return Array.from({ length: seconds + 1 }, (_, second) => ({
@@ -33,14 +43,17 @@ export function fixesAlong(seconds, path, fields = {}) {
   }));
 }
 
+const shifted = (path, east, north) => (second) => {
+  const [eastM, northM] = path(second);
+  return [eastM + east(), northM + north()];
+};
+
 /** The same path as a noisy receiver sees it. */
-export function withNoise(path, seed, spreadM, memoryS) {
-  const [east, north] = [noise(2 * seed, spreadM, memoryS), noise(2 * seed + 1, spreadM, memoryS)];
-  return (second) => {
-    const [eastM, northM] = path(second);
-    return [eastM + east(), northM + north()];
-  };
-}
+export const withNoise = (path, seed, spreadM, memoryS) =>
+  shifted(path, noise(2 * seed, spreadM, memoryS), noise(2 * seed + 1, spreadM, memoryS));
+
+export const withDrift = (path, seed, spreadM) =>
+  shifted(path, drift(2 * seed, spreadM), drift(2 * seed + 1, spreadM));
 
 /** Zigzags northwards, on legs that lie 15° off east and west. */
 export function switchbacks(speedMs, legM) {
