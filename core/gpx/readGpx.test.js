@@ -39,7 +39,7 @@ const SPELLINGS = {
   'decimal commas': CLEAN.replace(/(\d)\.(\d)/g, '$1,$2'),
   'a document type': `<!DOCTYPE gpx [<!ENTITY unused "x">]>${CLEAN}`,
   'points in a comment': CLEAN.replace('<trkseg>', `<trkseg><!-- ${trkpt()} </trk> -->`),
-  'tags in a description': CLEAN.replace('<name>', '<desc><![CDATA[<br></trk>]]></desc><name>'),
+  'tags in a description': CLEAN.replace('<name>', '<desc><![CDATA[<br>&</trk>]]></desc><name>'),
   'extensions that reuse names': CLEAN.replaceAll(
     '</time>',
     '</time><extensions note="a > b"><ele>1</ele><time>60</time></extensions>',
@@ -83,6 +83,24 @@ test('a file that is cut off anywhere, or is not GPX, is refused', () => {
   );
   for (const content of [...cuts, ...others, ...absurd]) {
     assert.throws(() => read(content), { name: 'GpxError', message: 'Not a valid GPX file' });
+  }
+});
+
+test('a file that is not well-formed XML is refused, also where the fault would not be read', () => {
+  const withDescription = (text) => CLEAN.replace('<name>', `\n<desc>${text}</desc><name>`);
+  const faulty = [
+    `Saved from the web ${CLEAN}`,
+    `${CLEAN} and more`,
+    CLEAN + CLEAN,
+    CLEAN.replace('"1.1"', '1.1'),
+    CLEAN.replace('</trk>', '</g:trk>'),
+    ...['1 < 2', '<a b="<"/>', '\0\0'].map(withDescription),
+  ];
+  for (const content of faulty) {
+    assert.throws(() => read(content), { message: 'Not a valid GPX file' });
+  }
+  for (const text of ['Bed & board', '<link href="?a=1&b=2"/>', '&nbsp;', '& <!-- -->']) {
+    assert.throws(() => read(withDescription(text)), /Not a valid GPX file: the & in line 2 must/);
   }
 });
 

@@ -1,9 +1,8 @@
 import { checkPointCount, notGpx } from './limits.js';
+import { scanXml } from './scanXml.js';
 
 const PIECES_PER_SLICE = 800;
-const TAGS_PER_BATCH = 2000;
 const LONGEST_VALUE_CHARS = 100_000;
-const DEEPEST_NESTING = 100;
 
 const element = (children) => ({ children: new Map(Object.entries(children)) });
 const VALUE = element({});
@@ -23,29 +22,10 @@ const DOCUMENT = element({
   }),
 });
 
-/** Any tag. It captures the name without its prefix, and up to 200 attributes. */
-const TAG =
-  /<\/?(?:[\w.-]+:)?([^\s<>/!?"']+)(?=[\s/>])([^<>/"']*(?:(?:"[^"]*"|'[^']*')[^<>/"']*){0,200})\/?>/y;
-
-/** Markup that is no tag, and may hold text that looks like one. */
-const ASIDES = [
-  ['<!--', '-->'],
-  ['<![CDATA[', ']]>'],
-  ['<?', '?>'],
-  ['<!', '>'],
-];
-
-function endOfAside(text, start) {
-  const [opening, closing] = ASIDES.find(([mark]) => text.startsWith(mark, start)) ?? [];
-  const closingAt = opening ? text.indexOf(closing, start + opening.length) : -1;
-  if (closingAt < 0) throw notGpx();
-  return closingAt + closing.length;
-}
-
 /** Copies the elements that are read into slices, as their tags are met. */
 function createSlicer(text) {
   const slices = [];
-  const root = { name: '', kind: DOCUMENT, depth: 0, parent: null };
+  const root = { name: '', kind: DOCUMENT, parent: null };
   let current = root;
   let pieces = [];
   let pointChildren = '';
@@ -76,7 +56,8 @@ function createSlicer(text) {
   }
 
   return {
-    open(name, attributes, contentStart) {
+    slices,
+    open(name, attributes) {
       const kind = current.kind.children.get(name) ?? UNREAD;
       if (kind.isPoint) {
         checkPointCount(++pointCount);
@@ -84,47 +65,26 @@ function createSlicer(text) {
       } else if (name === 'trkpt' && current.kind !== UNREAD) {
         throw notGpx('a track point lies outside a track segment');
       } else if (kind !== UNREAD && kind !== VALUE) pieces.push(`<${name}>`);
-      if (current.depth === DEEPEST_NESTING) throw notGpx();
-      current = { name, kind, contentStart, depth: current.depth + 1, parent: current };
+      current = { name, kind, parent: current };
     },
-    close(name, contentEnd) {
+    close(contentStart, contentEnd) {
       const closed = current;
-      if (name !== closed.name) throw notGpx();
       current = closed.parent;
-      if (closed.kind === VALUE) copyValue(name, text.slice(closed.contentStart, contentEnd));
+      if (closed.kind === VALUE) copyValue(closed.name, text.slice(contentStart, contentEnd));
       else if (closed.kind !== UNREAD) copyEnd(closed);
-    },
-    finish() {
-      if (current !== root || slices.length === 0) throw notGpx();
-      return slices;
     },
   };
 }
 
 /**
- * A job that cuts a GPX document into small, whole ones. The parser can neither pause nor notice
- * that a file is cut off, so the nesting of the tags is checked here. An element that goes on from
- * the slice before has the attribute `continued`. A point's plain values become its attributes,
- * which the parser reads twice as fast as elements.
+ * A job that cuts a GPX document into small, whole ones, since the parser can neither pause nor
+ * notice that a file is broken. An element that goes on from the slice before has the attribute
+ * `continued`. A point's plain values become its attributes, which the parser reads twice as fast
+ * as elements.
  */
 export function* sliceGpx(text) {
   const slicer = createSlicer(text);
-
-  function passMarkup(start) {
-    TAG.lastIndex = start;
-    const tag = TAG.exec(text);
-    if (!tag) return endOfAside(text, start);
-    const name = tag[1];
-    const end = TAG.lastIndex;
-    if (text[start + 1] === '/') slicer.close(name, start);
-    else slicer.open(name, tag[2], end);
-    if (text[end - 2] === '/') slicer.close(name, end);
-    return end;
-  }
-
-  for (let at = text.indexOf('<'), count = 1; at >= 0; count++) {
-    if (count % TAGS_PER_BATCH === 0) yield at / text.length;
-    at = text.indexOf('<', passMarkup(at));
-  }
-  return slicer.finish();
+  yield* scanXml(text, slicer);
+  if (slicer.slices.length === 0) throw notGpx();
+  return slicer.slices;
 }

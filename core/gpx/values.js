@@ -2,6 +2,7 @@ import { notGpx } from './limits.js';
 
 const TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+const USUAL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/;
 const QUOTED_CHARS = 24;
 /** Some receivers write a huge number for a height that they do not know. */
 const HIGHEST_M = 100_000;
@@ -30,6 +31,7 @@ export function readHeight(text) {
 
 /** An ISO time in UTC, or undefined. GPX times without a zone are UTC, never the phone's zone. */
 export function readTime(text) {
+  if (USUAL_TIME.test(text) && Date.parse(text)) return `${text.slice(0, -1)}.000Z`;
   const parts = TIME.exec(text.trim());
   if (!parts) return undefined;
   const [, day, minute, second = ':00', fraction = '', zoneHours, zoneMinutes = '00'] = parts;
