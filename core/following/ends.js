@@ -44,14 +44,16 @@ export function isAtEnd(course, { atM, speedMs, fix, place, called }) {
   );
 }
 
-/** With fixes far apart, the end can lie between two of them. */
-export function hasPassedEnd(course, { status, atM }, { place, movedM, reachM }) {
-  const leftM = course.lengthM - atM;
-  return (
-    status === 'following' &&
-    leftM <= Math.min(movedM, reachM, PASSING.longestM) &&
-    leftM + placeGapM(place, endOf(course)) <= PASSING.detourShare * movedM
-  );
+/**
+ * With fixes far apart, the end can be reached between two of them: on the way from one to the
+ * other, or by a last hook where both lie beside it.
+ */
+export function hasReachedEnd(course, before, { place, movedM, reachM }) {
+  const leftM = course.lengthM - before.atM;
+  if (before.status !== 'following' || leftM > Math.min(reachM, PASSING.longestM)) return false;
+  const [earlierGapM, gapM] = [before.place, place].map((one) => placeGapM(one, endOf(course)));
+  const hasPassed = leftM <= movedM && leftM + gapM <= PASSING.detourShare * movedM;
+  return hasPassed || Math.max(earlierGapM, gapM) <= OFF_ROUTE_M;
 }
 
 /** Whoever comes to the start of a round trip along its last stretch has not finished it. */

@@ -6,7 +6,7 @@ import { calledBefore, giveCues, NONE_CALLED } from './cues.js';
 import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
 import { OFF_ROUTE_M, steadyPlace } from './doubt.js';
 import {
-  hasPassedEnd,
+  hasReachedEnd,
   isAtEnd,
   isAtStart,
   isBeforeStart,
@@ -198,7 +198,7 @@ export function follow(course, before, fix) {
   const { gapM, atM: nearestM } = isBeforeStart(before) ? spotToJoin(course, fix, spots) : spots[0];
   const progress = { ...before, ...judgeStatus(before, gapM, stride), fix, place, nearestM };
   if (progress.status !== 'following') return whileAway(course, before, progress);
-  if (hasPassedEnd(course, before, stride)) return atEnd(course, before, progress);
+  if (hasReachedEnd(course, before, stride)) return atEnd(course, before, progress);
   if (gapM > OFF_ROUTE_M) return { progress, events: [] };
 
   const steadySpots = place === fix ? spots : spotsAround(place);

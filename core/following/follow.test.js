@@ -99,6 +99,16 @@ test('a cyclist with a fix every 15 s hears each turn, arrives, and may turn ear
   assert.deepEqual(turnedOff.news, ['started', 'offRoute']);
 });
 
+test('a last hook that is ridden between two rare fixes ends in an arrival', () => {
+  const course = courseOf({
+    activity: 'cycle',
+    geometry: lineThrough('0,0 1060,0 1060,12 1000,12'),
+  });
+  const stopsShort = fixesOn(lineThrough('0,0 1000,0'), { speedMs: 6, restS: 45 });
+  assert.deepEqual(followAll(course, oneIn(15, stopsShort)).news, ['started', 'arrived']);
+  assert.deepEqual(followAll(course, stopsShort).news, ['started']);
+});
+
 test('poor fixes raise no alert, nor does a stray one on each side of a tunnel', () => {
   const path = (second) => [second, second < 10 ? 0 : 60];
   const fixes = fixesAlong(100, path);
