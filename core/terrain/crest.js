@@ -19,12 +19,13 @@ function fallOnBothSidesM({ grid, heightAt }, { lat, lon }, heightM) {
   return fallM;
 }
 
-function highestSampleM({ west, north, samplesPerDegree, columns, rows, heights }, { lat, lon }) {
+function highestSampleM(grid, { lat, lon }, reach) {
+  const { west, north, samplesPerDegree, columns, rows, heights } = grid;
   const x = Math.round((lon - west) * samplesPerDegree);
   const y = Math.round((north - lat) * samplesPerDegree);
   let highestM = -Infinity;
-  for (let row = Math.max(y - REACH, 0); row <= Math.min(y + REACH, rows - 1); row++) {
-    const [left, right] = [Math.max(x - REACH, 0), Math.min(x + REACH + 1, columns)];
+  for (let row = Math.max(y - reach, 0); row <= Math.min(y + reach, rows - 1); row++) {
+    const [left, right] = [Math.max(x - reach, 0), Math.min(x + reach + 1, columns)];
     highestM = Math.max(highestM, ...heights.subarray(row * columns + left, row * columns + right));
   }
   return highestM;
@@ -39,6 +40,10 @@ function highestSampleM({ west, north, samplesPerDegree, columns, rows, heights 
 export function heightOnCrest(terrain, place) {
   const heightM = terrain.heightAt(place.lon, place.lat);
   if (heightM === null) return null;
-  const liftM = FLATTENED_SHARE * fallOnBothSidesM(terrain, place, heightM);
-  return liftM > 0 ? Math.min(heightM + liftM, highestSampleM(terrain.grid, place)) : heightM;
+  const fallM = fallOnBothSidesM(terrain, place, heightM);
+  if (fallM === 0) return heightM;
+  const topM = highestSampleM(terrain.grid, place, 2 * REACH);
+  // A top that lies this near is the place's own, shifted.
+  const isSummit = highestSampleM(terrain.grid, place, REACH) === topM;
+  return Math.min(heightM + (isSummit ? 1 : FLATTENED_SHARE) * fallM, topM);
 }
