@@ -70,5 +70,6 @@ export function matchQuality(words, { names, towns = '', kind }) {
   const fits = (word) => inName.includes(word) || isItsKind(word) || towns.includes(` ${word}`);
   if (!words.every(fits)) return 0;
   if (inName.length === 0) return words.some(isItsKind) ? QUALITY.kind : 0;
-  return qualityInName(names, inName) * SHARE_WITH_TOWN_OR_KIND + finishBonus(towns, words);
+  const others = words.filter((word) => !inName.includes(word));
+  return qualityInName(names, inName) * SHARE_WITH_TOWN_OR_KIND + finishBonus(towns, others);
 }

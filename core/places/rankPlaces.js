@@ -29,7 +29,7 @@ const OTHER_NAME_SHARE = 0.9;
 /** Among a city's many translations, any fewer letters than this begin some word. */
 const MIN_OTHER_NAME_PREFIX = 4;
 /** A kind or the first words of a name, with its town, fit at least this well. Less may be chance. */
-const SURE_QUALITY = 0.7;
+const SURE_QUALITY = 0.73;
 
 export const foldHouseNumber = (text) => foldText(text).replaceAll(' ', '');
 
@@ -93,7 +93,7 @@ export function searchIn(index) {
     return named.concat(matches.filter(({ place }) => !keys.has(index.keyOf(place))));
   }
 
-  /** Pasted places end in a county or country, which is not indexed: "Malbun, Liechtenstein". */
+  /** Pasted places end in a county or country, which only settlements are indexed by. */
   function matchLeadingParts(query, near) {
     const parts = query.split(',');
     const longerTexts = parts.length > 1 ? [query, parts.slice(0, 2).join()] : [];

@@ -101,6 +101,7 @@ test('a country after a comma is passed over', async () => {
 test('a village comes first when its county or country is typed after it', async () => {
   assert.deepEqual(await namesFor('Oberau Almgau'), ['Oberau']);
   assert.deepEqual(await namesFor('Unterau, Österreich'), ['Unterau', 'Andenken aus Österreich']);
+  assert.deepEqual(await namesFor('Unterau, Andenken'), ['Andenken aus Österreich']);
 });
 
 test('a house number finds the house, in each village that has one', async () => {
