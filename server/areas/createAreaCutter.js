@@ -8,6 +8,8 @@ import { createWorkerPool } from '../createWorkerPool.js';
 import { createPlaceSelector } from './selectPlaces.js';
 
 const CACHE_BYTES = 256 * 2 ** 20;
+/** A cut is needed only while its files download, so small ones need not fill those bytes. */
+const MOST_KEPT_CUTS = 24;
 const WORKER_IDLE_MS = 60_000;
 const NAMING_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'peak', 'lake']);
 
@@ -54,6 +56,7 @@ export function createAreaCutter({ region, graph }) {
   }
 
   const cuts = new LRUCache({
+    max: MOST_KEPT_CUTS,
     maxSize: CACHE_BYTES,
     sizeCalculation: (cut) => Math.min(bytesOf(cut), CACHE_BYTES),
     ignoreFetchAbort: true,

@@ -72,7 +72,7 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
         tiles.push(y * tilesAcross + x);
       }
     }
-    takeIntoUse(tiles.filter((tile) => !inUse.has(tile)));
+    takeIntoUse(tiles.filter((tile) => !inUse.get(tile)));
     return tiles.map((tile) => inUse.get(tile));
   }
 
