@@ -91,11 +91,14 @@ export function createPlacer({ zoom, regionBox }, candidatesIn) {
     const { bounds } = layout;
     if (!encloses(regionBox, bounds)) return false;
     if (!encloses(squareAround(x, y, MOST_REACH_PX), bounds)) return false;
+    // Most lose in their own tile, which spares reading those around it.
+    const [nearest] = candidatesAround([x, y, x, y], 0);
+    if (losesToOneOf(nearest, candidate)) return false;
     const lists = new Set([
       ...candidatesAround(bounds, MOST_REACH_PX),
       ...candidatesAround([x, y, x, y], look.apart),
     ]);
-    return ![...lists].some((rivals) => losesToOneOf(rivals, candidate));
+    return ![...lists].some((rivals) => rivals !== nearest && losesToOneOf(rivals, candidate));
   }
 
   function isShown(candidate) {

@@ -45,6 +45,9 @@ export function compileDashes(lengths) {
   return Int32Array.from(depths);
 }
 
+const depthInDash = (dashes, along) =>
+  dashes[((Math.abs(along) * (DASH_STEPS_PER_PIXEL / DEPTHS_PER_PIXEL)) | 0) % dashes.length];
+
 function traceSegment(xy, at, reach, dashes, travelled) {
   // Half a pixel is taken off, so that whole numbers are the middles of pixels.
   const startX = xy[at] - 0.5;
@@ -63,28 +66,37 @@ function traceSegment(xy, at, reach, dashes, travelled) {
   const bottom = Math.min(startY + Math.max(dy + reach, backY), SIZE - 1) | 0;
   const shiftPerRow = dy === 0 ? 0 : dx / dy;
   const halfSpan = reach / Math.abs(sin);
-  let count = touchedCount;
+  // From here on, distances are in depths, and are measured from the middle of the segment.
+  const alongStep = cos * DEPTHS_PER_PIXEL;
+  const acrossStep = sin * DEPTHS_PER_PIXEL;
+  const halfLength = (length / 2) * DEPTHS_PER_PIXEL;
+  const deepest = reach * DEPTHS_PER_PIXEL;
+  const fromLineStart = travelled * DEPTHS_PER_PIXEL + halfLength;
+  // In a nested loop, V8 would look these up again for each pixel.
+  const depths = depthAt;
+  const places = touched;
+  let count = touchedCount | 0;
 
   for (let y = top; y <= bottom; y++) {
     const down = y - startY;
     const middle = startX + down * shiftPerRow;
+    const first = Math.ceil(Math.max(middle - halfSpan, left)) | 0;
     const last = Math.floor(Math.min(middle + halfSpan, right)) | 0;
-    for (let x = Math.ceil(Math.max(middle - halfSpan, left)) | 0; x <= last; x++) {
-      const along = (x - startX) * cos + down * sin;
-      const across = (x - startX) * sin - down * cos;
-      const pastEnd = along < 0 ? -along : along - length;
+    const rowStart = y * SIZE;
+    let along = (first - startX) * alongStep + down * acrossStep - halfLength;
+    let across = (first - startX) * acrossStep - down * alongStep;
+    for (let place = rowStart + first; place <= rowStart + last; place++) {
+      const pastEnd = Math.abs(along) - halfLength;
       const gap = pastEnd > 0 ? Math.sqrt(across * across + pastEnd * pastEnd) : Math.abs(across);
-      let depth = ((reach - gap) * DEPTHS_PER_PIXEL) | 0;
-      if (dashes !== null) {
-        const step = (Math.abs(travelled + along) * DASH_STEPS_PER_PIXEL) | 0;
-        depth = Math.min(depth, dashes[step % dashes.length]);
-      }
-      const place = y * SIZE + x;
-      const before = depthAt[place];
+      let depth = (deepest - gap) | 0;
+      if (dashes !== null) depth = Math.min(depth, depthInDash(dashes, fromLineStart + along));
+      const before = depths[place];
       const after = before + atLeastZero(depth - before);
-      depthAt[place] = after;
-      touched[count] = place;
+      depths[place] = after;
+      places[count] = place;
       count += isPositive(after) - isPositive(before);
+      along += alongStep;
+      across += acrossStep;
     }
   }
   touchedCount = count;
@@ -127,12 +139,18 @@ function inkTouched(pixels, count) {
   for (let i = 0; i < count; i++) {
     const place = touched[i];
     const depth = depthAt[place];
-    const inked = inkedAt[place];
-    const plain = plainTones[depth];
-    const tone = inked === 0 ? casedTones[depth] : blend(casedTones[depth], plain, inked);
-    pixels[place] = tone + blend(pixels[place], 0, alphaOf(tone));
-    inkedAt[place] = alphaOf(plain) + shareOf(inked, FULL - alphaOf(plain));
+    const cover = alphaOf(plainTones[depth]);
     depthAt[place] = 0;
+    // On an overlay there is mostly nothing to blend with.
+    if (pixels[place] === 0) {
+      pixels[place] = casedTones[depth];
+      inkedAt[place] = cover;
+      continue;
+    }
+    const inked = inkedAt[place];
+    const tone = blend(casedTones[depth], plainTones[depth], inked);
+    pixels[place] = tone + blend(pixels[place], 0, alphaOf(tone));
+    inkedAt[place] = cover + shareOf(inked, FULL - cover);
   }
 }
 
