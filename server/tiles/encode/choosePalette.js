@@ -50,9 +50,9 @@ function partition(order, { start, end, spreads }) {
  * @returns {{colors: number[][], colorOfShade: Uint8Array}} The first colour is clear.
  */
 export function choosePalette({ counts, channels }) {
-  /** The shades' numbers. A group is a run of them. */
-  const order = new Int32Array(counts.length);
-  for (let shade = 0; shade < order.length; shade++) order[shade] = shade;
+  /** The numbers of all shades but the clear one. A group is a run of them. */
+  const order = new Int32Array(counts.length - 1);
+  for (let i = 0; i < order.length; i++) order[i] = i + 1;
   const groups = new FlatQueue();
   const canSplit = ({ start, end }) => end - start > 1;
   const measureRun = (start, end) =>
@@ -75,7 +75,7 @@ export function choosePalette({ counts, channels }) {
   }
 
   const colors = [CLEAR];
-  const colorOfShade = new Uint8Array(order.length);
+  const colorOfShade = new Uint8Array(counts.length);
   while (groups.length > 0) {
     const { start, end, spreads } = groups.pop();
     for (let i = start; i < end; i++) colorOfShade[order[i]] = colors.length;

@@ -36,13 +36,17 @@ const HEADER = Buffer.from([
 
 /** Each row starts with a zero, which says that it is not filtered. */
 const rows = new Uint8Array((SIZE + 1) * SIZE);
+const rowsView = new DataView(rows.buffer);
 
-function fillRows({ places, shadeOfPlace }, colorOfShade) {
+function fillRows({ fours, shadesInFours }, colorOfShade) {
+  const colorAt = (at) => colorOfShade[shadesInFours[at]];
   rows.fill(0);
-  for (let i = 0; i < places.length; i++) {
-    const place = places[i];
-    const rowsBegun = (place >> COLUMN_BITS) + 1;
-    rows[place + rowsBegun] = colorOfShade[shadeOfPlace[i]];
+  for (let four = 0; four < fours.length; four++) {
+    const at = 4 * four;
+    const colors =
+      (colorAt(at) << 24) | (colorAt(at + 1) << 16) | (colorAt(at + 2) << 8) | colorAt(at + 3);
+    const rowsBegun = (fours[four] >> COLUMN_BITS) + 1;
+    rowsView.setInt32(fours[four] + rowsBegun, colors);
   }
 }
 
@@ -65,7 +69,7 @@ export function encodeTile(pixels) {
   const { colors, colorOfShade } = choosePalette(shades);
   fillRows(shades, colorOfShade);
   // An overlay is mostly runs of nothing, so looking for other repeats gains it little.
-  const isOverlay = shades.places.length < pixels.length;
+  const isOverlay = 4 * shades.fours.length < pixels.length;
   const strategy = isOverlay ? constants.Z_RLE : constants.Z_DEFAULT_STRATEGY;
   return Buffer.concat([
     PNG_SIGNATURE,
