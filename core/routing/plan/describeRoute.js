@@ -3,29 +3,36 @@ import { listSteps } from './listSteps.js';
 import { listWarnings } from './listWarnings.js';
 import { measureLegs } from './measureLegs.js';
 
+const NO_WAY = { surface: 'unknown', type: 'straight' };
+
 function measureAlong(geometry) {
   const meter = createLineMeter();
-  const distances = [];
-  let alongM = 0;
-  for (const point of geometry) {
-    alongM += meter.add(point[0], point[1], point[2]);
-    distances.push(alongM);
+  const distances = new Float64Array(geometry.length);
+  for (let i = 0, alongM = 0; i < geometry.length; i++) {
+    const point = geometry[i];
+    distances[i] = alongM += meter.add(point[0], point[1], point[2]);
   }
   return { distances, whole: meter.read() };
 }
 
-function tallyWays({ legs, stretches, distances }) {
-  const surfaces = {};
-  const wayTypes = {};
-  function tally(surface, type, { startIndex, endIndex }) {
+/** @returns {Record<string, number>} The metres on each kind of way that occurs. */
+function tally(pieces, distances, kindOf) {
+  const totals = new Map();
+  for (const { way = NO_WAY, startIndex, endIndex } of pieces) {
     const lengthM = distances[endIndex] - distances[startIndex];
-    if (lengthM === 0) return;
-    surfaces[surface] = (surfaces[surface] ?? 0) + lengthM;
-    wayTypes[type] = (wayTypes[type] ?? 0) + lengthM;
+    const total = totals.get(kindOf(way));
+    if (total) total.lengthM += lengthM;
+    else if (lengthM > 0) totals.set(kindOf(way), { lengthM });
   }
-  for (const stretch of stretches) tally(stretch.way.surface, stretch.way.type, stretch);
-  for (const leg of legs) if (leg.stretches.length === 0) tally('unknown', 'straight', leg);
-  return { surfaces, wayTypes };
+  return Object.fromEntries([...totals].map(([kind, { lengthM }]) => [kind, lengthM]));
+}
+
+function tallyWays({ legs, stretches, distances }) {
+  const pieces = stretches.concat(legs.filter((leg) => leg.stretches.length === 0));
+  return {
+    surfaces: tally(pieces, distances, (way) => way.surface),
+    wayTypes: tally(pieces, distances, (way) => way.type),
+  };
 }
 
 function hardestOn(scale, stretches) {

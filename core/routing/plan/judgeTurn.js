@@ -38,7 +38,6 @@ function branchesOffNamedWay(graph, before, after, lane) {
 
 /** Whether one might take a lane by mistake, in place of the route's. */
 function isRival({ graph, ratingOf }, before, after, lane) {
-  if (lane === after.lane || lane === oppositeLane(before.lane)) return false;
   if (!ratingOf(lane).isTempting) return false;
   const way = wayOfLane(graph, lane);
   const stature = Math.min(statureOf(before.way), statureOf(after.way));
@@ -52,10 +51,12 @@ function rivalTurnDeg(setting, before, after, mostDeg) {
   const junction = graph.laneOrigins[after.lane];
   let rivalDeg = null;
   for (let at = graph.exitStarts[junction]; at < graph.exitStarts[junction + 1]; at++) {
-    const deg = turnDeg(graph, before.lane, graph.exits[at]);
+    const lane = graph.exits[at];
+    if (lane === after.lane || lane === oppositeLane(before.lane)) continue;
+    const deg = turnDeg(graph, before.lane, lane);
     const isStraightest =
       rivalDeg === null ? Math.abs(deg) <= mostDeg : Math.abs(deg) < Math.abs(rivalDeg);
-    if (isStraightest && isRival(setting, before, after, graph.exits[at])) rivalDeg = deg;
+    if (isStraightest && isRival(setting, before, after, lane)) rivalDeg = deg;
   }
   return rivalDeg;
 }
