@@ -8,7 +8,6 @@ import { isSrgb } from './isSrgb.js';
 
 const MAX_MEGAPIXELS = 25;
 const THUMBNAIL_PX = 256;
-const HELD_WHOLE_AT_ONCE = 2;
 /** Many cameras write JPEGs that decode well, but with a warning. */
 const DECODING = { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 };
 /** Optimised coding holds the whole image in memory, to save a hundredth of its bytes. */
@@ -18,7 +17,7 @@ const ENCODING = { quality: JPEG_QUALITY * 100, optimiseCoding: false };
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(hei.|hev.|m[is]f1)/s;
 
-const fewAtOnce = pLimit(HELD_WHOLE_AT_ONCE);
+const [oneAtATime, twoAtATime] = [pLimit(1), pLimit(2)];
 
 // No upload is read twice, and the cache would hold on to its pixels.
 sharp.cache(false);
@@ -37,10 +36,6 @@ function refuseUndecodable({ message }) {
     ? new HttpError(413, 'tooManyPixels', `The image has over ${MAX_MEGAPIXELS} megapixels.`)
     : new HttpError(422, 'damagedImage', 'The image is damaged or cut short.');
 }
-
-/** Any other image passes through memory a few rows at a time. */
-const isHeldWhole = ({ format, orientation, isProgressive }) =>
-  format === 'webp' || orientation > 1 || isProgressive;
 
 async function redraw(file, { icc }) {
   // Converting sRGB to sRGB would take longer than all the rest.
@@ -62,5 +57,8 @@ async function redraw(file, { icc }) {
 export async function redrawImage(file) {
   await checkFormat(file);
   const header = await sharp(file, DECODING).metadata().catch(refuseUndecodable);
-  return isHeldWhole(header) ? fewAtOnce(redraw, file, header) : redraw(file, header);
+  const task = () => redraw(file, header);
+  // Most images pass through memory row by row. These are held whole: at full size, or to be turned.
+  if (header.format === 'webp' || header.isProgressive) return oneAtATime(task);
+  return header.orientation > 1 ? twoAtATime(task) : task();
 }
