@@ -17,12 +17,14 @@ export default function HomeScreen() {
   useRequestedBbox(home.mapRef, CLEAR_OF_CHROME);
   const presses = useMapPresses(home);
   usePlaceParam(home);
+  // Opening another sheet would throw a drawing away.
+  const hasTopBar = home.sheet?.name !== 'drawing';
   return (
     <MapStage>
       <OutdoorMap {...view} {...presses}>
         <HomeLayers home={home} />
       </OutdoorMap>
-      {home.sheet?.name !== 'drawing' && <HomeTopBar home={home} />}
+      {hasTopBar && <HomeTopBar home={home} />}
       {home.sheet ? <HomeSheet home={home} /> : <HomeButtons home={home} />}
     </MapStage>
   );

@@ -31,7 +31,7 @@ export default function DetailScreen({ navigation, route }) {
   if (!summary) return <LineGoneState />;
   return (
     <ScrollPage key={id}>
-      <DetailHeading summary={summary} />
+      <DetailHeading {...line} />
       <MapPreviewCard
         bbox={summary.bbox}
         onExpand={() => navigation.navigate('LineMap', { kind, id })}

@@ -16,6 +16,9 @@ import { PLACE_KINDS } from '@tarnway/core/places/kinds';
  * @property {object} [bookmark]
  */
 
+/** What a place without a name is called. */
+export const NAMELESS = 'Map point';
+
 export function placeOfPoi(poi) {
   const { osmId, name, kind, lat, lon, ele } = poi;
   return { osmId, name, kind, lat, lon, ele, poi };

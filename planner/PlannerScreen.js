@@ -10,15 +10,10 @@ import RegionEdgeBanner from '../map/components/RegionEdgeBanner';
 import useRememberedView from '../map/hooks/useRememberedView';
 import useRequestedBbox from '../map/hooks/useRequestedBbox';
 import useScrubbedPlace from '../map/hooks/useScrubbedPlace';
-import PlannedLineLayer from '../map/layers/PlannedLineLayer';
-import PositionLayer from '../map/layers/PositionLayer';
-import ScrubLayer from '../map/layers/ScrubLayer';
-import WaypointLayer from '../map/layers/WaypointLayer';
 import LayersButton from '../map/picker/LayersButton';
 import LayerSheet from '../map/picker/LayerSheet';
 import SearchButton from '../places/components/SearchButton';
 import SearchPanel from '../places/components/SearchPanel';
-import PoiLayer from '../places/layers/PoiLayer';
 import { useServices } from '../services/ServicesContext';
 import ActivityBar from '../ui/components/ActivityBar';
 import { Row } from '../ui/components/layout';
@@ -34,6 +29,7 @@ import PlanSheet from './components/PlanSheet';
 import usePlacing from './hooks/usePlacing';
 import usePlan from './hooks/usePlan';
 import useRevealPlan from './hooks/useRevealPlan';
+import PlanLayers from './layers/PlanLayers';
 
 const TOP_CHROME_HEIGHT = 124;
 const SUMMARY_HEIGHT = 258;
@@ -76,15 +72,13 @@ export default function PlannerScreen({ navigation }) {
         onPress={handlePressWith(placing.tap)}
         onLongPress={handlePressWith(placing.hold)}
       >
-        {plan.route && <PlannedLineLayer route={plan.route} />}
-        <PoiLayer onPress={placing.place} />
-        <WaypointLayer
+        <PlanLayers
           waypoints={draft.waypoints}
-          onPress={placing.startMove}
-          onMove={planner.move}
+          route={plan.route}
+          placing={placing}
+          scrubbed={scrubbed}
+          onZoom={(camera) => mapRef.current.move(camera)}
         />
-        <PositionLayer onPress={placing.place} />
-        <ScrubLayer scrubbed={scrubbed} />
       </OutdoorMap>
       <MapChrome bottom={peekHeight}>
         <MapButtons>

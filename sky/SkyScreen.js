@@ -29,7 +29,7 @@ export default function SkyScreen({ route: { params: place } }) {
       <ScrollPage>
         <OutlookHeading outlook={outlook} day={day} isLoading={query.isLoading} />
         <TerrainBanner skyline={outlook.skyline} query={query} />
-        <SunCard clock={outlook.clock} day={day} />
+        <SunCard outlook={outlook} day={day} />
         <HorizonCard outlook={outlook} day={day} />
         <MoonCard outlook={outlook} day={day} />
         {day.trees && <ForestCard trees={day.trees} />}

@@ -9,10 +9,13 @@ export const BODY_LOOKS = {
 
 export const compassText = (azimuth) => COMPASS_POINTS[Math.round(azimuth / 45) % 8];
 
+/** Such as `SW 207°`. */
+export const bearingText = (azimuth) => `${compassText(azimuth)} ${Math.round(azimuth) % 360}°`;
+
 /** Such as `SW 207° · 18° high`. */
 export function skyPointText({ azimuth, altitudeDeg }) {
   const height = `${Math.abs(Math.round(altitudeDeg))}° ${altitudeDeg < -0.5 ? 'below' : 'high'}`;
-  return `${compassText(azimuth)} ${Math.round(azimuth) % 360}° · ${height}`;
+  return `${bearingText(azimuth)} · ${height}`;
 }
 
 /** The terrain is too rough to speak of seconds. */

@@ -18,8 +18,6 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
     : 'Connect once to load the map.';
   const showsTraffic = useSetting('overlays').includes('traffic');
   const handleShow = (bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME);
-  // Opening another sheet would throw the drawing away.
-  if (sheet?.name === 'drawing') return null;
   return (
     <MapChrome>
       <Row>

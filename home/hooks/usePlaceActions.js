@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isArea } from '../../places/place';
+import { isArea, NAMELESS } from '../../places/place';
 import { useServices } from '../../services/ServicesContext';
 import useGoThere from './useGoThere';
 
@@ -8,6 +8,7 @@ export default function usePlaceActions(home, place) {
   const { dashboard, planner } = useServices();
   const navigation = useNavigation();
   const goThere = useGoThere(home);
+  const { lat, lon, ele, kind, name = NAMELESS } = place;
 
   const planWith = (edit) => () => {
     edit(place);
@@ -16,13 +17,12 @@ export default function usePlaceActions(home, place) {
   };
 
   function driveThere() {
-    dashboard.choose({ ...place, name: place.name ?? 'Map point' });
+    dashboard.choose({ ...place, name });
     home.close();
     navigation.navigate('Car');
   }
 
   function showSky() {
-    const { lat, lon, ele, kind, name = 'Map point' } = place;
     navigation.navigate('Sky', { lat, lon, ele, kind, name });
   }
 

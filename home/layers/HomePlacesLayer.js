@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { bookmarkSpot } from '@tarnway/core/places/bookmarkIndex';
-import { pinZoom } from '@tarnway/core/places/pinGroups';
-import { MAX_ZOOM } from '../../map/camera';
 import ViewedTrafficLayer from '../../map/traffic/ViewedTrafficLayer';
 import PhotoLayer from '../../photos/layers/PhotoLayer';
 import BookmarkLayer from '../../places/layers/BookmarkLayer';
@@ -11,24 +8,20 @@ import PoiLayer from '../../places/layers/PoiLayer';
 import { useSetting } from '../../services/settings';
 import useOpenPlace from '../hooks/useOpenPlace';
 
-const CLUSTER_ZOOM_STEP = 2;
-
 export default function HomePlacesLayer({ home }) {
   const { mapRef, sheet, open, close, poiFilter } = home;
   const navigation = useNavigation();
   const { select, selectIncident } = useOpenPlace(home);
   const showsTraffic = useSetting('overlays').includes('traffic');
 
-  function handlePressCluster(bookmarks) {
-    const zoom = pinZoom(mapRef.current.camera());
+  function handleZoom(camera) {
     close();
-    if (zoom < MAX_ZOOM) {
-      const { lat, lon } = bookmarkSpot(bookmarks[0]);
-      const closer = Math.min(zoom + CLUSTER_ZOOM_STEP, MAX_ZOOM);
-      mapRef.current.move({ center: { lat, lon }, zoom: closer });
-    } else {
-      navigation.navigate('Bookmarks', { ids: bookmarks.map(({ id }) => id) });
-    }
+    mapRef.current.move(camera);
+  }
+
+  function handlePressPile(places) {
+    close();
+    navigation.navigate('Bookmarks', { ids: places.map(({ bookmark }) => bookmark.id) });
   }
 
   // Other pins would swallow the taps that place corners.
@@ -39,9 +32,9 @@ export default function HomePlacesLayer({ home }) {
   return (
     <>
       <PoiLayer filter={poiFilter} onPress={select} />
-      <PhotoLayer onZoom={(camera) => mapRef.current.move(camera)} />
+      <PhotoLayer onZoom={handleZoom} />
       {showsTraffic && <ViewedTrafficLayer onPress={selectIncident} />}
-      <BookmarkLayer onPress={select} onPressCluster={handlePressCluster} />
+      <BookmarkLayer onPress={select} onZoom={handleZoom} onPressPile={handlePressPile} />
       {sheet?.place && <ChosenPlaceLayer place={sheet.place} />}
     </>
   );

@@ -4,7 +4,6 @@ import ActionRow from '../../ui/components/ActionRow';
 import { Card } from '../../ui/components/layout';
 import useGpxExport from '../hooks/useGpxExport';
 import useSaveAsRoute from '../hooks/useSaveAsRoute';
-import ActivityDialog from './ActivityDialog';
 import DeleteDialog from './DeleteDialog';
 import EditRouteRow from './EditRouteRow';
 import OfflineRow from './OfflineRow';
@@ -46,11 +45,6 @@ export default function ActionsCard({ kind, summary, item }) {
             onPress={() => exporting.mutate(item)}
           />
           {kind === 'routes' ? <EditRouteRow route={item} /> : trackRows}
-          <ActionRow
-            icon="swap-horizontal"
-            label="Change activity"
-            onPress={() => setDialog('activity')}
-          />
         </>
       )}
       <ActionRow icon="pencil-outline" label="Rename" onPress={() => setDialog('rename')} />
@@ -60,7 +54,6 @@ export default function ActionsCard({ kind, summary, item }) {
         tone="danger"
         onPress={() => setDialog('delete')}
       />
-      {dialog === 'activity' && <ActivityDialog {...dialogProps} />}
       {dialog === 'rename' && <RenameDialog {...dialogProps} />}
       {dialog === 'delete' && <DeleteDialog {...dialogProps} />}
     </Card>

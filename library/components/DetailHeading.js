@@ -1,28 +1,45 @@
+import { useState } from 'react';
 import { dateOf } from '../../services/savedLines';
 import { ACTIVITY_LOOKS } from '../../ui/activityLooks';
 import Badge from '../../ui/components/Badge';
-import Icon from '../../ui/components/Icon';
+import Chip from '../../ui/components/Chip';
 import Label from '../../ui/components/Label';
 import { Column, Wrap } from '../../ui/components/layout';
 import { dayText } from '../../ui/quantities';
-import { space } from '../../ui/theme';
+import { cautionTexts } from '../../ui/route/routeWords';
+import ActivityDialog from './ActivityDialog';
 
 const SOURCES = { recorded: 'Recorded', imported: 'Imported' };
 
-export default function DetailHeading({ summary }) {
+/** The activity is changed right here, since an import that names none comes in as a hike. */
+export default function DetailHeading({ kind, summary, item }) {
+  const [isChanging, setIsChanging] = useState(false);
   const { icon, label } = ACTIVITY_LOOKS[summary.activity];
+  const cautions = item ? cautionTexts(item).join(' · ') : '';
   return (
-    <Column $gap={space.hair}>
+    <Column>
       <Label variant="screen" role="heading" numberOfLines={3}>
         {summary.name}
       </Label>
-      <Wrap $gap={6}>
-        <Icon name={icon} size={18} tone="muted" />
-        <Label tone="muted">
-          {label} · {dayText(dateOf(summary))}
-        </Label>
+      <Wrap>
+        <Chip
+          role="button"
+          icon={icon}
+          label={label}
+          aria-label={`${label}: change activity`}
+          opensChoices
+          disabled={!item}
+          onPress={() => setIsChanging(true)}
+        />
+        <Label tone="muted">{dayText(dateOf(summary))}</Label>
         {summary.source && <Badge label={SOURCES[summary.source]} />}
+        {cautions !== '' && (
+          <Badge tone={item.warnings?.length > 0 ? 'warning' : 'accent'} label={cautions} />
+        )}
       </Wrap>
+      {isChanging && (
+        <ActivityDialog kind={kind} summary={summary} onClose={() => setIsChanging(false)} />
+      )}
     </Column>
   );
 }

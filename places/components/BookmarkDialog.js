@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import Banner from '../../ui/components/Banner';
 import ConfirmDialog from '../../ui/components/ConfirmDialog';
+import NotSavedBanner from '../../ui/components/NotSavedBanner';
 import TextField from '../../ui/components/TextField';
 import useNameField from '../../ui/hooks/useNameField';
 import { ink } from '../../ui/theme';
@@ -34,13 +34,7 @@ export default function BookmarkDialog({ bookmark, onSaved, onClose }) {
     >
       <TextField {...field} autoFocus={!bookmark.id} onSubmitEditing={handleSave} />
       <ColorChoice value={color} onChange={setColor} />
-      {saving.isError && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          text="It could not be saved. Free some space and try again."
-        />
-      )}
+      {saving.isError && <NotSavedBanner />}
     </ConfirmDialog>
   );
 }

@@ -8,7 +8,7 @@ import useQuantities from '../../ui/hooks/useQuantities';
 import useBookmarkActions from '../hooks/useBookmarkActions';
 import useHeight from '../hooks/useHeight';
 import usePoiOf from '../hooks/usePoiOf';
-import { isArea, placeDetails } from '../place';
+import { isArea, NAMELESS, placeDetails } from '../place';
 import ActionGrid from './ActionGrid';
 import CoordinatesRow from './CoordinatesRow';
 import PoiNotes from './PoiNotes';
@@ -49,7 +49,7 @@ export default function PlaceSheet(props) {
   return (
     <>
       <Sheet
-        title={isBarePoint ? 'Map point' : place.name}
+        title={isBarePoint ? NAMELESS : place.name}
         subtitle={
           isBarePoint ? `Height ${quantities.height(place.ele)}` : placeDetails(place, quantities)
         }

@@ -1,5 +1,6 @@
-import { groupPins } from '@tarnway/core/places/pinGroups';
+import { groupPins, pinZoom } from '@tarnway/core/places/pinGroups';
 import { useMemo } from 'react';
+import { MAX_ZOOM } from '../../map/camera';
 import useViewport from '../../map/hooks/useViewport';
 import PlacePinLayer from '../../map/layers/PlacePinLayer';
 import { STACKING } from '../../map/stacking';
@@ -12,12 +13,25 @@ import BookmarkAreasLayer from './BookmarkAreasLayer';
 
 /** About thirty pins on a phone's screen, however many bookmarks there are. */
 const SQUARE = 96;
+const ZOOM_STEP = 2;
 
-/** `onPress` gets the Place of a lone bookmark, and `onPressCluster` a list of bookmarks. */
-export default function BookmarkLayer({ onPress, onPressCluster }) {
+/**
+ * `onPress` gets the Place of a lone bookmark. A shared pin calls `onZoom` with a closer camera or,
+ * when there is none, `onPressPile` with all its Places.
+ */
+export default function BookmarkLayer({ onPress, onZoom, onPressPile }) {
   const viewport = useViewport();
   const entries = useBookmarkEntries();
   const groups = useMemo(() => groupPins(entries, viewport, SQUARE), [entries, viewport]);
+
+  function handlePress(group) {
+    const places = group.map((entry) => placeOfBookmark(entry.bookmark));
+    const [{ lat, lon }] = places;
+    const zoom = pinZoom(viewport.camera);
+    if (places.length === 1) onPress(places[0]);
+    else if (zoom >= MAX_ZOOM) onPressPile(places);
+    else onZoom({ center: { lat, lon }, zoom: Math.min(zoom + ZOOM_STEP, MAX_ZOOM) });
+  }
 
   function renderGroup(group) {
     const place = placeOfBookmark(group[0].bookmark);
@@ -30,9 +44,7 @@ export default function BookmarkLayer({ onPress, onPressCluster }) {
         label={isLone ? `Bookmark ${place.name}` : countText(group.length, 'bookmark')}
         look={`${color} ${group.length}`}
         zIndex={STACKING.bookmarkPin}
-        onPress={() =>
-          isLone ? onPress(place) : onPressCluster(group.map((entry) => entry.bookmark))
-        }
+        onPress={() => handlePress(group)}
       >
         <PinDisc icon={isLone && placeIcon(place)} text={group.length} color={color} />
       </PlacePinLayer>

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
-import Banner from '../../ui/components/Banner';
 import Button from '../../ui/components/Button';
 import Dialog from '../../ui/components/Dialog';
+import NotSavedBanner from '../../ui/components/NotSavedBanner';
 import TextField from '../../ui/components/TextField';
 import useNameField from '../../ui/hooks/useNameField';
 import { suggestName } from '../draft';
@@ -44,13 +44,7 @@ export default function SaveDialog({ draft, plan, onSaved, onClose }) {
       onClose={onClose}
     >
       <TextField {...field} autoFocus onSubmitEditing={original ? undefined : save()} />
-      {saving.isError && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          text="It could not be saved. Free some space and try again: your plan is still here."
-        />
-      )}
+      {saving.isError && <NotSavedBanner kept="plan" />}
     </Dialog>
   );
 }

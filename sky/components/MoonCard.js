@@ -5,11 +5,14 @@ import { space } from '../../ui/theme';
 import PhaseDisc from './PhaseDisc';
 import RiseAndSet from './RiseAndSet';
 
-export default function MoonCard({ outlook: { place, clock }, day: { moon, phase } }) {
+export default function MoonCard({ outlook, day: { moon, phase } }) {
   return (
     <Card $gap={space.edge}>
       <Row $gap={space.edge} accessible>
-        <PhaseDisc litShare={phase.litShare} isLitOnRight={phase.isWaxing === place.lat >= 0} />
+        <PhaseDisc
+          litShare={phase.litShare}
+          isLitOnRight={phase.isWaxing === outlook.place.lat >= 0}
+        />
         <Grow>
           <Label variant="title">{phase.name}</Label>
           <Label variant="secondary" tone="muted">
@@ -17,7 +20,7 @@ export default function MoonCard({ outlook: { place, clock }, day: { moon, phase
           </Label>
         </Grow>
       </Row>
-      <RiseAndSet body="moon" course={moon} clock={clock} />
+      <RiseAndSet body="moon" course={moon} outlook={outlook} />
     </Card>
   );
 }

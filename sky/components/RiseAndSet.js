@@ -1,14 +1,19 @@
 import { ABSENCE_TEXTS } from '@tarnway/core/sky/passage';
+import { skyPointOf } from '@tarnway/core/sky/paths';
 import styled from 'styled-components/native';
 import FactRow from '../../ui/components/FactRow';
 import Icon from '../../ui/components/Icon';
 import Label from '../../ui/components/Label';
 import { Grow, Row } from '../../ui/components/layout';
 import { ink } from '../../ui/theme';
-import { eventText } from '../skyWords';
+import { bearingText, eventText } from '../skyWords';
 
-/** A body's Course: when it clears the terrain, its plain times, and each time behind a peak. */
-export default function RiseAndSet({ body, course: { plain, terrain }, clock }) {
+/** A body's Course: when and where it clears the terrain, its plain times, and each time behind a peak. */
+export default function RiseAndSet({
+  body,
+  course: { plain, terrain },
+  outlook: { place, clock },
+}) {
   function renderEvent(event) {
     const main = (terrain ?? plain)[event];
     const name = `${terrain ? 'Terrain' : 'Plain'} ${body}${event}`;
@@ -21,6 +26,11 @@ export default function RiseAndSet({ body, course: { plain, terrain }, clock }) 
           </Time>
           <Label variant="secondary">{name}</Label>
         </Figure>
+        {!main.absence && (
+          <Label variant="secondary" tone="muted">
+            Towards {bearingText(skyPointOf(body, place, main.atMs).azimuth)}
+          </Label>
+        )}
         <Label variant="secondary" tone="muted">
           {terrain ? `Plain: ${eventText(plain[event], clock, ABSENCE_TEXTS)}` : 'Terrain: unknown'}
         </Label>

@@ -5,7 +5,8 @@ import { space } from '../../ui/theme';
 import { eventText, minutesText } from '../skyWords';
 import RiseAndSet from './RiseAndSet';
 
-export default function SunCard({ clock, day: { sun, light, directSunS } }) {
+export default function SunCard({ outlook, day: { sun, light, directSunS } }) {
+  const { clock } = outlook;
   const figures = [
     { label: 'First light', value: eventText(light.rise, clock, LIGHT_ABSENCE_TEXTS) },
     { label: 'Direct sun', value: minutesText(directSunS) },
@@ -13,7 +14,7 @@ export default function SunCard({ clock, day: { sun, light, directSunS } }) {
   ];
   return (
     <Card $gap={space.edge}>
-      <RiseAndSet body="sun" course={sun} clock={clock} />
+      <RiseAndSet body="sun" course={sun} outlook={outlook} />
       <FigureRow figures={figures} />
     </Card>
   );

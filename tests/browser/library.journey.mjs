@@ -105,7 +105,7 @@ test('tracks are searched, sorted, trimmed and turned into routes', async ({ app
 
   await app.button('Save as a route').click();
   await expect(app.figure('Est. time')).toHaveText(/^1[01] min$/);
-  await app.button('Change activity').click();
+  await app.button('Hike: change activity').click();
   await app.role('radio', 'Cycle').click();
   await app.button('Save').click();
   await expect(app.figure('Est. time')).toHaveText('4 min');

@@ -5,7 +5,7 @@ import Label from './Label';
 import Touchable from './Touchable';
 
 /** One choice of several. Pass `role="checkbox"` where a second tap clears it. */
-export default function Chip({ label, icon, isChosen, role = 'radio', ...props }) {
+export default function Chip({ label, icon, isChosen, opensChoices, role = 'radio', ...props }) {
   const tone = isChosen ? 'accent' : 'text';
   return (
     <Frame role={role} aria-label={label} aria-checked={isChosen} $isChosen={isChosen} {...props}>
@@ -13,6 +13,7 @@ export default function Chip({ label, icon, isChosen, role = 'radio', ...props }
       <Label variant="label" tone={tone}>
         {label}
       </Label>
+      {opensChoices && <Icon name="chevron-down" size={16} tone="muted" />}
     </Frame>
   );
 }

@@ -10,7 +10,7 @@ import Stepper from '../components/Stepper';
 import useQuantities from '../hooks/useQuantities';
 import { durationText } from '../quantities';
 import { ink } from '../theme';
-import { darknessText } from './routeWords';
+import { darknessText } from './darknessWords';
 import StartDialog from './StartDialog';
 
 const STEP_MS = 30 * MINUTE_MS;

@@ -1,5 +1,6 @@
 import { GRADE_NAMES } from '@tarnway/core/routing/routeAnswer';
-import { countText, durationText, listText } from '../quantities';
+import { countText, durationText } from '../quantities';
+import { darknessCaution } from './darknessWords';
 
 const GRADE_MEANINGS = {
   sac: {
@@ -64,6 +65,10 @@ const WARNING_TEXTS = {
 
 export const warningText = ({ kind, grade }) => (grade ? gradeText(grade) : WARNING_TEXTS[kind]);
 
+/** The time that a route's estimate leaves out for climbing, if any. */
+export const climbTimeText = ({ climbTimeS }) =>
+  climbTimeS >= 60 ? `+ ${durationText(climbTimeS)} climb` : null;
+
 /** Without heights there is no `climb`: it is unknown, which is not the same as flat. */
 export function climbFigures(climb, height) {
   const sign = climb?.isEstimate ? '≈ ' : '';
@@ -73,37 +78,10 @@ export function climbFigures(climb, height) {
   ];
 }
 
-function nightfallText({ distanceM, supplies = [] }, rest, distance) {
-  const darkAtM = (1 - rest.share) * distanceM;
-  const huts = supplies.filter(({ kind }) => kind === 'hut');
-  const nearest = [
-    huts.findLast(({ atM }) => atM <= darkAtM),
-    huts.find(({ atM }) => atM > darkAtM),
-  ]
-    .filter(Boolean)
-    .map(({ name, atM }) => `${name} at ${distance(atM)}`);
-  const advice =
-    nearest.length > 0 ? `You pass ${listText(nearest)}.` : 'Plan where to spend the night.';
-  return `after ${distance(darkAtM)}, with ${durationText(rest.durationS)} to go. ${advice}`;
-}
-
-/** What darkness means for a route, if it meets any on the way to its end. */
-export function darknessText(route, { runs, clock, startMs }, distance) {
-  const last = runs.at(-1);
-  const lightGoes = `The light goes at ${clock.timeText(startMs + last.afterS * 1000)}`;
-  if (last.light === 'later') return `${lightGoes}, ${nightfallText(route, last, distance)}`;
-  if (last.light !== 'dark') return null;
-  if (runs.length === 1) return 'This route starts and ends in the dark. Take a lamp.';
-  const left = distance(last.share * route.distanceM);
-  return `This route ends after dark. ${lightGoes}, with ${left} left. Start earlier, or take a lamp.`;
-}
-
-const ENDINGS = { dark: 'ends after dark', later: 'more than a day' };
-
 /** What to know before setting off, in a few words each. `light` is that of `useRouteLight`. */
 export const cautionTexts = ({ hardestGrade, wayTypes, warnings = [] }, light) =>
   [
-    ENDINGS[light.runs.at(-1).light],
+    light && darknessCaution(light),
     // A straight line may cross far harder ground than any of the ways.
     hardestGrade && !wayTypes?.straight && gradeName(hardestGrade),
     warnings.length > 0 && countText(warnings.length, 'warning'),
