@@ -4,6 +4,7 @@ import Label from '../../ui/components/Label';
 import { Row, Wrap } from '../../ui/components/layout';
 import useQuantities from '../../ui/hooks/useQuantities';
 import { durationText } from '../../ui/quantities';
+import { ascentText } from '../../ui/route/routeWords';
 import { color, space } from '../../ui/theme';
 import LegButtons from './LegButtons';
 
@@ -12,7 +13,7 @@ export default function LegRow({ index, leg, isStraight, onStraighten, onInsert 
   const { distance, height } = useQuantities();
   const figures = leg && [
     distance(leg.distanceM),
-    leg.ascentM > 0 && `↑ ${height(leg.ascentM)}`,
+    ascentText(leg, height),
     durationText(leg.estTimeS),
   ];
   return (

@@ -1,15 +1,27 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Label from './Label';
 import { Wrap } from './layout';
 
-/** With less room than this, counted in points of ordinary text, one row would wrap raggedly. */
-const ONE_ROW_FROM_WIDTH = 320;
+/** With less room than this, counted in points of ordinary text, only two fit side by side. */
+const NARROW_BELOW = 320;
 
-/** Figures side by side, each `{label, value}` as text. `columns` lines up several rows. */
+/**
+ * Figures side by side, each `{label, value}` as text, or two by two where they don't fit.
+ * `columns` lines up several rows.
+ */
 export default function FigureRow({ figures, columns: wanted }) {
   const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < ONE_ROW_FROM_WIDTH ? 2 : wanted;
+  const [crowdedFit, setCrowdedFit] = useState(null);
+  const fit = String([width, ...figures.map(({ label, value }) => `${label}${value}`.length)]);
+  const columns = width / fontScale < NARROW_BELOW || fit === crowdedFit ? 2 : wanted;
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    const hasWrapped = layout.y > layout.height / 2;
+    if (hasWrapped && !columns) setCrowdedFit(fit);
+  }
+
   return (
     <Spread $columns={columns}>
       {figures.map(({ label, value }) => (
@@ -19,6 +31,7 @@ export default function FigureRow({ figures, columns: wanted }) {
           role="group"
           accessible
           aria-label={`${label}: ${value}`}
+          onLayout={handleLayout}
         >
           <Label variant="section">{value}</Label>
           <Label variant="caption" tone="muted">

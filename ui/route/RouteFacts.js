@@ -2,6 +2,7 @@ import { memo } from 'react';
 import FactRow from '../components/FactRow';
 import Icon from '../components/Icon';
 import Label from '../components/Label';
+import NoteRow from '../components/NoteRow';
 import Section from '../components/Section';
 import ShortList from '../components/ShortList';
 import useQuantities from '../hooks/useQuantities';
@@ -20,11 +21,12 @@ function RouteFacts({ route }) {
   }
 
   const renderWarning = (warning, index) => (
-    <FactRow
+    <NoteRow
       key={index}
-      mark={<Icon name="warning-outline" size={18} tone="warning" />}
-      label={warningText(warning)}
-      value={extentText(warning)}
+      icon="warning-outline"
+      tone="warning"
+      title={warningText(warning)}
+      text={extentText(warning)}
     />
   );
   const renderSupply = (supply, index) => (

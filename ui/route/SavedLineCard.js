@@ -13,7 +13,7 @@ import { dayText, durationText } from '../quantities';
 import { color, ink, radius, space } from '../theme';
 import LineOutline from './LineOutline';
 import OfflineBadge from './OfflineBadge';
-import { climbTimeText } from './routeWords';
+import { ascentText, climbTimeText } from './routeWords';
 
 /** A route or track in a list, drawn from its summary alone. */
 function SavedLineCard({ kind, summary, onPress }) {
@@ -24,7 +24,7 @@ function SavedLineCard({ kind, summary, onPress }) {
     distance(summary.distanceM),
     durationText(isRoute ? summary.estTimeS : summary.durationS),
     climbTimeText(summary),
-    summary.ascentM > 0 && `↑ ${height(summary.ascentM)}`,
+    ascentText(summary, height),
   ];
   return (
     <Frame onPress={() => onPress(summary)}>

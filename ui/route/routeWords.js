@@ -65,6 +65,10 @@ const WARNING_TEXTS = {
 
 export const warningText = ({ kind, grade }) => (grade ? gradeText(grade) : WARNING_TEXTS[kind]);
 
+/** Such as `↑ 640 m`, which never breaks after its arrow. */
+export const ascentText = ({ ascentM }, height) =>
+  ascentM > 0 ? `↑\u00A0${height(ascentM)}` : null;
+
 /** The time that a route's estimate leaves out for climbing, if any. */
 export const climbTimeText = ({ climbTimeS }) =>
   climbTimeS >= 60 ? `+ ${durationText(climbTimeS)} climb` : null;
