@@ -10,6 +10,7 @@ import RegionEdgeBanner from '../map/components/RegionEdgeBanner';
 import useRememberedView from '../map/hooks/useRememberedView';
 import useRequestedBbox from '../map/hooks/useRequestedBbox';
 import useScrubbedPlace from '../map/hooks/useScrubbedPlace';
+import useSideColumn from '../map/hooks/useSideColumn';
 import LayersButton from '../map/picker/LayersButton';
 import LayerSheet from '../map/picker/LayerSheet';
 import SearchButton from '../places/components/SearchButton';
@@ -21,7 +22,7 @@ import OfflineBanner from '../ui/components/OfflineBanner';
 import RoundButton from '../ui/components/RoundButton';
 import useIsShortScreen from '../ui/hooks/useIsShortScreen';
 import usePeekHeight from '../ui/hooks/usePeekHeight';
-import { floating } from '../ui/theme';
+import { floating, space } from '../ui/theme';
 import HistoryButtons from './components/HistoryButtons';
 import IntentBanner from './components/IntentBanner';
 import NavigateButton from './components/NavigateButton';
@@ -48,6 +49,10 @@ export default function PlannerScreen({ navigation }) {
   const revealPlan = useRevealPlan(mapRef, draft, plan);
   const scrubbed = useScrubbedPlace();
   const insets = useSafeAreaInsets();
+  const column = useSideColumn();
+  const underChrome = column
+    ? { top: insets.top, left: insets.left + space.edge + column.width }
+    : { top: insets.top + TOP_CHROME_HEIGHT };
   const peekHeight = usePeekHeight(SUMMARY_HEIGHT, TOP_CHROME_HEIGHT);
   const leftInView = LEFT_IN_VIEW[useIsShortScreen() ? 'short' : 'tall'];
   const [isSearching, setIsSearching] = useState(false);
@@ -68,7 +73,7 @@ export default function PlannerScreen({ navigation }) {
     <MapStage>
       <OutdoorMap
         {...view}
-        covered={{ top: insets.top + TOP_CHROME_HEIGHT, bottom: peekHeight }}
+        covered={{ ...underChrome, bottom: peekHeight }}
         onPress={handlePressWith(placing.tap)}
         onLongPress={handlePressWith(placing.hold)}
       >

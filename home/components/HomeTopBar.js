@@ -9,6 +9,7 @@ import useRegion from '../../services/useRegion';
 import { useSetting } from '../../services/settings';
 import { Row } from '../../ui/components/layout';
 import OfflineBanner from '../../ui/components/OfflineBanner';
+import useIsShortScreen from '../../ui/hooks/useIsShortScreen';
 import { CLEAR_OF_CHROME } from '../clearance';
 import { SEARCH_LABEL } from './HomeSearchPanel';
 
@@ -17,6 +18,8 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
     ? 'Search and routing need a connection.'
     : 'Connect once to load the map.';
   const showsTraffic = useSetting('overlays').includes('traffic');
+  // On a short screen a sheet would cut the banner in half, and the rest would cover the map's logo.
+  const hidesBanner = useIsShortScreen() && sheet;
   const handleShow = (bbox) => mapRef.current.fit(bbox, CLEAR_OF_CHROME);
   return (
     <MapChrome>
@@ -27,7 +30,9 @@ export default function HomeTopBar({ home: { mapRef, sheet, open, poiFilter } })
       {!sheet && <PoiChips filter={poiFilter} />}
       {!sheet && <FocusChip onShow={handleShow} />}
       {!sheet && showsTraffic && <TrafficChip />}
-      <OfflineBanner text={offlineText} textInArea="Search and routing work within it." />
+      {!hidesBanner && (
+        <OfflineBanner text={offlineText} textInArea="Search and routing work within it." />
+      )}
       {!sheet && <RegionEdgeBanner onShow={handleShow} />}
     </MapChrome>
   );

@@ -7,12 +7,14 @@ import { size } from '../../ui/theme';
 
 /** The height of a full place sheet, with some air above it. */
 const SHEET_ROOM = 350;
+/** On a phone held sideways a sheet is lower than that: it leaves a strip of the map in view. */
+const MOST_COVERED = 0.83;
 
 /** Ways to open a place's sheet, none of which leaves the place hidden under it. */
 export default function useOpenPlace({ mapRef, open }) {
   const { lastView } = useServices();
   const mapHeight = useWindowDimensions().height - useSafeAreaInsets().bottom - size.tabBar;
-  const clearBelowCenter = mapHeight / 2 - Math.min(SHEET_ROOM, 0.7 * mapHeight);
+  const clearBelowCenter = mapHeight / 2 - Math.min(SHEET_ROOM, MOST_COVERED * mapHeight);
   const latAbove = ({ lat }, points, zoom) =>
     worldYToLat(latToWorldY(lat) - points / worldSize(zoom));
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useIsShortScreen from '../../ui/hooks/useIsShortScreen';
-import useIsSideways from '../../ui/hooks/useIsSideways';
 import { space } from '../../ui/theme';
+import useSideColumn from '../hooks/useSideColumn';
 
 /**
  * The buttons of a lower MapChrome, along the right edge, and `left` across from the last of them.
@@ -9,7 +9,7 @@ import { space } from '../../ui/theme';
  * `left` joins that row, or it would lie in the map's middle.
  */
 export default function MapButtons({ left, children }) {
-  const isSideways = useIsSideways();
+  const isSideways = useSideColumn() !== null;
   return (
     <View style={styles.sides}>
       {!isSideways && left}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { space } from '../theme';
 import Label from './Label';
 import { Wrap } from './layout';
 
@@ -44,7 +45,8 @@ export default function FigureRow({ figures, columns: wanted }) {
 }
 
 const Spread = styled(Wrap)`
-  ${({ $columns }) => ($columns ? 'column-gap: 0' : 'justify-content: space-between')};
+  column-gap: ${({ $columns }) => ($columns ? 0 : space.edge)}px;
+  justify-content: ${({ $columns }) => ($columns ? 'flex-start' : 'space-between')};
 `;
 
 const Figure = styled.View`
