@@ -222,8 +222,11 @@ test('a full disk is named, and photos can still be deleted', async (t) => {
 
 test('of a burst, three are decoded, 64 wait, and the rest are told to come back', async (t) => {
   const decoder = new EventEmitter();
-  const broken = once(decoder, 'go').then(() => Promise.reject(new Error('Unreadable')));
-  t.mock.method(sharp.prototype, 'toBuffer', () => broken);
+  const released = once(decoder, 'go');
+  t.mock.method(sharp.prototype, 'toBuffer', async () => {
+    await released;
+    throw new Error('Unreadable');
+  });
   const calls = Array.from({ length: 68 }, () => upload(JPEG));
   await assertRefused(Promise.race(calls), 503, /busy/);
   decoder.emit('go');
