@@ -4,7 +4,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { heightAboveSea } from './heights';
 
 /**
- * @typedef {import('@tarnway/core/tracks/fixCleaner').Fix & {headingDeg: number | null}} Fix
+ * @typedef {import('@tarnway/core/tracks/fix').Fix & {headingDeg: number | null}} Fix
  *
  * A fix each second, also with the screen off. The system keeps a started stream across launches,
  * and may launch the app with no screen to deliver to it.

@@ -1,6 +1,7 @@
-import { placeAlong, prepareCourse } from '@tarnway/core/following/course';
+import { prepareCourse } from '@tarnway/core/following/course';
 import { beginFollowing, follow } from '@tarnway/core/following/follow';
 import { detourRequest, withDetour } from '@tarnway/core/following/rejoin';
+import { placeAlong } from '@tarnway/core/geo/along';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { finishJob, runInSlices } from '@tarnway/core/jobs/runInSlices';
 import { hazardsOf } from './hazards';

@@ -1,4 +1,4 @@
-import { isWeakFix } from '@tarnway/core/tracks/fixCleaner';
+import { isWeakFix } from '@tarnway/core/tracks/fix';
 import { createStore } from 'zustand';
 import { createTurns } from './turns';
 

@@ -1,4 +1,4 @@
-import { bearingAlongDeg, placeAlong } from '@tarnway/core/following/course';
+import { bearingAlongDeg, placeAlong } from '@tarnway/core/geo/along';
 import { distancesAlong } from '@tarnway/core/geo/distance';
 
 const METRES_PER_FIX = 20;

@@ -1,5 +1,6 @@
 import { estimateTimeS } from '../activities.js';
 import { createClimbCounter } from '../figures/climb.js';
+import { valueAlong } from '../geo/along.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
 import { walkAlong } from './paths.js';
 import { gapBetween, spotAt } from './space.js';
@@ -35,13 +36,9 @@ function* estimateVertices({ activity, geometry }, vertexAlongM) {
 function placeStations(routePath, vertexS, totalS) {
   const { vertexAlongM, lengthM } = routePath;
   const spotAlong = walkAlong(routePath);
-  let vertex = 0;
   return Array.from({ length: ROUTE_STATIONS + 1 }, (_, station) => {
     const alongM = (station / ROUTE_STATIONS) * lengthM;
-    while (vertexAlongM[vertex + 1] < alongM) vertex++;
-    const stepM = vertexAlongM[vertex + 1] - vertexAlongM[vertex];
-    const share = stepM > 0 ? (alongM - vertexAlongM[vertex]) / stepM : 0;
-    const timeS = vertexS[vertex] + share * (vertexS[vertex + 1] - vertexS[vertex]);
+    const timeS = valueAlong(vertexAlongM, alongM, (vertex) => vertexS[vertex]);
     return { spot: spotAlong(alongM), planS: (timeS / vertexS.at(-1)) * totalS };
   });
 }

@@ -1,9 +1,9 @@
 import { estimateTimeS } from '../activities.js';
 import { createLineMeter } from '../figures/lineMeter.js';
-import { bearingDeg, pointGapM } from '../geo/distance.js';
+import { firstWhere, valueAlong } from '../geo/along.js';
+import { pointGapM } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
-import { clamp } from '../numbers.js';
 import { ONE_TURN_M, stepsFromShape, turnAt } from './stepsFromShape.js';
 
 /**
@@ -112,40 +112,12 @@ export function* prepareCourse(route) {
   };
 }
 
-/** The first index below `count` at which `isPast` holds, or `count`. It holds from there on. */
-function firstWhere(count, isPast) {
-  let [low, high] = [0, count];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isPast(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 /** Which step is the first beyond a distance. Beyond the end, it is still the last. */
 export const stepIndexAfter = ({ steps }, atM) =>
   firstWhere(steps.length - 1, (i) => steps[i].atM > atM);
 
-/** A value that each point of the line has, at a distance between two of them. */
-function valueAt({ distances }, atM, valueOf) {
-  const from = firstWhere(distances.length - 2, (i) => distances[i + 1] > atM);
-  const share = (atM - distances[from]) / (distances[from + 1] - distances[from]) || 0;
-  return valueOf(from) + (valueOf(from + 1) - valueOf(from)) * clamp(share, 0, 1);
-}
-
-export const placeAlong = (course, atM) => ({
-  lat: valueAt(course, atM, (i) => course.line[i][1]),
-  lon: valueAt(course, atM, (i) => course.line[i][0]),
-});
-
-export function bearingAlongDeg(course, fromM, toM) {
-  const [from, to] = [placeAlong(course, fromM), placeAlong(course, toM)];
-  return bearingDeg(from.lon, from.lat, to.lon, to.lat);
-}
-
 function timeLeftS({ activity, ascents, lengthM, timeS, timetable }, atM, ascentLeftM) {
-  if (timetable) return valueAt(timetable, atM, (i) => timetable.leftS[i]);
+  if (timetable) return valueAlong(timetable.distances, atM, (i) => timetable.leftS[i]);
   const shareLeft =
     estimateTimeS(activity, lengthM - atM, ascentLeftM ?? 0) /
     estimateTimeS(activity, lengthM, ascents?.at(-1) ?? 0);
@@ -154,9 +126,9 @@ function timeLeftS({ activity, ascents, lengthM, timeS, timetable }, atM, ascent
 
 /** What is left from a distance on. The climb is null without heights. */
 export function leftFrom(course, atM) {
-  const { ascents, lengthM } = course;
+  const { ascents, distances, lengthM } = course;
   const ascentLeftM =
-    ascents && Math.max(ascents.at(-1) - valueAt(course, atM, (i) => ascents[i]), 0);
+    ascents && Math.max(ascents.at(-1) - valueAlong(distances, atM, (i) => ascents[i]), 0);
   const remainingS = timeLeftS(course, atM, ascentLeftM);
   return { remainingM: lengthM - atM, ascentLeftM, remainingS };
 }

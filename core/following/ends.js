@@ -1,5 +1,5 @@
+import { placeAlong } from '../geo/along.js';
 import { placeGapM } from '../geo/distance.js';
-import { placeAlong } from './course.js';
 import { atEndWithinM, OFF_ROUTE_M } from './doubt.js';
 
 const ARRIVAL_WITHIN_S = 2;

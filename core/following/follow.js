@@ -1,7 +1,7 @@
 import { estimateTimeS } from '../activities.js';
+import { placeAlong } from '../geo/along.js';
 import { bearingDeg, placeGapM } from '../geo/distance.js';
-import { isWeakFix } from '../tracks/fixCleaner.js';
-import { placeAlong } from './course.js';
+import { isUsableFix } from '../tracks/fix.js';
 import { calledBefore, giveCues, NONE_CALLED } from './cues.js';
 import { directionAt, forwardsFrom, isBackwards, isWrongWay } from './direction.js';
 import { OFF_ROUTE_M, steadyPlace } from './doubt.js';
@@ -174,21 +174,18 @@ function atEnd(course, before, progress) {
   };
 }
 
-const isUsable = (fix, last) =>
-  Number.isFinite(fix.lat + fix.lon + fix.timeMs) &&
-  !isWeakFix(fix) &&
-  !(fix.timeMs <= last?.timeMs);
+const isWorthTaking = (fix, last) => isUsableFix(fix) && !(fix.timeMs <= last?.timeMs);
 
 /**
  * Takes one fix. A vague one, or one that is no newer than the last, changes nothing.
  *
  * @param {import('./course.js').Course} course
  * @param {Progress} before
- * @param {import('../tracks/fixCleaner.js').Fix} fix
+ * @param {import('../tracks/fix.js').Fix} fix
  * @returns {{progress: Progress, events: GuidanceEvent[]}}
  */
 export function follow(course, before, fix) {
-  if (before.status === 'arrived' || !isUsable(fix, before.fix)) {
+  if (before.status === 'arrived' || !isWorthTaking(fix, before.fix)) {
     return { progress: before, events: [] };
   }
   const stride = strideTo(course, before, fix);

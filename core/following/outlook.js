@@ -1,6 +1,7 @@
+import { bearingAlongDeg, placeAlong } from '../geo/along.js';
 import { placeToPoint } from '../geo/coordinates.js';
 import { sumBy } from '../numbers.js';
-import { bearingAlongDeg, leftFrom, placeAlong, stepIndexAfter } from './course.js';
+import { leftFrom, stepIndexAfter } from './course.js';
 import { isWrongWay } from './direction.js';
 import { isBeforeStart } from './ends.js';
 import { wayBackOf } from './follow.js';

@@ -1,11 +1,11 @@
-import { distancesAlong, placeGapM } from '../geo/distance.js';
+import { bearingAlongDeg, placeAlong } from '../geo/along.js';
+import { distancesAlong, placeGapM, turnBetweenDeg } from '../geo/distance.js';
 import { finishJob } from '../jobs/runInSlices.js';
 import { turnType } from '../routing/plan/judgeTurn.js';
-import { bearingAlongDeg, leftFrom, placeAlong, prepareCourse } from './course.js';
+import { leftFrom, prepareCourse } from './course.js';
 import { OFF_ROUTE_M } from './doubt.js';
 import { isBeforeStart } from './ends.js';
 import { wayBackOf } from './follow.js';
-import { turnBetweenDeg } from './stepsFromShape.js';
 
 const LEAST_AHEAD_M = 150;
 /** A detour this close to the line runs on the same way. */

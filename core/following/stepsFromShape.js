@@ -1,4 +1,4 @@
-import { bearingDeg, pointGapM } from '../geo/distance.js';
+import { bearingDeg, pointGapM, turnBetweenDeg } from '../geo/distance.js';
 import { simplifyLine } from '../geo/simplify.js';
 import { inBatches } from '../jobs/runInSlices.js';
 import { turnType } from '../routing/plan/judgeTurn.js';
@@ -20,9 +20,6 @@ const POINTS_PER_BATCH = 500;
 
 const directionDeg = (a, b) => bearingDeg(a[0], a[1], b[0], b[1]);
 const isHairpin = ({ deg }) => Math.abs(deg) >= HAIRPIN_DEG;
-
-/** The turn from one direction into another: up to 180 to the right, or to −180 to the left. */
-export const turnBetweenDeg = (fromDeg, toDeg) => ((toDeg - fromDeg + 540) % 360) - 180;
 
 function armEnd(line, index, direction) {
   let end = index;

@@ -46,6 +46,9 @@ export function bearingDeg(lonA, latA, lonB, latB) {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** The turn from one direction into another: up to 180 to the right, or to −180 to the left. */
+export const turnBetweenDeg = (fromDeg, toDeg) => ((toDeg - fromDeg + 540) % 360) - 180;
+
 /** The place that lies a few kilometres away at most, on a bearing clockwise from north. */
 export function placeToward({ lat, lon }, headingDeg, distanceM) {
   const degrees = distanceM / METRES_PER_DEGREE;

@@ -1,4 +1,5 @@
 // Reads the flat EXIF tags that a phone's image picker gives.
+import { isOnEarth } from '../geo/bbox.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units.js';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -14,8 +15,7 @@ function signedDegrees(degrees, hemisphere) {
 export function exifPlace(exif) {
   const lat = signedDegrees(exif.GPSLatitude, exif.GPSLatitudeRef);
   const lon = signedDegrees(exif.GPSLongitude, exif.GPSLongitudeRef);
-  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  return isOnEarth && (lat !== 0 || lon !== 0) ? { lat, lon } : null;
+  return isOnEarth([lon, lat]) && (lat !== 0 || lon !== 0) ? { lat, lon } : null;
 }
 
 /** The moment of a text such as `2018:07:25 16:34:23`, or NaN. With no zone it is local time. */

@@ -1,3 +1,5 @@
+import { isOnEarth } from '../geo/bbox.js';
+
 const GEO_LINK = /^geo:(?:0,0\?q=)?([-+]?[\d.]+),\s*([-+]?[\d.]+)/i;
 const AXIS_LABEL = /\b(?:lat(?:itude)?|lon(?:g|gitude)?|lng)\b\s*[:=]?/gi;
 const LONGITUDE_FIRST = /^\W*l(?:on|ng)/i;
@@ -61,9 +63,7 @@ function readAngle(tokens) {
   };
 }
 
-function onEarth(lat, lon) {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
-}
+const onEarth = (lat, lon) => (isOnEarth([lon, lat]) ? { lat, lon } : null);
 
 function placeOf([first, second], isLongitudeFirst) {
   const isSwapped = isLongitudeFirst || /[EW]/.test(first.letter) || /[NS]/.test(second.letter);

@@ -1,4 +1,5 @@
 import { estimateTimeS } from '../activities.js';
+import { heightAlong, placeAlong } from '../geo/along.js';
 import { distancesAlong } from '../geo/distance.js';
 import { sumBy } from '../numbers.js';
 import { MINUTE_MS } from '../units.js';
@@ -23,16 +24,13 @@ const LONGEST_DAY_S = 10 * 3600;
 
 const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
-function evenPoints(line) {
+function evenPoints(geometry) {
+  const line = geometry.length === 1 ? [geometry[0], geometry[0]] : geometry;
   const distances = distancesAlong(line);
-  let next = 1;
   return Array.from({ length: STOP_COUNT }, (_, index) => {
     const atM = (distances[line.length - 1] * index) / (STOP_COUNT - 1);
-    while (next < line.length - 1 && distances[next] < atM) next++;
-    const [from, to = from] = [line[next - 1], line[next]];
-    const share = (atM - distances[next - 1]) / (distances[next] - distances[next - 1]) || 0;
-    const blend = (axis) => from[axis] + (to[axis] - from[axis]) * share;
-    return [blend(0), blend(1), from[2] == null || to[2] == null ? NaN : blend(2)];
+    const { lat, lon } = placeAlong({ line, distances }, atM);
+    return [lon, lat, heightAlong({ line, distances }, atM) ?? NaN];
   });
 }
 

@@ -1,23 +1,8 @@
 import { placeGapM } from '../geo/distance.js';
+import { isUsableFix, WORST_ACCURACY_M } from './fix.js';
 import { createRestWatch } from './restWatch.js';
 
-/**
- * @typedef {object} Fix
- * @property {number} lat
- * @property {number} lon
- * @property {number | null} ele Metres above sea level.
- * @property {number} timeMs
- * @property {number | null} speedMs
- * @property {number | null} accuracyM
- */
-
-const WORST_ACCURACY_M = 30;
 const IMPOSSIBLE_SPEED_MS = 70;
-
-/** Whether a fix is too vague to be recorded. */
-export const isWeakFix = (fix) => fix.accuracyM > WORST_ACCURACY_M;
-
-const isUsable = (fix) => Number.isFinite(fix.lat + fix.lon + fix.timeMs) && !isWeakFix(fix);
 
 const byTime = (a, b) => a.timeMs - b.timeMs;
 
@@ -124,10 +109,10 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
      * Answers the points to store for a batch, oldest first. Some may not be the newest: one with
      * the `t` of a stored point replaces it, and one that was overtaken goes to its place in time.
      *
-     * @param {Fix[]} fixes
+     * @param {import('./fix.js').Fix[]} fixes
      */
     accept(fixes) {
-      fixes.filter(isUsable).sort(byTime).filter(isNew).forEach(take);
+      fixes.filter(isUsableFix).sort(byTime).filter(isNew).forEach(take);
       return answer();
     },
     /** Answers the point still held back, if the segment ends after a single fix. */

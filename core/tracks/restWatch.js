@@ -4,7 +4,7 @@ import { isStandstill, longestStandstill, totalsAfter } from './standstill.js';
 
 /**
  * @typedef {object} Step
- * @property {import('./fixCleaner.js').Fix} fix
+ * @property {import('./fix.js').Fix} fix
  * @property {{lat: number, lon: number, ele?: number} | null} [held] Where it is stored at rest.
  * @property {import('./standstill.js').Totals} [totals]
  */

@@ -1,5 +1,5 @@
-import { placeAlong } from '../following/course.js';
-import { bearingDeg, distancesAlong, placeGapM } from '../geo/distance.js';
+import { placeAlong } from '../geo/along.js';
+import { bearingDeg, distancesAlong, placeGapM, turnBetweenDeg } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 
 /** How far a feed's idea of a road may lie from the map's. */
@@ -45,7 +45,7 @@ function meetSpot({ geometry, passesAt }, place, { headingDeg, isBothWays }) {
     if (headingDeg === undefined) return true;
     const [from, to] = [geometry[index], geometry[index + 1]];
     const routeDeg = bearingDeg(from[0], from[1], to[0], to[1]);
-    const offDeg = Math.abs(((routeDeg - headingDeg + 540) % 360) - 180);
+    const offDeg = Math.abs(turnBetweenDeg(headingDeg, routeDeg));
     return offDeg <= SAME_DIRECTION_DEG || (isBothWays && offDeg >= 180 - SAME_DIRECTION_DEG);
   }
   return passesAt(place)
@@ -87,14 +87,9 @@ function probeLine(line) {
   const distances = distancesAlong(line);
   const lengthM = distances[line.length - 1];
   const steps = Math.min(Math.ceil(lengthM / PROBES.spacingM), PROBES.most);
-  let to = 1;
-  const places = Array.from({ length: steps + 1 }, (_, step) => {
-    const atM = (lengthM * step) / steps;
-    while (to < line.length - 1 && distances[to] < atM) to++;
-    const share = (atM - distances[to - 1]) / (distances[to] - distances[to - 1]) || 0;
-    const between = (axis) => line[to - 1][axis] + (line[to][axis] - line[to - 1][axis]) * share;
-    return { lat: between(1), lon: between(0) };
-  });
+  const places = Array.from({ length: steps + 1 }, (_, step) =>
+    placeAlong({ line, distances }, (lengthM * step) / steps),
+  );
   return { places, lengthM, stepM: lengthM / steps };
 }
 

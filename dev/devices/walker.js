@@ -1,9 +1,5 @@
-import {
-  bearingDeg,
-  distancesAlong,
-  longitudeScale,
-  METRES_PER_DEGREE,
-} from '@tarnway/core/geo/distance';
+import { bearingAlongDeg, heightAlong, placeAlong } from '@tarnway/core/geo/along';
+import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
 import { createStore } from 'zustand';
 import { drift } from '../../tests/support/simulatedFixes.mjs';
 
@@ -11,27 +7,19 @@ const TICK_MS = 100;
 /** When the computer wakes or its clock is set, the fixes of longer ago than this are left out. */
 const CATCH_UP_MS = 600_000;
 
-function placeBetween(from, to, share) {
-  const [lon, lat, ele] = [0, 1, 2].map((axis) => from[axis] + (to[axis] - from[axis]) * share);
-  return { lat, lon, ele: from[2] == null || to[2] == null ? null : ele };
-}
-
 /** A step for each second along a line, at the speed and with the noise that `pace` has by then. */
 function* stepsAlong(line, pace) {
-  const distances = distancesAlong(line);
-  const lengthM = distances.at(-1);
+  const path = { line, distances: distancesAlong(line) };
+  const lengthM = path.distances.at(-1);
   const [east, north] = [1, 2].map((seed) => drift(seed, 1));
-  let [alongM, next] = [0, 1];
+  let alongM = 0;
   while (alongM < lengthM) {
     const { speedMs, noiseM } = pace.getState();
     alongM = Math.min(alongM + speedMs, lengthM);
-    while (distances[next] < alongM) next++;
-    const [from, to] = [line[next - 1], line[next]];
-    const share = (alongM - distances[next - 1]) / (distances[next] - distances[next - 1]);
-    const place = placeBetween(from, to, share);
+    const place = { ...placeAlong(path, alongM), ele: heightAlong(path, alongM) };
     place.lat += (north() * noiseM) / METRES_PER_DEGREE;
     place.lon += (east() * noiseM) / METRES_PER_DEGREE / longitudeScale(place.lat);
-    yield { place, speedMs, headingDeg: bearingDeg(from[0], from[1], to[0], to[1]) };
+    yield { place, speedMs, headingDeg: bearingAlongDeg(path, alongM - 1, alongM) };
   }
 }
 

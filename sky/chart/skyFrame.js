@@ -1,3 +1,5 @@
+import { turnBetweenDeg } from '@tarnway/core/geo/distance';
+
 /**
  * The part of the sky that the chart shows, and where things lie in it.
  *
@@ -17,15 +19,12 @@ const SIDE_ROOM_DEG = 18;
 const MIN_REACH_DEG = 50;
 const MIN_TOP_DEG = 24;
 
-/** From −180 to 180. */
-const turnFrom = (facing, azimuth) => ((azimuth - facing + 540) % 360) - 180;
-
 /** @returns {SkyFrame} It fits the arc of the `sun` or the `moon`, or for `all`, the whole sky. */
 export function frameSky({ day, skyline, view, width }) {
   const points = view === 'all' ? [...day.sun.path, ...day.moon.path] : day[view].path;
   const highest = points.reduce((a, b) => (b.altitudeDeg > a.altitudeDeg ? b : a));
-  const facing = Math.abs(turnFrom(180, highest.azimuth)) < 90 ? 180 : 0;
-  const turnOf = ({ azimuth }) => Math.abs(turnFrom(facing, azimuth));
+  const facing = Math.abs(turnBetweenDeg(180, highest.azimuth)) < 90 ? 180 : 0;
+  const turnOf = ({ azimuth }) => Math.abs(turnBetweenDeg(facing, azimuth));
   const arcDeg = Math.max(MIN_REACH_DEG, ...points.filter((p) => p.altitudeDeg > 0).map(turnOf));
   const reachDeg = view === 'all' ? 180 : Math.min(arcDeg + SIDE_ROOM_DEG, 180);
 
@@ -38,7 +37,7 @@ export function frameSky({ day, skyline, view, width }) {
     width,
     height: CHART_HEIGHT,
     topDeg,
-    x: (azimuth) => (width / 2) * (1 + turnFrom(facing, azimuth) / reachDeg),
+    x: (azimuth) => (width / 2) * (1 + turnBetweenDeg(facing, azimuth) / reachDeg),
     y: (altitudeDeg) => HEADROOM + (topDeg - altitudeDeg) * pointsPerDeg,
   };
 }

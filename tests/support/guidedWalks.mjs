@@ -1,5 +1,6 @@
-import { placeAlong, prepareCourse } from '../../core/following/course.js';
+import { prepareCourse } from '../../core/following/course.js';
 import { beginFollowing, follow } from '../../core/following/follow.js';
+import { placeAlong } from '../../core/geo/along.js';
 import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '../../core/geo/distance.js';
 import { finishJob } from '../../core/jobs/runInSlices.js';
 import { noise, placeAt, START_MS } from './simulatedFixes.mjs';
