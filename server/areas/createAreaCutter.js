@@ -1,9 +1,9 @@
-import { sumBy } from '@tarnway/core/numbers';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { checksumOf, encodeRecords } from '@tarnway/core/areas/areaFiles';
 import { cellAt } from '@tarnway/core/areas/cells';
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { sumBy } from '@tarnway/core/numbers';
 import { createWorkerPool } from '../createWorkerPool.js';
 import { createPlaceSelector } from './selectPlaces.js';
 

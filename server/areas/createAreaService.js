@@ -1,9 +1,9 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { sumBy } from '@tarnway/core/numbers';
 import { Router } from 'express';
 import { AREA_FORMAT, encodePack, PIECE_BYTES } from '@tarnway/core/areas/areaFiles';
 import { tilesOfCells } from '@tarnway/core/areas/areaTiles';
+import { sumBy } from '@tarnway/core/numbers';
 import { busy, createQueue } from '../http/queue.js';
 import { addressOf } from './addressOf.js';
 import { createRequestReader } from './areaRequests.js';
@@ -12,6 +12,7 @@ import { sampleTiles } from './sampleTiles.js';
 
 const gzip = promisify(zlib.gzip);
 
+/** Under full load, about as many packs as are drawn in half the time that the app waits for one. */
 export const MOST_OPEN_CALLS = 12;
 const RETRY_AFTER_S = 5;
 

@@ -1,10 +1,10 @@
 // A label shows unless it clashes with one that comes before it and shows. That rule never mentions
 // tiles, so every tile reaches the same verdict on a label, in any thread and any order, and a name
 // that crosses an edge is whole. Only the rivals that a verdict hangs on are ever looked at.
-import { clamp } from '@tarnway/core/numbers';
 import { LRUCache } from 'lru-cache';
 import { TILE_PIXELS } from '@tarnway/core/cartography/layers';
 import { bboxesOverlap } from '@tarnway/core/geo/bbox';
+import { clamp } from '@tarnway/core/numbers';
 import { boxOfView, viewOfTile } from '../tileView.js';
 import { byPrecedence } from './candidates.js';
 import { MOST_REACH_PX, squareAround } from './layouts.js';

@@ -12,10 +12,9 @@ const TILE_GRID = { columns: TILE_PIXELS, rows: TILE_PIXELS };
 const EDGE_STROKE = { ink: inkOf(REGION_EDGE.color), width: REGION_EDGE.width * PIXELS_PER_POINT };
 
 function clearOutside(pixels, rings) {
+  const runs = scanRings(rings, TILE_GRID).sort((a, b) => a[0] - b[0] || a[1] - b[1]);
   let from = 0;
-  for (const [start, end] of scanRings(rings, TILE_GRID).sort(
-    (a, b) => a[0] - b[0] || a[1] - b[1],
-  )) {
+  for (const [start, end] of runs) {
     pixels.fill(0, from, start);
     from = end;
   }

@@ -1,6 +1,7 @@
 import { offsetLine } from '../raster/offsetLine.js';
 import { inkOf } from '../raster/pixels.js';
-import { beginLevel, compileDashes, drawLines, NO_INK } from '../raster/strokes.js';
+import { beginLevel, drawLines, NO_INK } from '../raster/strokes.js';
+import { compileDashes } from '../raster/tracing.js';
 import { boxOfView, PIXELS_PER_POINT } from '../tileView.js';
 import { atZoom, ruleApplies } from './rules.js';
 
