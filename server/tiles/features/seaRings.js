@@ -51,7 +51,9 @@ function windingAt(x, y, rings) {
 /** A point in the water, one unit off the middle of the longest coastline. */
 function pointOffshore(coastlines) {
   const xy = coastlines.reduce((longest, line) => (line.length > longest.length ? line : longest));
-  const at = 2 * Math.floor((xy.length / 2 - 1) / 2);
+  let at = 2 * Math.floor((xy.length / 2 - 1) / 2);
+  // Two nodes in one place have no side.
+  while (at > 0 && xy[at] === xy[at + 2] && xy[at + 1] === xy[at + 3]) at -= 2;
   const dx = xy[at + 2] - xy[at];
   const dy = xy[at + 3] - xy[at + 1];
   const length = Math.hypot(dx, dy);
