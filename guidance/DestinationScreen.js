@@ -18,6 +18,9 @@ import useWayThere from './hooks/useWayThere';
 
 const SUMMARY_HEIGHT = 326;
 
+/** That of the last plan, but few places can be reached by boat. */
+const likelyActivity = ({ activity }) => (activity === 'kayak' ? 'hike' : activity);
+
 /** The way from the user to the param `place`, to look over before setting off. */
 export default function DestinationScreen({ navigation, route: { params } }) {
   const { place } = params;
@@ -25,7 +28,7 @@ export default function DestinationScreen({ navigation, route: { params } }) {
   const mapRef = useRef(null);
   const insets = useSafeAreaInsets();
   const peekHeight = usePeekHeight(SUMMARY_HEIGHT);
-  const [activity, setActivity] = useState(planner.draft.getState().activity);
+  const [activity, setActivity] = useState(likelyActivity(planner.draft.getState()));
   const [from, setFrom] = useState(null);
   const location = useLocate(setFrom);
   const way = useWayThere(activity, from, place);

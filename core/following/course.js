@@ -1,6 +1,7 @@
 import { estimateTimeS } from '../activities.js';
 import { createLineMeter } from '../figures/lineMeter.js';
 import { firstWhere, valueAlong } from '../geo/along.js';
+import { hasHeights } from '../geo/coordinates.js';
 import { pointGapM } from '../geo/distance.js';
 import { indexLine } from '../geo/lineIndex.js';
 import { asStage, inBatches } from '../jobs/runInSlices.js';
@@ -55,7 +56,7 @@ function* measureThinned(geometry) {
       ascents.push(ascentM);
     }
   });
-  return { line, distances, ascents: line.some((point) => point[2] != null) ? ascents : null };
+  return { line, distances, ascents: hasHeights(line) ? ascents : null };
 }
 
 /** A waypoint and the turn that is made at it become one step. */

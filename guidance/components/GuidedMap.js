@@ -5,6 +5,7 @@ import MapButtons from '../../map/components/MapButtons';
 import MapChrome from '../../map/components/MapChrome';
 import OutdoorMap from '../../map/components/OutdoorMap';
 import WhereAmIButton from '../../map/components/WhereAmIButton';
+import useSideColumn from '../../map/hooks/useSideColumn';
 import PositionLayer from '../../map/layers/PositionLayer';
 import { STACKING } from '../../map/stacking';
 import PillButton from '../../ui/components/PillButton';
@@ -27,6 +28,7 @@ export default function GuidedMap({ state, onLeave }) {
   const camera = useLeadingCamera(mapRef, outlook);
   const insets = useSafeAreaInsets();
   const peekHeight = useIsShortScreen() ? PEEK.short : PEEK.tall;
+  const cardHeight = useSideColumn() ? 0 : TURN_CARD_HEIGHT;
   const [lon, lat] = route.geometry[0];
 
   return (
@@ -34,7 +36,7 @@ export default function GuidedMap({ state, onLeave }) {
       <OutdoorMap
         ref={mapRef}
         initialCamera={{ center: outlook.place ?? { lat, lon }, zoom: PLACE_ZOOM }}
-        covered={{ top: insets.top + TURN_CARD_HEIGHT, bottom: peekHeight }}
+        covered={{ top: insets.top + cardHeight, bottom: peekHeight }}
         onPan={camera.yieldToUser}
       >
         <GuidedLayer route={route} outlook={outlook} />

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../services/ServicesContext';
 import AboveKeyboard from '../../ui/components/AboveKeyboard';
 import ActivityBar from '../../ui/components/ActivityBar';
-import Banner from '../../ui/components/Banner';
 import Button from '../../ui/components/Button';
 import FigureRow from '../../ui/components/FigureRow';
+import NotSavedBanner from '../../ui/components/NotSavedBanner';
 import Sheet from '../../ui/components/Sheet';
 import TextField from '../../ui/components/TextField';
 import useQuantities from '../../ui/hooks/useQuantities';
@@ -28,13 +28,7 @@ export default function SaveSheet({ isOpen, figures, onSaved, onClose }) {
         action={<Button label="Save" isBusy={saving.isPending} onPress={handleSave} />}
         onClose={onClose}
       >
-        {saving.isError && (
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            text="It could not be saved. Free some space and try again: your track is still here."
-          />
-        )}
+        {saving.isError && <NotSavedBanner kept="track" />}
         <TextField {...field} />
         <ActivityBar value={activity} onChange={chooseActivity} />
         <FigureRow
