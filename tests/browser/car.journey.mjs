@@ -1,7 +1,7 @@
 import { distancesAlong } from '@tarnway/core/geo/distance';
 import { HIGH_STREET } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
-import { gapBetween, greysIn } from './support/pixels.mjs';
+import { gapBetween, greysIn, untilAnswered } from './support/pixels.mjs';
 import { simulatedGps } from './support/simulatedGps.mjs';
 
 const AMONG_STREETS = [HIGH_STREET.lon, HIGH_STREET.lat];
@@ -20,6 +20,7 @@ async function expectOverlaysToToggle(page, map, button) {
     return greysIn(page, clip);
   }
 
+  await untilAnswered(page.frames().at(-1));
   const withRoads = await picture();
   expect(roadShareOf(withRoads)).toBeGreaterThan(0.01);
 

@@ -1,6 +1,6 @@
 import { HUTS, LAKE } from '../../dev/valley/gazetteer.mjs';
 import { expect, test } from './support/journey.mjs';
-import { gapBetween, greysIn, meanOf } from './support/pixels.mjs';
+import { gapBetween, greysIn, meanOf, untilAnswered } from './support/pixels.mjs';
 
 const patchAt = (x, y) => ({ x, y, width: 24, height: 24 });
 const brightnessOf = async (page, patch) => meanOf(await greysIn(page, patch));
@@ -83,6 +83,7 @@ test('viewed tiles, places and a focused lake show offline after a restart', asy
   const middle = { x: 0, y: 300, width: 320, height: 200 };
   const hutPin = app.map.getByRole('button', { name: HUTS.near.name });
   await expect(hutPin).toBeVisible();
+  await untilAnswered(page);
   await app.tilesDrawn();
   const online = await greysIn(page, middle);
   const viewedCount = await app.map.locator('.leaflet-tile[src*="/tiles/"]').count();

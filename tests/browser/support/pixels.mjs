@@ -13,3 +13,7 @@ export const meanOf = (greys) => greys.reduce((sum, grey) => sum + grey, 0) / gr
 
 /** How far two pictures are apart, in grey levels for each pixel. */
 export const gapBetween = (a, b) => meanOf(a.map((grey, index) => Math.abs(grey - b[index])));
+
+/** A late answer adds pins or changes a caption, so a picture to compare with must wait for all. */
+export const untilAnswered = (appFrame) =>
+  appFrame.waitForFunction(() => window.tarnwayServices.queries.isFetching() === 0);
