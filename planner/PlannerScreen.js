@@ -20,7 +20,6 @@ import ActivityBar from '../ui/components/ActivityBar';
 import { Row } from '../ui/components/layout';
 import OfflineBanner from '../ui/components/OfflineBanner';
 import RoundButton from '../ui/components/RoundButton';
-import useIsShortScreen from '../ui/hooks/useIsShortScreen';
 import usePeekHeight from '../ui/hooks/usePeekHeight';
 import { floating, space } from '../ui/theme';
 import HistoryButtons from './components/HistoryButtons';
@@ -34,8 +33,8 @@ import PlanLayers from './layers/PlanLayers';
 
 const TOP_CHROME_HEIGHT = 124;
 const SUMMARY_HEIGHT = 258;
-/** A raised sheet leaves the activities and the map's credit in view, if the screen has room. */
-const LEFT_IN_VIEW = { tall: 152, short: 72 };
+/** A raised sheet leaves the map's credit in view and, on an upright screen, the activities. */
+const LEFT_IN_VIEW = { upright: 152, sideways: 72 };
 const SEARCH_LABEL = 'Search for a waypoint';
 
 export default function PlannerScreen({ navigation }) {
@@ -54,7 +53,7 @@ export default function PlannerScreen({ navigation }) {
     ? { top: insets.top, left: insets.left + space.edge + column.width }
     : { top: insets.top + TOP_CHROME_HEIGHT };
   const peekHeight = usePeekHeight(SUMMARY_HEIGHT, TOP_CHROME_HEIGHT);
-  const leftInView = LEFT_IN_VIEW[useIsShortScreen() ? 'short' : 'tall'];
+  const leftInView = LEFT_IN_VIEW[column ? 'sideways' : 'upright'];
   const [isSearching, setIsSearching] = useState(false);
   const [isPickingLayers, setIsPickingLayers] = useState(false);
   const handleShow = (bbox) => mapRef.current.fit(bbox);

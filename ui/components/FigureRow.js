@@ -24,7 +24,7 @@ export default function FigureRow({ figures, columns: wanted }) {
   }
 
   return (
-    <Spread $columns={columns}>
+    <Spread key={fit} $columns={columns}>
       {figures.map(({ label, value }) => (
         <Figure
           key={label}

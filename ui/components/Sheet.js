@@ -19,8 +19,10 @@ const MAP_LEFT_IN_VIEW = 92;
  * a pull down, or Back.
  */
 export default function Sheet(props) {
-  const { ref, title, subtitle, action, peekHeight, scrollRef, onClose, children } = props;
+  const { ref, title, subtitle, action, peekHeight, onClose, children } = props;
   const sheet = useRef(null);
+  const ownScrollRef = useRef(null);
+  const scrollRef = props.scrollRef ?? ownScrollRef;
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,6 +30,11 @@ export default function Sheet(props) {
   const handleToggle = () => sheet.current.snapToIndex(isExpanded ? 0 : 1);
   useImperativeHandle(ref, () => ({ collapse: () => sheet.current.collapse() }), []);
   useBackPress(isExpanded ? handleToggle : onClose);
+
+  // A lowered sheet can't be scrolled, so it must show the start of its content.
+  function handleAnimate(fromIndex, toIndex) {
+    if (fromIndex === 1 && toIndex === 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <BottomSheet
@@ -44,6 +51,7 @@ export default function Sheet(props) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      onAnimate={handleAnimate}
       onChange={(index) => setIsExpanded(index === 1)}
       onClose={onClose}
     >

@@ -16,7 +16,7 @@ function RouteFacts({ route }) {
   const { distance } = useQuantities();
 
   function extentText({ atM, lengthM, gapM }) {
-    if (gapM) return `at ${distance(atM)}, by ${distance(gapM)}`;
+    if (gapM) return `at ${distance(atM)}, ${distance(gapM)} away`;
     return lengthM >= 1 ? `at ${distance(atM)}, for ${distance(lengthM)}` : `at ${distance(atM)}`;
   }
 
