@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { measureRouteJob } from '@tarnway/core/figures/routeFigures';
 import { hasHeights } from '@tarnway/core/geo/coordinates';
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
-import { sumBy } from '@tarnway/core/numbers';
 import { trackLinesJob } from '@tarnway/core/tracks/trackLines';
 import { onTheGround } from '../../services/groundHeights';
 import { useServices } from '../../services/ServicesContext';
@@ -20,13 +19,13 @@ function* ownHeights(item) {
 async function groundHeights(api, activity, flatLines, signal) {
   const { lines, isWhole } = await onTheGround(api, flatLines, { signal });
   if (!isWhole) return null;
-  const parts = [];
-  for (const line of lines)
-    parts.push(await runInSlices(measureRouteJob(activity, line), { signal }));
-  const [ascentM, descentM] = ['ascentM', 'descentM'].map((name) =>
-    sumBy(parts, (part) => part[name]),
-  );
-  return { lines, climb: { ascentM, descentM, isEstimate: true } };
+  const climb = { ascentM: 0, descentM: 0, isEstimate: true };
+  for (const line of lines) {
+    const { ascentM, descentM } = await runInSlices(measureRouteJob(activity, line), { signal });
+    climb.ascentM += ascentM;
+    climb.descentM += descentM;
+  }
+  return { lines, climb };
 }
 
 /**

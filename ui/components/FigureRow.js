@@ -15,6 +15,7 @@ const NARROW_BELOW = 320;
 export default function FigureRow({ figures, columns: wanted }) {
   const { width, fontScale } = useWindowDimensions();
   const [crowdedFit, setCrowdedFit] = useState(null);
+  // Whenever this changes, the figures are laid out afresh in one row, to see if that holds them.
   const fit = String([width, ...figures.map(({ label, value }) => `${label}${value}`.length)]);
   const columns = width / fontScale < NARROW_BELOW || fit === crowdedFit ? 2 : wanted;
 
