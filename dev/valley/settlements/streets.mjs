@@ -13,7 +13,9 @@ import { isRoad } from '../ways/kinds.mjs';
 const GENERATIONS = 3;
 const BLOCK_M = 112;
 const STEP_M = 20;
-const SHORTEST_M = 80;
+/** None is a whole number of steps, or rounding, which differs by processor, would pick the streets. */
+const SHORTEST_M = { through: 50, levelDeadEnd: 70, slopingDeadEnd: 90 };
+const LEVEL_SLOPE = 0.06;
 /** A street that comes this near to another one runs into it. */
 const MEETING_M = 44;
 const STEEPEST_SLOPE = 0.26;
@@ -66,7 +68,8 @@ export function growStreets(site, network, { middle, radiusM }) {
 
   function branch(parent, start, heading) {
     const { points, met } = trace(parent, start, heading);
-    if (lengthOf(points) + (met ? MEETING_M / 2 : 0) < SHORTEST_M) return;
+    const deadEnd = land.slopes.at(...start) < LEVEL_SLOPE ? 'levelDeadEnd' : 'slopingDeadEnd';
+    if (lengthOf(points) < SHORTEST_M[met ? 'through' : deadEnd]) return;
     points[0] = pinOn(parent, start);
     if (met) points.push(pinOn(met, points.at(-1)));
     const name = streetName(network.waysThat(isStreet).length);

@@ -12,8 +12,10 @@ import { isRideable } from './kinds.mjs';
 const SPACING_M = 520;
 const STEP_M = 25;
 const LENGTHS_M = [450, 2400];
+/** Neither is a whole number of steps, or rounding, which differs by processor, would pick the roads. */
+const SHORTEST_M = { gentle: 440, steep: 460 };
 const HIGHEST_M = 1520;
-const SLOPES = { least: 0.14, most: 0.85 };
+const SLOPES = { least: 0.14, steep: 0.5, most: 0.85 };
 /** After leaving its parent, a road stays this far from any other way. */
 const ELBOW_ROOM_M = 60;
 const LEAVING_M = 260;
@@ -60,7 +62,8 @@ export function layLoggingRoads({ land, chance }, network) {
     const [, ...rest] = [follow(point, 1), follow(point, -1)].sort(
       (a, b) => b.length - a.length,
     )[0];
-    if (lengthOf(rest) < LENGTHS_M[0]) continue;
+    const ground = slopes.at(...point) < SLOPES.steep ? 'gentle' : 'steep';
+    if (lengthOf(rest) < SHORTEST_M[ground]) continue;
     const line = simplify(roundCorners([network.junctionNear(point, isRideable), ...rest], 1), 1);
     network.add(line, { highway: 'track', tracktype: chance.happens(0.5) ? 'grade3' : 'grade4' });
     reserve(line);
