@@ -1,3 +1,4 @@
+import { firstWhere } from '@tarnway/core/geo/along';
 import { placeGapM } from '@tarnway/core/geo/distance';
 import { sketchLines } from '@tarnway/core/geo/sketch';
 import { visitPoints } from '@tarnway/core/tracks/trackPoints';
@@ -17,15 +18,7 @@ export function* prepareTrim(segments = []) {
   return { lines, sketches: yield* sketchLines(lines) };
 }
 
-function countBefore(line, atM) {
-  let [low, high] = [0, line.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (alongOf(line[middle]) < atM) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const countBefore = (line, atM) => firstWhere(line.length, (i) => alongOf(line[i]) >= atM);
 
 /** What a trim would keep: exact at its ends, and quick enough to follow a finger. */
 export function keptLines({ lines, sketches }, { fromM, toM }) {

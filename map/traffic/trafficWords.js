@@ -1,14 +1,14 @@
-import { DAY_MINUTES } from '@tarnway/core/sky/clock';
-import { MINUTE_MS } from '@tarnway/core/units';
-import { countText, durationText, listText } from '../../ui/quantities';
+import { DAY_MS, MINUTE_MS } from '@tarnway/core/units';
+import { agoText, countText, durationText, listText } from '../../ui/quantities';
 
 const namesOf = (countries) => listText(countries.map(({ name }) => name));
 const oldestOf = (countries) => countries.map(({ updatedAt }) => updatedAt).sort()[0];
 
 /** Such as `4 min ago`. */
 export function ageText(isoTime) {
-  const minutes = Math.floor((Date.now() - Date.parse(isoTime)) / MINUTE_MS);
-  if (minutes >= DAY_MINUTES) return `${countText(Math.floor(minutes / DAY_MINUTES), 'day')} ago`;
+  const ageMs = Date.now() - Date.parse(isoTime);
+  if (ageMs >= DAY_MS) return agoText(ageMs);
+  const minutes = Math.floor(ageMs / MINUTE_MS);
   return minutes < 1 ? 'just now' : `${durationText(60 * minutes)} ago`;
 }
 

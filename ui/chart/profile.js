@@ -1,3 +1,4 @@
+import { heightAlong, placeAlong } from '@tarnway/core/geo/along';
 import { pointGapM } from '@tarnway/core/geo/distance';
 import { clamp, sumBy } from '@tarnway/core/numbers';
 
@@ -19,7 +20,7 @@ export const GRADIENT_LIMITS_PCT = [5, 12, 20, 30];
 function* knownHeights(lines) {
   const count = sumBy(lines, (line) => line.length);
   const points = [];
-  const positions = [];
+  const distances = [];
   let lengthM = 0;
   let seenCount = 0;
   for (const line of lines) {
@@ -29,23 +30,19 @@ function* knownHeights(lines) {
       previous = point;
       if (point[2] != null) {
         points.push(point);
-        positions.push(lengthM);
+        distances.push(lengthM);
       }
       if (++seenCount % POINTS_PER_BATCH === 0) yield seenCount / count;
     }
   }
-  return { points, positions, lengthM };
+  return { line: points, distances, lengthM };
 }
 
-function evenSamples({ points, positions }) {
-  const stepM = (positions.at(-1) - positions[0]) / (SAMPLE_COUNT - 1);
-  let next = 1;
+function evenSamples(path) {
+  const [fromM, toM] = [path.distances[0], path.distances.at(-1)];
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
-    const atM = positions[0] + index * stepM;
-    while (next < positions.length - 1 && positions[next] < atM) next++;
-    const share = (atM - positions[next - 1]) / (positions[next] - positions[next - 1] || 1);
-    const blend = (axis) => points[next - 1][axis] * (1 - share) + points[next][axis] * share;
-    return { atM, ele: blend(2), place: { lat: blend(1), lon: blend(0) } };
+    const atM = fromM + (index * (toM - fromM)) / (SAMPLE_COUNT - 1);
+    return { atM, ele: heightAlong(path, atM), place: placeAlong(path, atM) };
   });
 }
 
@@ -61,7 +58,7 @@ function withGradients(samples) {
 /** A job that answers the Profile of lines: heights at even steps, or null if they have none. */
 export function* profileOf(lines) {
   const known = yield* knownHeights(lines);
-  if (!(known.positions.at(-1) > known.positions[0])) return null;
+  if (!(known.distances.at(-1) > known.distances[0])) return null;
   const samples = withGradients(evenSamples(known));
   const heights = samples.map((sample) => sample.ele);
   return {
