@@ -3,7 +3,7 @@ import { bboxOfLine, growBbox } from '@tarnway/core/geo/bbox';
 import { pointGapM } from '@tarnway/core/geo/distance';
 import { crossingShares, pointBetween } from '@tarnway/core/geo/crossings';
 import { MISSING } from '../../region/extract/indexIds.js';
-import { nearestOnLine } from '../onLine.js';
+import { nearestOnLine } from './nearestOnLine.js';
 
 /**
  * @typedef {object} Line

@@ -1,10 +1,10 @@
 import { polygonsAreaM2, polygonsContain } from '@tarnway/core/geo/polygon';
 import { pointBetween, staysInside } from '@tarnway/core/geo/crossings';
 import { readAreas } from '../../region/areas/readAreas.js';
-import { nearestOnLine } from '../onLine.js';
 import { isLake, readLake } from '../tags/waterWay.js';
 import { endsOf, SAME_NODE_M } from './Draft.js';
 import { weaveMesh } from './mesh.js';
+import { nearestOnLine } from './nearestOnLine.js';
 
 const MIN_LAKE_M2 = 5000;
 const MOUTH_REACH_M = 30;

@@ -1,8 +1,10 @@
+import { placeAlong } from '@tarnway/core/geo/along';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { distancesAlong, longitudeScale, pointGapM } from '@tarnway/core/geo/distance';
 import { pointBetween } from '@tarnway/core/geo/crossings';
 import { wayLines } from '../../region/extract/wayLines.js';
-import { nearestOnLine, pointAlong } from '../onLine.js';
 import { PORTAGE } from '../tags/waterWay.js';
+import { nearestOnLine } from './nearestOnLine.js';
 
 /** @typedef {{kind: 'weir' | 'dam' | 'waterfall', points: number[][]}} Obstacle */
 
@@ -50,11 +52,13 @@ function blockedNodesOn(draft, line, { points }) {
 function landingsOn(draft, line, blocked) {
   const points = draft.pointsOf(line);
   const at = line.nodes.indexOf(blocked);
-  const sides = [points.slice(0, at + 1).reverse(), points.slice(at)];
+  const sides = [points.slice(0, at + 1).reverse(), points.slice(at)].filter(
+    (side) => side.length > 1,
+  );
   return sides.map((side) => {
     const distances = distancesAlong(side);
     const alongM = Math.min(LANDING_M, distances.at(-1) * MAX_LANDING_SHARE);
-    return draft.nodeNear(line, pointAlong(side, distances, alongM));
+    return draft.nodeNear(line, placeToPoint(placeAlong({ line: side, distances }, alongM)));
   });
 }
 

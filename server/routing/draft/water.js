@@ -1,7 +1,7 @@
-import { nearestOnLine } from '../onLine.js';
 import { PORTAGE, readWaterWay } from '../tags/waterWay.js';
 import { endsOf, runsOf } from './Draft.js';
 import { draftLakes } from './lakes.js';
+import { nearestOnLine } from './nearestOnLine.js';
 import { draftObstacles, readObstacles } from './obstacles.js';
 
 const WATER_KEYS = ['waterway', 'canoe', 'whitewater', 'portage'];

@@ -1,3 +1,5 @@
+import { placeAlong } from '@tarnway/core/geo/along';
+import { placeToPoint } from '@tarnway/core/geo/coordinates';
 import { bearingDeg, distancesAlong } from '@tarnway/core/geo/distance';
 import { pointBetween } from '@tarnway/core/geo/crossings';
 import {
@@ -11,7 +13,6 @@ import {
   POINT_SPACING_M,
 } from '@tarnway/core/routing/graph';
 import { NumberList } from '../../region/extract/NumberList.js';
-import { pointAlong } from '../onLine.js';
 import { indexEdges } from './indexEdges.js';
 import { junctionHeights, runsStraight } from './junctionHeights.js';
 
@@ -23,6 +24,7 @@ const ASCENT_SPACING_M = 90;
 
 const toUnits = (degrees) => Math.round(degrees * GRAPH_UNITS_PER_DEGREE);
 const toCm = (metres) => Math.round(metres * CM_PER_M);
+const pointAlong = (line, distances, atM) => placeToPoint(placeAlong({ line, distances }, atM));
 
 function bearingSteps(from, to) {
   return Math.floor(bearingDeg(from[0], from[1], to[0], to[1]) / BEARING_STEP_DEG);

@@ -1,6 +1,7 @@
 import { NONE } from '@tarnway/core/routing/graph';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
 import { groupByKey } from '@tarnway/core/routing/groupByKey';
+import { NumberList } from '../../region/extract/NumberList.js';
 import { rankJunctions } from './rankJunctions.js';
 
 /** About 500 m. */
@@ -36,25 +37,27 @@ function findJunctions(draft, lines) {
 
 function cutEdges(lines, junctionByNode) {
   const edgeLines = [];
-  const laneNodes = [];
-  const lanePositions = [];
+  const laneNodes = new NumberList(Uint32Array);
+  const lanePositions = new NumberList(Uint32Array);
   for (const line of lines) {
     const { nodes } = line;
     for (let from = 0, to = 1; to < nodes.length; to++) {
       if (junctionByNode[nodes[to]] === NONE) continue;
       edgeLines.push(line);
-      laneNodes.push(nodes[from], nodes[to]);
-      lanePositions.push(from, to);
+      for (const position of [from, to]) {
+        laneNodes.push(nodes[position]);
+        lanePositions.push(position);
+      }
       from = to;
     }
   }
-  return { edgeLines, laneNodes: new Uint32Array(laneNodes), lanePositions };
+  return { edgeLines, laneNodes: laneNodes.finish(), lanePositions: lanePositions.finish() };
 }
 
 /**
  * @typedef {object} Topology How the draft's lines hang together, in the graph's own numbering.
  * @property {import('../draft/Draft.js').Line[]} edgeLines The line that each edge is a part of.
- * @property {number[]} lanePositions Where among that line's nodes each lane starts.
+ * @property {Uint32Array} lanePositions Where among that line's nodes each lane starts.
  * @property {number[]} junctionNodes
  * @property {Int32Array} junctionByNode
  * @property {Uint32Array} laneOrigins Like `exitStarts` and `exits`, as in the graph.

@@ -15,12 +15,3 @@ export function nearestOnLine(points, target) {
   }
   return nearest;
 }
-
-/** The point at a distance along a line, or the line's end if it stops before. */
-export function pointAlong(points, distances, alongM) {
-  let past = 0;
-  while (past < points.length && distances[past] <= alongM) past++;
-  if (past === 0 || past === points.length) return points[Math.max(past - 1, 0)];
-  const share = (alongM - distances[past - 1]) / (distances[past] - distances[past - 1]);
-  return pointBetween(points[past - 1], points[past], share);
-}
