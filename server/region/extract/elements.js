@@ -37,6 +37,20 @@ class Elements {
     return undefined;
   }
 
+  /** @returns {number[]} The elements that have any of the keys, in order. */
+  withAnyTag(keys) {
+    const { tagStarts, tagPairs } = this;
+    const isWanted = new Uint8Array(this.texts.length);
+    for (const key of keys) if (this.textNumbers.has(key)) isWanted[this.textNumbers.get(key)] = 1;
+    const found = [];
+    for (let index = 0; index < this.count; index++) {
+      let at = tagStarts[index];
+      while (at < tagStarts[index + 1] && !isWanted[tagPairs[at]]) at += 2;
+      if (at < tagStarts[index + 1]) found.push(index);
+    }
+    return found;
+  }
+
   /** @returns {Record<string, string>} */
   tagsOf(index) {
     const tags = {};

@@ -14,6 +14,9 @@ function nameOf(ways, index) {
 const DETAIL_KEY =
   /name|ref|destination|source|wiki|note|date|description|lanes|width|parking|crossing|incline/;
 
+/** Without a prototype it is a hash table, in which V8 misses a key far sooner. */
+const asTable = (tags) => Object.assign(Object.create(null), tags);
+
 /** Most ways differ from another only in such details, so those share one record. */
 function createWayReader({ ways, routesOf }) {
   const { tagStarts, tagPairs, texts } = ways;
@@ -25,7 +28,7 @@ function createWayReader({ ways, routesOf }) {
     for (let at = tagStarts[index]; at < tagStarts[index + 1]; at += 2) {
       if (!isDetail[tagPairs[at]]) gist += ` ${tagPairs[at]}=${tagPairs[at + 1]}`;
     }
-    if (!known.has(gist)) known.set(gist, readLandWay(ways.tagsOf(index), routes));
+    if (!known.has(gist)) known.set(gist, readLandWay(asTable(ways.tagsOf(index)), routes));
     return known.get(gist);
   };
 }
@@ -34,7 +37,7 @@ function createWayReader({ ways, routesOf }) {
 export function draftLand(draft, extract) {
   const { ways } = extract;
   const readWay = createWayReader(extract);
-  for (let index = 0; index < ways.count; index++) {
+  for (const index of ways.withAnyTag(['highway', 'route'])) {
     if (!ways.tag(index, 'highway') && ways.tag(index, 'route') !== 'ferry') continue;
     const way = readWay(index);
     if (!way) continue;
@@ -46,8 +49,7 @@ export function draftLand(draft, extract) {
 
 /** Adds the barriers, fords and traffic lights. */
 export function draftHurdles(draft, { nodes }) {
-  for (let node = 0; node < nodes.count; node++) {
-    if (!nodes.hasTags(node) || !HURDLE_KEYS.some((key) => nodes.tag(node, key))) continue;
+  for (const node of nodes.withAnyTag(HURDLE_KEYS)) {
     const hurdle = readHurdle(nodes.tagsOf(node));
     if (hurdle) draft.hurdles.set(node, hurdle);
   }

@@ -29,11 +29,11 @@ const MAX_LANDING_SHARE = 0.9;
 export function readObstacles(extract) {
   const { nodes, ways } = extract;
   const obstacles = [];
-  for (let node = 0; node < nodes.count; node++) {
-    const kind = nodes.hasTags(node) && OBSTACLE_KINDS.get(nodes.tag(node, 'waterway'));
+  for (const node of nodes.withAnyTag(['waterway'])) {
+    const kind = OBSTACLE_KINDS.get(nodes.tag(node, 'waterway'));
     if (kind) obstacles.push({ kind, points: [[nodes.lonOf(node), nodes.latOf(node)]] });
   }
-  for (let way = 0; way < ways.count; way++) {
+  for (const way of ways.withAnyTag(['waterway'])) {
     const kind = OBSTACLE_KINDS.get(ways.tag(way, 'waterway'));
     if (kind) obstacles.push(...wayLines(extract, way).map((points) => ({ kind, points })));
   }

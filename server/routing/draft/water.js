@@ -12,8 +12,7 @@ const PORTAGE_REACH_M = 120;
 function draftWaterways(draft, { nodes, ways }) {
   const afloat = draft.startLayer();
   const lines = [];
-  for (let index = 0; index < ways.count; index++) {
-    if (!WATER_KEYS.some((key) => ways.tag(index, key))) continue;
+  for (const index of ways.withAnyTag(WATER_KEYS)) {
     const tags = ways.tagsOf(index);
     const way = readWaterWay(tags);
     if (!way) continue;
