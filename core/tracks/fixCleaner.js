@@ -1,5 +1,6 @@
 import { placeGapM } from '../geo/distance.js';
 import { isUsableFix, WORST_ACCURACY_M } from './fix.js';
+import { createJitterDamper } from './jitter.js';
 import { createRestWatch } from './restWatch.js';
 
 const IMPOSSIBLE_SPEED_MS = 70;
@@ -11,9 +12,16 @@ function isJump(from, to) {
   return placeGapM(from, to) > Math.max(reachM, WORST_ACCURACY_M);
 }
 
-const storedPlace = (step) => step.held ?? step.fix;
+const storedPlace = (step) => step.held ?? step.place;
 
 const isSamePlace = (a, b) => a.lat === b.lat && a.lon === b.lon && a.ele === b.ele;
+
+/** Damped places trail their fixes. A late one is moved as far, or the line would double back. */
+function stepBetween(before, after, fix) {
+  const shifted = (axis) => fix[axis] + (before.place[axis] - before.fix[axis]);
+  const place = { lat: shifted('lat'), lon: shifted('lon') };
+  return { fix, place, held: after.held && before.held };
+}
 
 function storedPoint(step) {
   const { fix } = step;
@@ -38,10 +46,11 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   const earliestMs = resumed ? resumed.timeMs + 1 : startMs;
   const seenMs = new Set();
   /** @type {import('./restWatch.js').Step[]} In order of time. */
-  const trail = resumed ? [{ fix: resumed }] : [];
+  const trail = resumed ? [{ fix: resumed, place: resumed }] : [];
   const unanswered = new Set();
+  const damp = createJitterDamper();
   const watchForRest = createRestWatch((step, held) => {
-    if (!isSamePlace(storedPlace(step), held ?? step.fix)) unanswered.add(step);
+    if (!isSamePlace(storedPlace(step), held ?? step.place)) unanswered.add(step);
     step.held = held;
   });
   let isUnderWay = false;
@@ -71,8 +80,9 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
     return isWild ? { ...fix, lat: last.lat, lon: last.lon } : fix;
   }
 
-  function append(fix) {
-    insert(trail.length, { fix: tamed(fix) });
+  function append(anyFix) {
+    const fix = tamed(anyFix);
+    insert(trail.length, { fix, place: damp(fix) });
     watchForRest(trail.at(-1));
     isUnderWay = true;
   }
@@ -80,8 +90,8 @@ export function createFixCleaner({ lastPoint, startMs = -Infinity } = {}) {
   function insertLate(fix) {
     const index = trail.findLastIndex((step) => step.fix.timeMs < fix.timeMs) + 1;
     const [before, after] = [trail[index - 1], trail[index]];
-    if (before) insert(index, { fix, held: after.held && before.held });
-    else if (!isJump(fix, after.fix)) insert(index, { fix });
+    if (before) insert(index, stepBetween(before, after, fix));
+    else if (!isJump(fix, after.fix)) insert(index, { fix, place: fix });
   }
 
   function confirmWith(fix) {

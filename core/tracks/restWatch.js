@@ -1,10 +1,12 @@
 import { MOVING_SPEED_MS } from '../figures/paceMeter.js';
 import { placeGapM } from '../geo/distance.js';
+import { median } from '../numbers.js';
 import { isStandstill, longestStandstill, totalsAfter } from './standstill.js';
 
 /**
  * @typedef {object} Step
  * @property {import('./fix.js').Fix} fix
+ * @property {{lat: number, lon: number, ele?: number}} place Where it is stored on the move.
  * @property {{lat: number, lon: number, ele?: number} | null} [held] Where it is stored at rest.
  * @property {import('./standstill.js').Totals} [totals]
  */
@@ -18,7 +20,6 @@ const STEPS_TO_LEAVE = 4;
 /** A ladder or a tower is climbed on the spot. */
 const HELD_HEIGHT_M = 15;
 
-const median = (values) => Float64Array.from(values).sort()[(values.length - 1) >> 1];
 const reportsMotion = ({ fix }) => fix.speedMs > MOVING_SPEED_MS;
 
 function circleAround(steps) {
@@ -88,7 +89,7 @@ export function createRestWatch(setHeld) {
     if (!circle) return;
     const arrival = arrivedAt(steps, circle);
     arrivalStep = steps[arrival];
-    held = arrivalStep.held ?? arrivalStep.fix;
+    held = arrivalStep.held ?? arrivalStep.place;
     steps.slice(arrival).forEach(hold);
   }
 
@@ -109,7 +110,7 @@ export function createRestWatch(setHeld) {
   }
 
   return function watch(step) {
-    step.totals = totalsAfter(steps.at(-1), step.fix);
+    step.totals = totalsAfter(steps.at(-1), step);
     if (steps.push(step) > STEPS_JUDGED) steps.shift();
     if (!circle) lookForRest();
     else if (!circle.excludes(step)) stay();

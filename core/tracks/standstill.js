@@ -15,13 +15,17 @@ const TANGLED = { wayPerM: 15, leastS: 30 };
 /** Each stretch that is tried is this much shorter than the one before. */
 const SHORTENING = 0.1;
 
-/** @returns {Totals} Those of a fix, from the step before it. */
-export function totalsAfter(before, fix) {
+/**
+ * The way is that of the damped places, or jitter would make slow switchbacks look tangled.
+ *
+ * @returns {Totals} Those of a step, from the one before it.
+ */
+export function totalsAfter(before, { place }) {
   if (!before) return { lat: 0, lon: 0, wayM: 0 };
   return {
     lat: before.totals.lat + before.fix.lat,
     lon: before.totals.lon + before.fix.lon,
-    wayM: before.totals.wayM + placeGapM(before.fix, fix),
+    wayM: before.totals.wayM + placeGapM(before.place, place),
   };
 }
 

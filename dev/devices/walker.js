@@ -1,9 +1,10 @@
 import { bearingAlongDeg, heightAlong, placeAlong } from '@tarnway/core/geo/along';
 import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
 import { createStore } from 'zustand';
-import { drift } from '../../tests/support/simulatedFixes.mjs';
+import { noise } from '../../tests/support/simulatedFixes.mjs';
 
 const TICK_MS = 100;
+const NOISE_MEMORY_S = 60;
 /** When the computer wakes or its clock is set, the fixes of longer ago than this are left out. */
 const CATCH_UP_MS = 600_000;
 
@@ -11,7 +12,7 @@ const CATCH_UP_MS = 600_000;
 function* stepsAlong(line, pace) {
   const path = { line, distances: distancesAlong(line) };
   const lengthM = path.distances.at(-1);
-  const [east, north] = [1, 2].map((seed) => drift(seed, 1));
+  const [east, north] = [1, 2].map((seed) => noise(seed, 1, NOISE_MEMORY_S));
   let alongM = 0;
   while (alongM < lengthM) {
     const { speedMs, noiseM } = pace.getState();

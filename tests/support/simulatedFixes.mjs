@@ -21,10 +21,7 @@ export function noise(seed, spreadM, memoryS) {
   return () => (offsetM = kept * offsetM + Math.sqrt(1 - kept * kept) * normal());
 }
 
-/**
- * Noise that drifts slowly: it has a minute's memory, and is smoothed over some seconds as a
- * receiver smooths its own. From one fix to the next it is as rough as real recordings of walks.
- */
+/** Noise with a minute's memory, as smooth as a handheld receiver's. A phone's can be `noise` itself. */
 export function drift(seed, spreadM) {
   const rough = noise(seed, spreadM, 60);
   let offsetM = rough();
