@@ -3,11 +3,30 @@ import { createAlbum } from './createAlbum';
 import { createPhotoQueue } from './createPhotoQueue';
 import { createPhotoCalls } from './photoCalls';
 
+const systemClock = {
+  now: () => Date.now(),
+  /** Returns its stop. */
+  after(delayMs, task) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
 /** One that was never known to be public counts as gone once the user has deleted it. */
 export const isListed = (photo) => photo.status !== 'deleting' || Boolean(photo.remoteId);
 
 /** The user's own photos, from the moment they are queued until they are deleted. */
-export function createOwnPhotos({ drivers, storage, api, connection, queries, notices, settings }) {
+export function createOwnPhotos(parts) {
+  const {
+    drivers,
+    storage,
+    api,
+    connection,
+    queries,
+    notices,
+    settings,
+    clock = systemClock,
+  } = parts;
   const album = createAlbum({ storage, drivers });
   /** Answers that were fetched before a deletion still hold its photo. */
   const deleted = createStore(() => ({ remoteIds: [] }));
@@ -18,6 +37,7 @@ export function createOwnPhotos({ drivers, storage, api, connection, queries, no
     album,
     calls,
     connection,
+    clock,
     onPublished: () => void refreshMap(),
     onFailed: (trouble) => notices.warn(`A photo was not uploaded. ${trouble}`),
     onDeleted({ remoteId }) {
@@ -75,7 +95,7 @@ export function createOwnPhotos({ drivers, storage, api, connection, queries, no
         ...facts,
         status: 'queued',
         attempts: 0,
-        createdAt: new Date().toISOString(),
+        createdAt: new Date(clock.now()).toISOString(),
         authorName: displayName,
         deviceId: await settings.storedDeviceId(),
       });

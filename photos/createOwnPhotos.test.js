@@ -8,7 +8,7 @@ const ACCEPTED = {
   status: 200,
   body: '{"remoteId":"r1","url":"https://maps.example/photos/r1/image.jpg"}',
 };
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const standStill = (ms) => jest.advanceTimersByTimeAsync(ms);
 const refusal = (status) => ({ status, body: '{"error":{"message":"Not now."}}' });
 
 async function withUploadRunning() {
@@ -21,7 +21,7 @@ test('a photo waits offline, shows its progress, and once published gives up its
   const rig = await startPhotos();
   await rig.setNetwork(false);
   await rig.add();
-  await pass(1e9);
+  await rig.clock.pass(1e9);
   expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 0 }]);
   expect([...rig.phone.values.values()].join()).not.toMatch('file:');
 
@@ -37,13 +37,13 @@ test('five retries come after 30 s, doubling; then it fails until the user retri
   const rig = await withUploadRunning();
   for (const [index, waitS] of [30, 60, 120, 240, 480].entries()) {
     await rig.answer(refusal(503));
-    await pass(waitS * 1000 - 1);
+    await rig.clock.pass(waitS * 1000 - 1);
     expect(rig.uploads).toHaveLength(index + 1);
-    await pass(1);
+    await rig.clock.pass(1);
     expect(rig.uploads).toHaveLength(index + 2);
   }
   await rig.answer(refusal(503));
-  await pass(1e9);
+  await rig.clock.pass(1e9);
   expect(rig.list()).toMatchObject([{ status: 'failed', attempts: 6 }]);
 
   await rig.retry();
@@ -72,11 +72,11 @@ test('a slow upload goes on, and one that stands still for 10 s lets the next ph
   const rig = await withUploadRunning();
   await rig.add();
   for (const share of [0.1, 0.2, 0.3]) {
-    await pass(9999);
+    await standStill(9999);
     rig.uploads[0].onProgress(share);
   }
   expect(rig.uploads).toHaveLength(1);
-  await pass(10_000);
+  await standStill(10_000);
   await rig.answer(ACCEPTED);
   expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 1 }, { status: 'published' }]);
 });
@@ -84,9 +84,9 @@ test('a slow upload goes on, and one that stands still for 10 s lets the next ph
 test('an upload whose progress runs ahead of the network gets the time to catch up', async () => {
   const rig = await withUploadRunning();
   rig.uploads[0].onProgress(1, 50_000);
-  await pass(59_999);
+  await standStill(59_999);
   expect(rig.uploads[0].signal.aborted).toBe(false);
-  await pass(1);
+  await standStill(1);
   expect(rig.list()).toMatchObject([{ status: 'queued', attempts: 1 }]);
 });
 
@@ -116,7 +116,7 @@ test('a full phone refuses a new photo whole, and loses none that is under way',
   await rig.answer(ACCEPTED);
   expect([rig.uploads.length, rig.phone.images.size]).toEqual([1, 1]);
   write.mockRestore();
-  await pass(480_000);
+  await rig.clock.pass(480_000);
   await rig.answer(ACCEPTED);
   expect(rig.list()).toMatchObject([{ status: 'published' }]);
 });
@@ -128,7 +128,7 @@ test('a deletion waits for the network and is never given up, also across a rest
   await rig.remove();
   rig.api.delete.mockRejectedValue(new ApiError({ code: 'notFound' }));
   await rig.setNetwork(true);
-  await pass((30 + 60 + 120 + 240 + 5 * 480) * 1000);
+  for (let tries = 1; tries < 10; tries++) await rig.clock.pass(480_000);
   expect(rig.api.delete).toHaveBeenCalledTimes(10);
 
   const restarted = await startPhotos(rig.phone);

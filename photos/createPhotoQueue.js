@@ -13,7 +13,15 @@ const waitAfter = (attempts) => FIRST_WAIT_MS * 2 ** (Math.min(attempts, MAX_RET
  * @property {Record<string, {dueAtMs: number} | null>} waits The backoffs, by photo id. A restart
  *   or a new network ends them.
  */
-export function createPhotoQueue({ album, calls, connection, onPublished, onFailed, onDeleted }) {
+export function createPhotoQueue({
+  album,
+  calls,
+  connection,
+  clock,
+  onPublished,
+  onFailed,
+  onDeleted,
+}) {
   const store = createStore(() => ({ sending: null, waits: {} }));
   let running = null;
 
@@ -21,14 +29,14 @@ export function createPhotoQueue({ album, calls, connection, onPublished, onFail
     store.setState(({ waits }) => ({ waits: { ...waits, [id]: wait } }));
 
   function endWait(id) {
-    clearTimeout(store.getState().waits[id]?.timer);
+    store.getState().waits[id]?.stop();
     setWait(id, null);
     advance();
   }
 
   function wait(id, attempts) {
-    const timer = setTimeout(() => endWait(id), waitAfter(attempts));
-    setWait(id, { dueAtMs: Date.now() + waitAfter(attempts), timer });
+    const stop = clock.after(waitAfter(attempts), () => endWait(id));
+    setWait(id, { dueAtMs: clock.now() + waitAfter(attempts), stop });
   }
 
   async function upload(photo, signal) {

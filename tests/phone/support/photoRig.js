@@ -9,6 +9,24 @@ import { memoryDrivers } from '../../support/memoryDrivers.mjs';
 /** Lets all that waits for no time run to its end. It needs Jest's fake timers. */
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
+function handTurnedClock() {
+  const timers = new Set();
+  let nowMs = 0;
+  return {
+    now: () => nowMs,
+    after(delayMs, task) {
+      const timer = { dueMs: nowMs + delayMs, task };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    },
+    pass(ms) {
+      nowMs += ms;
+      for (const timer of timers) if (timer.dueMs <= nowMs && timers.delete(timer)) timer.task();
+      return settle();
+    },
+  };
+}
+
 /** What a phone keeps across restarts. `images` holds its photo files. */
 function photoPhone() {
   const images = new Map();
@@ -49,6 +67,7 @@ export async function startPhotos(phone = photoPhone()) {
       uploads.push({ ...upload, resolve });
       upload.signal.addEventListener('abort', reject);
     });
+  const clock = handTurnedClock();
   const notices = createNotices();
   const connection = createConnection({ watch() {} });
   const api = {
@@ -66,6 +85,7 @@ export async function startPhotos(phone = photoPhone()) {
     api,
     connection,
     notices,
+    clock,
   });
   await settle();
 
@@ -80,6 +100,7 @@ export async function startPhotos(phone = photoPhone()) {
     phone,
     photos,
     uploads,
+    clock,
     api,
     notices,
     list,
