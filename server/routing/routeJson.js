@@ -29,7 +29,7 @@ function writeWhole(view, at, whole) {
 function writeDecimal(view, start, number, scale) {
   const digits = (Math.abs(number) * scale + 0.5) | 0;
   let at = number < 0 ? writeLetter(view, start, MINUS) : start;
-  at = writeLetter(view, writeWhole(view, at, Math.abs(number) | 0), POINT);
+  at = writeLetter(view, writeWhole(view, at, (digits / scale) | 0), POINT);
   if (scale === 10) return writeLetter(view, at, ZERO + (digits % 10));
   return writeThreeDigits(view, writeThreeDigits(view, at, (digits / 1000) | 0), digits);
 }

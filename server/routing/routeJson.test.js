@@ -13,3 +13,10 @@ test('every point comes back as the very same numbers', () => {
     assert.deepEqual(JSON.parse(routeJson(route)), route);
   }
 });
+
+test('a finer number is rounded, also up to a whole one', () => {
+  const { geometry } = JSON.parse(
+    routeJson({ steps: [], geometry: [[9.9999999, -46.9999996, 999.96]] }),
+  );
+  assert.deepEqual(geometry, [[10, -47, 1000]]);
+});
