@@ -90,15 +90,17 @@ test('a file that is not well-formed XML is refused, also where the fault would 
   const withDescription = (text) => CLEAN.replace('<name>', `\n<desc>${text}</desc><name>`);
   const faulty = [
     `Saved from the web ${CLEAN}`,
-    `${CLEAN} and more`,
-    CLEAN + CLEAN,
     CLEAN.replace('"1.1"', '1.1'),
     CLEAN.replace('</trk>', '</g:trk>'),
-    ...['1 < 2', '<a b="<"/>', '\0\0'].map(withDescription),
+    ...['1 < 2', '<a b="<"/>'].map(withDescription),
   ];
   for (const content of faulty) {
     assert.throws(() => read(content), { message: 'Not a valid GPX file' });
   }
+  for (const more of ['and more', CLEAN]) {
+    assert.throws(() => read(`${CLEAN}\n${more}`), /it goes on after its end, in line 2/);
+  }
+  assert.throws(() => read(withDescription('\0\0')), /line 2 holds a control character/);
   for (const text of ['Bed & board', '<link href="?a=1&b=2"/>', '&nbsp;', '& <!-- -->']) {
     assert.throws(() => read(withDescription(text)), /Not a valid GPX file: the & in line 2 must/);
   }

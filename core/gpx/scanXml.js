@@ -20,6 +20,8 @@ const ASIDES = [
 /** An `&` that starts no reference, or a control character. */
 const FORBIDDEN = /&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);)|[^\t\n\r -\uFFFF]/;
 
+const lineAt = (text, at) => text.slice(0, at).split('\n').length;
+
 function endOfAside(text, start) {
   DOCUMENT_TYPE.lastIndex = start;
   if (DOCUMENT_TYPE.test(text)) return DOCUMENT_TYPE.lastIndex;
@@ -32,9 +34,9 @@ function endOfAside(text, start) {
 function checkCharacters(text, start, end) {
   const found = FORBIDDEN.exec(text.slice(start, end));
   if (!found) return;
-  if (found[0] !== '&') throw notGpx();
-  const line = text.slice(0, start + found.index).split('\n').length;
-  throw notGpx(`the & in line ${line} must be written as &amp;`);
+  const line = lineAt(text, start + found.index);
+  if (found[0] === '&') throw notGpx(`the & in line ${line} must be written as &amp;`);
+  throw notGpx(`line ${line} holds a control character`);
 }
 
 /**
@@ -45,6 +47,8 @@ export function* scanXml(text, { open, close }) {
   const parents = [];
   let hasRoot = false;
   let checkedTo = 0;
+
+  const goesOnAt = (at) => notGpx(`it goes on after its end, in line ${lineAt(text, at)}`);
 
   function passEndTag(start) {
     END_TAG.lastIndex = start;
@@ -68,7 +72,8 @@ export function* scanXml(text, { open, close }) {
     if (!tag) return passAside(start);
     const { 1: fullName, 2: name, 3: attributes, 4: content } = tag;
     const end = START_TAG.lastIndex;
-    if (parents.length === 0 ? hasRoot : parents.length === DEEPEST_NESTING) throw notGpx();
+    if (parents.length === 0 && hasRoot) throw goesOnAt(start);
+    if (parents.length === DEEPEST_NESTING) throw notGpx();
     hasRoot = true;
     open(name, attributes);
     const contentEnd = end - fullName.length - '</>'.length;
@@ -81,7 +86,8 @@ export function* scanXml(text, { open, close }) {
   for (let at = 0, count = 1; at < text.length; count++) {
     const found = text.indexOf('<', at);
     const start = found < 0 ? text.length : found;
-    if (parents.length === 0 && text.slice(at, start).trim()) throw notGpx();
+    const strayAt = parents.length === 0 ? text.slice(at, start).search(/\S/) : -1;
+    if (strayAt >= 0) throw hasRoot ? goesOnAt(at + strayAt) : notGpx();
     at = found < 0 ? start : passMarkup(start);
     if (count % TAGS_PER_BATCH === 0) {
       checkCharacters(text, checkedTo, at);
