@@ -9,8 +9,9 @@ export async function startServer(script, args, env) {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
-  process.on('exit', () => child.kill());
+  const kill = () => child.kill();
+  process.on('exit', kill);
+  const exit = once(child, 'exit').finally(() => process.off('exit', kill));
   const [line] = await once(createInterface(child.stdout), 'line');
   return {
     url: JSON.parse(line).url,
