@@ -7,7 +7,7 @@ import { traceHorizon } from '@tarnway/core/sky/horizon';
 import { skyDayAt } from '@tarnway/core/sky/skyDay';
 import { skylineOf } from '@tarnway/core/sky/skyline';
 import { MINUTE_MS } from '@tarnway/core/units';
-import { median } from '../../bench/support/measure.mjs';
+import { median } from '@tarnway/core/numbers';
 import { assertNear } from '../../tests/support/assertNear.mjs';
 import { samplePath, withoutSampleData } from '../../tests/support/sampleData.mjs';
 import { serveTestRegion, tempFolder } from '../../tests/support/testRegion.mjs';

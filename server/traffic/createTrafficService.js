@@ -18,8 +18,9 @@ export function createTrafficService({ urls, otherFeeds = [], logger, now = Date
     idleTimeout: WORKER_IDLE_MS,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
-  const read = (task) => worker.run(task);
-  const feeds = Object.entries(urls).map(([code, url]) => createFeed({ code, url, read, now }));
+  const feeds = Object.entries(urls).map(([code, url]) =>
+    createFeed({ code, url, read: worker.run, now }),
+  );
   const stops = feeds.map((feed) =>
     keepFresh(feed, { everyMs: 1000 * COUNTRIES[feed.about.code].everyS, logger }),
   );

@@ -1,5 +1,6 @@
 // The app's offline areas and API client, in Node, on storage that a test can look into or damage.
 import { runInSlices } from '@tarnway/core/jobs/runInSlices';
+import { sumBy } from '@tarnway/core/numbers';
 import { importApp } from '../../bench/support/importApp.mjs';
 import { memoryDrivers } from './memoryDrivers.mjs';
 
@@ -24,8 +25,7 @@ export function areaDrivers() {
     list: async (folder) => pathsIn(folder).map((path) => path.slice(folder.length + 1)),
     remove: async (path) => void contents.delete(path),
     removeFolder: async (folder) => pathsIn(folder).forEach((path) => contents.delete(path)),
-    sizeOf: async (folder) =>
-      pathsIn(folder).reduce((sum, path) => sum + contents.get(path).length, 0),
+    sizeOf: async (folder) => sumBy(pathsIn(folder), (path) => contents.get(path).length),
     freeBytes: async () => 1e10,
     digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
   };

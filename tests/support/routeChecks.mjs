@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { bboxContains } from '@tarnway/core/geo/bbox';
 import { distancesAlong } from '@tarnway/core/geo/distance';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
+import { sum } from '@tarnway/core/numbers';
 import { createAreaRouter } from '@tarnway/core/routing/createAreaRouter';
 import { createRouter } from '@tarnway/core/routing/createRouter';
 import { decodeGraph, encodeGraph } from '@tarnway/core/routing/graphFile';
@@ -29,7 +30,6 @@ export function preparedRouter(graph, choice) {
   return createRouter({ graph, network, terrain: NO_TERRAIN });
 }
 
-const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 const assertAmong = (values, known) =>
   assert.deepEqual(
     values.filter((one) => !known.includes(one)),
@@ -46,10 +46,10 @@ export function assertWellFormed(route) {
   const joints = [0, ...legs.map((leg) => leg.endIndex)];
   assert.deepEqual([...legs.map((leg) => leg.startIndex), geometry.length - 1], joints);
   for (const figure of ['distanceM', 'ascentM', 'descentM', 'estTimeS']) {
-    assertNear(total(legs.map((leg) => leg[figure])), route[figure], 1e-6);
+    assertNear(sum(legs.map((leg) => leg[figure])), route[figure], 1e-6);
   }
   for (const metres of [surfaces, wayTypes]) {
-    assertNear(total(Object.values(metres)), route.distanceM, 1e-6);
+    assertNear(sum(Object.values(metres)), route.distanceM, 1e-6);
   }
   for (const { index, atM } of [...steps, ...warnings]) assertNear(atM, distances[index], 1e-6);
 

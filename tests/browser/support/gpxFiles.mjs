@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { heightAlong, placeAlong } from '@tarnway/core/geo/along';
 import { distancesAlong, longitudeScale, METRES_PER_DEGREE } from '@tarnway/core/geo/distance';
 import { readGpx } from '@tarnway/core/gpx/readGpx';
 import { finishJob } from '@tarnway/core/jobs/runInSlices';
@@ -29,17 +30,16 @@ export async function exportGpx(app) {
 export function walkAlongGpx(bytes, detourM) {
   const { geometry } = finishJob(readGpx(bytes, 'route.gpx')).routes[0];
   const distances = distancesAlong(geometry);
+  const path = { line: geometry, distances };
   const [east, north] = [noise(1, 3, 12), noise(2, 3, 12)];
   const points = [];
-  for (let atM = 0, next = 1; atM < distances.at(-1); atM += 5) {
-    while (distances[next] <= atM) next++;
-    const share = (atM - distances[next - 1]) / (distances[next] - distances[next - 1]);
-    const blend = (axis) => geometry[next - 1][axis] * (1 - share) + geometry[next][axis] * share;
+  for (let atM = 0; atM < distances.at(-1); atM += 5) {
+    const { lat, lon } = placeAlong(path, atM);
     const offM = detourM * Math.max(1 - Math.abs(atM - distances.at(-1) / 2) / 150, 0);
     points.push({
-      lon: blend(0) + (east() + offM) / METRES_PER_DEGREE / longitudeScale(blend(1)),
-      lat: blend(1) + north() / METRES_PER_DEGREE,
-      ele: blend(2),
+      lon: lon + (east() + offM) / METRES_PER_DEGREE / longitudeScale(lat),
+      lat: lat + north() / METRES_PER_DEGREE,
+      ele: heightAlong(path, atM),
       t: timeAt(atM),
     });
   }
